@@ -1,0 +1,54 @@
+import Constants from "expo-constants";
+import { randomUUID } from "expo-crypto";
+
+import { appState } from "../../src/platform/appState";
+import { getTimeZone } from "../../src/platform/timeZone";
+import { createFileStore, readBlob } from "./fileStore";
+import { pickers } from "./pickers";
+import { createStorage } from "./storage";
+
+const TOKEN_KEY = "sessionToken";
+
+const tokenStorage = {
+  getToken: async () => localStorage.getItem(TOKEN_KEY),
+  setToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
+  deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+};
+
+const connectivity = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    const notifyListener = () => listener(navigator.onLine);
+    window.addEventListener("online", notifyListener, { signal: controller.signal });
+    window.addEventListener("offline", notifyListener, { signal: controller.signal });
+    notifyListener();
+    return () => controller.abort();
+  },
+};
+
+async function openFile({ uri, fileName, mimeType }) {
+  const link = document.createElement("a");
+  link.href = URL.createObjectURL(new Blob([await readBlob(uri)], { type: mimeType }));
+  link.download = fileName;
+  link.click();
+}
+
+/** The same interface as `createDeviceServices`, over browser APIs. */
+export function createBrowserServices({ apiBaseUrl }) {
+  return {
+    apiBaseUrl,
+    appVersion: Constants.expoConfig.version,
+    fetch: (url, init) => window.fetch(url, init),
+    storage: createStorage(),
+    tokenStorage,
+    createId: randomUUID,
+    getTimeZone,
+    connectivity,
+    appState,
+    pickers,
+    queuedFiles: createFileStore("queued-files"),
+    cachedFiles: createFileStore("cached-files"),
+    openFile,
+    hideSplashScreen() {},
+  };
+}

@@ -1,0 +1,7 @@
+// The React Native presets replace `fetch`, so tests that reach a real server run on plain Node.
+module.exports = {
+  roots: ["<rootDir>/tests/integration", "<rootDir>/src", "<rootDir>/dev"],
+  testEnvironment: "node",
+  testMatch: ["<rootDir>/tests/integration/**/*.test.js"],
+  testTimeout: 180_000,
+};

@@ -1,0 +1,3 @@
+export function getTimeZone() {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone ?? "UTC";
+}

@@ -1,0 +1,27 @@
+import { configure } from "@testing-library/react-native";
+
+// The first render of a screen loads its modules lazily, which can exceed the 1 s default.
+configure({ asyncUtilTimeout: 10_000 });
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+// The jestSetup of FlashList 2.0.2 replaces FlashList with an export that does not exist.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const viewportLayout = { x: 0, y: 0, width: 390, height: 844 };
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: () => viewportLayout,
+    measureFirstChildLayout: () => viewportLayout,
+    measureItemLayout: () => ({ ...viewportLayout, height: 44 }),
+  };
+});
+
+// An icon whose font is not loaded sets state after the test's act() scope has ended.
+jest.mock("expo-font", () => ({
+  ...jest.requireActual("expo-font"),
+  isLoaded: () => true,
+  useFonts: () => [true, null],
+}));
