@@ -1,0 +1,31 @@
+import { Pressable, View } from "react-native";
+import { styles } from "../styles/components/CardRow.styles";
+
+/**
+ * One row of a grouped card. Each row draws its own part of the border, chosen by `isFirst` and
+ * `isLast`, so rows also work as List items. With `onPress` it is a button. `style` is the content's.
+ */
+export default function CardRow({
+  isFirst = false,
+  isLast = false,
+  onPress,
+  accessibilityLabel,
+  style,
+  children,
+}) {
+  const rowStyle = [styles.row, isFirst && styles.first, isLast && styles.last];
+  const content = (
+    <View style={[styles.content, !isFirst && styles.divided, style]}>{children}</View>
+  );
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      style={({ pressed }) => [rowStyle, pressed && styles.pressed]}
+    >
+      {content}
+    </Pressable>
+  );
+}

@@ -1,0 +1,62 @@
+import { useLayoutEffect } from "react";
+import { Keyboard, ScrollView, View } from "react-native";
+import { Modal, Portal } from "react-native-paper";
+import { styles } from "../styles/components/Dialog.styles";
+import { FIXED_AREA_MAX_FONT_SCALE, colors } from "../styles/theme";
+import AppText from "./AppText";
+import KeyboardAvoider from "./KeyboardAvoider";
+
+/**
+ * A modal with a navy `title` band, scrolling `children` and a fixed `footer`. Render it only while
+ * it is open. `onDismiss` handles the backdrop and Android's back button. With `isFullHeight` the
+ * children fill the dialog and do their own scrolling.
+ */
+export default function Dialog({ title, onDismiss, footer, isFullHeight = false, children }) {
+  // KeyboardAvoidingView only measures a keyboard that opens after it has mounted.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  return (
+    <Portal>
+      <KeyboardAvoider>
+        <Modal
+          visible
+          onDismiss={onDismiss}
+          overlayAccessibilityLabel="Dismiss dialog"
+          style={styles.overlay}
+          contentContainerStyle={[styles.surface, isFullHeight && styles.fill]}
+        >
+          <View
+            role="dialog"
+            aria-label={title}
+            style={[styles.dialog, isFullHeight && styles.fill]}
+          >
+            <View style={styles.band}>
+              <AppText
+                role="heading"
+                variant="section"
+                color={colors.onNavy}
+                numberOfLines={3}
+                maxFontSizeMultiplier={FIXED_AREA_MAX_FONT_SCALE}
+              >
+                {title}
+              </AppText>
+            </View>
+            {isFullHeight ? (
+              <View style={styles.fill}>{children}</View>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </View>
+        </Modal>
+      </KeyboardAvoider>
+    </Portal>
+  );
+}

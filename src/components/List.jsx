@@ -1,0 +1,24 @@
+import { FlashList } from "@shopify/flash-list";
+import { useContentPadding } from "./hooks/useContentPadding";
+import SyncRefreshControl from "./SyncRefreshControl";
+
+// FlashList anchors the first visible row by default, which hides rows inserted above it.
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+/**
+ * A padded FlashList with pull to refresh, keyed by `item.id`. `hasFloatingButton` leaves room for
+ * one at the end. Takes FlashList's props.
+ */
+export default function List({ hasFloatingButton = false, ...listProps }) {
+  const padding = useContentPadding(hasFloatingButton);
+  return (
+    <FlashList
+      keyExtractor={(item) => item.id}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      refreshControl={<SyncRefreshControl />}
+      contentContainerStyle={padding}
+      {...listProps}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import { View } from "react-native";
+import { useAuthState } from "../store/hooks";
+import { styles } from "../styles/components/Screen.styles";
+import KeyboardAvoider from "./KeyboardAvoider";
+import SyncBanner from "./SyncBanner";
+
+/** A screen's layout: `header`, the sync banner when signed in, `children`, then `footer`. */
+export default function Screen({ header, footer, children }) {
+  const isSignedIn = useAuthState((state) => state.status === "signedIn");
+  return (
+    <KeyboardAvoider>
+      {header}
+      {isSignedIn && <SyncBanner />}
+      <View style={styles.body}>{children}</View>
+      {footer}
+    </KeyboardAvoider>
+  );
+}

@@ -1,0 +1,23 @@
+import { SegmentedButtons } from "react-native-paper";
+import { styles } from "../styles/components/SegmentedControl.styles";
+import { colors } from "../styles/theme";
+
+/** Top tabs for a header's content. `options` is `[{value, label}]`. */
+export default function SegmentedControl({ options, value, onChange }) {
+  const buttons = options.map((option) => ({
+    ...option,
+    checkedColor: colors.text,
+    uncheckedColor: colors.onNavySecondary,
+    style: styles.segment,
+    labelStyle: styles.label,
+    labelMaxFontSizeMultiplier: 1.1,
+  }));
+  return (
+    <SegmentedButtons
+      value={value}
+      onValueChange={onChange}
+      buttons={buttons}
+      style={styles.track}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { RefreshControl } from "react-native";
+import { useActions } from "../store/hooks";
+import { colors } from "../styles/theme";
+import { useAsyncAction } from "./hooks/useAsyncAction";
+
+/** A RefreshControl that synchronises the session. On Android the ScrollView passes it props. */
+export default function SyncRefreshControl(scrollViewProps) {
+  const { syncNow } = useActions();
+  const [refresh, isRefreshing] = useAsyncAction(syncNow);
+  return (
+    <RefreshControl
+      {...scrollViewProps}
+      refreshing={isRefreshing}
+      onRefresh={() => refresh()}
+      colors={[colors.accent]}
+      tintColor={colors.accent}
+    />
+  );
+}

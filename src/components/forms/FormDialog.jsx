@@ -1,0 +1,61 @@
+import { useState } from "react";
+import { useFormState } from "react-hook-form";
+import Button from "../Button";
+import ButtonRow from "../ButtonRow";
+import Dialog from "../Dialog";
+import ErrorText from "../ErrorText";
+import { useFormSubmit } from "../hooks/useFormSubmit";
+import DiscardDialog from "./DiscardDialog";
+
+/**
+ * A Dialog for a react-hook-form `form`, whose fields are `children`. Render it only while it is
+ * open. It awaits `onSubmit(values)` and then calls `onDismiss`, and asks before discarding input.
+ * `fieldByErrorCode`: see useFormSubmit.
+ */
+export default function FormDialog({
+  title,
+  form,
+  submitLabel,
+  isDestructive = false,
+  onSubmit,
+  onDismiss,
+  fieldByErrorCode,
+  children,
+}) {
+  const { isDirty } = useFormState({ control: form.control });
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { submit, isSubmitting, formError } = useFormSubmit(
+    form,
+    async (values) => {
+      await onSubmit(values);
+      onDismiss();
+    },
+    fieldByErrorCode,
+  );
+  const requestDismiss = () => (isDirty ? setIsConfirmingDiscard(true) : onDismiss());
+
+  const footer = (
+    <>
+      <ErrorText message={formError} />
+      <ButtonRow>
+        <Button variant="secondary" label="Cancel" onPress={requestDismiss} />
+        <Button
+          variant={isDestructive ? "danger" : "primary"}
+          label={submitLabel}
+          isBusy={isSubmitting}
+          onPress={submit}
+        />
+      </ButtonRow>
+    </>
+  );
+  return (
+    <>
+      <Dialog title={title} onDismiss={requestDismiss} footer={footer}>
+        {children}
+      </Dialog>
+      {isConfirmingDiscard && (
+        <DiscardDialog onDiscard={onDismiss} onDismiss={() => setIsConfirmingDiscard(false)} />
+      )}
+    </>
+  );
+}

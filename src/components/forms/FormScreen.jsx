@@ -1,0 +1,66 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useFormState } from "react-hook-form";
+import { spacing } from "../../styles/theme";
+import BottomBar from "../BottomBar";
+import Button from "../Button";
+import ErrorText from "../ErrorText";
+import Header from "../Header";
+import { useFormSubmit } from "../hooks/useFormSubmit";
+import Screen from "../Screen";
+import ScrollContent from "../ScrollContent";
+import DiscardGuard from "./DiscardGuard";
+
+/**
+ * A screen for a react-hook-form `form`, whose fields are `children`.
+ * - `onSubmit(values)` saves and must not navigate, since the discard guard is still active.
+ * - `onSaved(result)` then runs with what `onSubmit` resolved to; by default it goes back.
+ * - `fieldByErrorCode`: see useFormSubmit.
+ * - `leading` and `headerContent`: see Header. `hint`: see BottomBar.
+ */
+export default function FormScreen({
+  title,
+  form,
+  submitLabel,
+  onSubmit,
+  onSaved,
+  fieldByErrorCode,
+  leading = "close",
+  headerContent,
+  hint,
+  children,
+}) {
+  const navigation = useNavigation();
+  const { isDirty } = useFormState({ control: form.control });
+  const [saved, setSaved] = useState(null);
+  const { submit, isSubmitting, formError } = useFormSubmit(
+    form,
+    async (values) => setSaved({ result: await onSubmit(values) }),
+    fieldByErrorCode,
+  );
+
+  const leaveScreen = useEffectEvent((result) => (onSaved ? onSaved(result) : navigation.goBack()));
+  useEffect(() => {
+    if (saved) leaveScreen(saved.result);
+  }, [saved]);
+
+  const footer = (
+    <BottomBar hint={hint}>
+      <ErrorText message={formError} />
+      <Button label={submitLabel} isBusy={isSubmitting || saved !== null} onPress={submit} />
+    </BottomBar>
+  );
+  return (
+    <Screen
+      header={
+        <Header title={title} leading={leading}>
+          {headerContent}
+        </Header>
+      }
+      footer={footer}
+    >
+      <ScrollContent gap={spacing.lg}>{children}</ScrollContent>
+      <DiscardGuard isActive={isDirty && !saved} />
+    </Screen>
+  );
+}

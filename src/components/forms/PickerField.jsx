@@ -1,0 +1,81 @@
+import { useState } from "react";
+import { useController } from "react-hook-form";
+import Button from "../Button";
+import Dialog from "../Dialog";
+import OptionContent from "./OptionContent";
+import PickerList from "./PickerList";
+import SelectBox from "./SelectBox";
+
+/**
+ * A searchable choice for the field `name` of a form's `control`.
+ * - `options`: `[{value, label, code?, description?, avatarName?}]`, with string values.
+ * - `isMultiple`: the field holds an array of at most `maxCount` values.
+ * - `emptyMessage`: shown when there are no options.
+ */
+export default function PickerField({
+  control,
+  name,
+  label,
+  hint,
+  options,
+  placeholder = "Choose",
+  searchPlaceholder = "Search",
+  emptyMessage = "There's nothing to choose from yet.",
+  isMultiple = false,
+  maxCount = Infinity,
+  isDisabled = false,
+}) {
+  const { field, fieldState } = useController({ control, name });
+  const [isOpen, setIsOpen] = useState(false);
+  const closeDialog = () => setIsOpen(false);
+  const selectedValues = isMultiple ? field.value : [field.value];
+  const selectedOptions = options.filter((option) => selectedValues.includes(option.value));
+
+  function selectValue(value) {
+    if (!isMultiple) {
+      field.onChange(value);
+      closeDialog();
+    } else if (selectedValues.includes(value)) {
+      field.onChange(selectedValues.filter((selectedValue) => selectedValue !== value));
+    } else {
+      field.onChange([...selectedValues, value]);
+    }
+  }
+
+  const footer = isMultiple ? (
+    <Button label="Done" onPress={closeDialog} />
+  ) : (
+    <Button variant="secondary" label="Cancel" onPress={closeDialog} />
+  );
+  return (
+    <>
+      <SelectBox
+        label={label}
+        hint={hint}
+        error={fieldState.error?.message}
+        valueText={selectedOptions.map((option) => option.code ?? option.label).join(", ")}
+        placeholder={placeholder}
+        icon="chevron-down"
+        isDisabled={isDisabled}
+        onPress={() => setIsOpen(true)}
+      >
+        {selectedOptions.map((option) => (
+          <OptionContent key={option.value} option={option} isCompact />
+        ))}
+      </SelectBox>
+      {isOpen && (
+        <Dialog title={label} isFullHeight onDismiss={closeDialog} footer={footer}>
+          <PickerList
+            options={options}
+            selectedValues={selectedValues}
+            isMultiple={isMultiple}
+            maxCount={maxCount}
+            searchPlaceholder={searchPlaceholder}
+            emptyMessage={emptyMessage}
+            onPressOption={selectValue}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { useRef, useState } from "react";
+import { useToasts } from "./useToasts";
+
+/**
+ * Returns `[run, isRunning]`. `run(...args)` awaits `action`, ignores calls while one is running and
+ * never rejects: an error goes to `onError`, by default a toast. `successMessage` is also a toast.
+ */
+export function useAsyncAction(action, { successMessage, onError } = {}) {
+  const { showSuccess, showError } = useToasts();
+  const [isRunning, setIsRunning] = useState(false);
+  // A ref, because a second press can arrive before the state update renders.
+  const isRunningRef = useRef(false);
+
+  async function run(...args) {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsRunning(true);
+    try {
+      await action(...args);
+      if (successMessage) showSuccess(successMessage);
+    } catch (error) {
+      (onError ?? showError)(error);
+    } finally {
+      isRunningRef.current = false;
+      setIsRunning(false);
+    }
+  }
+
+  return [run, isRunning];
+}

@@ -1,0 +1,30 @@
+import { useState } from "react";
+import { getErrorMessage } from "../../lib/errorMessages";
+import { useAsyncAction } from "./useAsyncAction";
+
+/**
+ * Returns `{submit, isSubmitting, formError}` for a react-hook-form `form`. `submit` validates, then
+ * awaits `onSubmit(values)`, once at a time. A rejection whose code is a key of `fieldByErrorCode`
+ * shows under that field; any other becomes the `formError` message.
+ */
+export function useFormSubmit(form, onSubmit, fieldByErrorCode = {}) {
+  const [formError, setFormError] = useState(null);
+
+  function showError(error) {
+    const message = getErrorMessage(error);
+    const rejectedField = Object.keys(error.fields ?? {}).find((name) => name in form.getValues());
+    const fieldName = fieldByErrorCode[error.code] ?? rejectedField;
+    if (fieldName) form.setError(fieldName, { message }, { shouldFocus: true });
+    else setFormError(message);
+  }
+
+  const [run, isSubmitting] = useAsyncAction(
+    () => {
+      setFormError(null);
+      return form.handleSubmit((values) => onSubmit(values))();
+    },
+    { onError: showError },
+  );
+
+  return { submit: () => run(), isSubmitting, formError };
+}

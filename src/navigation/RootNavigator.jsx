@@ -1,0 +1,32 @@
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { NavigationContainer } from "@react-navigation/native";
+import { useFonts } from "expo-font";
+import { PaperProvider } from "react-native-paper";
+import NoticeHost from "../components/NoticeHost";
+import { useAuthState, useServices } from "../store/hooks";
+import { navigationTheme, paperTheme } from "../styles/theme";
+import SignedInNavigator from "./SignedInNavigator";
+import SignedOutNavigator from "./SignedOutNavigator";
+
+export default function RootNavigator() {
+  const { hideSplashScreen } = useServices();
+  const authStatus = useAuthState((state) => state.status);
+  const [isFontLoaded, fontError] = useFonts(MaterialCommunityIcons.font);
+  if (authStatus === "loading" || !(isFontLoaded || fontError)) return null;
+
+  // PaperProvider is innermost, so that dialogs in its portal can use the store and navigation.
+  return (
+    <NavigationContainer theme={navigationTheme} onReady={hideSplashScreen}>
+      <PaperProvider theme={paperTheme}>
+        {authStatus === "signedIn" ? (
+          <>
+            <SignedInNavigator />
+            <NoticeHost />
+          </>
+        ) : (
+          <SignedOutNavigator />
+        )}
+      </PaperProvider>
+    </NavigationContainer>
+  );
+}

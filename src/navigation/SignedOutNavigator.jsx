@@ -1,0 +1,18 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import CodeSignIn from "../screens/accounts/CodeSignIn";
+import PasswordReset from "../screens/accounts/PasswordReset";
+import SignIn from "../screens/accounts/SignIn";
+import SignUp from "../screens/accounts/SignUp";
+
+const Stack = createNativeStackNavigator();
+
+export default function SignedOutNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="SignIn" component={SignIn} />
+      <Stack.Screen name="SignUp" component={SignUp} />
+      <Stack.Screen name="CodeSignIn" component={CodeSignIn} />
+      <Stack.Screen name="PasswordReset" component={PasswordReset} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,29 @@
+import Icon from "../components/Icon";
+import { colors } from "../styles/theme";
+
+export const TAB_BAR_OPTIONS = {
+  headerShown: false,
+  tabBarActiveTintColor: colors.accentText,
+  tabBarInactiveTintColor: colors.secondaryText,
+  tabBarAllowFontScaling: false,
+  tabBarLabelPosition: "below-icon",
+  tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: "700" },
+  tabBarBadgeStyle: { fontSize: 11, fontWeight: "800" },
+};
+
+/** Returns a tab's options. `badgeCount` is the number of items that need the user's attention. */
+export function getTabOptions({ label, icon, activeIcon, badgeCount = 0 }) {
+  const hasBadge = badgeCount > 0;
+  return {
+    title: label,
+    tabBarAccessibilityLabel: hasBadge ? `${label}, ${badgeCount} waiting for you` : label,
+    tabBarBadge: hasBadge ? formatBadge(badgeCount) : undefined,
+    tabBarIcon: ({ focused, color }) => (
+      <Icon name={focused ? activeIcon : icon} size={24} color={color} />
+    ),
+  };
+}
+
+function formatBadge(count) {
+  return count > 99 ? "99+" : count;
+}

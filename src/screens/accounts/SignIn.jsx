@@ -1,0 +1,84 @@
+import { ScrollView, View } from "react-native";
+import WelcomePanel from "../../components/accounts/WelcomePanel";
+import AppText from "../../components/AppText";
+import Button from "../../components/Button";
+import Callout from "../../components/Callout";
+import ErrorText from "../../components/ErrorText";
+import EmailField from "../../components/forms/EmailField";
+import PasswordField from "../../components/forms/PasswordField";
+import { useBottomInset } from "../../components/hooks/useBottomInset";
+import { useFormSubmit } from "../../components/hooks/useFormSubmit";
+import { useSchemaForm } from "../../components/hooks/useSchemaForm";
+import KeyboardAvoider from "../../components/KeyboardAvoider";
+import { signInSchema } from "../../domain/validation";
+import { useAuthActions, useAuthState } from "../../store/hooks";
+import { styles } from "../../styles/screens/accounts/SignIn.styles";
+import { colors, spacing } from "../../styles/theme";
+
+export default function SignIn({ navigation }) {
+  const didSessionExpire = useAuthState((state) => state.didSessionExpire);
+  const { signInWithPassword } = useAuthActions();
+  const bottomInset = useBottomInset();
+  const form = useSchemaForm(signInSchema, { email: "", password: "" });
+  const { submit, isSubmitting, formError } = useFormSubmit(form, signInWithPassword, {
+    invalid_credentials: "password",
+  });
+  const navigateWithEmail = (routeName) =>
+    navigation.navigate(routeName, { email: form.getValues("email") });
+
+  return (
+    <KeyboardAvoider>
+      <WelcomePanel />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.lg }]}
+      >
+        <AppText role="heading" variant="title">
+          Sign in
+        </AppText>
+        {didSessionExpire && (
+          <Callout
+            icon="clock-alert-outline"
+            message="Your session has ended. Sign in again, and any unsent work will sync."
+          />
+        )}
+        <EmailField
+          control={form.control}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus("password")}
+        />
+        <PasswordField
+          control={form.control}
+          name="password"
+          label="Password"
+          returnKeyType="go"
+          onSubmitEditing={submit}
+        />
+        <ErrorText message={formError} />
+        <View style={styles.actions}>
+          <Button label="Sign in" isBusy={isSubmitting} onPress={submit} />
+          <Button
+            variant="secondary"
+            icon="email-outline"
+            label="Email me a code"
+            onPress={() => navigateWithEmail("CodeSignIn")}
+          />
+          <Button
+            variant="link"
+            label="Forgot your password?"
+            onPress={() => navigateWithEmail("PasswordReset")}
+          />
+        </View>
+        <View style={styles.signUp}>
+          <AppText color={colors.secondaryText}>New here?</AppText>
+          <Button
+            variant="link"
+            label="Create an account"
+            onPress={() => navigateWithEmail("SignUp")}
+          />
+        </View>
+      </ScrollView>
+    </KeyboardAvoider>
+  );
+}

@@ -1,0 +1,6 @@
+import { StyleSheet } from "react-native";
+import { mixins, spacing } from "../theme";
+
+export const styles = StyleSheet.create({
+  row: { ...mixins.row, flexWrap: "wrap", columnGap: spacing.sm, rowGap: spacing.xs },
+});
