@@ -1,6 +1,11 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import ConfirmEmail from "../screens/accounts/ConfirmEmail";
 import NameForm from "../screens/accounts/NameForm";
+import InviteForm from "../screens/members/InviteForm";
+import Members from "../screens/members/Members";
+import OrganisationForm from "../screens/organisations/OrganisationForm";
+import Organisations from "../screens/organisations/Organisations";
+import Settings from "../screens/settings/Settings";
 import { useAuthState, useSessionState } from "../store/hooks";
 import TabNavigator from "./TabNavigator";
 
@@ -19,8 +24,13 @@ export default function SignedInNavigator() {
           {orgId !== null && (
             <>
               <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen name="Members" component={Members} />
+              <Stack.Screen name="InviteForm" component={InviteForm} />
             </>
           )}
+          <Stack.Screen name="Organisations" component={Organisations} />
+          <Stack.Screen name="OrganisationForm" component={OrganisationForm} />
+          <Stack.Screen name="Settings" component={Settings} />
           <Stack.Screen name="ConfirmEmail" component={ConfirmEmail} />
         </Stack.Group>
       ) : (

@@ -9,14 +9,15 @@ import DiscardDialog from "./DiscardDialog";
 
 /**
  * A Dialog for a react-hook-form `form`, whose fields are `children`. Render it only while it is
- * open. It awaits `onSubmit(values)` and then calls `onDismiss`, and asks before discarding input.
- * `fieldByErrorCode`: see useFormSubmit.
+ * open. It awaits `onSubmit(values)` and then calls `onDismiss`, and asks before discarding input
+ * unless `shouldConfirmDiscard` is false. `fieldByErrorCode`: see useFormSubmit.
  */
 export default function FormDialog({
   title,
   form,
   submitLabel,
   isDestructive = false,
+  shouldConfirmDiscard = true,
   onSubmit,
   onDismiss,
   fieldByErrorCode,
@@ -32,7 +33,8 @@ export default function FormDialog({
     },
     fieldByErrorCode,
   );
-  const requestDismiss = () => (isDirty ? setIsConfirmingDiscard(true) : onDismiss());
+  const requestDismiss = () =>
+    shouldConfirmDiscard && isDirty ? setIsConfirmingDiscard(true) : onDismiss();
 
   const footer = (
     <>

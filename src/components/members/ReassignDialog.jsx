@@ -1,0 +1,63 @@
+import { hasPermission } from "../../domain/permissions";
+import { taskSchema } from "../../domain/validation";
+import { formatCount } from "../../lib/format";
+import { ROLE_LABELS } from "../../lib/labels";
+import { useActions, useSessionState } from "../../store/hooks";
+import { selectToDoCountByUserId } from "../../store/selectors/members";
+import { selectActiveMembers } from "../../store/selectors/organisations";
+import AppText from "../AppText";
+import FormDialog from "../forms/FormDialog";
+import PickerField from "../forms/PickerField";
+import { useSchemaForm } from "../hooks/useSchemaForm";
+import { useToasts } from "../hooks/useToasts";
+
+const reassignmentSchema = taskSchema.pick({ assigneeId: true });
+
+/** Gives all of the unfinished tasks of `member` to one other person. */
+export default function ReassignDialog({ member, onDismiss }) {
+  const { reassignTasks } = useActions();
+  const { showSuccess } = useToasts();
+  const members = useSessionState(selectActiveMembers);
+  const toDoCount = useSessionState(
+    (state) => selectToDoCountByUserId(state).get(member.userId) ?? 0,
+  );
+  const form = useSchemaForm(reassignmentSchema, { assigneeId: "" });
+  const options = members
+    .filter(({ userId, role }) => userId !== member.userId && hasPermission(role, "be_assignee"))
+    .map(({ userId, displayName, role }) => ({
+      value: userId,
+      label: displayName,
+      description: ROLE_LABELS[role],
+      avatarName: displayName,
+    }));
+
+  async function confirmReassignment({ assigneeId }) {
+    await reassignTasks(member.userId, assigneeId);
+    showSuccess(`${formatCount(toDoCount, "task")} reassigned.`);
+  }
+
+  return (
+    <FormDialog
+      title="Reassign tasks"
+      form={form}
+      submitLabel="Reassign"
+      onSubmit={confirmReassignment}
+      onDismiss={onDismiss}
+      shouldConfirmDiscard={false}
+    >
+      <AppText>
+        {member.displayName} has {formatCount(toDoCount, "unfinished task")}. Submitted and accepted
+        tasks stay as they are.
+      </AppText>
+      <PickerField
+        control={form.control}
+        name="assigneeId"
+        label="New assignee"
+        options={options}
+        placeholder="Choose a person"
+        searchPlaceholder="Find a person"
+        emptyMessage="Nobody else can be given tasks. Invite someone first."
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,55 @@
+import { useWatch } from "react-hook-form";
+import { hasPermission, isLastOwner } from "../../domain/permissions";
+import { inviteSchema } from "../../domain/validation";
+import { formatCount } from "../../lib/format";
+import { useActions, useAuthState, useSessionState } from "../../store/hooks";
+import { selectToDoCountByUserId } from "../../store/selectors/members";
+import { selectActiveMembers } from "../../store/selectors/organisations";
+import Callout from "../Callout";
+import FormDialog from "../forms/FormDialog";
+import { useSchemaForm } from "../hooks/useSchemaForm";
+import LastOwnerDialog from "./LastOwnerDialog";
+import RoleField from "./RoleField";
+
+const roleSchema = inviteSchema.pick({ role: true });
+
+function getWarning({ member, newRole, isCurrentUser, toDoCount }) {
+  if (newRole === member.role) return null;
+  const warnings = [
+    isCurrentUser && "You'll no longer manage members or the organisation.",
+    toDoCount > 0 &&
+      !hasPermission(newRole, "be_assignee") &&
+      `Auditors can't be given tasks, so ${formatCount(toDoCount, "task")} will need a new assignee.`,
+  ];
+  return warnings.filter(Boolean).join(" ");
+}
+
+/** Changes the role of `member`. */
+export default function RoleDialog({ member, onDismiss }) {
+  const { changeMemberRole } = useActions();
+  const isCurrentUser = useAuthState((state) => state.user.id === member.userId);
+  const isOnlyOwner = useSessionState((state) =>
+    isLastOwner(selectActiveMembers(state), member.userId),
+  );
+  const toDoCount = useSessionState(
+    (state) => selectToDoCountByUserId(state).get(member.userId) ?? 0,
+  );
+  const form = useSchemaForm(roleSchema, { role: member.role });
+  const newRole = useWatch({ control: form.control, name: "role" });
+  if (isOnlyOwner) return <LastOwnerDialog onDismiss={onDismiss} />;
+
+  const warning = getWarning({ member, newRole, isCurrentUser, toDoCount });
+  return (
+    <FormDialog
+      title={`Change role for ${member.displayName}`}
+      form={form}
+      submitLabel="Change role"
+      onSubmit={({ role }) => changeMemberRole(member.userId, role)}
+      onDismiss={onDismiss}
+      shouldConfirmDiscard={false}
+    >
+      <RoleField control={form.control} />
+      {warning ? <Callout icon="alert-outline" message={warning} /> : null}
+    </FormDialog>
+  );
+}

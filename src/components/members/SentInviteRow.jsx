@@ -1,0 +1,49 @@
+import { ActivityIndicator } from "react-native";
+import { ROLE_LABELS } from "../../lib/labels";
+import { useActions, useSessionState } from "../../store/hooks";
+import { selectCan } from "../../store/selectors/organisations";
+import { colors } from "../../styles/theme";
+import { useAsyncAction } from "../hooks/useAsyncAction";
+import IconTile from "../IconTile";
+import RowContent from "../RowContent";
+import { describeInviteExpiry } from "./inviteExpiry";
+import RowMenu from "./RowMenu";
+
+/** A pending `invite`, which an Owner can resend or revoke. */
+export default function SentInviteRow({ invite, onOpenDialog }) {
+  const canManageMembers = useSessionState((state) => selectCan(state, "manage_members"));
+  const { resendInvite } = useActions();
+  const [resend, isResending] = useAsyncAction(() => resendInvite(invite.id), {
+    successMessage: `Invite sent again to ${invite.invitedEmail}.`,
+  });
+  const expiry = describeInviteExpiry(invite);
+  const menuItems = [
+    { label: "Resend invite", icon: "email-sync-outline", onPress: resend },
+    {
+      label: "Revoke invite",
+      icon: "email-remove-outline",
+      isDestructive: true,
+      onPress: () => onOpenDialog(RevokeInviteDialog, { invite }),
+    },
+  ];
+  const menu = canManageMembers && (
+    <RowMenu label={`Options for ${invite.invitedEmail}`} items={menuItems} />
+  );
+  return (
+    <RowContent
+      leading={
+        <IconTile
+          icon={expiry.isExpired ? "email-alert-outline" : "email-outline"}
+          tone={expiry.isExpired ? "danger" : "accent"}
+          isRound
+        />
+      }
+      title={invite.invitedEmail}
+      subtitle={`${ROLE_LABELS[invite.role]} · ${expiry.text}`}
+      subtitleColor={expiry.isExpired ? colors.dangerText : undefined}
+      trailing={
+        isResending ? <ActivityIndicator aria-label="Sending" color={colors.accent} /> : menu
+      }
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { View } from "react-native";
+import { hasPermission } from "../../domain/permissions";
+import { ROLE_LABELS, SECTOR_LABELS } from "../../lib/labels";
+import { styles } from "../../styles/components/organisations/OrganisationCard.styles";
+import { colors } from "../../styles/theme";
+import Card from "../Card";
+import Chip from "../Chip";
+import ChipRow from "../ChipRow";
+import Icon from "../Icon";
+import ProgressRing from "../ProgressRing";
+import RowContent from "../RowContent";
+
+/** One `organisation` of the user's list. `isOpen` marks the one that the tabs show. */
+export default function OrganisationCard({ organisation, isOpen, onPress }) {
+  const { name, sector, role, overallPercent, overdueCount, awaitingReviewCount } = organisation;
+  const reviewCount = hasPermission(role, "review_tasks") ? awaitingReviewCount : 0;
+  return (
+    <Card onPress={onPress} style={[styles.card, isOpen && styles.open]}>
+      <RowContent
+        leading={<ProgressRing percent={overallPercent} />}
+        title={name}
+        subtitle={`${SECTOR_LABELS[sector]} · ${ROLE_LABELS[role]}`}
+        hasChevron={!isOpen}
+        trailing={
+          isOpen && (
+            <View accessible role="img" aria-label="Currently open">
+              <Icon name="check-circle" color={colors.text} />
+            </View>
+          )
+        }
+      >
+        {overdueCount + reviewCount > 0 && (
+          <ChipRow style={styles.chips}>
+            {overdueCount > 0 && <Chip tone="danger" label={`${overdueCount} overdue`} />}
+            {reviewCount > 0 && <Chip tone="warning" label={`${reviewCount} to review`} />}
+          </ChipRow>
+        )}
+      </RowContent>
+    </Card>
+  );
+}

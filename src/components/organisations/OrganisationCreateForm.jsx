@@ -1,0 +1,27 @@
+import { organisationSchema } from "../../domain/validation";
+import { useActions } from "../../store/hooks";
+import AppText from "../AppText";
+import FormScreen from "../forms/FormScreen";
+import { useSchemaForm } from "../hooks/useSchemaForm";
+import OrganisationFields from "./OrganisationFields";
+
+/** Creates an organisation and opens it. */
+export default function OrganisationCreateForm() {
+  const { createOrganisation, openOrganisation } = useActions();
+  const form = useSchemaForm(organisationSchema, { name: "", sector: "" });
+  return (
+    <FormScreen
+      title="New organisation"
+      form={form}
+      submitLabel="Create organisation"
+      onSubmit={createOrganisation}
+      onSaved={openOrganisation}
+    >
+      <OrganisationFields control={form.control} autoFocus />
+      <AppText variant="secondary">
+        You will be its Owner. Due dates follow the time zone of this phone, which you can change in
+        Settings.
+      </AppText>
+    </FormScreen>
+  );
+}

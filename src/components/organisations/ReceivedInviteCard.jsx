@@ -1,0 +1,60 @@
+import { useState } from "react";
+import { ROLE_LABELS } from "../../lib/labels";
+import { useActions } from "../../store/hooks";
+import { styles } from "../../styles/components/organisations/ReceivedInviteCard.styles";
+import { colors } from "../../styles/theme";
+import Button from "../Button";
+import ButtonRow from "../ButtonRow";
+import Card from "../Card";
+import ConfirmDialog from "../ConfirmDialog";
+import { useAsyncAction } from "../hooks/useAsyncAction";
+import IconTile from "../IconTile";
+import { describeInviteExpiry } from "../members/inviteExpiry";
+import RowContent from "../RowContent";
+
+/** An `invite` to the user, with Accept and Decline. */
+export default function ReceivedInviteCard({ invite }) {
+  const { acceptInvite, declineInvite } = useActions();
+  const [isDeclining, setIsDeclining] = useState(false);
+  const { id, organisationName, invitedByName, role } = invite;
+  const [accept, isAccepting] = useAsyncAction(() => acceptInvite(id), {
+    successMessage: `You've joined ${organisationName}.`,
+  });
+  const expiry = describeInviteExpiry(invite);
+
+  return (
+    <Card tone="accent">
+      <RowContent
+        leading={<IconTile icon="email-open-outline" tone="accent" style={styles.icon} />}
+        title={organisationName}
+        subtitle={`${invitedByName} invited you as ${ROLE_LABELS[role].toLowerCase()} · ${expiry.text}`}
+        subtitleColor={colors.labelText}
+      />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label="Decline"
+          accessibilityLabel={`Decline invite to ${organisationName}`}
+          isDisabled={isAccepting}
+          onPress={() => setIsDeclining(true)}
+        />
+        <Button
+          label="Accept invite"
+          accessibilityLabel={`Accept invite to ${organisationName}`}
+          isBusy={isAccepting}
+          onPress={accept}
+        />
+      </ButtonRow>
+      {isDeclining && (
+        <ConfirmDialog
+          title="Decline this invite?"
+          message={`To join ${organisationName} later, you'll need a new invite.`}
+          confirmLabel="Decline"
+          isDestructive
+          onConfirm={() => declineInvite(id)}
+          onDismiss={() => setIsDeclining(false)}
+        />
+      )}
+    </Card>
+  );
+}

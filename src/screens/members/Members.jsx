@@ -1,0 +1,116 @@
+import { useState } from "react";
+import { View } from "react-native";
+import ConfirmEmailPrompt from "../../components/accounts/ConfirmEmailPrompt";
+import CardRow from "../../components/CardRow";
+import EmptyState from "../../components/EmptyState";
+import FloatingButton from "../../components/FloatingButton";
+import Header from "../../components/Header";
+import List from "../../components/List";
+import OrganisationGate from "../../components/OrganisationGate";
+import Screen from "../../components/Screen";
+import SectionHeader from "../../components/SectionHeader";
+import { useAuthState, useSessionState } from "../../store/hooks";
+import { selectFormerAssignees } from "../../store/selectors/members";
+import {
+  selectActiveMembers,
+  selectCan,
+  selectSentInvites,
+} from "../../store/selectors/organisations";
+import { styles } from "../../styles/screens/members/Members.styles";
+
+/** Flattens a section into list items: its heading, then its rows. An empty one has no items. */
+function getSectionItems({ title, records, RowComponent, recordProp }) {
+  if (records.length === 0) return [];
+  const rows = records.map((record, index) => ({
+    id: `${title}/${record.id}`,
+    type: title,
+    RowComponent,
+    rowProps: { [recordProp]: record },
+    isFirst: index === 0,
+    isLast: index === records.length - 1,
+  }));
+  return [{ id: title, type: "heading", title, count: records.length }, ...rows];
+}
+
+export default function Members({ navigation }) {
+  const members = useSessionState(selectActiveMembers);
+  const invites = useSessionState(selectSentInvites);
+  const formerAssignees = useSessionState(selectFormerAssignees);
+  const canManageMembers = useSessionState((state) => selectCan(state, "manage_members"));
+  const isEmailVerified = useAuthState((state) => state.user.emailVerified);
+  // The screen holds the dialog, because rows are recycled and leave the list when changed.
+  const [dialog, setDialog] = useState(null);
+
+  const items = [
+    {
+      title: "Needs a new assignee",
+      records: formerAssignees,
+      RowComponent: FormerAssigneeRow,
+      recordProp: "member",
+    },
+    {
+      title: "Pending invites",
+      records: invites,
+      RowComponent: SentInviteRow,
+      recordProp: "invite",
+    },
+    { title: "People", records: members, RowComponent: MemberRow, recordProp: "member" },
+  ].flatMap(getSectionItems);
+
+  function renderItem({ item, index }) {
+    if (item.type === "heading") {
+      return (
+        <SectionHeader
+          title={item.title}
+          detail={String(item.count)}
+          style={[styles.heading, index > 0 && styles.laterHeading]}
+        />
+      );
+    }
+    return (
+      <CardRow isFirst={item.isFirst} isLast={item.isLast}>
+        <item.RowComponent
+          {...item.rowProps}
+          onOpenDialog={(Component, props) => setDialog({ Component, props })}
+        />
+      </CardRow>
+    );
+  }
+
+  const isAlone = members.length === 1 && invites.length === 0;
+  return (
+    <Screen header={<Header title="Members" />}>
+      <OrganisationGate>
+        <List
+          data={items}
+          renderItem={renderItem}
+          getItemType={(item) => item.type}
+          hasFloatingButton={canManageMembers}
+          ListHeaderComponent={
+            canManageMembers && !isEmailVerified ? (
+              <View style={styles.prompt}>
+                <ConfirmEmailPrompt message="You can invite people once your address is confirmed." />
+              </View>
+            ) : null
+          }
+          ListFooterComponent={
+            isAlone ? (
+              <EmptyState
+                icon="account-multiple-plus-outline"
+                message="Invite a colleague or a consultant, so that someone else can review each task."
+              />
+            ) : null
+          }
+        />
+        {canManageMembers && (
+          <FloatingButton
+            label="Invite"
+            icon="account-plus-outline"
+            onPress={() => navigation.navigate("InviteForm")}
+          />
+        )}
+      </OrganisationGate>
+      {dialog && <dialog.Component {...dialog.props} onDismiss={() => setDialog(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,8 @@
+import { StyleSheet } from "react-native";
+import { spacing } from "../../theme";
+
+export const styles = StyleSheet.create({
+  prompt: { marginBottom: spacing.md },
+  heading: { paddingTop: 0, marginBottom: spacing.md },
+  laterHeading: { marginTop: spacing.lg },
+});
