@@ -1,3 +1,5 @@
+import { format } from "node:util";
+
 import { configure } from "@testing-library/react-native";
 
 // The first render of a screen loads its modules lazily, which can exceed the 1 s default.
@@ -25,3 +27,16 @@ jest.mock("expo-font", () => ({
   isLoaded: () => true,
   useFonts: () => [true, null],
 }));
+
+function ignoreConsoleMessage(methodName, pattern) {
+  const printMessage = console[methodName];
+  console[methodName] = (...values) => {
+    if (!pattern.test(format(...values))) {
+      printMessage(...values);
+    }
+  };
+}
+
+// Emitted by react-native-toast-notifications, and by FlashList's own animation frame.
+ignoreConsoleMessage("warn", /^SafeAreaView has been deprecated/);
+ignoreConsoleMessage("error", /^An update to ForwardRef\(FlashList\) inside a test/);
