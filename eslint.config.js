@@ -103,8 +103,8 @@ module.exports = defineConfig([
   },
   { files: ["tests/**/*.{js,jsx}"], languageOptions: { globals: globals.jest } },
   {
-    // Playwright passes each fixture a callback named `use`, which is not React's hook.
+    // A Playwright fixture must destructure its first parameter, and its `use` is not React's hook.
     files: ["e2e/**/*.js"],
-    rules: { "react-hooks/rules-of-hooks": "off" },
+    rules: { "no-empty-pattern": "off", "react-hooks/rules-of-hooks": "off" },
   },
 ]);

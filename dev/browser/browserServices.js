@@ -6,14 +6,7 @@ import { getTimeZone } from "../../src/platform/timeZone";
 import { createFileStore, readBlob } from "./fileStore";
 import { pickers } from "./pickers";
 import { createStorage } from "./storage";
-
-const TOKEN_KEY = "sessionToken";
-
-const tokenStorage = {
-  getToken: async () => localStorage.getItem(TOKEN_KEY),
-  setToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
-  deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
-};
+import { tokenStorage } from "./tokenStorage";
 
 const connectivity = {
   subscribe(listener) {

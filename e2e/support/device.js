@@ -1,0 +1,24 @@
+// What a phone does around the app. A device is a Playwright page in a context of its own.
+
+/** Airplane mode. The app's own files stay available, as they do in an installed app. */
+export function setOffline(page, isOffline) {
+  return page.context().setOffline(isOffline);
+}
+
+/** Serves the app's files from outside the browser, so that `page.reload()` works offline. */
+export function installApp(context, appOrigin) {
+  return context.route(`${appOrigin}/**`, async (route) =>
+    route.fulfill({ response: await route.fetch() }),
+  );
+}
+
+/** Taps `button`, and answers the picker that opens with `files` (`{name, mimeType, buffer}`). */
+export async function pickFiles(button, files) {
+  const fileChooserPromise = button.page().waitForEvent("filechooser");
+  await button.click();
+  await (await fileChooserPromise).setFiles(files);
+}
+
+export function setCameraPermission(page, isGranted) {
+  return page.context().grantPermissions(isGranted ? ["camera"] : []);
+}
