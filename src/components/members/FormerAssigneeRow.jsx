@@ -5,6 +5,7 @@ import { selectCan } from "../../store/selectors/organisations";
 import Button from "../Button";
 import IconTile from "../IconTile";
 import RowContent from "../RowContent";
+import ReassignDialog from "./ReassignDialog";
 
 /** A `member` who can no longer hold their unfinished tasks, with Reassign for those who may. */
 export default function FormerAssigneeRow({ member, onOpenDialog }) {

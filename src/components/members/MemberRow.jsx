@@ -5,6 +5,10 @@ import { selectCan } from "../../store/selectors/organisations";
 import AppText from "../AppText";
 import Avatar from "../Avatar";
 import RowContent from "../RowContent";
+import LeaveDialog from "./LeaveDialog";
+import ReassignDialog from "./ReassignDialog";
+import RemoveMemberDialog from "./RemoveMemberDialog";
+import RoleDialog from "./RoleDialog";
 import RowMenu from "./RowMenu";
 
 /** An active `member`, with a menu of the actions that the user's role allows on them. */

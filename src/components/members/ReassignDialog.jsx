@@ -1,10 +1,9 @@
-import { hasPermission } from "../../domain/permissions";
 import { taskSchema } from "../../domain/validation";
 import { formatCount } from "../../lib/format";
 import { ROLE_LABELS } from "../../lib/labels";
 import { useActions, useSessionState } from "../../store/hooks";
 import { selectToDoCountByUserId } from "../../store/selectors/members";
-import { selectActiveMembers } from "../../store/selectors/organisations";
+import { selectAssignableMembers } from "../../store/selectors/organisations";
 import AppText from "../AppText";
 import FormDialog from "../forms/FormDialog";
 import PickerField from "../forms/PickerField";
@@ -17,13 +16,13 @@ const reassignmentSchema = taskSchema.pick({ assigneeId: true });
 export default function ReassignDialog({ member, onDismiss }) {
   const { reassignTasks } = useActions();
   const { showSuccess } = useToasts();
-  const members = useSessionState(selectActiveMembers);
+  const members = useSessionState(selectAssignableMembers);
   const toDoCount = useSessionState(
     (state) => selectToDoCountByUserId(state).get(member.userId) ?? 0,
   );
   const form = useSchemaForm(reassignmentSchema, { assigneeId: "" });
   const options = members
-    .filter(({ userId, role }) => userId !== member.userId && hasPermission(role, "be_assignee"))
+    .filter(({ userId }) => userId !== member.userId)
     .map(({ userId, displayName, role }) => ({
       value: userId,
       label: displayName,

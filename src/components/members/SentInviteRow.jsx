@@ -7,6 +7,7 @@ import { useAsyncAction } from "../hooks/useAsyncAction";
 import IconTile from "../IconTile";
 import RowContent from "../RowContent";
 import { describeInviteExpiry } from "./inviteExpiry";
+import RevokeInviteDialog from "./RevokeInviteDialog";
 import RowMenu from "./RowMenu";
 
 /** A pending `invite`, which an Owner can resend or revoke. */
@@ -16,7 +17,8 @@ export default function SentInviteRow({ invite, onOpenDialog }) {
   const [resend, isResending] = useAsyncAction(() => resendInvite(invite.id), {
     successMessage: `Invite sent again to ${invite.invitedEmail}.`,
   });
-  const expiry = describeInviteExpiry(invite);
+  const clockOffsetMs = useSessionState((state) => state.clockOffsetMs);
+  const expiry = describeInviteExpiry(invite, clockOffsetMs);
   const menuItems = [
     { label: "Resend invite", icon: "email-sync-outline", onPress: resend },
     {

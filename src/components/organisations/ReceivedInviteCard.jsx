@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { ROLE_LABELS } from "../../lib/labels";
-import { useActions } from "../../store/hooks";
+import { useActions, useSessionState } from "../../store/hooks";
 import { styles } from "../../styles/components/organisations/ReceivedInviteCard.styles";
 import { colors } from "../../styles/theme";
 import Button from "../Button";
@@ -20,7 +20,8 @@ export default function ReceivedInviteCard({ invite }) {
   const [accept, isAccepting] = useAsyncAction(() => acceptInvite(id), {
     successMessage: `You've joined ${organisationName}.`,
   });
-  const expiry = describeInviteExpiry(invite);
+  const clockOffsetMs = useSessionState((state) => state.clockOffsetMs);
+  const expiry = describeInviteExpiry(invite, clockOffsetMs);
 
   return (
     <Card tone="accent">

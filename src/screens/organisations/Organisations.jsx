@@ -7,7 +7,6 @@ import EmptyState from "../../components/EmptyState";
 import ErrorState from "../../components/ErrorState";
 import FloatingButton from "../../components/FloatingButton";
 import Header from "../../components/Header";
-import { useAsyncAction } from "../../components/hooks/useAsyncAction";
 import List from "../../components/List";
 import OrganisationCard from "../../components/organisations/OrganisationCard";
 import ReceivedInviteCard from "../../components/organisations/ReceivedInviteCard";
@@ -21,13 +20,15 @@ export default function Organisations({ navigation }) {
   const { organisations, receivedInvites, error } = useSessionState(selectOrganisationList);
   const openOrgId = useSessionState((state) => state.orgId);
   const { email, emailVerified } = useAuthState((state) => state.user);
-  const { openOrganisation, syncNow } = useActions();
-  const [switchOrganisation] = useAsyncAction((orgId) =>
-    orgId === openOrgId ? navigation.goBack() : openOrganisation(orgId),
-  );
+  const { openOrganisation, refreshOrganisations } = useActions();
+  const switchOrganisation = (orgId) =>
+    orgId === openOrgId ? navigation.goBack() : openOrganisation(orgId);
 
   // Only the open organisation has an event stream, so the list refreshes whenever it is shown.
-  useEffect(() => navigation.addListener("focus", () => syncNow()), [navigation, syncNow]);
+  useEffect(
+    () => navigation.addListener("focus", () => refreshOrganisations()),
+    [navigation, refreshOrganisations],
+  );
 
   function renderEmptyList() {
     if (organisations)
@@ -38,7 +39,11 @@ export default function Organisations({ navigation }) {
         />
       );
     return error ? (
-      <ErrorState title="Your organisations didn't load" error={error} onRetry={syncNow} />
+      <ErrorState
+        title="Your organisations didn't load"
+        error={error}
+        onRetry={refreshOrganisations}
+      />
     ) : (
       <Skeleton />
     );

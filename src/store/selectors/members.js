@@ -1,10 +1,7 @@
 import { createSelector } from "reselect";
 import { isActiveWithPermission } from "../../domain/permissions";
 import { isToDo } from "../../domain/tasks";
-import { selectRecords } from "./records";
-
-const selectMembersById = (state) => selectRecords(state).members;
-const selectTasksById = (state) => selectRecords(state).tasks;
+import { selectMembersById, selectTasksById } from "./records";
 
 /** A Map from user id to the number of that person's open, in-progress and rejected tasks. */
 export const selectToDoCountByUserId = createSelector([selectTasksById], (tasksById) => {
