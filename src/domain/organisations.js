@@ -1,0 +1,9 @@
+export const SECTORS = [
+  "healthcare",
+  "lab",
+  "education",
+  "manufacturing",
+  "IT",
+  "corporate",
+  "other",
+];

@@ -1,0 +1,108 @@
+import { z } from "zod";
+
+import * as limits from "./limits";
+import { SECTORS } from "./organisations";
+import { ROLES } from "./permissions";
+import { PRIORITIES } from "./tasks";
+
+export function createOptionalText(maxLength) {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, `Use ${maxLength.toLocaleString("en")} characters or fewer.`);
+}
+
+export function createRequiredText(emptyMessage, maxLength) {
+  return createOptionalText(maxLength).min(1, emptyMessage);
+}
+
+const email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .min(1, "Enter an email address.")
+  .pipe(z.email("Enter an email address like name@example.com."));
+
+const newPassword = z
+  .string()
+  .min(limits.MIN_PASSWORD_LENGTH, `Use at least ${limits.MIN_PASSWORD_LENGTH} characters.`)
+  .refine(
+    (password) => new TextEncoder().encode(password).length <= limits.MAX_PASSWORD_BYTES,
+    "That password is too long. Choose a shorter one.",
+  );
+
+const code = z
+  .string()
+  .trim()
+  .regex(/^\d{6}$/, "Enter the 6-digit code from the email.");
+
+const displayName = createRequiredText("Enter your name.", limits.MAX_NAME_LENGTH);
+
+export const emailSchema = z.object({ email });
+export const codeSchema = z.object({ code });
+export const profileSchema = z.object({ displayName });
+export const signUpSchema = z.object({ displayName, email, password: newPassword });
+export const signInSchema = z.object({
+  email,
+  password: z.string().min(1, "Enter your password."),
+});
+export const passwordResetSchema = z.object({ code, password: newPassword });
+
+export const organisationSchema = z.object({
+  name: createOptionalText(limits.MAX_NAME_LENGTH).min(2, "Enter a name of at least 2 characters."),
+  sector: z.enum(SECTORS, "Choose a sector."),
+  timeZone: z.string().optional(),
+});
+
+export const inviteSchema = z.object({ email, role: z.enum(ROLES, "Choose a role.") });
+
+export const standardSchema = z.object({
+  code: createRequiredText("Enter a short code.", limits.MAX_CODE_LENGTH),
+  title: createRequiredText("Enter a title.", limits.MAX_TITLE_LENGTH),
+  version: createOptionalText(limits.MAX_CODE_LENGTH),
+});
+
+export const chapterSchema = z.object({
+  code: createOptionalText(limits.MAX_CODE_LENGTH),
+  title: createRequiredText("Enter a title.", limits.MAX_TITLE_LENGTH),
+});
+
+export const requirementSchema = z.object({
+  code: createRequiredText("Enter a code.", limits.MAX_CODE_LENGTH),
+  text: createRequiredText("Enter what is required.", limits.MAX_TEXT_LENGTH),
+});
+
+export const notApplicableSchema = z.object({
+  notApplicableReason: createRequiredText("Say why it doesn't apply.", limits.MAX_TEXT_LENGTH),
+});
+
+export const commentSchema = z.object({
+  comment: createRequiredText("Write a comment first.", limits.MAX_TEXT_LENGTH),
+});
+
+export const taskSchema = z.object({
+  title: createOptionalText(limits.MAX_TASK_TITLE_LENGTH).min(
+    limits.MIN_TASK_TITLE_LENGTH,
+    `Enter a title of at least ${limits.MIN_TASK_TITLE_LENGTH} characters.`,
+  ),
+  description: createOptionalText(limits.MAX_TEXT_LENGTH),
+  requirementIds: z
+    .array(z.string())
+    .max(
+      limits.MAX_LINKED_REQUIREMENT_COUNT,
+      `Link ${limits.MAX_LINKED_REQUIREMENT_COUNT} requirements or fewer.`,
+    ),
+  assigneeId: z.string("Choose who does this.").min(1, "Choose who does this."),
+  dueDate: z.iso.date("Choose a due date."),
+  priority: z.enum(PRIORITIES),
+});
+
+/** The schema of a new task: only at creation must the due date not be in the past. */
+export function createTaskSchema(today) {
+  return taskSchema.extend({
+    dueDate: taskSchema.shape.dueDate.refine(
+      (dueDate) => dueDate >= today,
+      "Choose today or a later date.",
+    ),
+  });
+}

@@ -1,0 +1,65 @@
+import { MAX_EVIDENCE_BYTES, MAX_EVIDENCE_COUNT } from "../domain/limits";
+import { formatCount, formatFileSize } from "./format";
+
+export const MESSAGE_BY_ERROR_CODE = {
+  network_error: "This needs a connection. Check yours and try again.",
+  storage_full: "This phone has no space left to save that. Free some space and try again.",
+  storage_unreadable: "Tickmark couldn't read its saved work on this phone. Try again.",
+  file_missing: "The file is no longer on this phone. Remove it and add it again.",
+  no_viewer: "No app on this phone can open this kind of file.",
+
+  unauthenticated: "You've been signed out. Sign in again to carry on.",
+  invalid_credentials: "That email and password don't match.",
+  invalid_code: "That code is wrong or has expired. Check it, or ask for a new one.",
+  email_taken: "There's already an account with this email.",
+  email_unverified: "Confirm your email address first.",
+
+  not_a_member: "You no longer have access to this organisation.",
+  role_forbidden: "Your role or assignment doesn't allow this.",
+  already_member: "This person is already a member.",
+  already_invited: "This person already has an invite. You can resend it from Members.",
+  invite_expired: "This invite has expired. Ask for a new one.",
+  invite_email_mismatch: "This invite was sent to a different email address.",
+  last_owner: "An organisation needs an Owner. Make someone else an Owner first.",
+
+  reason_required: "Say why this requirement doesn't apply.",
+  due_date_in_past: "The due date is in the past.",
+  invalid_assignee: "This person can no longer be given tasks.",
+  assignee_locked: "The assignee can't change once a task is submitted.",
+  invalid_transition: "Someone else has already moved this task on.",
+  self_review: "Someone else has to review your own work.",
+  submission_changed: "This task has been submitted again. Review the new evidence.",
+  comment_required: "Add a comment to say what needs to change.",
+
+  evidence_required: "Add evidence first",
+  evidence_locked: "Evidence can't change once a task is submitted.",
+  evidence_limit_reached: `A task can hold up to ${MAX_EVIDENCE_COUNT} files.`,
+  file_too_large: `This file is over the ${formatFileSize(MAX_EVIDENCE_BYTES)} limit.`,
+  empty_file: "This file is empty.",
+  unsupported_file_type: "Only photos, PDFs and Word, Excel or PowerPoint files can be added.",
+
+  not_found: "This, or something it links to, has been deleted.",
+  id_conflict: "Part of this already exists or has been deleted by someone else.",
+  resync_required: "Your copy is out of date. Pull down to refresh.",
+  validation_failed: "Some of this wasn't accepted. Check it and try again.",
+  body_too_large: "This is too large to send. Try a smaller part.",
+  method_not_allowed: "This version of Tickmark is out of date. Update it and try again.",
+  rate_limited: "Too many tries. Wait a while and try again.",
+  unavailable: "The server is busy. Try again in a moment.",
+  internal_error: "Something went wrong on the server. Try again.",
+};
+
+function formatRetryDelay(seconds) {
+  const minutes = Math.ceil(seconds / 60);
+  return minutes < 60
+    ? formatCount(minutes, "minute")
+    : formatCount(Math.ceil(minutes / 60), "hour");
+}
+
+/** Returns the sentence that the user sees for an AppError, or for any other failure. */
+export function getErrorMessage(error) {
+  if (error.code === "rate_limited" && error.retryAfterSeconds) {
+    return `Too many tries. Try again in ${formatRetryDelay(error.retryAfterSeconds)}.`;
+  }
+  return MESSAGE_BY_ERROR_CODE[error.code] ?? "Something went wrong. Try again.";
+}

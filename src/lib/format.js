@@ -1,0 +1,64 @@
+import { format } from "date-fns/format";
+import { isSameDay } from "date-fns/isSameDay";
+import { isSameYear } from "date-fns/isSameYear";
+import { parseISO } from "date-fns/parseISO";
+
+import { countDaysBetween } from "../domain/dates";
+
+// A `date` is a calendar date (YYYY-MM-DD). parseISO reads it as local midnight, so it never shifts.
+
+export function formatPercent(percent) {
+  return percent === null ? "—" : `${percent}%`;
+}
+
+/** "1 task", "1,200 tasks". */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count.toLocaleString("en")} ${count === 1 ? singular : plural}`;
+}
+
+/** "8 Jan", with the year when it is not that of `today`. Accepts a date or an ISO instant. */
+export function formatDate(date, today) {
+  const parsed = parseISO(date);
+  const isThisYear = isSameYear(parsed, today ? parseISO(today) : Date.now());
+  return format(parsed, isThisYear ? "d MMM" : "d MMM yyyy");
+}
+
+/** "Thu 14 Jan 2027". */
+export function formatLongDate(date) {
+  return format(parseISO(date), "EEE d MMM yyyy");
+}
+
+/** "7 Jan, 16:10", in the device's time zone. */
+export function formatInstant(instant, today) {
+  return `${formatDate(instant, today)}, ${format(parseISO(instant), "HH:mm")}`;
+}
+
+/** "2 days overdue", "Due tomorrow", "Due Thu 14 Jan" or "Due 28 Jan", for an unfinished task. */
+export function formatDueDate(dueDate, today) {
+  const dayCount = countDaysBetween(today, dueDate);
+  if (dayCount < 0) return `${formatCount(-dayCount, "day")} overdue`;
+  if (dayCount === 0) return "Due today";
+  if (dayCount === 1) return "Due tomorrow";
+  if (dayCount < 7) return `Due ${format(parseISO(dueDate), "EEE d MMM")}`;
+  return `Due ${formatDate(dueDate, today)}`;
+}
+
+/** "Last synced 09:42", with the date when that was not today. */
+export function formatLastSynced(instant, now = Date.now()) {
+  const parsed = parseISO(instant);
+  const time = isSameDay(parsed, now) ? format(parsed, "HH:mm") : formatInstant(instant);
+  return `Last synced ${time}`;
+}
+
+export function formatFileSize(sizeBytes) {
+  const kilobytes = Math.ceil(sizeBytes / 1024);
+  if (kilobytes < 1024) return `${kilobytes} KB`;
+  return `${Number((kilobytes / 1024).toFixed(1))} MB`;
+}
+
+/** The first characters of the first and last words. */
+export function getInitials(displayName) {
+  const words = displayName.split(/\s+/).filter(Boolean);
+  const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
+  return outerWords.map((word) => Array.from(word)[0].toUpperCase()).join("");
+}

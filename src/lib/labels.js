@@ -1,0 +1,59 @@
+export const ROLE_LABELS = {
+  owner: "Owner",
+  consultant: "Consultant",
+  auditor: "Auditor",
+  member: "Member",
+};
+
+export const ROLE_DESCRIPTIONS = {
+  owner: "Does everything, and manages members and the organisation.",
+  consultant: "Edits standards and tasks, and reviews evidence. Also for quality managers.",
+  auditor: "Sees everything, and accepts or rejects evidence.",
+  member: "Completes their own tasks and adds evidence.",
+};
+
+export const SECTOR_LABELS = {
+  healthcare: "Healthcare",
+  lab: "Lab",
+  education: "Education",
+  manufacturing: "Manufacturing",
+  IT: "IT",
+  corporate: "Corporate",
+  other: "Other",
+};
+
+export const PRIORITY_LABELS = { low: "Low", med: "Medium", high: "High" };
+
+export const TASK_STATUS_LABELS = {
+  open: "Open",
+  in_progress: "In progress",
+  submitted: "Awaiting review",
+  accepted: "Accepted",
+  rejected: "Rejected",
+};
+
+export const REQUIREMENT_STATUS_LABELS = {
+  not_started: "Not started",
+  in_progress: "In progress",
+  compliant: "Compliant",
+  non_compliant: "Non-compliant",
+  not_applicable: "Not applicable",
+};
+
+export const FIELD_LABELS = {
+  name: "Name",
+  sector: "Sector",
+  timeZone: "Time zone",
+  code: "Code",
+  title: "Title",
+  version: "Version",
+  text: "Text",
+  chapterId: "Chapter",
+  applicable: "Applicable",
+  notApplicableReason: "Reason",
+  description: "Description",
+  requirementIds: "Requirements",
+  assigneeId: "Assignee",
+  dueDate: "Due date",
+  priority: "Priority",
+};
