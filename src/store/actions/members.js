@@ -1,0 +1,24 @@
+// Membership needs a connection, so these actions call the API and then pull the result.
+
+export function createMemberActions({ engine }) {
+  const { store, api } = engine;
+  const getOrgId = () => store.getState().orgId;
+
+  async function pullAfter(request) {
+    await request;
+    await engine.pull();
+  }
+
+  return {
+    inviteMember: (values) => pullAfter(api.invites.create(getOrgId(), values)),
+    resendInvite: (inviteId) => pullAfter(api.invites.resend(inviteId)),
+    revokeInvite: (inviteId) => pullAfter(api.invites.delete(inviteId)),
+    changeMemberRole: (userId, role) => pullAfter(api.members.update(getOrgId(), userId, { role })),
+    removeMember: (userId) => pullAfter(api.members.delete(getOrgId(), userId)),
+    async leaveOrganisation() {
+      const { orgId, userId } = store.getState();
+      await api.members.delete(orgId, userId);
+      await engine.dropOrganisation(orgId);
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import { MAX_TASK_BATCH_SIZE } from "../../domain/limits";
+import { filterRecords } from "../../domain/records";
+import { isToDo } from "../../domain/tasks";
+import { AppError } from "../../lib/AppError";
+import { splitIntoBatches } from "../../lib/arrays";
+import { countEvidence } from "../../sync/mutations/evidence";
+import { selectRecords } from "../selectors/records";
+
+export function createTaskActions({ services, engine, writer }) {
+  const getRecords = () => selectRecords(engine.store.getState());
+
+  const enqueueWithEvent = (type, payload) =>
+    writer.enqueue(type, { ...payload, eventId: services.createId() });
+
+  const startTask = (id) => enqueueWithEvent("transitionTask", { id, toStatus: "in_progress" });
+
+  async function createTask({ description = "", priority = "med", requirementIds = [], ...rest }) {
+    const id = services.createId();
+    await enqueueWithEvent("createTask", { ...rest, id, description, priority, requirementIds });
+    return id;
+  }
+
+  /** See enqueueUpdate for `original`. */
+  async function updateTask(id, values, original = writer.getRecord("tasks", id)) {
+    const payload = { id, eventId: services.createId() };
+    await writer.enqueueUpdate("updateTask", payload, values, original);
+  }
+
+  /** An open task is started first, but only if it can then be submitted. */
+  async function submitTask(id) {
+    if (writer.getRecord("tasks", id).status === "open") {
+      if (countEvidence(getRecords(), id) === 0) throw new AppError("evidence_required");
+      await startTask(id);
+    }
+    await enqueueWithEvent("transitionTask", { id, toStatus: "submitted" });
+  }
+
+  /** `submissionEventId` is that of the submission which the reviewer was shown. */
+  function reviewTask(id, { toStatus, comment, submissionEventId }) {
+    const payload = { id, toStatus, submissionEventId, comment: comment?.trim() || undefined };
+    return enqueueWithEvent("transitionTask", payload);
+  }
+
+  /** Moves every task that `fromUserId` still has to do. */
+  async function reassignTasks(fromUserId, toUserId) {
+    const tasks = filterRecords(
+      getRecords().tasks,
+      (task) => task.assigneeId === fromUserId && isToDo(task),
+    );
+    for (const batch of splitIntoBatches(tasks, MAX_TASK_BATCH_SIZE)) {
+      await writer.enqueue("reassignTasks", {
+        taskIds: batch.map(({ id }) => id),
+        assigneeId: toUserId,
+        baseAssigneeId: fromUserId,
+      });
+    }
+  }
+
+  return {
+    createTask,
+    updateTask,
+    deleteTask: (id) => writer.enqueue("deleteTask", { id }),
+    startTask,
+    submitTask,
+    reviewTask,
+    reassignTasks,
+    addComment: (id, comment) => enqueueWithEvent("addComment", { id, comment }),
+  };
+}

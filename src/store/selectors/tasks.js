@@ -1,0 +1,39 @@
+import { createSelector } from "reselect";
+
+import { filterRecords } from "../../domain/records";
+import { canReviewTask, compareByDueDate, isOverdue, isToDo } from "../../domain/tasks";
+import { selectActor } from "./organisations";
+import { selectTasksById, selectToday, selectUserId } from "./records";
+
+// Every task list is sorted by due date.
+
+const listTasks = (tasksById, predicate) =>
+  filterRecords(tasksById, predicate).sort(compareByDueDate);
+
+export const selectAllTasks = createSelector([selectTasksById], (tasksById) =>
+  listTasks(tasksById, () => true),
+);
+
+export const selectMyTasks = createSelector([selectTasksById, selectUserId], (tasksById, userId) =>
+  listTasks(tasksById, ({ assigneeId }) => assigneeId === userId),
+);
+
+export const selectTasksToReview = createSelector(
+  [selectTasksById, selectActor],
+  (tasksById, actor) =>
+    listTasks(tasksById, (task) => task.status === "submitted" && canReviewTask(actor, task)),
+);
+
+export const selectOverdueTasks = createSelector(
+  [selectTasksById, selectToday],
+  (tasksById, today) => listTasks(tasksById, (task) => isOverdue(task, today)),
+);
+
+/** What needs the user now: their reviews, and their tasks that are rejected or due by today. */
+export const selectTaskBadgeCount = createSelector(
+  [selectMyTasks, selectTasksToReview, selectToday],
+  (myTasks, tasksToReview, today) =>
+    tasksToReview.length +
+    myTasks.filter((task) => task.status === "rejected" || (isToDo(task) && task.dueDate <= today))
+      .length,
+);

@@ -1,0 +1,37 @@
+import { createSyncEngine } from "../sync/engine";
+import { createEvidenceActions } from "./actions/evidence";
+import { createMemberActions } from "./actions/members";
+import { createMutationWriter } from "./actions/mutationWriter";
+import { createOrganisationActions } from "./actions/organisations";
+import { createStandardActions } from "./actions/standards";
+import { createSyncActions } from "./actions/sync";
+import { createTaskActions } from "./actions/tasks";
+
+/** The store and the actions of one signed-in user. */
+export function createSession({ services, token, userId, onUnauthenticated }) {
+  const getToken = () => token;
+  const engine = createSyncEngine({ services, userId, getToken, onUnauthenticated });
+  const context = { services, engine, writer: createMutationWriter(engine) };
+  const { recoverCapturedPhotos, ...evidenceActions } = createEvidenceActions(context);
+
+  return {
+    userId,
+    getToken,
+    store: engine.store,
+    api: engine.api,
+    async start() {
+      await engine.start();
+      recoverCapturedPhotos();
+    },
+    stop: engine.stop,
+    clearCache: engine.clearCache,
+    actions: {
+      ...createSyncActions(context),
+      ...createOrganisationActions(context),
+      ...createMemberActions(context),
+      ...createStandardActions(context),
+      ...createTaskActions(context),
+      ...evidenceActions,
+    },
+  };
+}

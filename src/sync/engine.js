@@ -1,0 +1,158 @@
+import { createStore } from "zustand/vanilla";
+
+import { createApi } from "../lib/api";
+import { createSerialRunner, ignoreFailure } from "../lib/async";
+import { getErrorMessage } from "../lib/errorMessages";
+import { createCacheCleaner } from "./cacheCleaner";
+import { createClock } from "./clock";
+import { createEvidenceFiles } from "./evidenceFiles";
+import { isFailed } from "./mutationOrder";
+import { createMutationQueue } from "./mutationQueue";
+import { describeMutation } from "./mutations";
+import { createMutationSender } from "./mutationSender";
+import { createOrganisationList } from "./organisationList";
+import { openReplica } from "./replica";
+import { createInitialState, EMPTY_REPLICA } from "./state";
+
+/**
+ * Wires synchronisation together for one signed-in user. Each sign-in gets a new engine with its
+ * own store and token, so nothing that is in flight can reach another account.
+ */
+export function createSyncEngine({ services, userId, getToken, onUnauthenticated }) {
+  const store = createStore(() => createInitialState(userId));
+  const controller = new AbortController();
+  const { signal } = controller;
+  const api = createApi({ services, getToken, signal, onOutcome: handleRequestOutcome });
+  const context = { store, api, services, userId, signal, runCacheJob: createSerialRunner() };
+
+  const clock = createClock(context);
+  const evidenceFiles = createEvidenceFiles(context);
+  const queue = createMutationQueue({ ...context, evidenceFiles });
+  const sender = createMutationSender({ ...context, queue, evidenceFiles, onSettled });
+  const cacheCleaner = createCacheCleaner({ ...context, queue, evidenceFiles });
+  const organisationList = createOrganisationList({
+    ...context,
+    onOmitted: handleAccessLost,
+    onRoleChanged,
+  });
+
+  let replica = null;
+  let subscriptions = [];
+
+  const isOpen = (orgId) => store.getState().orgId === orgId;
+
+  function addNotice(message) {
+    store.setState(({ notices }) => ({
+      notices: [...notices, { id: services.createId(), message }],
+    }));
+  }
+
+  function handleRequestOutcome(error) {
+    const isServerReachable = error?.code !== "network_error";
+    if (isServerReachable !== store.getState().isServerReachable) {
+      store.setState({ isServerReachable });
+    }
+    if (error?.code === "unauthenticated") onUnauthenticated();
+    if (error?.code === "not_a_member") handleAccessLost(error.orgId);
+  }
+
+  function onSettled(mutation) {
+    if (isOpen(mutation.orgId)) replica?.requestPull();
+    else if (isOpen(null)) organisationList.refresh();
+    if (isFailed(mutation)) {
+      const reason = getErrorMessage({ code: mutation.status.errorCode });
+      addNotice(`Not saved: ${describeMutation(mutation).title}. ${reason}`);
+    }
+  }
+
+  function onRoleChanged(orgId) {
+    if (isOpen(orgId)) replica?.requestPull();
+    else cacheCleaner.clearOrganisation(orgId);
+  }
+
+  function handleAccessLost(orgId) {
+    const organisation = organisationList.find(orgId);
+    if (organisation) addNotice(`You no longer have access to ${organisation.name}.`);
+    dropOrganisation(orgId);
+  }
+
+  function dropOrganisation(orgId) {
+    if (isOpen(orgId)) setOpenOrganisation(null);
+    organisationList.remove(orgId);
+    return cacheCleaner.revokeOrganisation(orgId);
+  }
+
+  /** Opens `orgId` in place of the open organisation. Null opens none. */
+  function setOpenOrganisation(orgId) {
+    replica?.close();
+    replica = null;
+    store.setState({ orgId, replica: EMPTY_REPLICA });
+    if (orgId === null || signal.aborted) return;
+    replica = openReplica(orgId, { ...context, queue, sender, clock, evidenceFiles });
+    replica.startListening();
+    replica.requestPull();
+  }
+
+  /** Sends and pulls at once. Never rejects. */
+  async function syncNow() {
+    await ignoreFailure(queue.load());
+    sender.resume();
+    await Promise.all([organisationList.refresh(), replica?.requestPull()]);
+  }
+
+  function reconnect() {
+    clock.updateToday();
+    replica?.startListening();
+    syncNow();
+  }
+
+  function handleConnectivityChange(isConnected) {
+    if (isConnected === store.getState().isConnected) return;
+    store.setState({ isConnected });
+    if (isConnected) reconnect();
+  }
+
+  function handleAppStateChange(isForeground) {
+    if (isForeground) reconnect();
+    else replica?.stopListening();
+  }
+
+  /** Resolves when the first screen can be chosen; the network is not awaited. */
+  async function start() {
+    await organisationList.loadCache();
+    clock.updateToday();
+    subscriptions = [
+      services.connectivity.subscribe(handleConnectivityChange),
+      services.appState.subscribe(handleAppStateChange),
+    ];
+    setOpenOrganisation(store.getState().orgId);
+    await ignoreFailure(queue.load());
+    organisationList.refresh();
+  }
+
+  function stop() {
+    controller.abort();
+    replica?.close();
+    replica = null;
+    subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
+  }
+
+  return {
+    store,
+    api,
+    clock,
+    queue,
+    sender,
+    evidenceFiles,
+    organisationList,
+    start,
+    stop,
+    syncNow,
+    addNotice,
+    setOpenOrganisation,
+    dropOrganisation,
+    clearCache: cacheCleaner.clearAccount,
+    /** Resolves when a pull that began after the call has ended. Never rejects. */
+    pull: async () => replica?.requestPull(),
+  };
+}

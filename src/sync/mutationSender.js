@@ -1,0 +1,109 @@
+import { ignoreFailure } from "../lib/async";
+import { createBackoff } from "./backoff";
+import { findSendableMutation } from "./mutationOrder";
+import { QUEUED_STATUS } from "./mutationQueue";
+import { MUTATION_DEFINITIONS } from "./mutations";
+
+const MAX_SERVER_ERROR_COUNT = 5;
+
+/** A refusal is final. Every other failure may pass, so the mutation is sent again. */
+function isRefusal({ code, status }) {
+  if (code === "file_missing") return true;
+  return status >= 400 && status < 500 && status !== 401 && status !== 429;
+}
+
+function getStatusAfterError(status, error) {
+  const serverErrorCount = status.serverErrorCount + (error.status === 500 ? 1 : 0);
+  return isRefusal(error) || serverErrorCount >= MAX_SERVER_ERROR_COUNT
+    ? { state: "failed", serverErrorCount, errorCode: error.code }
+    : { state: "queued", serverErrorCount, errorCode: null };
+}
+
+/**
+ * Sends the queue in two lanes, one for uploads and one for other requests, each with one request
+ * in flight, so that a slow upload holds up only its own task.
+ */
+export function createMutationSender({ store, api, queue, evidenceFiles, signal, onSettled }) {
+  async function sendMutation(mutation, requestSignal) {
+    const definition = MUTATION_DEFINITIONS[mutation.type];
+    const options = {
+      orgId: mutation.orgId,
+      idempotencyKey: mutation.id,
+      clientTime: mutation.clientTime,
+      signal: requestSignal,
+    };
+    if (definition.isUpload) {
+      store.setState({ uploadProgress: 0 });
+      options.file = await evidenceFiles.createUploadPart(mutation);
+      options.onProgress = (uploadProgress) => store.setState({ uploadProgress });
+    }
+    try {
+      await definition.send(api, mutation.payload, options);
+    } catch (error) {
+      if (!(definition.isDeletion && error.code === "not_found")) throw error;
+    }
+    if (definition.isUpload) await ignoreFailure(evidenceFiles.cacheUploaded(mutation));
+  }
+
+  function createLane(isUploadLane) {
+    const backoff = createBackoff(advance);
+    let active = null;
+
+    async function send(mutation) {
+      const controller = new AbortController();
+      active = { id: mutation.id, controller };
+      queue.setStatus(mutation.id, { ...mutation.status, state: "sending" });
+
+      const error = await sendMutation(mutation, controller.signal).catch((failure) => failure);
+      if (signal.aborted) return;
+      if (!controller.signal.aborted) recordOutcome(mutation, error);
+      active = null;
+      advance();
+    }
+
+    function recordOutcome(mutation, error) {
+      const status = error
+        ? getStatusAfterError(mutation.status, error)
+        : { ...QUEUED_STATUS, state: "acknowledged" };
+      queue.setStatus(mutation.id, status);
+      if (status.state === "queued") {
+        backoff.schedule(error);
+      } else {
+        backoff.reset();
+        onSettled({ ...mutation, status });
+      }
+    }
+
+    function advance() {
+      const { mutations, isConnected } = store.getState();
+      if (active) {
+        // The request is cancelled if its mutation was discarded, or failed with its organisation.
+        const state = mutations.find(({ id }) => id === active.id)?.status.state;
+        if (!state || state === "failed") active.controller.abort();
+        return;
+      }
+      if (signal.aborted || !isConnected || backoff.isWaiting()) return;
+      const mutation = findSendableMutation(mutations, isUploadLane);
+      if (mutation) send(mutation);
+    }
+
+    return { advance, backoff };
+  }
+
+  const lanes = [createLane(true), createLane(false)];
+  const resetBackoffs = () => lanes.forEach((lane) => lane.backoff.reset());
+  const advanceLanes = () => lanes.forEach((lane) => lane.advance());
+
+  store.subscribe((state, previousState) => {
+    if (state.mutations !== previousState.mutations) advanceLanes();
+  });
+  signal.addEventListener("abort", resetBackoffs);
+
+  return {
+    /** Sends at once, without waiting for a backoff to end. */
+    resume() {
+      resetBackoffs();
+      advanceLanes();
+    },
+  };
+}

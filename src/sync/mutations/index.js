@@ -1,0 +1,55 @@
+import { createDraft } from "../../domain/records";
+import { chapterMutations } from "./chapters";
+import { evidenceMutations } from "./evidence";
+import { organisationMutations } from "./organisations";
+import { requirementMutations } from "./requirements";
+import { standardMutations } from "./standards";
+import { taskMutations } from "./tasks";
+
+/**
+ * One kind of change that works offline. Type names and payloads are stored in the queue, so
+ * changing either needs a new queue format version.
+ *
+ * @typedef {object} MutationDefinition
+ * @property {(records, payload, context) => string | null} getError
+ *   The error code that the server would answer. `context` is {actor, orgId, today}.
+ * @property {(records, payload) => object} getMetadata
+ *   `subjectName`, shown to the user; `scopeIds`, the tasks or standards whose mutations are sent
+ *   in order; optional `createdIds` and `usedIds`, for ordering across scopes.
+ * @property {(draft, payload, mutation) => void} apply
+ *   The local effect. Does nothing if it is already applied or its target is gone.
+ * @property {(api, payload, options) => Promise} send `options` are RequestOptions and `orgId`.
+ * @property {(payload) => {action: string, details?: string[]}} describe
+ *   The change and the text that was typed, in the user's words.
+ * @property {boolean} [isUpload] Sent in the upload lane, with `options.file`.
+ * @property {boolean} [isDeletion] A `not_found` answer counts as success.
+ */
+
+/** @type {Record<string, MutationDefinition>} */
+export const MUTATION_DEFINITIONS = {
+  ...organisationMutations,
+  ...standardMutations,
+  ...chapterMutations,
+  ...requirementMutations,
+  ...taskMutations,
+  ...evidenceMutations,
+};
+
+export function applyMutations(records, mutations) {
+  if (mutations.length === 0) return records;
+  const draft = createDraft(records);
+  for (const mutation of mutations) {
+    MUTATION_DEFINITIONS[mutation.type].apply(draft, mutation.payload, mutation);
+  }
+  return draft.records;
+}
+
+export function isUpload(mutation) {
+  return MUTATION_DEFINITIONS[mutation.type].isUpload === true;
+}
+
+/** Returns {title, details} in the user's words. */
+export function describeMutation({ type, payload, subjectName }) {
+  const { action, details = [] } = MUTATION_DEFINITIONS[type].describe(payload);
+  return { title: `${action} “${subjectName}”`, details: details.filter(Boolean) };
+}

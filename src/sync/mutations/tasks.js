@@ -1,0 +1,174 @@
+import { getPermissionError, isActiveWithPermission } from "../../domain/permissions";
+import { filterRecords } from "../../domain/records";
+import {
+  canCommentOnTask,
+  getTransitionError,
+  isLocked,
+  isReviewStatus,
+  isTransitionAllowed,
+} from "../../domain/tasks";
+import { formatCount } from "../../lib/format";
+import { createRecordGuard, describeChanges, getNotFoundError } from "./common";
+import { countEvidence } from "./evidence";
+import { addTaskEvent, getTargetTask } from "./taskEvents";
+
+const ACTION_BY_TO_STATUS = {
+  in_progress: "Start",
+  submitted: "Submit",
+  accepted: "Accept",
+  rejected: "Reject",
+};
+
+const getEditError = createRecordGuard("edit_tasks", "tasks");
+
+function getReferenceError(records, { assigneeId, requirementIds = [] }) {
+  if (assigneeId && !isActiveWithPermission(records.members.get(assigneeId), "be_assignee")) {
+    return "invalid_assignee";
+  }
+  return getNotFoundError(records.requirements, requirementIds);
+}
+
+function getTaskMetadata(records, { id, changes }) {
+  return {
+    subjectName: records.tasks.get(id).title,
+    scopeIds: [id],
+    usedIds: changes?.requirementIds,
+  };
+}
+
+export const taskMutations = {
+  createTask: {
+    getError: (records, payload, { actor, today }) =>
+      getPermissionError(actor.role, "edit_tasks") ??
+      getReferenceError(records, payload) ??
+      (payload.dueDate < today ? "due_date_in_past" : null),
+    getMetadata: (records, { id, title, requirementIds }) => ({
+      subjectName: title,
+      scopeIds: [id],
+      createdIds: [id],
+      usedIds: requirementIds,
+    }),
+    apply(draft, { eventId, ...values }, mutation) {
+      draft.insert("tasks", {
+        ...values,
+        orgId: mutation.orgId,
+        status: "open",
+        submissionEventId: null,
+        submittedBy: null,
+        createdBy: mutation.userId,
+        createdAt: mutation.clientTime,
+        updatedAt: mutation.clientTime,
+      });
+      addTaskEvent(draft, mutation, { id: eventId, taskId: values.id, eventType: "created" });
+    },
+    send: (api, payload, options) => api.tasks.create(options.orgId, payload, options),
+    describe: ({ description, dueDate }) => ({
+      action: "Create task",
+      details: [description, ...describeChanges({ dueDate })],
+    }),
+  },
+
+  updateTask: {
+    getError: (records, payload, context) =>
+      getEditError(records, payload, context) ??
+      (payload.changes.assigneeId && isLocked(records.tasks.get(payload.id))
+        ? "assignee_locked"
+        : getReferenceError(records, payload.changes)),
+    getMetadata: getTaskMetadata,
+    apply(draft, { id, eventId, changes }, mutation) {
+      const task = getTargetTask(draft, id, eventId);
+      if (!task) return;
+      draft.update("tasks", id, changes);
+      addTaskEvent(draft, mutation, {
+        id: eventId,
+        taskId: id,
+        eventType: "fields_changed",
+        changes: Object.entries(changes).map(([field, newValue]) => ({
+          field,
+          oldValue: task[field],
+          newValue,
+        })),
+      });
+    },
+    send: (api, { id, eventId, changes, baseValues }, options) =>
+      api.tasks.update(id, { ...changes, eventId, baseValues }, options),
+    describe: ({ changes }) => ({ action: "Edit task", details: describeChanges(changes) }),
+  },
+
+  deleteTask: {
+    isDeletion: true,
+    getError: getEditError,
+    getMetadata: getTaskMetadata,
+    apply(draft, { id }) {
+      draft.removeWhere("evidence", ({ taskId }) => taskId === id);
+      draft.removeWhere("taskEvents", ({ taskId }) => taskId === id);
+      draft.remove("tasks", id);
+    },
+    send: (api, { id }, options) => api.tasks.delete(id, options),
+    describe: () => ({ action: "Delete task" }),
+  },
+
+  reassignTasks: {
+    getError: (records, payload, { actor }) =>
+      getPermissionError(actor.role, "edit_tasks") ?? getReferenceError(records, payload),
+    getMetadata: (records, { taskIds, assigneeId }) => ({
+      subjectName: records.members.get(assigneeId).displayName,
+      scopeIds: taskIds,
+    }),
+    apply(draft, { taskIds, assigneeId }) {
+      const ids = new Set(taskIds);
+      filterRecords(draft.records.tasks, (task) => ids.has(task.id) && !isLocked(task)).forEach(
+        (task) => draft.update("tasks", task.id, { assigneeId }),
+      );
+    },
+    send: (api, payload, options) => api.tasks.reassign(options.orgId, payload, options),
+    describe: ({ taskIds }) => ({ action: `Reassign ${formatCount(taskIds.length, "task")} to` }),
+  },
+
+  transitionTask: {
+    getError: (records, { id, ...transition }, { actor }) =>
+      getNotFoundError(records.tasks, [id]) ??
+      getTransitionError({
+        ...transition,
+        actor,
+        task: records.tasks.get(id),
+        evidenceCount: countEvidence(records, id),
+      }),
+    getMetadata: getTaskMetadata,
+    apply(draft, { id, eventId, toStatus, comment, submissionEventId }, mutation) {
+      const task = getTargetTask(draft, id, eventId);
+      if (!task || !isTransitionAllowed(task.status, toStatus)) return;
+      if (isReviewStatus(toStatus) && submissionEventId !== task.submissionEventId) return;
+      draft.update("tasks", id, { status: toStatus });
+      if (toStatus === "submitted") {
+        draft.update("tasks", id, { submissionEventId: eventId, submittedBy: mutation.userId });
+      }
+      addTaskEvent(draft, mutation, {
+        id: eventId,
+        taskId: id,
+        eventType: "transition",
+        fromStatus: task.status,
+        toStatus,
+        comment: comment ?? null,
+      });
+    },
+    send: (api, { id, ...body }, options) => api.tasks.transition(id, body, options),
+    describe: ({ toStatus, comment }) => ({
+      action: ACTION_BY_TO_STATUS[toStatus],
+      details: [comment],
+    }),
+  },
+
+  addComment: {
+    getError: (records, { id }, { actor }) =>
+      getNotFoundError(records.tasks, [id]) ??
+      (canCommentOnTask(actor, records.tasks.get(id)) ? null : "role_forbidden"),
+    getMetadata: getTaskMetadata,
+    apply(draft, { id, eventId, comment }, mutation) {
+      if (!getTargetTask(draft, id, eventId)) return;
+      addTaskEvent(draft, mutation, { id: eventId, taskId: id, eventType: "comment", comment });
+    },
+    send: (api, { id, ...body }, options) => api.tasks.addComment(id, body, options),
+    describe: ({ comment }) => ({ action: "Comment on", details: [comment] }),
+  },
+};

@@ -1,0 +1,33 @@
+import { EMPTY_RECORDS } from "../domain/records";
+
+/** The server's records of the open organisation, without queued mutations. */
+export const EMPTY_REPLICA = {
+  isLoaded: false,
+  records: EMPTY_RECORDS,
+  lastSyncedAt: null,
+  utcOffsetMinutes: null,
+  // Until `isLoaded`: how far the first pull is, why it failed, and the server's own figures.
+  progress: null,
+  error: null,
+  serverDashboard: null,
+};
+
+export function createInitialState(userId) {
+  return {
+    userId,
+    isConnected: true,
+    isServerReachable: true,
+    clockOffsetMs: 0,
+    // The date in the open organisation's time zone.
+    today: null,
+    organisations: null,
+    organisationsError: null,
+    receivedInvites: [],
+    orgId: null,
+    replica: EMPTY_REPLICA,
+    mutations: [],
+    // The fraction sent of the one upload in flight.
+    uploadProgress: 0,
+    notices: [],
+  };
+}
