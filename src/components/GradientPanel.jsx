@@ -14,7 +14,7 @@ export default function GradientPanel({ style, children }) {
       <View style={StyleSheet.absoluteFill} aria-hidden>
         <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
           <Defs>
-            <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
+            <LinearGradient id={gradientId} x1="0" y1="0" x2="1.15" y2="0.4">
               <Stop offset="0" stopColor={colors.navy} />
               <Stop offset="1" stopColor={colors.forest} />
             </LinearGradient>

@@ -1,10 +1,9 @@
 import { emailSchema } from "../../domain/validation";
 import { useAuthActions } from "../../store/hooks";
-import { colors } from "../../styles/theme";
-import AppText from "../AppText";
 import EmailField from "../forms/EmailField";
 import FormScreen from "../forms/FormScreen";
 import { useSchemaForm } from "../hooks/useSchemaForm";
+import StepIntro from "./StepIntro";
 
 /** The first step of a flow by emailed code. It sends the code, then calls `onSent(email)`. */
 export default function CodeRequestForm({ title, message, defaultEmail, onSent }) {
@@ -25,7 +24,7 @@ export default function CodeRequestForm({ title, message, defaultEmail, onSent }
       onSubmit={sendCode}
       onSaved={onSent}
     >
-      <AppText color={colors.labelText}>{message}</AppText>
+      <StepIntro icon="email-fast-outline" title="Get a code by email" message={message} />
       <EmailField control={form.control} autoFocus={defaultEmail === ""} />
     </FormScreen>
   );

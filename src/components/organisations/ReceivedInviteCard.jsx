@@ -3,6 +3,7 @@ import { ROLE_LABELS } from "../../lib/labels";
 import { useActions, useSessionState } from "../../store/hooks";
 import { styles } from "../../styles/components/organisations/ReceivedInviteCard.styles";
 import { colors } from "../../styles/theme";
+import AppText from "../AppText";
 import Button from "../Button";
 import ButtonRow from "../ButtonRow";
 import Card from "../Card";
@@ -28,9 +29,13 @@ export default function ReceivedInviteCard({ invite }) {
       <RowContent
         leading={<IconTile icon="email-open-outline" tone="accent" style={styles.icon} />}
         title={organisationName}
-        subtitle={`${invitedByName} invited you as ${ROLE_LABELS[role].toLowerCase()} · ${expiry.text}`}
+        subtitle={`Invited as ${ROLE_LABELS[role].toLowerCase()} · ${expiry.text}`}
         subtitleColor={colors.labelText}
-      />
+      >
+        <AppText variant="secondary" color={colors.labelText}>
+          From {invitedByName}
+        </AppText>
+      </RowContent>
       <ButtonRow>
         <Button
           variant="secondary"

@@ -16,7 +16,7 @@ export default function CodeSignIn({ route }) {
     return (
       <CodeRequestForm
         title={TITLE}
-        message="We'll email you a 6-digit code, so you don't need a password."
+        message="It signs you in without a password."
         defaultEmail={email}
         onSent={markCodeSent}
       />

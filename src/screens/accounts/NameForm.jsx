@@ -1,11 +1,9 @@
 import NameField from "../../components/accounts/NameField";
-import AppText from "../../components/AppText";
+import StepIntro from "../../components/accounts/StepIntro";
 import Button from "../../components/Button";
-import Card from "../../components/Card";
 import FormScreen from "../../components/forms/FormScreen";
 import { useAsyncAction } from "../../components/hooks/useAsyncAction";
 import { useSchemaForm } from "../../components/hooks/useSchemaForm";
-import RowContent from "../../components/RowContent";
 import { profileSchema } from "../../domain/validation";
 import { useAuthActions, useAuthState } from "../../store/hooks";
 
@@ -24,19 +22,18 @@ export default function NameForm() {
       submitLabel="Continue"
       onSubmit={updateProfile}
     >
-      <AppText role="heading" variant="title">
-        What should we call you?
-      </AppText>
+      <StepIntro
+        icon="account-outline"
+        title="What should we call you?"
+        message={`We've created an account for ${email}.`}
+      />
       <NameField control={form.control} autoFocus />
-      <Card>
-        <RowContent
-          title="New account"
-          subtitle={email}
-          trailing={
-            <Button variant="link" label="Sign out" isBusy={isSigningOut} onPress={runSignOut} />
-          }
-        />
-      </Card>
+      <Button
+        variant="link"
+        label="Use another account"
+        isBusy={isSigningOut}
+        onPress={runSignOut}
+      />
     </FormScreen>
   );
 }

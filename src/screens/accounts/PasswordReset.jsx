@@ -18,7 +18,7 @@ export default function PasswordReset({ route }) {
     return (
       <CodeRequestForm
         title={TITLE}
-        message="We'll email you a 6-digit code. Enter it here to choose a new password."
+        message="It lets you choose a new password."
         defaultEmail={email}
         onSent={markCodeSent}
       />

@@ -4,7 +4,6 @@ import { colors, mixins, radii, sizes, spacing } from "../theme";
 export const styles = StyleSheet.create({
   toast: {
     ...mixins.row,
-    ...mixins.floating,
     gap: spacing.sm,
     maxWidth: "90%",
     minHeight: sizes.control,

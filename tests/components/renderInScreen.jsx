@@ -1,0 +1,38 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { render, screen } from "@testing-library/react-native";
+import { Text } from "react-native";
+import { PaperProvider } from "react-native-paper";
+
+import ToastHost from "../../src/components/ToastHost";
+import StoreProvider from "../../src/store/StoreProvider";
+
+const Stack = createNativeStackNavigator();
+
+const SIGNED_OUT_SERVICES = {
+  storage: { getItem: async () => null },
+  tokenStorage: { getToken: async () => null },
+};
+
+function PreviousScreen() {
+  return <Text>Previous screen</Text>;
+}
+
+/** Renders `element`, signed out, as a screen on top of one that shows "Previous screen". */
+export async function renderInScreen(element) {
+  render(
+    <ToastHost>
+      <StoreProvider services={SIGNED_OUT_SERVICES}>
+        <NavigationContainer initialState={{ routes: [{ name: "Previous" }, { name: "Subject" }] }}>
+          <PaperProvider>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="Previous" component={PreviousScreen} />
+              <Stack.Screen name="Subject">{() => element}</Stack.Screen>
+            </Stack.Navigator>
+          </PaperProvider>
+        </NavigationContainer>
+      </StoreProvider>
+    </ToastHost>,
+  );
+  await screen.findByText("Previous screen", { includeHiddenElements: true });
+}
