@@ -1,4 +1,4 @@
-export const TOKEN_KEY = "sessionToken";
+const TOKEN_KEY = "sessionToken";
 
 export const tokenStorage = {
   getToken: async () => localStorage.getItem(TOKEN_KEY),

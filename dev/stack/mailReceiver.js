@@ -8,8 +8,8 @@ const MESSAGE_TIMEOUT_MS = 20_000;
 
 async function parseMessage(stream, envelope) {
   const { subject = "", text = "" } = await PostalMime.parse(await buffer(stream));
-  const code = /\bcode\b/i.test(subject) ? `${subject}\n${text}`.match(/\b\d{6}\b/)?.[0] : null;
-  return { to: envelope.rcptTo[0].address.toLowerCase(), subject, text, code: code ?? null };
+  const code = subject.match(/^\d{6}\b/)?.[0] ?? null;
+  return { to: envelope.rcptTo[0].address.toLowerCase(), subject, text, code };
 }
 
 /** An SMTP server on a free loopback port. A message is `{to, subject, text, code}`. */

@@ -22,3 +22,10 @@ export async function pickFiles(button, files) {
 export function setCameraPermission(page, isGranted) {
   return page.context().grantPermissions(isGranted ? ["camera"] : []);
 }
+
+export async function signIn(page, { email, password }) {
+  await page.getByLabel("Email", { exact: true }).fill(email);
+  await page.getByLabel("Password", { exact: true }).fill(password);
+  await page.getByRole("button", { name: "Sign in", exact: true }).click();
+  await page.getByRole("heading", { name: "Organisations" }).waitFor();
+}

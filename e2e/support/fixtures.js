@@ -1,9 +1,8 @@
 import { test as baseTest, expect } from "@playwright/test";
 
-import { TOKEN_KEY } from "../../dev/browser/tokenStorage";
 import { addMember, createAccount, createOrganisation } from "../../dev/stack/apiSetup";
 import { startTestStack } from "../../dev/stack/testStack";
-import { installApp } from "./device";
+import { installApp, signIn } from "./device";
 import { startStaticServer } from "./staticServer";
 
 const STACK_TIMEOUT_MS = 120_000;
@@ -38,16 +37,16 @@ export const test = baseTest.extend({
     const uncaughtErrors = [];
 
     await use(async (account) => {
-      const localStorage = account ? [{ name: TOKEN_KEY, value: account.token }] : [];
-      const context = await browser.newContext({
-        storageState: { cookies: [], origins: [{ origin: appOrigin, localStorage }] },
-      });
+      const context = await browser.newContext();
       contexts.push(context);
       await installApp(context, appOrigin);
 
       const page = await context.newPage();
       page.on("pageerror", (error) => uncaughtErrors.push(error));
       await page.goto(`${appOrigin}/?apiPort=${new URL(stack.apiBaseUrl).port}`);
+      if (account) {
+        await signIn(page, account);
+      }
       return page;
     });
 

@@ -1,0 +1,51 @@
+import { HOSPITAL } from "../../dev/demo/hospital";
+import { loadDemoData } from "../../dev/demo/loadDemoData";
+import { DEMO_PASSWORD, PEOPLE } from "../../dev/demo/people";
+import { createRequester } from "../../dev/stack/apiSetup";
+import { startTestStack } from "../../dev/stack/testStack";
+
+let stack;
+
+async function getAs({ email }, path) {
+  const { token } = await createRequester(stack.apiBaseUrl)("POST", "/auth/login", {
+    email,
+    password: DEMO_PASSWORD,
+  });
+  return createRequester(stack.apiBaseUrl, token)("GET", path);
+}
+
+beforeAll(async () => {
+  stack = await startTestStack();
+  await loadDemoData(stack);
+});
+
+afterAll(() => stack.stop());
+
+test.each(["owner", "auditor", "member"])("the %s login has that role", async (role) => {
+  expect(await getAs(PEOPLE[role], "/orgs")).toMatchObject([{ name: HOSPITAL.name, role }]);
+});
+
+test("the consultant belongs to both organisations", async () => {
+  expect(await getAs(PEOPLE.consultant, "/orgs")).toMatchObject([
+    { name: "City Lab", role: "consultant" },
+    { name: HOSPITAL.name, role: "consultant" },
+  ]);
+});
+
+test("the owner has a pending invite", async () => {
+  expect(await getAs(PEOPLE.owner, "/invites")).toMatchObject([{ organisationName: "City Lab" }]);
+});
+
+test("the hospital has tasks in every status", async () => {
+  const [hospital] = await getAs(PEOPLE.owner, "/orgs");
+  const tasks = await getAs(PEOPLE.owner, `/orgs/${hospital.id}/tasks`);
+  expect(new Set(tasks.map((task) => task.status))).toEqual(
+    new Set(["open", "in_progress", "submitted", "accepted", "rejected"]),
+  );
+});
+
+test("a second load changes nothing", async () => {
+  const organisations = await getAs(PEOPLE.consultant, "/orgs");
+  await loadDemoData(stack);
+  expect(await getAs(PEOPLE.consultant, "/orgs")).toEqual(organisations);
+});
