@@ -3,7 +3,7 @@ import { createSelector } from "reselect";
 import { filterRecords } from "../../domain/records";
 import { canReviewTask, compareByDueDate, isOverdue, isToDo } from "../../domain/tasks";
 import { selectActor } from "./organisations";
-import { selectTasksById, selectToday, selectUserId } from "./records";
+import { selectMembersById, selectTasksById, selectToday, selectUserId } from "./records";
 
 // Every task list is sorted by due date.
 
@@ -37,3 +37,7 @@ export const selectTaskBadgeCount = createSelector(
     myTasks.filter((task) => task.status === "rejected" || (isToDo(task) && task.dueDate <= today))
       .length,
 );
+
+/** A removed person keeps their member record, so their name stays in history. */
+export const selectDisplayName = (state, userId) =>
+  selectMembersById(state).get(userId)?.displayName || "Someone";

@@ -1,0 +1,84 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { View } from "react-native";
+import { isOverdue, needsNewAssignee } from "../../domain/tasks";
+import { formatCount, formatDate, formatDueDate } from "../../lib/format";
+import { useSessionState } from "../../store/hooks";
+import { selectEvidenceByTaskId } from "../../store/selectors/evidence";
+import {
+  selectMembersById,
+  selectRequirementsById,
+  selectToday,
+} from "../../store/selectors/records";
+import { selectDisplayName } from "../../store/selectors/tasks";
+import { styles } from "../../styles/components/tasks/TaskRow.styles";
+import AppText from "../AppText";
+import CardRow from "../CardRow";
+import ChipRow from "../ChipRow";
+import TaskStatusChip from "../TaskStatusChip";
+import WaitingMark from "../WaitingMark";
+import TaskFact from "./TaskFact";
+
+/**
+ * A task as a CardRow that opens it; `isFirst` and `isLast` are its position in the card. Turn
+ * `showsAssignee` or `showsRequirement` off where the list already implies that value.
+ */
+function TaskRow({ task, isFirst, isLast, showsAssignee = true, showsRequirement = true }) {
+  const navigation = useNavigation();
+  const today = useSessionState(selectToday);
+  const assigneeName = useSessionState((state) => selectDisplayName(state, task.assigneeId));
+  const isUnassigned = useSessionState((state) => needsNewAssignee(task, selectMembersById(state)));
+  const code = useSessionState(
+    (state) => selectRequirementsById(state).get(task.requirementIds[0])?.code,
+  );
+  const evidenceCount = useSessionState(
+    (state) => selectEvidenceByTaskId(state).get(task.id)?.length ?? 0,
+  );
+  const isAccepted = task.status === "accepted";
+  const otherCodeCount = task.requirementIds.length - 1;
+
+  return (
+    <CardRow
+      isFirst={isFirst}
+      isLast={isLast}
+      onPress={() => navigation.push("TaskDetail", { taskId: task.id })}
+    >
+      <View style={styles.heading}>
+        <AppText variant="row" numberOfLines={3} style={styles.title}>
+          {task.title}
+        </AppText>
+        <TaskStatusChip status={task.status} />
+      </View>
+      <ChipRow style={styles.facts}>
+        {showsRequirement && code ? (
+          <TaskFact tone="neutral" text={otherCodeCount ? `${code} +${otherCodeCount}` : code} />
+        ) : null}
+        <TaskFact
+          tone={isOverdue(task, today) ? "danger" : undefined}
+          text={
+            isAccepted
+              ? `Due ${formatDate(task.dueDate, today)}`
+              : formatDueDate(task.dueDate, today)
+          }
+        />
+        {task.priority === "high" && !isAccepted && (
+          <TaskFact tone="accent" icon="flag" text="High" accessibilityLabel="High priority" />
+        )}
+        {evidenceCount > 0 && (
+          <TaskFact
+            icon="paperclip"
+            text={evidenceCount}
+            accessibilityLabel={formatCount(evidenceCount, "file")}
+          />
+        )}
+        {isUnassigned && (
+          <TaskFact tone="warning" icon="account-alert-outline" text="Needs a new assignee" />
+        )}
+        {showsAssignee && !isUnassigned && <TaskFact icon="account-outline" text={assigneeName} />}
+        <WaitingMark recordId={task.id} />
+      </ChipRow>
+    </CardRow>
+  );
+}
+
+export default memo(TaskRow);

@@ -1,0 +1,14 @@
+import { StyleSheet } from "react-native";
+import { spacing } from "../../theme";
+
+export const styles = StyleSheet.create({
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-start",
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  title: { flexGrow: 1, flexBasis: "40%" },
+  facts: { columnGap: spacing.md },
+});
