@@ -1,21 +1,30 @@
 // Builds server state through the public API, for the demo data and for tests. A `stack` is
-// `{apiBaseUrl, mailReceiver}`; an account is the user's fields plus `password`, `token` and
-// `request`.
-const { randomUUID } = require("node:crypto");
-
+// `{apiBaseUrl, mailReceiver}`, or the fake API; an account is the user's fields plus `password`,
+// `token` and `request`. Imports no Node module, because the fake API's demo runs it on a phone.
 const { addDays, format } = require("date-fns");
 
+const { createId } = require("./createId");
 const { createPdfFile } = require("./sampleFiles");
 
 const DEFAULT_PASSWORD = "correct horse battery";
 
-/** Returns `request(method, path, body?, headers?)`, which rejects with `status` and `code`. */
+function createFormData({ file, ...fields }) {
+  const form = new FormData();
+  Object.entries(fields).forEach(([name, value]) => form.append(name, value));
+  form.append("file", new Blob([file.buffer], { type: file.mimeType }), file.name);
+  return form;
+}
+
+/**
+ * Returns `request(method, path, body?, headers?)`, which rejects with `status` and `code`. A body
+ * with a `file` is sent as multipart.
+ */
 function createRequester(apiBaseUrl, token) {
   return async function request(method, path, body, headers) {
-    const isJson = body !== undefined && !(body instanceof FormData);
+    const isJson = body !== undefined && !body.file;
     const response = await fetch(`${apiBaseUrl}${path}`, {
       method,
-      body: isJson ? JSON.stringify(body) : body,
+      body: isJson ? JSON.stringify(body) : body && createFormData(body),
       headers: {
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(isJson && { "Content-Type": "application/json" }),
@@ -32,8 +41,12 @@ function createRequester(apiBaseUrl, token) {
   };
 }
 
+function getRequester(stack, token) {
+  return stack.createRequester?.(token) ?? createRequester(stack.apiBaseUrl, token);
+}
+
 function createUniqueEmail() {
-  return `user-${randomUUID().slice(0, 8)}@example.com`;
+  return `user-${createId().slice(0, 8)}@example.com`;
 }
 
 /** Signs up and confirms the address. */
@@ -43,15 +56,15 @@ async function createAccount(stack, values = {}) {
     password = DEFAULT_PASSWORD,
     displayName = "Test User",
   } = values;
-  const signup = await createRequester(stack.apiBaseUrl)("POST", "/auth/signup", {
+  const signup = await getRequester(stack)("POST", "/auth/signup", {
     email,
     password,
     displayName,
   });
   const code = await stack.mailReceiver.waitForCode(email);
-  const requestAsUnconfirmed = createRequester(stack.apiBaseUrl, signup.token);
+  const requestAsUnconfirmed = getRequester(stack, signup.token);
   const { token, user } = await requestAsUnconfirmed("POST", "/auth/verify", { email, code });
-  return { ...user, password, token, request: createRequester(stack.apiBaseUrl, token) };
+  return { ...user, password, token, request: getRequester(stack, token) };
 }
 
 function createOrganisation(owner, values) {
@@ -77,10 +90,10 @@ async function createStandard(editor, orgId, { chapters: outline, ...values }) {
     version: "",
     ...values,
   });
-  const chapters = outline.map(({ code, title }) => ({ id: randomUUID(), code, title }));
+  const chapters = outline.map(({ code, title }) => ({ id: createId(), code, title }));
   const requirements = outline.flatMap((chapter, index) =>
     chapter.requirements.map(({ code, text }) => ({
-      id: randomUUID(),
+      id: createId(),
       chapterId: chapters[index].id,
       code,
       text,
@@ -103,10 +116,7 @@ function createTask(editor, orgId, { dueInDays = 7, ...values }) {
 
 /** `file` is `{name, mimeType, buffer}`, as in sampleFiles.js. */
 function uploadEvidence(account, taskId, file) {
-  const form = new FormData();
-  form.append("fileName", file.name);
-  form.append("file", new Blob([file.buffer], { type: file.mimeType }), file.name);
-  return account.request("POST", `/tasks/${taskId}/evidence`, form);
+  return account.request("POST", `/tasks/${taskId}/evidence`, { fileName: file.name, file });
 }
 
 function transitionTask(account, task, toStatus, comment) {
