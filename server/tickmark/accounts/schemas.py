@@ -1,0 +1,59 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, StringConstraints
+
+from tickmark.accounts.passwords import MAX_PASSWORD_BYTES
+from tickmark.schemas import NO_NUL, OMITTED, Email, RequestModel, ResponseModel, limit_text
+
+
+def _check_password_size(password: str) -> str:
+    if len(password.encode()) > MAX_PASSWORD_BYTES:
+        raise ValueError(f"must be at most {MAX_PASSWORD_BYTES} bytes in UTF-8")
+    return password
+
+
+NewPassword = Annotated[str, StringConstraints(min_length=8), AfterValidator(_check_password_size)]
+DisplayName = Annotated[str, limit_text(1, 80), NO_NUL]
+
+
+class CodeRequest(RequestModel):
+    email: Email
+
+
+class CodeVerification(CodeRequest):
+    code: Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[0-9]{6}$")]
+
+
+class PasswordReset(CodeVerification):
+    password: NewPassword
+
+
+class SignUp(RequestModel):
+    email: Email
+    password: NewPassword
+    display_name: DisplayName
+
+
+class Login(RequestModel):
+    email: Email
+    password: Annotated[str, StringConstraints(min_length=1)]
+
+
+class UserUpdate(RequestModel):
+    display_name: DisplayName = OMITTED
+    email: Email = OMITTED
+
+
+class UserRecord(ResponseModel):
+    id: UUID
+    email: str
+    display_name: str
+    email_verified: bool
+    created_at: datetime
+
+
+class SignedIn(ResponseModel):
+    token: str
+    user: UserRecord

@@ -1,0 +1,150 @@
+"""The connection pool, the per-request transaction and the base class of the models."""
+
+import asyncio
+from collections.abc import AsyncIterator, Callable, Iterable
+from contextlib import asynccontextmanager
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated, Any, ClassVar, TypeVar
+from uuid import UUID
+
+from fastapi import Depends, Request
+from fastapi.concurrency import run_in_threadpool
+from sqlalchemy import (
+    ARRAY,
+    URL,
+    ColumnElement,
+    DateTime,
+    Enum,
+    MetaData,
+    Text,
+    Uuid,
+    any_,
+    create_engine,
+    func,
+    literal,
+    make_url,
+    select,
+)
+from sqlalchemy.orm import DeclarativeBase, Session
+
+from tickmark.errors import build_unavailable_error
+
+POOL_SIZE = 16
+JOB_THREAD_COUNT = 2
+POOL_TIMEOUT_SECONDS = 15
+CONNECT_TIMEOUT_SECONDS = 5
+# JIT compilation takes longer than any of this server's queries.
+CONNECTION_OPTIONS = "-c lock_timeout=5s -c timezone=UTC -c jit=off"
+
+ResultT = TypeVar("ResultT")
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        list[UUID]: ARRAY(Uuid),
+        # VARCHAR, so that a new enum member needs no migration.
+        StrEnum: Enum(
+            StrEnum,
+            native_enum=False,
+            length=32,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+def build_engine_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def match_any(ids: Iterable[UUID]) -> ColumnElement[UUID]:
+    """Build `ANY(array)`, which unlike `IN` takes one parameter for any number of ids."""
+    return any_(literal(list(ids), ARRAY(Uuid)))
+
+
+def acquire_advisory_lock(session: Session, key: str) -> None:
+    """Serialise transactions on `key`, where there is no row to lock."""
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+
+
+def call_after_commit(session: Session, callback: Callable[[], None]) -> None:
+    session.info.setdefault("after_commit", []).append(callback)
+
+
+def _commit(session: Session) -> None:
+    with session:
+        session.commit()
+    for callback in session.info.get("after_commit", []):
+        callback()
+
+
+class Database:
+    def __init__(self, database_url: str) -> None:
+        self.engine = create_engine(
+            build_engine_url(database_url),
+            pool_size=POOL_SIZE + JOB_THREAD_COUNT,
+            max_overflow=0,
+            hide_parameters=True,
+            connect_args={
+                "options": CONNECTION_OPTIONS,
+                "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            },
+        )
+        self._snapshot_engine = self.engine.execution_options(isolation_level="REPEATABLE READ")
+        # Requests wait here, not in the pool: a thread blocked on the pool could be the one
+        # that a connection's holder needs in order to finish.
+        self._semaphore = asyncio.Semaphore(POOL_SIZE)
+
+    @asynccontextmanager
+    async def open_transaction(self, *, use_snapshot: bool = False) -> AsyncIterator[Session]:
+        try:
+            async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+                await self._semaphore.acquire()
+        except TimeoutError:
+            message = f"no database connection within timeout={POOL_TIMEOUT_SECONDS}s"
+            raise build_unavailable_error(message) from None
+        engine = self._snapshot_engine if use_snapshot else self.engine
+        session = Session(engine, expire_on_commit=False)
+        try:
+            yield session
+        except BaseException:
+            # Unlike run_in_threadpool, this also runs when the request was cancelled.
+            await asyncio.to_thread(session.close)
+            raise
+        else:
+            await asyncio.to_thread(_commit, session)
+        finally:
+            self._semaphore.release()
+
+    async def run_transaction(self, operation: Callable[[Session], ResultT]) -> ResultT:
+        """For routes that must not hold a connection for the whole request."""
+        async with self.open_transaction() as session:
+            return await run_in_threadpool(operation, session)
+
+
+async def get_database(request: Request) -> Database:
+    database: Database = request.app.state.database
+    return database
+
+
+AppDatabase = Annotated[Database, Depends(get_database)]
+
+
+async def open_request_transaction(request: Request) -> AsyncIterator[Session]:
+    database = await get_database(request)
+    async with database.open_transaction(use_snapshot=request.method == "GET") as session:
+        yield session
+
+
+# scope="function" commits before the response is sent, so that a failed commit is reported.
+RequestSession = Annotated[Session, Depends(open_request_transaction, scope="function")]

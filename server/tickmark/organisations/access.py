@@ -1,0 +1,165 @@
+"""The dependencies that authorise a request.
+
+A write authenticates, locks its organisation, checks the membership and then looks up its
+Idempotency-Key. Writes within one organisation are therefore serial: rule checks cannot race,
+and revisions commit in order.
+"""
+
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Header, Request
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import Session
+
+from tickmark.accounts.authentication import AuthSessionId, authenticate
+from tickmark.accounts.models import User
+from tickmark.database import RequestSession, acquire_advisory_lock
+from tickmark.errors import ApiError, ErrorCode
+from tickmark.members.models import Member, MemberStatus
+from tickmark.organisations.models import Organisation
+from tickmark.organisations.permissions import Action, Role, is_allowed
+from tickmark.routing import PathId
+from tickmark.schemas import Instant
+from tickmark.sync.idempotency import RepeatedRequestError, find_stored_response
+from tickmark.sync.models import ChangeLogEntry
+
+# Built once, because nearly every request runs them.
+_MEMBERSHIP_QUERY = (
+    select(Organisation, Member.role)
+    .join(Member, Member.org_id == Organisation.id)
+    .where(
+        Organisation.id == bindparam("org_id"),
+        Member.user_id == bindparam("user_id"),
+        Member.status == MemberStatus.ACTIVE,
+    )
+)
+_LOCK_QUERY = (
+    select(Organisation.id)
+    .where(Organisation.id == bindparam("org_id"))
+    .with_for_update(key_share=True)
+)
+_RECORD_ORG_ID_QUERY = select(ChangeLogEntry.org_id).where(
+    ChangeLogEntry.record_id == bindparam("record_id"),
+    ChangeLogEntry.record_type != Member.__tablename__,
+)
+
+
+@dataclass(frozen=True)
+class Caller:
+    session: Session
+    user: User
+    client_time: datetime | None
+
+    def with_membership(self, organisation: Organisation, role: Role) -> "Access":
+        return Access(self.session, self.user, self.client_time, organisation, role)
+
+
+@dataclass(frozen=True)
+class Access(Caller):
+    """A caller with an active membership of `organisation`."""
+
+    organisation: Organisation
+    role: Role
+
+    @property
+    def org_id(self) -> UUID:
+        return self.organisation.id
+
+    def has_permission(self, action: Action) -> bool:
+        return is_allowed(self.role, action)
+
+    def require_permission(self, action: Action) -> None:
+        if not self.has_permission(action):
+            raise ApiError(ErrorCode.ROLE_FORBIDDEN, f"role={self.role} lacks action={action}")
+
+
+def lock_organisation(session: Session, org_id: UUID) -> None:
+    session.execute(_LOCK_QUERY, {"org_id": org_id})
+
+
+def require_membership(session: Session, org_id: UUID, user_id: UUID) -> tuple[Organisation, Role]:
+    row = session.execute(_MEMBERSHIP_QUERY, {"org_id": org_id, "user_id": user_id}).first()
+    if row is None:
+        message = f"user_id={user_id} has no active membership of org_id={org_id}"
+        raise ApiError(ErrorCode.NOT_A_MEMBER, message, org_id=org_id)
+    return row.Organisation, row.role
+
+
+def get_record_org_id(session: Session, record_id: UUID) -> UUID:
+    # The change log also knows deleted records, so a repeated DELETE reaches its stored response.
+    org_id = session.scalar(_RECORD_ORG_ID_QUERY, {"record_id": record_id})
+    if org_id is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"no record has id={record_id}")
+    return org_id
+
+
+@dataclass(frozen=True)
+class _RequestContext:
+    request: Request
+    session: Session
+    auth_session_id: UUID | None
+    idempotency_key: str | None
+    client_time: datetime | None
+
+    def authenticate(self) -> Caller:
+        user = authenticate(self.session, self.auth_session_id).user
+        return Caller(self.session, user, self.client_time)
+
+
+async def _get_request_context(
+    request: Request,
+    auth_session_id: AuthSessionId,
+    session: RequestSession,
+    idempotency_key: Annotated[
+        str | None, Header(alias="Idempotency-Key", pattern=r"^[ -~]{1,200}$")
+    ] = None,
+    client_time: Annotated[Instant | None, Header(alias="Client-Time")] = None,
+) -> _RequestContext:
+    return _RequestContext(request, session, auth_session_id, idempotency_key, client_time)
+
+
+_Context = Annotated[_RequestContext, Depends(_get_request_context)]
+
+
+def _authorise(context: _RequestContext, caller: Caller, org_id: UUID) -> Access:
+    session, user_id = caller.session, caller.user.id
+    if context.request.method != "GET":
+        lock_organisation(session, org_id)
+    stored = find_stored_response(context.request, session, user_id, context.idempotency_key)
+    # An empty response reveals nothing, and its request may itself have ended the membership.
+    if stored and not stored.body:
+        raise RepeatedRequestError(stored)
+    organisation, role = require_membership(session, org_id, user_id)
+    if stored:
+        raise RepeatedRequestError(stored)
+    return caller.with_membership(organisation, role)
+
+
+def _get_caller(context: _Context) -> Caller:
+    caller = context.authenticate()
+    session, user_id, key = caller.session, caller.user.id, context.idempotency_key
+    if key:
+        acquire_advisory_lock(session, f"idempotency:{user_id}:{key}")
+    if stored := find_stored_response(context.request, session, user_id, key):
+        raise RepeatedRequestError(stored)
+    return caller
+
+
+def _get_organisation_access(context: _Context, org_id: PathId) -> Access:
+    return _authorise(context, context.authenticate(), org_id)
+
+
+def _get_record_access(context: _Context, record_id: PathId) -> Access:
+    caller = context.authenticate()
+    return _authorise(context, caller, get_record_org_id(caller.session, record_id))
+
+
+# For a route that needs no membership.
+CurrentCaller = Annotated[Caller, Depends(_get_caller)]
+# For a route whose {id} is an organisation's.
+OrganisationAccess = Annotated[Access, Depends(_get_organisation_access)]
+# For a route whose {id} is that of any other synchronised record.
+RecordAccess = Annotated[Access, Depends(_get_record_access)]

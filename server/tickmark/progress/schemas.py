@@ -1,0 +1,36 @@
+from enum import StrEnum
+from uuid import UUID
+
+from tickmark.schemas import ResponseModel
+
+
+class RequirementStatus(StrEnum):
+    NOT_STARTED = "not_started"
+    IN_PROGRESS = "in_progress"
+    COMPLIANT = "compliant"
+    NON_COMPLIANT = "non_compliant"
+
+
+class StandardProgress(ResponseModel):
+    id: UUID
+    code: str
+    title: str
+    percent: int | None
+    applicable_count: int
+    compliant_count: int
+    in_progress_count: int
+    non_compliant_count: int
+    not_started_count: int
+
+
+class OrganisationProgress(ResponseModel):
+    overall_percent: int | None
+    compliant_count: int
+    applicable_count: int
+    open_count: int
+    overdue_count: int
+    awaiting_review_count: int
+
+
+class Dashboard(OrganisationProgress):
+    standards: list[StandardProgress]

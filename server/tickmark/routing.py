@@ -1,0 +1,66 @@
+"""What every route shares: body limits, stored responses and documented errors."""
+
+from collections.abc import Callable, Coroutine
+from typing import Annotated, Any
+from uuid import UUID
+
+from fastapi import APIRouter, Path, Request, Response
+from fastapi.routing import APIRoute
+from starlette.types import Message
+
+from tickmark.errors import ApiError, ErrorCode, describe_errors
+from tickmark.sync.idempotency import store_response
+
+MEBIBYTE = 1_048_576
+DEFAULT_MAX_BODY_BYTES = MEBIBYTE
+# A route overrides the limit with `openapi_extra={MAX_BODY_BYTES_KEY: byte_count}`.
+MAX_BODY_BYTES_KEY = "x-max-body-bytes"
+
+PathId = Annotated[UUID, Path(alias="id")]
+
+
+def _limit_body(request: Request, max_body_bytes: int) -> Request:
+    # Starlette's RequestBodyLimitMiddleware answers in plain text, without an error code.
+    declared_bytes = int(request.headers.get("content-length", 0))
+    received_bytes = 0
+
+    def check_size(size_bytes: int) -> None:
+        if size_bytes > max_body_bytes:
+            is_upload = request.headers.get("content-type", "").startswith("multipart/")
+            code = ErrorCode.FILE_TOO_LARGE if is_upload else ErrorCode.BODY_TOO_LARGE
+            raise ApiError(code, f"the request body exceeds max_body_bytes={max_body_bytes}")
+
+    async def receive_message() -> Message:
+        nonlocal received_bytes
+        check_size(declared_bytes)
+        message = await request.receive()
+        received_bytes += len(message.get("body", b""))
+        check_size(received_bytes)
+        return message
+
+    return Request(request.scope, receive_message)
+
+
+class ApiRoute(APIRoute):
+    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+        call_endpoint = super().get_route_handler()
+        max_body_bytes = (self.openapi_extra or {}).get(MAX_BODY_BYTES_KEY, DEFAULT_MAX_BODY_BYTES)
+
+        async def handle_request(request: Request) -> Response:
+            response = await call_endpoint(_limit_body(request, max_body_bytes))
+            # The request's transaction is still open: it commits when this function returns.
+            store_response(request, response)
+            return response
+
+        return handle_request
+
+
+def create_router(
+    tag: str, error_status_codes: tuple[int, ...] = (401, 403, 404, 409, 413, 422)
+) -> APIRouter:
+    return APIRouter(
+        tags=[tag],
+        route_class=ApiRoute,
+        responses=describe_errors(*error_status_codes, 500, 503),
+        generate_unique_id_function=lambda route: route.name,
+    )

@@ -1,0 +1,47 @@
+"""The record types that /changes delivers, each named after its table."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import Any
+
+from sqlalchemy import ColumnElement, true
+
+from tickmark.evidence.models import Evidence
+from tickmark.evidence.schemas import EvidenceRecord
+from tickmark.members.invites import build_invite_filter
+from tickmark.members.models import Invite, Member
+from tickmark.members.schemas import InviteRecord, MemberRecord
+from tickmark.organisations.access import Access
+from tickmark.organisations.models import Organisation
+from tickmark.organisations.schemas import OrganisationRecord
+from tickmark.schemas import ResponseModel
+from tickmark.standards.models import Chapter, Requirement, Standard
+from tickmark.standards.schemas import ChapterRecord, RequirementRecord, StandardRecord
+from tickmark.sync.models import SynchronisedRecord
+from tickmark.tasks.models import Task, TaskEvent
+from tickmark.tasks.queries import build_task_detail_filter
+from tickmark.tasks.schemas import TaskEventRecord, TaskRecord
+
+
+@dataclass(frozen=True)
+class Collection:
+    model: type[SynchronisedRecord]
+    schema: type[ResponseModel]
+    # Selects the rows of `model` that the caller may read.
+    build_read_filter: Callable[[Access, Any], ColumnElement[bool]] = lambda _access, _model: true()
+
+
+COLLECTIONS = {
+    collection.model.__tablename__: collection
+    for collection in (
+        Collection(Organisation, OrganisationRecord),
+        Collection(Member, MemberRecord),
+        Collection(Invite, InviteRecord, build_invite_filter),
+        Collection(Standard, StandardRecord),
+        Collection(Chapter, ChapterRecord),
+        Collection(Requirement, RequirementRecord),
+        Collection(Task, TaskRecord),
+        Collection(TaskEvent, TaskEventRecord, build_task_detail_filter),
+        Collection(Evidence, EvidenceRecord, build_task_detail_filter),
+    )
+}

@@ -1,0 +1,45 @@
+"""Last write wins, per field."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass, field
+from typing import Any
+
+from pydantic.alias_generators import to_camel
+from pydantic_core import to_jsonable_python
+
+from tickmark.sync.models import SynchronisedRecord
+
+
+@dataclass
+class MergeResult:
+    """Lists of `{field, old_value, new_value}`, with camelCase field names and JSON values."""
+
+    changes: list[dict[str, Any]] = field(default_factory=list)
+    conflicts: list[dict[str, Any]] = field(default_factory=list)
+
+
+def compare_fields(
+    record: object, new_values: Mapping[str, Any], base_values: Mapping[str, Any]
+) -> MergeResult:
+    """A change is also a conflict if it overwrites a value that the editor did not see."""
+    result = MergeResult()
+    for attribute, value in new_values.items():
+        stored_value = getattr(record, attribute)
+        if stored_value == value:
+            continue
+        name = to_camel(attribute)
+        old_value = to_jsonable_python(stored_value)
+        change = {"field": name, "old_value": old_value, "new_value": to_jsonable_python(value)}
+        result.changes.append(change)
+        if name in base_values and base_values[name] != old_value:
+            result.conflicts.append(change)
+    return result
+
+
+def merge_fields(
+    record: SynchronisedRecord, new_values: Mapping[str, Any], base_values: Mapping[str, Any]
+) -> MergeResult:
+    result = compare_fields(record, new_values, base_values)
+    for attribute, value in new_values.items():
+        setattr(record, attribute, value)
+    return result

@@ -1,0 +1,114 @@
+from datetime import date, datetime
+from typing import Annotated, Any
+from uuid import UUID, uuid4
+
+from pydantic import AfterValidator, Field
+
+from tickmark.evidence.schemas import EvidenceRecord
+from tickmark.schemas import (
+    GENERATED_ID,
+    NO_NUL,
+    OMITTED,
+    CalendarDate,
+    CreateModel,
+    LongText,
+    LongTextOrEmpty,
+    PatchModel,
+    RequestModel,
+    ResponseModel,
+    limit_text,
+)
+from tickmark.tasks.models import Priority, TaskEventType, TaskStatus
+
+
+def _remove_duplicates(ids: list[UUID]) -> list[UUID]:
+    return list(dict.fromkeys(ids))
+
+
+TaskTitle = Annotated[str, limit_text(3, 120), NO_NUL]
+RequirementIds = Annotated[list[UUID], Field(max_length=50), AfterValidator(_remove_duplicates)]
+
+
+class TaskCreate(CreateModel):
+    event_id: UUID = GENERATED_ID
+    title: TaskTitle
+    description: LongTextOrEmpty = ""
+    assignee_id: UUID
+    due_date: CalendarDate
+    priority: Priority = Priority.MEDIUM
+    requirement_ids: RequirementIds = Field(default_factory=list)
+
+
+class TaskUpdate(PatchModel):
+    event_id: UUID = Field(default_factory=uuid4, exclude=True)
+    title: TaskTitle = OMITTED
+    description: LongTextOrEmpty = OMITTED
+    assignee_id: UUID = OMITTED
+    due_date: CalendarDate = OMITTED
+    priority: Priority = OMITTED
+    requirement_ids: RequirementIds = OMITTED
+
+
+class TaskTransition(RequestModel):
+    event_id: UUID = GENERATED_ID
+    to_status: TaskStatus
+    comment: LongTextOrEmpty | None = None
+    submission_event_id: UUID | None = None
+
+
+class CommentCreate(RequestModel):
+    event_id: UUID = GENERATED_ID
+    comment: LongText
+
+
+class TaskReassignment(RequestModel):
+    task_ids: list[UUID] = Field(max_length=2000)
+    assignee_id: UUID
+    base_assignee_id: UUID | None = None
+
+
+class ReassignmentCount(ResponseModel):
+    reassigned_count: int
+
+
+class TaskRecord(ResponseModel):
+    id: UUID
+    org_id: UUID
+    requirement_ids: list[UUID]
+    title: str
+    description: str
+    assignee_id: UUID
+    due_date: date
+    priority: Priority
+    status: TaskStatus
+    submission_event_id: UUID | None
+    submitted_by: UUID | None
+    created_by: UUID
+    created_at: datetime
+    updated_at: datetime
+
+
+class FieldChange(ResponseModel):
+    field: str
+    old_value: Any
+    new_value: Any
+
+
+class TaskEventRecord(ResponseModel):
+    id: UUID
+    task_id: UUID
+    sequence: int
+    event_type: TaskEventType
+    from_status: TaskStatus | None
+    to_status: TaskStatus | None
+    comment: str | None
+    file_name: str | None
+    changes: list[FieldChange]
+    by_user_id: UUID
+    at: datetime
+    client_time: datetime | None
+
+
+class TaskDetail(TaskRecord):
+    events: list[TaskEventRecord]
+    evidence: list[EvidenceRecord]

@@ -1,0 +1,130 @@
+from datetime import date
+from pathlib import Path
+from uuid import UUID, uuid4
+
+from sqlalchemy import select, text
+
+from tickmark.activity.service import delete_record
+from tickmark.clock import get_local_date, get_now
+from tickmark.database import match_any
+from tickmark.errors import ApiError, ErrorCode
+from tickmark.evidence.models import Evidence
+from tickmark.evidence.storage import delete_files_after_commit
+from tickmark.members.models import Member, MemberStatus
+from tickmark.organisations.access import Access
+from tickmark.organisations.permissions import Action, is_allowed
+from tickmark.standards.models import Requirement
+from tickmark.sync.merge import merge_fields
+from tickmark.sync.models import ChangeLogEntry
+from tickmark.sync.records import (
+    get_record,
+    insert_record,
+    log_records_again,
+    require_all_found,
+    require_records,
+    require_unused_ids,
+    select_records,
+)
+from tickmark.tasks.history import add_event, add_merge_events
+from tickmark.tasks.models import Task, TaskEvent, TaskEventType
+from tickmark.tasks.schemas import CommentCreate, TaskCreate, TaskReassignment, TaskUpdate
+
+_UNLINK_STATEMENT = text("""
+    UPDATE tasks
+    SET updated_at = :now,
+        requirement_ids = ARRAY(
+            SELECT link.id
+            FROM unnest(tasks.requirement_ids) WITH ORDINALITY AS link (id, position)
+            WHERE EXISTS (SELECT FROM requirements WHERE requirements.id = link.id)
+            ORDER BY link.position
+        )
+    WHERE org_id = :org_id AND cardinality(requirement_ids) > (
+        SELECT count(*) FROM requirements WHERE requirements.id = ANY(tasks.requirement_ids)
+    )
+""")
+
+
+def create_task(access: Access, body: TaskCreate) -> Task:
+    require_unused_ids(access.session, body.id, body.event_id)
+    _check_assignee(access, body.assignee_id)
+    require_records(access, Requirement, body.requirement_ids)
+    _check_due_date(access, body.due_date)
+    task = Task(
+        **body.model_dump(exclude={"event_id"}), org_id=access.org_id, created_by=access.user.id
+    )
+    insert_record(access.session, task)
+    add_event(access, task, TaskEventType.CREATED, body.event_id)
+    return task
+
+
+def update_task(access: Access, task: Task, body: TaskUpdate) -> None:
+    require_unused_ids(access.session, body.event_id)
+    new_values = body.get_new_values()
+    if new_values.get("assignee_id", task.assignee_id) != task.assignee_id:
+        if task.is_locked:
+            message = f"task_id={task.id} has status={task.status}, which locks assignee_id"
+            raise ApiError(ErrorCode.ASSIGNEE_LOCKED, message)
+        _check_assignee(access, body.assignee_id)
+        _log_details_again(access, [task.id])
+    require_records(access, Requirement, new_values.get("requirement_ids", []))
+    add_merge_events(access, task, merge_fields(task, new_values, body.base_values), body.event_id)
+    access.session.flush()
+
+
+def reassign_tasks(access: Access, body: TaskReassignment) -> int:
+    """Skip tasks that are deleted, locked or already the assignee's, and count the rest."""
+    session = access.session
+    _check_assignee(access, body.assignee_id)
+    known_ids = select(ChangeLogEntry.record_id).where(
+        ChangeLogEntry.record_id == match_any(body.task_ids),
+        ChangeLogEntry.record_type == Task.__tablename__,
+        ChangeLogEntry.org_id == access.org_id,
+    )
+    require_all_found(Task, body.task_ids, session.scalars(known_ids))
+    query = select_records(access, Task).where(
+        Task.id == match_any(body.task_ids), Task.assignee_id != body.assignee_id
+    )
+    tasks = [task for task in session.scalars(query) if not task.is_locked]
+    _log_details_again(access, [task.id for task in tasks])
+    base_values = {"assigneeId": str(body.base_assignee_id)} if body.base_assignee_id else {}
+    for task in tasks:
+        result = merge_fields(task, {"assignee_id": body.assignee_id}, base_values)
+        add_merge_events(access, task, result, uuid4())
+    return len(tasks)
+
+
+def add_comment(access: Access, task: Task, body: CommentCreate) -> TaskEvent:
+    require_unused_ids(access.session, body.event_id)
+    event = add_event(access, task, TaskEventType.COMMENT, body.event_id, comment=body.comment)
+    access.session.flush()
+    return event
+
+
+def delete_task(access: Access, task: Task, storage_directory: Path) -> None:
+    delete_files_after_commit(access.session, storage_directory, Evidence.task_id == task.id)
+    delete_record(access, task)
+
+
+def unlink_deleted_requirements(access: Access) -> None:
+    access.session.execute(_UNLINK_STATEMENT, {"org_id": access.org_id, "now": get_now()})
+
+
+def _check_assignee(access: Access, user_id: UUID) -> None:
+    member = get_record(access, Member, user_id)
+    if member.status != MemberStatus.ACTIVE or not is_allowed(member.role, Action.BE_ASSIGNEE):
+        message = f"assignee_id={user_id} has status={member.status} and role={member.role}"
+        raise ApiError(ErrorCode.INVALID_ASSIGNEE, message)
+
+
+def _check_due_date(access: Access, due_date: date) -> None:
+    # A task written offline is judged by the day on which it was written.
+    now = get_now()
+    written_on = get_local_date(min(access.client_time or now, now), access.organisation.time_zone)
+    if due_date < written_on:
+        raise ApiError(ErrorCode.DUE_DATE_IN_PAST, f"due_date={due_date} is before {written_on}")
+
+
+def _log_details_again(access: Access, task_ids: list[UUID]) -> None:
+    """Move history and evidence from the previous assignee's devices to the new one's."""
+    for model in (TaskEvent, Evidence):
+        log_records_again(access.session, model, model.task_id == match_any(task_ids))
