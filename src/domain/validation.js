@@ -68,8 +68,15 @@ export const chapterSchema = z.object({
 });
 
 export const requirementSchema = z.object({
+  chapterId: z.string().optional(),
   code: createRequiredText("Enter a code.", limits.MAX_CODE_LENGTH),
   text: createRequiredText("Enter what is required.", limits.MAX_TEXT_LENGTH),
+});
+
+// `text` is not trimmed, because leading blank lines count towards the row numbers.
+export const pasteSchema = z.object({
+  chapterId: z.string(),
+  text: z.string().regex(/\S/, "Paste at least one requirement."),
 });
 
 export const notApplicableSchema = z.object({
@@ -79,6 +86,11 @@ export const notApplicableSchema = z.object({
 export const commentSchema = z.object({
   comment: createRequiredText("Write a comment first.", limits.MAX_TEXT_LENGTH),
 });
+
+export function createRejectionSchema(assigneeName) {
+  const emptyMessage = `Add a comment so ${assigneeName} knows what to fix.`;
+  return z.object({ comment: createRequiredText(emptyMessage, limits.MAX_TEXT_LENGTH) });
+}
 
 export const taskSchema = z.object({
   title: createOptionalText(limits.MAX_TASK_TITLE_LENGTH).min(

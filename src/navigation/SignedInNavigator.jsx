@@ -6,6 +6,16 @@ import Members from "../screens/members/Members";
 import OrganisationForm from "../screens/organisations/OrganisationForm";
 import Organisations from "../screens/organisations/Organisations";
 import Settings from "../screens/settings/Settings";
+import ChapterForm from "../screens/standards/ChapterForm";
+import PasteRequirements from "../screens/standards/PasteRequirements";
+import RequirementDetail from "../screens/standards/RequirementDetail";
+import RequirementForm from "../screens/standards/RequirementForm";
+import StandardDetail from "../screens/standards/StandardDetail";
+import StandardForm from "../screens/standards/StandardForm";
+import WaitingToSync from "../screens/sync/WaitingToSync";
+import EvidenceViewer from "../screens/tasks/EvidenceViewer";
+import TaskDetail from "../screens/tasks/TaskDetail";
+import TaskForm from "../screens/tasks/TaskForm";
 import { useAuthState, useSessionState } from "../store/hooks";
 import TabNavigator from "./TabNavigator";
 
@@ -26,12 +36,22 @@ export default function SignedInNavigator() {
               <Stack.Screen name="Tabs" component={TabNavigator} />
               <Stack.Screen name="Members" component={Members} />
               <Stack.Screen name="InviteForm" component={InviteForm} />
+              <Stack.Screen name="StandardForm" component={StandardForm} />
+              <Stack.Screen name="StandardDetail" component={StandardDetail} />
+              <Stack.Screen name="ChapterForm" component={ChapterForm} />
+              <Stack.Screen name="RequirementDetail" component={RequirementDetail} />
+              <Stack.Screen name="RequirementForm" component={RequirementForm} />
+              <Stack.Screen name="PasteRequirements" component={PasteRequirements} />
+              <Stack.Screen name="TaskForm" component={TaskForm} />
+              <Stack.Screen name="TaskDetail" component={TaskDetail} />
+              <Stack.Screen name="EvidenceViewer" component={EvidenceViewer} />
             </>
           )}
           <Stack.Screen name="Organisations" component={Organisations} />
           <Stack.Screen name="OrganisationForm" component={OrganisationForm} />
           <Stack.Screen name="Settings" component={Settings} />
           <Stack.Screen name="ConfirmEmail" component={ConfirmEmail} />
+          <Stack.Screen name="WaitingToSync" component={WaitingToSync} />
         </Stack.Group>
       ) : (
         <Stack.Screen name="NameForm" component={NameForm} />

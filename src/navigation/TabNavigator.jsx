@@ -1,13 +1,55 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Dashboard from "../screens/dashboard/Dashboard";
+import Standards from "../screens/standards/Standards";
+import Tasks from "../screens/tasks/Tasks";
+import { useSessionState } from "../store/hooks";
+import { selectRole } from "../store/selectors/organisations";
+import { selectTaskBadgeCount } from "../store/selectors/tasks";
 import { sizes } from "../styles/theme";
-import { TAB_BAR_OPTIONS } from "./tabOptions";
+import { TAB_BAR_OPTIONS, getTabOptions } from "./tabOptions";
 
 const Tab = createBottomTabNavigator();
 
 export default function TabNavigator() {
   const insets = useSafeAreaInsets();
+  const isMember = useSessionState(selectRole) === "member";
+  const taskBadgeCount = useSessionState(selectTaskBadgeCount);
   const tabBarStyle = { height: sizes.tabBar + insets.bottom };
 
-  return <Tab.Navigator screenOptions={{ ...TAB_BAR_OPTIONS, tabBarStyle }}></Tab.Navigator>;
+  return (
+    <Tab.Navigator screenOptions={{ ...TAB_BAR_OPTIONS, tabBarStyle }}>
+      <Tab.Screen
+        name="Dashboard"
+        component={Dashboard}
+        options={getTabOptions({
+          label: "Dashboard",
+          icon: "view-dashboard-outline",
+          activeIcon: "view-dashboard",
+        })}
+      />
+      {!isMember && (
+        <Tab.Screen
+          name="Standards"
+          component={Standards}
+          options={getTabOptions({
+            label: "Standards",
+            icon: "book-open-outline",
+            activeIcon: "book-open",
+          })}
+        />
+      )}
+
+      <Tab.Screen
+        name="Tasks"
+        component={Tasks}
+        options={getTabOptions({
+          label: isMember ? "My tasks" : "Tasks",
+          icon: "checkbox-marked-circle-outline",
+          activeIcon: "checkbox-marked-circle",
+          badgeCount: taskBadgeCount,
+        })}
+      />
+    </Tab.Navigator>
+  );
 }

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { isOverdue, needsNewAssignee } from "../../domain/tasks";
 import { formatCount, formatDate, formatDueDate } from "../../lib/format";
 import { useSessionState } from "../../store/hooks";
-import { selectEvidenceByTaskId } from "../../store/selectors/evidence";
+import { selectEvidenceCount } from "../../store/selectors/evidence";
 import {
   selectMembersById,
   selectRequirementsById,
@@ -31,9 +31,7 @@ function TaskRow({ task, isFirst, isLast, showsAssignee = true, showsRequirement
   const code = useSessionState(
     (state) => selectRequirementsById(state).get(task.requirementIds[0])?.code,
   );
-  const evidenceCount = useSessionState(
-    (state) => selectEvidenceByTaskId(state).get(task.id)?.length ?? 0,
-  );
+  const evidenceCount = useSessionState((state) => selectEvidenceCount(state, task.id));
   const isAccepted = task.status === "accepted";
   const otherCodeCount = task.requirementIds.length - 1;
 

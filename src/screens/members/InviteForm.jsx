@@ -13,12 +13,12 @@ import { useActions, useAuthState } from "../../store/hooks";
 
 const TITLE = "Invite someone";
 
-export default function InviteForm() {
+export default function InviteForm({ route }) {
   const { email, emailVerified } = useAuthState((state) => state.user);
   const { inviteMember } = useActions();
   const { showSuccess } = useToasts();
   const navigation = useNavigation();
-  const form = useSchemaForm(inviteSchema, { email: "", role: "member" });
+  const form = useSchemaForm(inviteSchema, { email: "", role: route.params?.role ?? "member" });
 
   async function sendInvite(values) {
     await inviteMember(values);

@@ -96,6 +96,13 @@ export function createEvidenceActions({ services, engine, writer }) {
     await storage.removeItem(captureTargetKey);
   }
 
+  /** The server commits a fully sent upload even if it is cancelled, possibly after a deletion. */
+  function isAwaitingResponse(uploadId) {
+    const { mutations, uploadProgress } = store.getState();
+    const state = mutations.find(({ id }) => id === uploadId)?.status.state;
+    return state === "sending" && uploadProgress === 1;
+  }
+
   /**
    * An unfinished upload is cancelled. The server is still asked to delete the evidence, because
    * it may have stored the file and only its response was lost.
@@ -109,14 +116,16 @@ export function createEvidenceActions({ services, engine, writer }) {
       const eventId = services.createId();
       await writer.enqueue("removeEvidence", { id, taskId, fileName, eventId });
     }
-    if (upload) await queue.discard(upload.id);
+    if (upload && !isAwaitingResponse(upload.id)) await queue.discard(upload.id);
   }
 
-  const getEvidenceUri = (evidence) => evidenceFiles.getUri(store.getState().orgId, evidence);
+  const getEvidenceUri = (evidence, orgId = store.getState().orgId) =>
+    evidenceFiles.getUri(orgId, evidence);
 
-  async function openEvidence(evidence) {
+  /** `orgId` defaults to the open organisation. */
+  async function openEvidence(evidence, orgId) {
     const { fileName, mimeType } = evidence;
-    const uri = await getEvidenceUri(evidence);
+    const uri = await getEvidenceUri(evidence, orgId);
     await rethrowAs("no_viewer", services.openFile({ uri, fileName, mimeType }));
   }
 

@@ -13,6 +13,10 @@ export const selectEvidenceByTaskId = createSelector([selectEvidenceById], (evid
   groupByKeys(evidenceById.values(), ({ taskId }) => [taskId]),
 );
 
+/** Counts queued uploads, but not failed ones. */
+export const selectEvidenceCount = (state, taskId) =>
+  selectEvidenceByTaskId(state).get(taskId)?.length ?? 0;
+
 function getUploadState(upload, isOnline) {
   if (!upload) return "done";
   if (isFailed(upload)) return "failed";

@@ -1,0 +1,40 @@
+import { isLocked, needsNewAssignee } from "../../domain/tasks";
+import { MESSAGE_BY_ERROR_CODE } from "../../lib/errorMessages";
+import { ROLE_LABELS } from "../../lib/labels";
+import { useSessionState } from "../../store/hooks";
+import { selectAssignableMembers } from "../../store/selectors/organisations";
+import { selectMembersById } from "../../store/selectors/records";
+import PickerField from "../forms/PickerField";
+
+const createOption = ({ userId, displayName, role, email }) => ({
+  value: userId,
+  label: displayName,
+  avatarName: displayName,
+  description: [ROLE_LABELS[role], email].filter(Boolean).join(" · "),
+});
+
+function getHint(task, membersById) {
+  if (isLocked(task)) return MESSAGE_BY_ERROR_CODE.assignee_locked;
+  if (!needsNewAssignee(task, membersById)) return undefined;
+  return `${membersById.get(task.assigneeId).displayName} can no longer do this task.`;
+}
+
+/** The picker for the field "assigneeId" of a form's `control`. `task` is the one being edited. */
+export default function AssigneeField({ control, task }) {
+  const assignableMembers = useSessionState(selectAssignableMembers);
+  const membersById = useSessionState(selectMembersById);
+  const isDisabled = Boolean(task) && isLocked(task);
+  // A locked task keeps its assignee, who may since have left.
+  const members = isDisabled ? [membersById.get(task.assigneeId)] : assignableMembers;
+  return (
+    <PickerField
+      control={control}
+      name="assigneeId"
+      label="Assignee"
+      hint={task && getHint(task, membersById)}
+      options={members.map(createOption)}
+      searchPlaceholder="Find a person"
+      isDisabled={isDisabled}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { millisecondsInMinute } from "date-fns/constants";
+import { memo } from "react";
+import { View } from "react-native";
+import { formatInstant } from "../../lib/format";
+import { useSessionState } from "../../store/hooks";
+import { selectToday } from "../../store/selectors/records";
+import { selectDisplayName } from "../../store/selectors/tasks";
+import { styles } from "../../styles/components/tasks/HistoryEvent.styles";
+import AppText from "../AppText";
+import IconTile from "../IconTile";
+import { getEventAppearance } from "./eventAppearance";
+import FieldChange from "./FieldChange";
+import TaskFact from "./TaskFact";
+
+// An event that reached the server later than this also shows when the user acted.
+const MAX_UNREPORTED_DELAY_MS = 5 * millisecondsInMinute;
+
+/** One `event` of a task's history. A provisional one, with no `sequence` yet, is marked. */
+function HistoryEvent({ event }) {
+  const { eventType, sequence, fileName, comment, changes, at, clientTime } = event;
+  const today = useSessionState(selectToday);
+  const authorName = useSessionState((state) => selectDisplayName(state, event.byUserId));
+  const { action, icon, tone } = getEventAppearance(event);
+  const wasDelayed = Date.parse(at) - Date.parse(clientTime) > MAX_UNREPORTED_DELAY_MS;
+
+  return (
+    <View role="listitem" style={styles.event}>
+      <IconTile icon={icon} tone={tone} size={28} isRound />
+      <View style={styles.body}>
+        <AppText>
+          <AppText variant="row">{authorName}</AppText>
+          {fileName ? ` ${action} ${fileName} · ` : ` ${action} · `}
+          <AppText variant="secondary">
+            {formatInstant(at, today).replaceAll(" ", "\u00a0")}
+          </AppText>
+        </AppText>
+        {sequence === null && (
+          <TaskFact tone="warning" icon="cloud-upload-outline" text="Waiting to sync" />
+        )}
+        {wasDelayed && (
+          <AppText variant="secondary">Done offline on {formatInstant(clientTime, today)}</AppText>
+        )}
+        {comment || changes.length > 0 ? (
+          <View style={styles.note}>
+            {comment ? <AppText selectable>{comment}</AppText> : null}
+            {changes.map((change) => (
+              <FieldChange
+                key={change.field}
+                change={change}
+                isConflict={eventType === "conflict"}
+              />
+            ))}
+          </View>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+export default memo(HistoryEvent);

@@ -1,0 +1,48 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { View } from "react-native";
+import { useSessionState } from "../../store/hooks";
+import { selectLinkedRequirements } from "../../store/selectors/taskDetail";
+import { styles } from "../../styles/components/tasks/LinkedRequirements.styles";
+import AppText from "../AppText";
+import Button from "../Button";
+import CardRow from "../CardRow";
+import Icon from "../Icon";
+
+const COLLAPSED_ROW_COUNT = 3;
+
+/** The requirements that a task proves, each leading to its screen. */
+export default function LinkedRequirements({ requirementIds }) {
+  const navigation = useNavigation();
+  const requirements = useSessionState((state) => selectLinkedRequirements(state, requirementIds));
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (requirements.length === 0) return null;
+
+  const rows = isExpanded ? requirements : requirements.slice(0, COLLAPSED_ROW_COUNT);
+  return (
+    <View>
+      {rows.map(({ id, code, text, standardTitle }, index) => (
+        <CardRow
+          key={id}
+          isFirst={index === 0}
+          isLast={index === rows.length - 1}
+          onPress={() => navigation.push("RequirementDetail", { requirementId: id })}
+          style={styles.row}
+        >
+          <View style={styles.text}>
+            <AppText variant="label">{`${code} · ${standardTitle}`}</AppText>
+            <AppText numberOfLines={3}>{text}</AppText>
+          </View>
+          <Icon name="chevron-right" />
+        </CardRow>
+      ))}
+      {rows.length < requirements.length && (
+        <Button
+          variant="link"
+          label={`Show all ${requirements.length} requirements`}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+const APPEARANCE_BY_TO_STATUS = {
+  in_progress: { action: "started", icon: "play", tone: "info" },
+  submitted: { action: "submitted", icon: "arrow-up", tone: "warning" },
+  accepted: { action: "accepted", icon: "check", tone: "success" },
+  rejected: { action: "rejected", icon: "close", tone: "danger" },
+};
+
+const APPEARANCE_BY_EVENT_TYPE = {
+  created: { action: "created the task", icon: "plus", tone: "neutral" },
+  comment: { action: "commented", icon: "comment-outline", tone: "neutral" },
+  evidence_added: { action: "added", icon: "paperclip", tone: "neutral" },
+  evidence_removed: { action: "removed", icon: "trash-can-outline", tone: "neutral" },
+  fields_changed: { action: "edited the task", icon: "pencil-outline", tone: "neutral" },
+  conflict: { action: "overwrote another edit", icon: "swap-horizontal", tone: "accent" },
+};
+
+/** Returns a history event's `icon`, its `tone`, and the `action` that follows its author's name. */
+export function getEventAppearance({ eventType, toStatus }) {
+  return eventType === "transition"
+    ? APPEARANCE_BY_TO_STATUS[toStatus]
+    : APPEARANCE_BY_EVENT_TYPE[eventType];
+}

@@ -1,0 +1,39 @@
+import { canReviewTask, canWorkOnTask, isToDo } from "../../domain/tasks";
+import { useSessionState } from "../../store/hooks";
+import { selectEvidenceCount, selectTaskEvidence } from "../../store/selectors/evidence";
+import { selectActor } from "../../store/selectors/organisations";
+import { selectIsOnline, selectIsWaiting } from "../../store/selectors/sync";
+import { selectRefusedTaskChanges } from "../../store/selectors/syncQueue";
+
+/** Returns what delays a submission of the task, in the user's words, or undefined. */
+function selectSubmissionDelay(state, taskId) {
+  const uploadStates = selectTaskEvidence(state, taskId).map(({ uploadState }) => uploadState);
+  if (uploadStates.includes("failed")) return "once you retry or remove the failed upload";
+  if (selectRefusedTaskChanges(state, taskId).length > 0) {
+    return "once you retry or discard the refused change";
+  }
+  const hasUnsentFiles = uploadStates.some((uploadState) => uploadState !== "done");
+  if (!selectIsOnline(state)) {
+    return hasUnsentFiles ? "after the upload, when you're back online" : "when you're back online";
+  }
+  return hasUnsentFiles ? "after the upload finishes" : undefined;
+}
+
+function selectActionHint(state, task) {
+  const actor = selectActor(state);
+  const delay = selectSubmissionDelay(state, task.id);
+  if (task.status === "submitted") {
+    if (delay && selectIsWaiting(state, task.submissionEventId)) {
+      return `Your submission will be sent ${delay}.`;
+    }
+    return canReviewTask(actor, task) ? undefined : "Waiting for someone else to review this.";
+  }
+  if (!isToDo(task) || !canWorkOnTask(actor, task)) return undefined;
+  if (selectEvidenceCount(state, task.id) === 0) return "Submitting needs at least one file.";
+  return delay && `You can submit now. It will be sent ${delay}.`;
+}
+
+/** Returns the sentence above the actions of `task` that says what they wait for, or undefined. */
+export function useActionHint(task) {
+  return useSessionState((state) => selectActionHint(state, task));
+}

@@ -1,0 +1,115 @@
+import { useState } from "react";
+import Callout from "../../components/Callout";
+import ChoiceField from "../../components/forms/ChoiceField";
+import DateField from "../../components/forms/DateField";
+import FormScreen from "../../components/forms/FormScreen";
+import PickerField from "../../components/forms/PickerField";
+import TextField from "../../components/forms/TextField";
+import { useSchemaForm } from "../../components/hooks/useSchemaForm";
+import AssigneeField from "../../components/tasks/AssigneeField";
+import { MAX_LINKED_REQUIREMENT_COUNT } from "../../domain/limits";
+import { PRIORITIES } from "../../domain/tasks";
+import { createTaskSchema, taskSchema } from "../../domain/validation";
+import { PRIORITY_LABELS } from "../../lib/labels";
+import { useActions, useSessionState } from "../../store/hooks";
+import {
+  selectRequirementsById,
+  selectTasksById,
+  selectToday,
+} from "../../store/selectors/records";
+import { selectRequirementOptions } from "../../store/selectors/taskDetail";
+
+const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_LABELS[value] }));
+
+const FIELD_BY_ERROR_CODE = {
+  due_date_in_past: "dueDate",
+  invalid_assignee: "assigneeId",
+  assignee_locked: "assigneeId",
+};
+
+function getInitialValues(task, requirementId) {
+  return {
+    title: task?.title ?? "",
+    description: task?.description ?? "",
+    requirementIds: task?.requirementIds ?? (requirementId ? [requirementId] : []),
+    assigneeId: task?.assigneeId ?? "",
+    dueDate: task?.dueDate ?? "",
+    priority: task?.priority ?? "med",
+  };
+}
+
+/** Edits the task `taskId`, or creates one, which starts linked to `requirementId` if given. */
+export default function TaskForm({ navigation, route }) {
+  const { taskId, requirementId } = route.params ?? {};
+  const { createTask, updateTask } = useActions();
+  const task = useSessionState((state) => selectTasksById(state).get(taskId));
+  const today = useSessionState(selectToday);
+  const requirementsById = useSessionState(selectRequirementsById);
+  const requirementOptions = useSessionState(selectRequirementOptions);
+  const [initialValues] = useState(() => getInitialValues(task, requirementId));
+  const form = useSchemaForm(taskId ? taskSchema : createTaskSchema(today), initialValues);
+  const { control } = form;
+
+  // A requirement that is deleted while the form is open leaves the picker, so it cannot be unticked.
+  const dropDeletedLinks = (values) => ({
+    ...values,
+    requirementIds: values.requirementIds.filter((id) => requirementsById.has(id)),
+  });
+
+  const saveTask = (values) =>
+    taskId
+      ? updateTask(taskId, dropDeletedLinks(values), dropDeletedLinks(initialValues))
+      : createTask(dropDeletedLinks(values));
+
+  // The list behind the form may not include a task for someone else, so that task opens instead.
+  function leaveForm(createdTaskId) {
+    if (taskId || requirementId) navigation.goBack();
+    else navigation.replace("TaskDetail", { taskId: createdTaskId });
+  }
+
+  return (
+    <FormScreen
+      title={taskId ? "Edit task" : "New task"}
+      form={form}
+      submitLabel={taskId ? "Save changes" : "Create task"}
+      onSubmit={saveTask}
+      onSaved={leaveForm}
+      fieldByErrorCode={FIELD_BY_ERROR_CODE}
+    >
+      {taskId && !task ? (
+        <Callout
+          tone="danger"
+          icon="delete-off-outline"
+          title="This task was deleted"
+          message="Your changes can't be saved. Copy anything you need before you close."
+        />
+      ) : null}
+      <TextField control={control} name="title" label="Title" placeholder="What needs doing?" />
+      <TextField
+        control={control}
+        name="description"
+        label="Description"
+        placeholder="What should the evidence show?"
+        multiline
+      />
+      <PickerField
+        control={control}
+        name="requirementIds"
+        label="Requirements"
+        options={requirementOptions}
+        isMultiple
+        maxCount={MAX_LINKED_REQUIREMENT_COUNT}
+        searchPlaceholder="Find a code or word"
+        emptyMessage="Add requirements to a standard, then link them here."
+      />
+      <AssigneeField control={control} task={task} />
+      <DateField
+        control={control}
+        name="dueDate"
+        label="Due date"
+        minDate={taskId ? undefined : today}
+      />
+      <ChoiceField control={control} name="priority" label="Priority" options={PRIORITY_OPTIONS} />
+    </FormScreen>
+  );
+}

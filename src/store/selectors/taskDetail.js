@@ -1,0 +1,61 @@
+import { createSelector } from "reselect";
+
+import { filterRecords } from "../../domain/records";
+import { canReviewTask, isToDo } from "../../domain/tasks";
+import { isFailed } from "../../sync/mutationOrder";
+import { selectActiveMembers } from "./organisations";
+import { selectRecords, selectRequirementsById, selectStandardsById } from "./records";
+import {
+  selectChaptersByStandardId,
+  selectRequirementsByChapterId,
+  selectStandards,
+} from "./standards";
+
+/** Newest first: the provisional events, whose `sequence` is null, then the server's. */
+export const selectTaskHistory = createSelector(
+  [(state) => selectRecords(state).taskEvents, (state, taskId) => taskId],
+  (eventsById, taskId) => {
+    const events = filterRecords(eventsById, (event) => event.taskId === taskId);
+    const provisionalEvents = events.filter(({ sequence }) => sequence === null).reverse();
+    const serverEvents = events
+      .filter(({ sequence }) => sequence !== null)
+      .sort((first, second) => second.sequence - first.sequence);
+    return [...provisionalEvents, ...serverEvents];
+  },
+);
+
+/** The existing requirements among `requirementIds`, each with its `standardTitle`. */
+export const selectLinkedRequirements = createSelector(
+  [selectRequirementsById, selectStandardsById, (state, requirementIds) => requirementIds],
+  (requirementsById, standardsById, requirementIds) =>
+    requirementIds
+      .map((id) => requirementsById.get(id))
+      .filter(Boolean)
+      .map((item) => ({ ...item, standardTitle: standardsById.get(item.standardId).title })),
+);
+
+/** Every requirement as a picker option, in display order across the standards. */
+export const selectRequirementOptions = createSelector(
+  [selectStandards, selectChaptersByStandardId, selectRequirementsByChapterId],
+  (standards, chaptersByStandardId, requirementsByChapterId) =>
+    standards.flatMap((standard) =>
+      (chaptersByStandardId.get(standard.id) ?? [])
+        .flatMap((chapter) => requirementsByChapterId.get(chapter.id) ?? [])
+        .map(({ id, code, text, applicable }) => ({
+          value: id,
+          code,
+          label: text,
+          description: applicable ? standard.title : `${standard.title} · Not applicable`,
+        })),
+    ),
+);
+
+/** Whether any member may review the task's current submission, or else its next one. */
+export function selectHasReviewer(state, task) {
+  const submittedTask = isToDo(task) ? { ...task, submittedBy: task.assigneeId } : task;
+  return selectActiveMembers(state).some((member) => canReviewTask(member, submittedTask));
+}
+
+/** True when the task exists only in a mutation that the server refused. */
+export const selectIsCreationRefused = (state, taskId) =>
+  state.mutations.some((mutation) => isFailed(mutation) && mutation.createdIds.includes(taskId));
