@@ -1,9 +1,7 @@
 import { useActions, useSessionState } from "../store/hooks";
 import { selectLoadState } from "../store/selectors/sync";
-import AppText from "./AppText";
-import Card from "./Card";
 import ErrorState from "./ErrorState";
-import ProgressBar from "./ProgressBar";
+import PullProgressCard from "./PullProgressCard";
 import ScrollContent from "./ScrollContent";
 import Skeleton from "./Skeleton";
 
@@ -19,12 +17,7 @@ export default function OrganisationGate({ children }) {
         <ErrorState error={error} onRetry={syncNow} />
       ) : (
         <>
-          {progress !== null && (
-            <Card>
-              <AppText variant="row">Saving this organisation for offline use</AppText>
-              <ProgressBar progress={progress} label="Download progress" />
-            </Card>
-          )}
+          <PullProgressCard progress={progress} />
           <Skeleton />
         </>
       )}

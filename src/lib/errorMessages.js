@@ -1,4 +1,9 @@
-import { MAX_EVIDENCE_BYTES, MAX_EVIDENCE_COUNT } from "../domain/limits";
+import {
+  MAX_EVIDENCE_BYTES,
+  MAX_EVIDENCE_COUNT,
+  MAX_IMPORT_BYTES,
+  MAX_IMPORT_ROW_COUNT,
+} from "../domain/limits";
 import { formatCount, formatFileSize } from "./format";
 
 export const MESSAGE_BY_ERROR_CODE = {
@@ -22,6 +27,8 @@ export const MESSAGE_BY_ERROR_CODE = {
   invite_email_mismatch: "This invite was sent to a different email address.",
   last_owner: "An organisation needs an Owner. Make someone else an Owner first.",
 
+  import_too_large: `This list is over the ${formatFileSize(MAX_IMPORT_BYTES)} limit. Import it in parts.`,
+  too_many_rows: `One import can have up to ${formatCount(MAX_IMPORT_ROW_COUNT, "requirement")}. Import this list in parts.`,
   reason_required: "Say why this requirement doesn't apply.",
   due_date_in_past: "The due date is in the past.",
   invalid_assignee: "This person can no longer be given tasks.",

@@ -1,0 +1,31 @@
+import { View } from "react-native";
+import { formatCount } from "../../lib/format";
+import { styles } from "../../styles/components/dashboard/ComplianceCard.styles";
+import AppText from "../AppText";
+import Card from "../Card";
+import ProgressRing from "../ProgressRing";
+import { formatCompliance } from "../standards/progressText";
+
+const RING_SIZE = 104;
+
+function getCaption({ applicableCount, compliantCount, standards }) {
+  if (applicableCount === 0)
+    return "Your compliance appears here once a standard has requirements.";
+  const scope = `${standards.length === 1 ? "in" : "across"} ${formatCount(standards.length, "standard")}`;
+  const remainingCount = applicableCount - compliantCount;
+  if (remainingCount === 0) return `Every requirement is met ${scope}.`;
+  return `${formatCount(remainingCount, "requirement")} to go ${scope}.`;
+}
+
+/** The organisation's overall percentage, with its counts. */
+export default function ComplianceCard({ dashboard }) {
+  return (
+    <Card style={styles.card}>
+      <ProgressRing percent={dashboard.overallPercent} size={RING_SIZE} />
+      <View style={styles.text}>
+        <AppText variant="section">{formatCompliance(dashboard)}</AppText>
+        <AppText variant="secondary">{getCaption(dashboard)}</AppText>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import SectionHeader from "../SectionHeader";
+import GuideStepRow from "./GuideStepRow";
+
+const CONTENT_BY_STEP_ID = {
+  standard: {
+    title: "Add a standard",
+    subtitle: "NABH, ISO, CAP, NAAC or your own",
+    actionLabel: "Add standard",
+    routeName: "StandardForm",
+  },
+  requirements: {
+    title: "Add its requirements",
+    subtitle: "Paste the whole list at once",
+    actionLabel: "Paste requirements",
+    routeName: "PasteRequirements",
+    needsStandard: true,
+  },
+  invite: {
+    title: "Invite your team",
+    subtitle: "Someone else reviews each task",
+    actionLabel: "Invite someone",
+    routeName: "InviteForm",
+  },
+  task: {
+    title: "Assign the first task",
+    subtitle: "Accepted evidence moves your score",
+    actionLabel: "New task",
+    routeName: "TaskForm",
+  },
+};
+
+/** The `steps` of selectGuideSteps. The first one that is not done has the button. */
+export default function FirstRunGuide({ steps, firstStandardId }) {
+  const navigation = useNavigation();
+  const currentIndex = steps.findIndex(({ isDone }) => !isDone);
+  const doneCount = steps.filter(({ isDone }) => isDone).length;
+
+  function getPressHandler({ routeName, needsStandard }) {
+    if (!needsStandard) return () => navigation.navigate(routeName);
+    if (!firstStandardId) return undefined;
+    return () => navigation.navigate(routeName, { standardId: firstStandardId });
+  }
+
+  return (
+    <>
+      <SectionHeader title="Get started" detail={`${doneCount} of ${steps.length} done`} />
+      <View>
+        {steps.map(({ id, isDone }, index) => (
+          <GuideStepRow
+            key={id}
+            content={CONTENT_BY_STEP_ID[id]}
+            stepNumber={index + 1}
+            isDone={isDone}
+            isCurrent={index === currentIndex}
+            isLast={index === steps.length - 1}
+            onPress={getPressHandler(CONTENT_BY_STEP_ID[id])}
+          />
+        ))}
+      </View>
+    </>
+  );
+}

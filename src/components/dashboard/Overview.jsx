@@ -1,0 +1,29 @@
+import { useSessionState } from "../../store/hooks";
+import { selectGuideSteps } from "../../store/selectors/dashboard";
+import ScrollContent from "../ScrollContent";
+import NoStandardsState from "../standards/NoStandardsState";
+import ComplianceCard from "./ComplianceCard";
+import FirstPullCard from "./FirstPullCard";
+import FirstRunGuide from "./FirstRunGuide";
+import ReassignmentRow from "./ReassignmentRow";
+import StandardBars from "./StandardBars";
+import TaskCountTiles from "./TaskCountTiles";
+
+/** A column of independent cards over `dashboard`, the result of selectDashboard. */
+export default function Overview({ dashboard, onShowOverdue }) {
+  const guideSteps = useSessionState(selectGuideSteps);
+  const { standards, applicableCount, openCount, awaitingReviewCount } = dashboard;
+  const hasGuide = guideSteps.length > 0;
+  const hasWork = applicableCount + openCount + awaitingReviewCount > 0;
+  return (
+    <ScrollContent isRefreshable>
+      <ComplianceCard dashboard={dashboard} />
+      {hasGuide && <FirstRunGuide steps={guideSteps} firstStandardId={standards[0]?.id} />}
+      {hasWork && <TaskCountTiles counts={dashboard} onShowOverdue={onShowOverdue} />}
+      <ReassignmentRow />
+      {standards.length > 0 && <StandardBars standards={standards} />}
+      {standards.length === 0 && !hasGuide && <NoStandardsState />}
+      <FirstPullCard />
+    </ScrollContent>
+  );
+}

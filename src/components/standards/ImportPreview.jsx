@@ -1,0 +1,96 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useEffect, useMemo, useState } from "react";
+import { createImportBody, planImport } from "../../domain/importPlan";
+import { exceedsImportSize } from "../../domain/pasteParser";
+import { AppError } from "../../lib/AppError";
+import { getErrorMessage } from "../../lib/errorMessages";
+import { formatCount } from "../../lib/format";
+import { useActions, useServices, useSessionState } from "../../store/hooks";
+import {
+  selectStandardChapters,
+  selectStandardRequirements,
+} from "../../store/selectors/requirements";
+import BottomBar from "../BottomBar";
+import Button from "../Button";
+import ErrorText from "../ErrorText";
+import Header from "../Header";
+import { useAsyncAction } from "../hooks/useAsyncAction";
+import { useToasts } from "../hooks/useToasts";
+import Screen from "../Screen";
+import ImportPlanList from "./ImportPlanList";
+
+function getHint({ entries, counts }, problems) {
+  if (entries.length === 0) return "No row has both a code and a text.";
+  if (counts.keep === entries.length) return "These requirements are already in the standard.";
+  const parts = [
+    problems.length > 0 && `${formatCount(problems.length, "row")} left out`,
+    counts.keep > 0 && `${formatCount(counts.keep, "row")} unchanged`,
+  ];
+  return parts.filter(Boolean).join(" · ");
+}
+
+/**
+ * Shows what importing `source` (`{rows, problems, chosenChapterId}`) does to a standard, and stores
+ * it on confirmation. Going back calls `onEdit` instead of leaving the screen.
+ */
+export default function ImportPreview({ standardId, source, onEdit }) {
+  const { rows, problems, chosenChapterId } = source;
+  const navigation = useNavigation();
+  const { createId } = useServices();
+  const { importRequirements } = useActions();
+  const { showSuccess } = useToasts();
+  const chapters = useSessionState((state) => selectStandardChapters(state, standardId));
+  const requirements = useSessionState((state) => selectStandardRequirements(state, standardId));
+  const [error, setError] = useState(null);
+  const [isImported, setIsImported] = useState(false);
+  // The confirmed plan stays on screen; a live one would show every row as unchanged once stored.
+  const [confirmedPlan, setConfirmedPlan] = useState(null);
+  const plan = useMemo(
+    () => confirmedPlan ?? planImport({ rows, chapters, requirements, chosenChapterId }),
+    [confirmedPlan, rows, chapters, requirements, chosenChapterId],
+  );
+  const changeCount = plan.counts.create + plan.counts.update;
+
+  const [confirmImport] = useAsyncAction(
+    async () => {
+      setError(null);
+      setConfirmedPlan(plan);
+      const body = createImportBody(plan, createId);
+      if (exceedsImportSize(JSON.stringify(body))) throw new AppError("import_too_large");
+      await importRequirements(standardId, body);
+      showSuccess(`Imported ${formatCount(changeCount, "requirement")}.`);
+      setIsImported(true);
+    },
+    {
+      onError(importError) {
+        setConfirmedPlan(null);
+        setError(importError);
+      },
+    },
+  );
+
+  usePreventRemove(!isImported, () => confirmedPlan === null && onEdit());
+  useEffect(() => {
+    if (isImported) navigation.goBack();
+  }, [isImported, navigation]);
+
+  const footer = (
+    <BottomBar hint={getHint(plan, problems)}>
+      <ErrorText message={error && getErrorMessage(error)} />
+      {changeCount > 0 ? (
+        <Button
+          label={`Import ${formatCount(changeCount, "requirement")}`}
+          isBusy={confirmedPlan !== null}
+          onPress={() => confirmImport()}
+        />
+      ) : (
+        <Button label="Edit the list" onPress={onEdit} />
+      )}
+    </BottomBar>
+  );
+  return (
+    <Screen header={<Header title="Check and import" />} footer={footer}>
+      <ImportPlanList plan={plan} problems={problems} />
+    </Screen>
+  );
+}

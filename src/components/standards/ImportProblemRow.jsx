@@ -1,0 +1,46 @@
+import { View } from "react-native";
+import { MAX_CODE_LENGTH, MAX_TEXT_LENGTH } from "../../domain/limits";
+import { formatCount } from "../../lib/format";
+import { styles } from "../../styles/components/standards/ImportProblemRow.styles";
+import { tones } from "../../styles/theme";
+import AppText from "../AppText";
+import CardRow from "../CardRow";
+import Icon from "../Icon";
+
+// A native text view lays out all of its text, even when it shows one line.
+const MAX_EXCERPT_LENGTH = 200;
+
+const FORMATTER_BY_TYPE = {
+  missing_separator: () => "has no | or tab after a code, so it is left out.",
+  missing_code: () => "has no code, so it is left out.",
+  missing_text: (code) => `has the code ${code} but no text, so it is left out.`,
+  code_too_long: () =>
+    `has a code of more than ${formatCount(MAX_CODE_LENGTH, "character")}, so it is left out.`,
+  text_too_long: () =>
+    `has a text of more than ${formatCount(MAX_TEXT_LENGTH, "character")}, so it is left out.`,
+  table_header: () => "is a table's heading, so it is left out.",
+  table_divider: () => "is a table's dividing line, so it is left out.",
+  repeated_code: (code) => `repeats the code ${code}. Both are kept.`,
+  code_in_other_chapter: (code) => `has the code ${code}, as another chapter does. Both are kept.`,
+};
+
+/** One problem of parsePastedList or one warning of planImport. */
+export default function ImportProblemRow({ problem, isFirst, isLast }) {
+  const { rowNumber, type, code, line } = problem;
+  return (
+    <CardRow isFirst={isFirst} isLast={isLast} style={styles.row}>
+      <Icon name="alert-outline" size={20} color={tones.warning.text} />
+      <View style={styles.text}>
+        <AppText>
+          <AppText variant="row">{`Row ${rowNumber}`}</AppText>
+          {` ${FORMATTER_BY_TYPE[type](code)}`}
+        </AppText>
+        {line ? (
+          <AppText variant="secondary" numberOfLines={1}>
+            {line.slice(0, MAX_EXCERPT_LENGTH)}
+          </AppText>
+        ) : null}
+      </View>
+    </CardRow>
+  );
+}

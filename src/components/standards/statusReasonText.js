@@ -1,0 +1,36 @@
+import { formatCount, formatDate } from "../../lib/format";
+
+// `summary` is the result of selectRequirementSummary.
+
+/** The short form for a list row, such as "1 task overdue". */
+export function formatShortReason({ reason, taskCount, dueDate }, today) {
+  const tasks = formatCount(taskCount, "task");
+  switch (reason) {
+    case "no_tasks":
+      return "No tasks yet";
+    case "unfinished":
+      return `${tasks}, ${taskCount > 1 ? "next due" : "due"} ${formatDate(dueDate, today)}`;
+    case "awaiting_review":
+      return `${tasks} awaiting review`;
+    default:
+      return `${tasks} ${reason}`;
+  }
+}
+
+/** The full form, which also says what changes the status. */
+export function formatFullReason({ reason, taskCount }) {
+  const tasksAre = formatCount(taskCount, "task is", "tasks are");
+  const nextStep = "This becomes compliant once every task is accepted.";
+  switch (reason) {
+    case "no_tasks":
+      return "No task is linked to this requirement yet.";
+    case "accepted":
+      return taskCount === 1 ? "Its task is accepted." : `All ${tasksAre} accepted.`;
+    case "unfinished":
+      return `${tasksAre} still to do. ${nextStep}`;
+    case "awaiting_review":
+      return `${tasksAre} awaiting review. ${nextStep}`;
+    default:
+      return `${tasksAre} ${reason}. ${nextStep}`;
+  }
+}

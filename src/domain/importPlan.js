@@ -1,0 +1,73 @@
+import { createChapterResolver } from "./chapters";
+import { groupByKeys } from "./records";
+
+const groupByCode = (requirements) => groupByKeys(requirements, ({ code }) => [code]);
+
+function getAction(row, existingRequirement) {
+  if (!existingRequirement) return "create";
+  return existingRequirement.text === row.text ? "keep" : "update";
+}
+
+/**
+ * Decides what importing `rows` (`{rowNumber, code, text}`) does to a standard that has `chapters`
+ * and `requirements`. The nth row with a code matches the nth requirement with that code. With a
+ * `chosenChapterId` only that chapter's requirements match, because checklists that restart their
+ * numbering in each chapter would otherwise overwrite one another.
+ *
+ * Returns `entries` (each row with its `action`, `chapter` and `requirementId`), `warnings` about
+ * rows that are imported all the same, and a count per action.
+ */
+export function planImport({ rows, chapters, requirements, chosenChapterId }) {
+  const chaptersById = new Map(chapters.map((chapter) => [chapter.id, chapter]));
+  const resolveChapter = createChapterResolver(chapters, chosenChapterId);
+  const isInScope = ({ chapterId }) =>
+    !chaptersById.has(chosenChapterId) || chapterId === chosenChapterId;
+  const candidatesByCode = groupByCode(
+    requirements.filter(isInScope).sort((first, second) => first.order - second.order),
+  );
+  const outOfScopeByCode = groupByCode(requirements.filter((record) => !isInScope(record)));
+
+  const occurrenceCountByCode = new Map();
+  const counts = { create: 0, update: 0, keep: 0 };
+  const entries = [];
+  const warnings = [];
+  for (const row of rows) {
+    const { rowNumber, code, text } = row;
+    const occurrenceIndex = occurrenceCountByCode.get(code) ?? 0;
+    occurrenceCountByCode.set(code, occurrenceIndex + 1);
+    const match = candidatesByCode.get(code)?.[occurrenceIndex];
+    const action = getAction(row, match);
+    const chapter = match ? chaptersById.get(match.chapterId) : resolveChapter(code);
+
+    counts[action] += 1;
+    entries.push({ rowNumber, code, text, action, chapter, requirementId: match?.id ?? null });
+    if (occurrenceIndex > 0) {
+      warnings.push({ rowNumber, type: "repeated_code", code });
+    } else if (!match && outOfScopeByCode.has(code)) {
+      warnings.push({ rowNumber, type: "code_in_other_chapter", code });
+    }
+  }
+  return { entries, warnings, counts };
+}
+
+/** Returns the `{chapters, requirements}` to send for `plan`: the new and the changed records. */
+export function createImportBody(plan, createId) {
+  const newIdByChapter = new Map();
+
+  function getChapterId(chapter) {
+    if (chapter.id) return chapter.id;
+    if (!newIdByChapter.has(chapter)) newIdByChapter.set(chapter, createId());
+    return newIdByChapter.get(chapter);
+  }
+
+  const requirements = plan.entries
+    .filter(({ action }) => action !== "keep")
+    .map(({ requirementId, chapter, code, text }) => ({
+      id: requirementId ?? createId(),
+      chapterId: getChapterId(chapter),
+      code,
+      text,
+    }));
+  const chapters = Array.from(newIdByChapter, ([{ code, title }, id]) => ({ id, code, title }));
+  return { chapters, requirements };
+}

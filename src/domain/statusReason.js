@@ -1,0 +1,24 @@
+import { isOverdue, isToDo } from "./tasks";
+
+// In the order of getRequirementStatus's rules. The first reason that any task has wins.
+const PREDICATE_BY_REASON = {
+  overdue: isOverdue,
+  rejected: (task) => task.status === "rejected",
+  unfinished: isToDo,
+  awaiting_review: (task) => task.status === "submitted",
+  accepted: (task) => task.status === "accepted",
+};
+
+/**
+ * Explains the status that a requirement gets from its linked `tasks`: the `reason`, the `taskCount`
+ * of the tasks that it applies to, and their earliest `dueDate`.
+ */
+export function getStatusReason(tasks, today) {
+  for (const [reason, predicate] of Object.entries(PREDICATE_BY_REASON)) {
+    const dueDates = tasks.filter((task) => predicate(task, today)).map((task) => task.dueDate);
+    if (dueDates.length > 0) {
+      return { reason, taskCount: dueDates.length, dueDate: dueDates.sort()[0] };
+    }
+  }
+  return { reason: "no_tasks", taskCount: 0, dueDate: null };
+}

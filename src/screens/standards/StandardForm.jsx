@@ -1,0 +1,13 @@
+import RecordGate from "../../components/standards/RecordGate";
+import StandardCreateForm from "../../components/standards/StandardCreateForm";
+import StandardEditForm from "../../components/standards/StandardEditForm";
+
+export default function StandardForm({ route }) {
+  const standardId = route.params?.standardId;
+  if (!standardId) return <StandardCreateForm />;
+  return (
+    <RecordGate title="Edit standard" collection="standards" recordId={standardId}>
+      {(standard) => <StandardEditForm standard={standard} />}
+    </RecordGate>
+  );
+}

@@ -1,0 +1,8 @@
+import { StyleSheet } from "react-native";
+import { spacing } from "../../theme";
+
+export const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: spacing.md },
+  code: { width: "24%", paddingTop: 2 },
+  text: { flex: 1, alignItems: "flex-start", gap: spacing.xs },
+});

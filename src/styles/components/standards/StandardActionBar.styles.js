@@ -1,0 +1,7 @@
+import { StyleSheet } from "react-native";
+import { mixins, spacing } from "../../theme";
+
+export const styles = StyleSheet.create({
+  row: { ...mixins.row, gap: spacing.sm },
+  mainButton: { flex: 1 },
+});
