@@ -1,6 +1,7 @@
-// Generated evidence, as `{name, mimeType, buffer}`: the shape that Playwright's `setFiles` takes.
-const { PDFDocument } = require("pdf-lib");
-const { PNG } = require("pngjs");
+// Generated evidence, as `{name, mimeType, buffer}`; `buffer` is a Uint8Array. The fake API's demo
+// runs this on a phone, hence the libraries' self-contained builds.
+const { PDFDocument } = require("pdf-lib/dist/pdf-lib.js");
+const { PNG } = require("pngjs/browser");
 
 const IMAGE_SIZE_PIXELS = 480;
 const DESK_COLOUR = [176, 148, 116];
@@ -13,14 +14,17 @@ async function createPdfFile(name = "Calibration certificate.pdf", lines = ["Sam
   const document = await PDFDocument.create();
   const page = document.addPage();
   page.drawText(lines.join("\n\n"), { x: 56, y: 770, size: 14, lineHeight: 18, maxWidth: 480 });
-  return { name, mimeType: "application/pdf", buffer: Buffer.from(await document.save()) };
+  return { name, mimeType: "application/pdf", buffer: await document.save() };
 }
 
 function fillRectangle(image, [left, top, width, height], colour) {
-  const pixel = Buffer.from([...colour, 255]);
+  const pixel = [...colour, 255];
+  const row = Uint8Array.from(
+    { length: width * pixel.length },
+    (_, index) => pixel[index % pixel.length],
+  );
   for (let y = top; y < top + height; y += 1) {
-    const offset = (y * image.width + left) * pixel.length;
-    image.data.fill(pixel, offset, offset + width * pixel.length);
+    image.data.set(row, (y * image.width + left) * pixel.length);
   }
 }
 
@@ -38,7 +42,7 @@ function createImageFile(name = "Temperature log.png") {
       fillRectangle(image, [100 + columnIndex * 98, top + 15, width, 5], INK_COLOUR);
     }
   }
-  return { name, mimeType: "image/png", buffer: PNG.sync.write(image) };
+  return { name, mimeType: "image/png", buffer: Uint8Array.from(PNG.sync.write(image)) };
 }
 
 module.exports = { createImageFile, createPdfFile };

@@ -16,7 +16,8 @@ export function installApp(context, appOrigin) {
 export async function pickFiles(button, files) {
   const fileChooserPromise = button.page().waitForEvent("filechooser");
   await button.click();
-  await (await fileChooserPromise).setFiles(files);
+  const payloads = [files].flat().map((file) => ({ ...file, buffer: Buffer.from(file.buffer) }));
+  await (await fileChooserPromise).setFiles(payloads);
 }
 
 export function setCameraPermission(page, isGranted) {
