@@ -15,10 +15,11 @@ export function createCacheCleaner({ store, services, queue, evidenceFiles, runC
   const removeAcknowledged = (mutations) =>
     ignoreFailure(queue.remove(mutations.filter((mutation) => !isUnsent(mutation))));
 
-  async function clearOrganisation(orgId) {
-    const prefix = getRecordCachePrefix(userId, orgId);
-    await ignoreFailure(runCacheJob(() => removeRecordCache(storage, prefix)));
-    await ignoreFailure(evidenceFiles.clearOrganisationCache(orgId));
+  function clearOrganisation(orgId) {
+    return runCacheJob(async () => {
+      await ignoreFailure(removeRecordCache(storage, getRecordCachePrefix(userId, orgId)));
+      await ignoreFailure(evidenceFiles.clearOrganisationCache(orgId));
+    });
   }
 
   /** Clears the organisation and marks its unsent mutations as failed. */

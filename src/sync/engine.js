@@ -77,9 +77,11 @@ export function createSyncEngine({ services, userId, getToken, onUnauthenticated
   }
 
   function dropOrganisation(orgId) {
+    // The records leave the disk before the list entry, so an interrupted drop is repeated.
+    const revocation = cacheCleaner.revokeOrganisation(orgId);
     if (isOpen(orgId)) setOpenOrganisation(null);
     organisationList.remove(orgId);
-    return cacheCleaner.revokeOrganisation(orgId);
+    return revocation;
   }
 
   /** Opens `orgId` in place of the open organisation. Null opens none. */

@@ -89,12 +89,11 @@ export function createEvidenceFiles({ services, api, userId, signal }) {
       const orphanPaths = paths.filter((path) => !directories.has(getDirectoryPath(path)));
       await deleteFiles(queuedFiles, orphanPaths);
     },
-    /** Deletes the cached files of evidence that `previousRecords` has and `records` does not. */
-    deleteRemoved(orgId, previousRecords, records) {
-      const removedPaths = Array.from(previousRecords.evidence.values())
-        .filter(({ id }) => !records.evidence.has(id))
-        .map((evidence) => getRelativePath(orgId, evidence));
-      return deleteFiles(cachedFiles, removedPaths);
+    /** Deletes the organisation's cached files for which `isInUse(evidenceId)` is false. */
+    async pruneCache(orgId, isInUse) {
+      const paths = (await cachedFiles.listFiles(`${userId}/${orgId}`)).map(({ path }) => path);
+      const unusedPaths = paths.filter((path) => !isInUse(path.split("/").at(-2)));
+      await deleteFiles(cachedFiles, unusedPaths);
     },
     clearOrganisationCache: (orgId) => cachedFiles.deletePath(`${userId}/${orgId}`),
     clearCache: () => cachedFiles.deletePath(userId),

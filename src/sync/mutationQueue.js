@@ -55,19 +55,12 @@ export function createMutationQueue({ store, services, userId, evidenceFiles }) 
     if (status.state !== "sending") ignoreFailure(queueStorage.writeStatus(id, status));
   }
 
-  function getMutationsWithout(excludedMutations) {
-    const ids = new Set(excludedMutations.map(({ id }) => id));
-    return ids.size === 0 ? getMutations() : getMutations().filter(({ id }) => !ids.has(id));
-  }
-
-  async function deleteFromDisk(mutations) {
-    await rethrowAs("storage_full", queueStorage.remove(mutations.map(({ id }) => id)));
-    await ignoreFailure(evidenceFiles.deleteQueued(mutations.filter(isUpload)));
-  }
-
   async function remove(mutations) {
-    await deleteFromDisk(mutations);
-    store.setState({ mutations: getMutationsWithout(mutations) });
+    if (mutations.length === 0) return;
+    const ids = new Set(mutations.map(({ id }) => id));
+    await rethrowAs("storage_full", queueStorage.remove([...ids]));
+    store.setState({ mutations: getMutations().filter(({ id }) => !ids.has(id)) });
+    await ignoreFailure(evidenceFiles.deleteQueued(mutations.filter(isUpload)));
   }
 
   /** Removes a mutation together with those that need a record that it creates. */
@@ -77,5 +70,5 @@ export function createMutationQueue({ store, services, userId, evidenceFiles }) 
     await remove([mutation, ...findBlockedMutations(getMutations(), id).dependents]);
   }
 
-  return { load, add, setStatus, getMutationsWithout, deleteFromDisk, remove, discard };
+  return { load, add, setStatus, remove, discard };
 }

@@ -51,7 +51,9 @@ export function createQueueStorage({ storage, userId }) {
       }
       chunkCountById.set(id, header.chunkCount);
       const chunks = getChunkKeys(id).map((key) => valuesByKey.get(key));
-      mutations.push({ ...JSON.parse(chunks.join("")), status: header.status });
+      // iOS keeps a key whose write failed in its manifest, so a refused `add` can leave a header.
+      if (chunks.includes(undefined)) chunkCountById.delete(id);
+      else mutations.push({ ...JSON.parse(chunks.join("")), status: header.status });
     }
 
     const orphanKeys = keys.filter((key) => !chunkCountById.has(getId(key)));

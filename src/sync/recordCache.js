@@ -1,4 +1,4 @@
-import { COLLECTIONS } from "../domain/records";
+import { COLLECTIONS, groupByKeys } from "../domain/records";
 import { splitIntoBatches } from "../lib/arrays";
 import { listKeys, readJson, readValues, removeKeys, STORAGE_BATCH_SIZE } from "./storage";
 
@@ -81,11 +81,13 @@ export function createRecordCache(storage, prefix) {
 
   function updateBuckets(records, changedIds) {
     for (const name of COLLECTIONS) {
-      for (const id of changedIds[name]) {
-        const index = getBucketIndex(id, buckets.length);
-        const others = (buckets[index][name] ?? []).filter((record) => record.id !== id);
-        const record = records[name].get(id);
-        buckets[index][name] = record ? [...others, record] : others;
+      const idsByIndex = groupByKeys(changedIds[name], (id) => [
+        getBucketIndex(id, buckets.length),
+      ]);
+      for (const [index, ids] of idsByIndex) {
+        const storedIds = (buckets[index][name] ?? []).map(({ id }) => id);
+        const bucketIds = [...new Set([...storedIds, ...ids])];
+        buckets[index][name] = bucketIds.map((id) => records[name].get(id)).filter(Boolean);
         dirtyIndexes.add(index);
       }
     }

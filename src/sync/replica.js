@@ -2,6 +2,7 @@ import { coalesceCalls, ignoreFailure } from "../lib/async";
 import { createBackoff } from "./backoff";
 import { openEventStream } from "./eventStream";
 import { isUnsent } from "./mutationOrder";
+import { isUpload } from "./mutations";
 import { pullChanges } from "./pullChanges";
 import { createRecordCache } from "./recordCache";
 import { getRecordCachePrefix } from "./storageKeys";
@@ -20,23 +21,25 @@ export function openReplica(orgId, dependencies) {
   const backoff = createBackoff(requestPull);
   let cursor;
   let closeEventStream = null;
-  // Pulled back from the server, but kept in the queue's storage until the cache has them too.
-  let pulledMutations = [];
 
   const getReplica = () => store.getState().replica;
 
-  function updateReplica(changes, otherState) {
-    if (signal.aborted) return;
-    store.setState({ ...otherState, replica: { ...getReplica(), ...changes } });
+  function updateReplica(changes) {
+    if (!signal.aborted) store.setState({ replica: { ...getReplica(), ...changes } });
   }
 
-  function showRecords({ records, checkpoint }, otherState) {
-    const { lastSyncedAt, utcOffsetMinutes } = checkpoint;
+  /** One state change swaps `pulledMutations` for their result, so nothing flickers. */
+  function showRecords({ records, checkpoint }, pulledMutations = []) {
     cursor = checkpoint.cursor;
-    updateReplica(
-      { isLoaded: true, records, lastSyncedAt, utcOffsetMinutes, progress: null, error: null },
-      otherState,
-    );
+    updateReplica({
+      isLoaded: true,
+      records,
+      pulledMutationIds: new Set(pulledMutations.map(({ id }) => id)),
+      lastSyncedAt: checkpoint.lastSyncedAt,
+      utcOffsetMinutes: checkpoint.utcOffsetMinutes,
+      progress: null,
+      error: null,
+    });
   }
 
   async function showServerDashboard() {
@@ -49,15 +52,21 @@ export function openReplica(orgId, dependencies) {
     else ignoreFailure(showServerDashboard());
   }
 
-  async function writeCache(result) {
+  /** After a failed write the mutations stay queued, so a stale cache still shows their effect. */
+  async function writeCache(result, pulledMutations) {
     await runCacheJob(() => cache.write(result));
-    await queue.deleteFromDisk(pulledMutations);
-    pulledMutations = [];
+    await queue.remove(pulledMutations);
+  }
+
+  /** A closed replica cannot tell, because `state.replica` is then another organisation's. */
+  function isEvidenceInUse(id) {
+    const isUploadOfId = (mutation) => isUpload(mutation) && mutation.payload.id === id;
+    const { replica, mutations } = store.getState();
+    return signal.aborted || replica.records.evidence.has(id) || mutations.some(isUploadOfId);
   }
 
   async function pull() {
     await queue.load();
-    const previousRecords = getReplica().records;
     const acknowledged = store
       .getState()
       .mutations.filter((mutation) => mutation.orgId === orgId && !isUnsent(mutation));
@@ -66,19 +75,17 @@ export function openReplica(orgId, dependencies) {
       api,
       orgId,
       cursor,
-      records: previousRecords,
+      records: getReplica().records,
       signal,
       onProgress: (progress) => updateReplica({ progress }),
     });
     if (signal.aborted) return;
 
     clock.correct(result.checkpoint.lastSyncedAt);
-    // One state change swaps the mutations for their result, so nothing flickers.
-    showRecords(result, { mutations: queue.getMutationsWithout(acknowledged) });
-    pulledMutations.push(...acknowledged);
-    await ignoreFailure(writeCache(result));
+    showRecords(result, acknowledged);
+    await ignoreFailure(writeCache(result, acknowledged));
     if (!result.changedIds || result.changedIds.evidence.length > 0) {
-      await ignoreFailure(evidenceFiles.deleteRemoved(orgId, previousRecords, result.records));
+      await ignoreFailure(evidenceFiles.pruneCache(orgId, isEvidenceInUse));
     }
   }
 

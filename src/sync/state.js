@@ -4,6 +4,8 @@ import { EMPTY_RECORDS } from "../domain/records";
 export const EMPTY_REPLICA = {
   isLoaded: false,
   records: EMPTY_RECORDS,
+  // Queued mutations whose result is in `records` but not yet in the cache. They no longer apply.
+  pulledMutationIds: new Set(),
   lastSyncedAt: null,
   utcOffsetMinutes: null,
   // Until `isLoaded`: how far the first pull is, why it failed, and the server's own figures.

@@ -8,80 +8,146 @@ import { createHttpClient } from "./httpClient";
  * @property {(fraction: number) => void} [onProgress]
  */
 
+/** @typedef {import("./schema").components["schemas"]} Schemas */
+
+/**
+ * The type parameters of these call signatures are names of schemas in server/openapi.json.
+ *
+ * @template {keyof Schemas} Body
+ * @template {keyof Schemas} Result
+ * @typedef {(body: Schemas[Body], options?: RequestOptions) => Promise<Schemas[Result]>} Send
+ */
+
+/**
+ * @template {keyof Schemas} Body
+ * @template {keyof Schemas} Result
+ * @typedef {(id: string, body: Schemas[Body], options?: RequestOptions) =>
+ *   Promise<Schemas[Result]>} SendById
+ */
+
+/**
+ * @template {keyof Schemas} Result
+ * @typedef {(id: string, options?: RequestOptions) => Promise<Schemas[Result]>} CallById
+ */
+
+/** @typedef {(id: string, options?: RequestOptions) => Promise<null>} DeleteById */
+
 /** Creates the API client, with calls grouped by resource. See createHttpClient for `settings`. */
 export function createApi(settings) {
   const http = createHttpClient(settings);
 
   return {
     accounts: {
+      /** @type {Send<"SignUp", "SignedIn">} */
       signUp: (body) => http.post("/auth/signup", body),
+      /** @type {Send<"Login", "SignedIn">} */
       logIn: (body) => http.post("/auth/login", body),
+      /** @type {(body: Schemas["CodeRequest"]) => Promise<null>} */
       requestCode: (body) => http.post("/auth/code", body),
+      /** @type {Send<"CodeVerification", "SignedIn">} */
       verifyCode: (body) => http.post("/auth/verify", body),
+      /** @type {Send<"PasswordReset", "SignedIn">} */
       resetPassword: (body) => http.post("/auth/password-reset", body),
+      /** @type {() => Promise<null>} */
       logOut: () => http.post("/auth/logout"),
+      /** @type {() => Promise<Schemas["UserRecord"]>} */
       getUser: () => http.get("/me"),
+      /** @type {Send<"UserUpdate", "UserRecord">} */
       updateUser: (body) => http.patch("/me", body),
     },
     organisations: {
+      /** @type {() => Promise<Schemas["OrganisationSummary"][]>} */
       list: () => http.get("/orgs"),
+      /** @type {Send<"OrganisationCreate", "OrganisationSummary">} */
       create: (body, options) => http.post("/orgs", body, options),
+      /** @type {SendById<"OrganisationUpdate", "OrganisationRecord">} */
       update: (orgId, body, options) => http.patch(`/orgs/${orgId}`, body, options),
+      /** @type {DeleteById} */
       delete: (orgId) => http.delete(`/orgs/${orgId}`),
+      /** @type {CallById<"Dashboard">} */
       getDashboard: (orgId, options) => http.get(`/orgs/${orgId}/dashboard`, undefined, options),
+      /** @type {(orgId, cursor?: string, options?: RequestOptions) => Promise<Schemas["ChangePage"]>} */
       getChanges: (orgId, cursor, options) =>
         http.get(`/orgs/${orgId}/changes`, { cursor }, options),
+      /** @type {(orgId, options: {signal, onChunk: (chunk: Uint8Array) => void}) => Promise<void>} */
       readEvents: (orgId, options) => http.readStream(`/orgs/${orgId}/events`, options),
     },
     members: {
+      /** @type {(orgId, userId, body: Schemas["MemberUpdate"]) => Promise<Schemas["MemberRecord"]>} */
       update: (orgId, userId, body) => http.patch(`/orgs/${orgId}/members/${userId}`, body),
+      /** @type {(orgId: string, userId: string) => Promise<null>} */
       delete: (orgId, userId) => http.delete(`/orgs/${orgId}/members/${userId}`),
     },
     invites: {
+      /** @type {() => Promise<Schemas["ReceivedInvite"][]>} */
       listReceived: () => http.get("/invites"),
+      /** @type {SendById<"InviteCreate", "InviteRecord">} */
       create: (orgId, body) => http.post(`/orgs/${orgId}/invites`, body),
+      /** @type {CallById<"OrganisationSummary">} */
       accept: (inviteId) => http.post(`/invites/${inviteId}/accept`),
+      /** @type {DeleteById} */
       decline: (inviteId) => http.post(`/invites/${inviteId}/decline`),
+      /** @type {CallById<"InviteRecord">} */
       resend: (inviteId) => http.post(`/invites/${inviteId}/resend`),
+      /** @type {DeleteById} */
       delete: (inviteId) => http.delete(`/invites/${inviteId}`),
     },
     standards: {
+      /** @type {SendById<"StandardCreate", "StandardRecord">} */
       create: (orgId, body, options) => http.post(`/orgs/${orgId}/standards`, body, options),
+      /** @type {SendById<"StandardUpdate", "StandardRecord">} */
       update: (standardId, body, options) => http.patch(`/standards/${standardId}`, body, options),
+      /** @type {DeleteById} */
       delete: (standardId, options) => http.delete(`/standards/${standardId}`, options),
+      /** @type {SendById<"StandardImport", "ImportCounts">} */
       importRequirements: (standardId, body, options) =>
         http.post(`/standards/${standardId}/import`, body, options),
     },
     chapters: {
+      /** @type {SendById<"ChapterCreate", "ChapterRecord">} */
       create: (standardId, body, options) =>
         http.post(`/standards/${standardId}/chapters`, body, options),
+      /** @type {SendById<"ChapterUpdate", "ChapterRecord">} */
       update: (chapterId, body, options) => http.patch(`/chapters/${chapterId}`, body, options),
+      /** @type {DeleteById} */
       delete: (chapterId, options) => http.delete(`/chapters/${chapterId}`, options),
     },
     requirements: {
+      /** @type {SendById<"RequirementCreate", "RequirementRecord">} */
       create: (chapterId, body, options) =>
         http.post(`/chapters/${chapterId}/requirements`, body, options),
+      /** @type {SendById<"RequirementUpdate", "RequirementRecord">} */
       update: (requirementId, body, options) =>
         http.patch(`/requirements/${requirementId}`, body, options),
+      /** @type {DeleteById} */
       delete: (requirementId, options) => http.delete(`/requirements/${requirementId}`, options),
     },
     tasks: {
+      /** @type {SendById<"TaskCreate", "TaskRecord">} */
       create: (orgId, body, options) => http.post(`/orgs/${orgId}/tasks`, body, options),
+      /** @type {SendById<"TaskUpdate", "TaskRecord">} */
       update: (taskId, body, options) => http.patch(`/tasks/${taskId}`, body, options),
+      /** @type {DeleteById} */
       delete: (taskId, options) => http.delete(`/tasks/${taskId}`, options),
+      /** @type {SendById<"TaskReassignment", "ReassignmentCount">} */
       reassign: (orgId, body, options) => http.post(`/orgs/${orgId}/tasks/reassign`, body, options),
+      /** @type {SendById<"TaskTransition", "TaskRecord">} */
       transition: (taskId, body, options) =>
         http.post(`/tasks/${taskId}/transition`, body, options),
+      /** @type {SendById<"CommentCreate", "TaskEventRecord">} */
       addComment: (taskId, body, options) => http.post(`/tasks/${taskId}/comments`, body, options),
     },
     evidence: {
+      /** @type {(taskId, fields, options?: RequestOptions) => Promise<Schemas["EvidenceRecord"]>} */
       upload(taskId, fields, options) {
         const form = new FormData();
         Object.entries(fields).forEach(([name, value]) => form.append(name, value));
         return http.post(`/tasks/${taskId}/evidence`, form, options);
       },
+      /** @type {(evidenceId: string, eventId: string, options?: RequestOptions) => Promise<null>} */
       delete: (evidenceId, eventId, options) =>
         http.delete(`/evidence/${evidenceId}`, { ...options, params: { eventId } }),
+      /** @type {(evidence: Schemas["EvidenceRecord"]) => Promise<Uint8Array>} */
       download: ({ blobUrl, sizeBytes }) => http.downloadBytes(blobUrl, sizeBytes),
     },
   };

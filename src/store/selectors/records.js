@@ -8,8 +8,13 @@ const haveSameIds = (first, second) =>
 
 // Keeps its result while only statuses change, so that sending a mutation replays nothing.
 const selectAppliedMutations = createSelector(
-  [(state) => state.mutations, (state) => state.replica.isLoaded && state.orgId],
-  (mutations, orgId) => mutations.filter((item) => item.orgId === orgId && !isFailed(item)),
+  [
+    (state) => state.mutations,
+    (state) => state.replica.isLoaded && state.orgId,
+    (state) => state.replica.pulledMutationIds,
+  ],
+  (mutations, orgId, pulledIds) =>
+    mutations.filter((item) => item.orgId === orgId && !isFailed(item) && !pulledIds.has(item.id)),
   { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: haveSameIds } },
 );
 

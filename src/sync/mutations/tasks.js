@@ -1,5 +1,4 @@
 import { getPermissionError, isActiveWithPermission } from "../../domain/permissions";
-import { filterRecords } from "../../domain/records";
 import {
   canCommentOnTask,
   getTransitionError,
@@ -36,6 +35,12 @@ function getTaskMetadata(records, { id, changes }) {
   };
 }
 
+/** A requirement may have been deleted, or its creation refused, since the task was written. */
+function removeMissingLinks(draft, values) {
+  const requirementIds = values.requirementIds?.filter((id) => draft.records.requirements.has(id));
+  return requirementIds ? { ...values, requirementIds } : values;
+}
+
 export const taskMutations = {
   createTask: {
     getError: (records, payload, { actor, today }) =>
@@ -50,7 +55,7 @@ export const taskMutations = {
     }),
     apply(draft, { eventId, ...values }, mutation) {
       draft.insert("tasks", {
-        ...values,
+        ...removeMissingLinks(draft, values),
         orgId: mutation.orgId,
         status: "open",
         submissionEventId: null,
@@ -78,7 +83,7 @@ export const taskMutations = {
     apply(draft, { id, eventId, changes }, mutation) {
       const task = getTargetTask(draft, id, eventId);
       if (!task) return;
-      draft.update("tasks", id, changes);
+      draft.update("tasks", id, removeMissingLinks(draft, changes));
       addTaskEvent(draft, mutation, {
         id: eventId,
         taskId: id,
@@ -116,10 +121,10 @@ export const taskMutations = {
       scopeIds: taskIds,
     }),
     apply(draft, { taskIds, assigneeId }) {
-      const ids = new Set(taskIds);
-      filterRecords(draft.records.tasks, (task) => ids.has(task.id) && !isLocked(task)).forEach(
-        (task) => draft.update("tasks", task.id, { assigneeId }),
-      );
+      for (const id of taskIds) {
+        const task = draft.records.tasks.get(id);
+        if (task && !isLocked(task)) draft.update("tasks", id, { assigneeId });
+      }
     },
     send: (api, payload, options) => api.tasks.reassign(options.orgId, payload, options),
     describe: ({ taskIds }) => ({ action: `Reassign ${formatCount(taskIds.length, "task")} to` }),
