@@ -1,0 +1,57 @@
+import { addDays, format, parseISO } from "date-fns";
+
+import { hasPermission, ROLES } from "../../src/domain/permissions";
+import { computeProgress, getRequirementStatus } from "../../src/domain/progress";
+import { getTransitionError } from "../../src/domain/tasks";
+import ruleCases from "../../test-data/rule-cases.json";
+
+// The server's test suite runs the same table.
+
+const TODAY = "2027-01-10";
+
+test.each(ruleCases.requirementStatus)("requirement status: $name", ({ tasks, expected }) => {
+  const linkedTasks = tasks.map(({ status, dueInDays }) => ({
+    status,
+    dueDate: format(addDays(parseISO(TODAY), dueInDays), "yyyy-MM-dd"),
+  }));
+
+  expect(getRequirementStatus(linkedTasks, TODAY)).toBe(expected);
+});
+
+test.each(ruleCases.percentage)("percentage: $name", (row) => {
+  const requirements = [
+    ...Array(row.compliantCount).fill({ id: "compliant", applicable: true }),
+    ...Array(row.otherCount).fill({ id: "other", applicable: true }),
+    ...Array(row.notApplicableCount).fill({ id: "compliant", applicable: false }),
+  ];
+  const statusById = new Map([
+    ["compliant", "compliant"],
+    ["other", "not_started"],
+  ]);
+
+  expect(computeProgress(requirements, statusById).percent).toBe(row.expected);
+});
+
+test.each(ruleCases.transitions)("transition: $name", (row) => {
+  const error = getTransitionError({
+    actor: { userId: "caller", role: row.role },
+    task: {
+      status: row.fromStatus,
+      assigneeId: row.isAssignee ? "caller" : "colleague",
+      submittedBy: row.isSubmitter ? "caller" : "colleague",
+      submissionEventId: "current",
+    },
+    toStatus: row.toStatus,
+    evidenceCount: row.evidenceCount,
+    comment: row.comment,
+    submissionEventId: row.isCurrentSubmission ? "current" : "earlier",
+  });
+
+  expect(error).toBe(row.expectedError);
+});
+
+test.each(ruleCases.permissions)("permission: $action", ({ action, allowedRoles }) => {
+  const roles = ROLES.filter((role) => hasPermission(role, action));
+
+  expect(new Set(roles)).toEqual(new Set(allowedRoles));
+});
