@@ -8,5 +8,5 @@ module.exports = {
   version,
   orientation,
   platforms: ["ios", "android", "web"],
-  web: { favicon: "../assets/favicon.png" },
+  web: { favicon: require.resolve("../assets/favicon.png") },
 };

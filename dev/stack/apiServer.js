@@ -52,6 +52,8 @@ async function startApiServer({ env, port, uvicornArgs = [] }) {
       `--port=${port}`,
       "--log-level=warning",
       "--timeout-graceful-shutdown=3",
+      // With the 5 s default, a client whose event loop was blocked reuses a closed connection.
+      "--timeout-keep-alive=120",
       ...uvicornArgs,
     ],
     { env, stdio: STDIO },

@@ -42,7 +42,9 @@ function createImageFile(name = "Temperature log.png") {
       fillRectangle(image, [100 + columnIndex * 98, top + 15, width, 5], INK_COLOUR);
     }
   }
-  return { name, mimeType: "image/png", buffer: Uint8Array.from(PNG.sync.write(image)) };
+  // The default tries every filter on every row, which takes seconds in Jest's sandbox.
+  const bytes = PNG.sync.write(image, { filterType: 0 });
+  return { name, mimeType: "image/png", buffer: Uint8Array.from(bytes) };
 }
 
 module.exports = { createImageFile, createPdfFile };

@@ -1,13 +1,17 @@
 // What a phone does around the app. A device is a Playwright page in a context of its own.
 
+// Chromium treats an intercepted document as public, so it needs this to reach the local API.
+const LOOPBACK_PERMISSION = "local-network-access";
+
 /** Airplane mode. The app's own files stay available, as they do in an installed app. */
 export function setOffline(page, isOffline) {
   return page.context().setOffline(isOffline);
 }
 
 /** Serves the app's files from outside the browser, so that `page.reload()` works offline. */
-export function installApp(context, appOrigin) {
-  return context.route(`${appOrigin}/**`, async (route) =>
+export async function installApp(context, appOrigin) {
+  await context.grantPermissions([LOOPBACK_PERMISSION, "camera"]);
+  await context.route(`${appOrigin}/**`, async (route) =>
     route.fulfill({ response: await route.fetch() }),
   );
 }
@@ -20,8 +24,10 @@ export async function pickFiles(button, files) {
   await (await fileChooserPromise).setFiles(payloads);
 }
 
-export function setCameraPermission(page, isGranted) {
-  return page.context().grantPermissions(isGranted ? ["camera"] : []);
+export async function denyCameraPermission(page) {
+  // Chromium denies whatever a context's grant omits.
+  await page.context().clearPermissions();
+  await page.context().grantPermissions([LOOPBACK_PERMISSION]);
 }
 
 export async function signIn(page, { email, password }) {

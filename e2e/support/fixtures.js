@@ -1,13 +1,24 @@
 import { test as baseTest, expect } from "@playwright/test";
 
-import { addMember, createAccount, createOrganisation } from "../../dev/stack/apiSetup";
+import {
+  addMember,
+  createAccount,
+  createOrganisation,
+  createStandard,
+  createTask,
+} from "../../dev/stack/apiSetup";
+import { SAMPLE_CHAPTER } from "../../dev/stack/sampleChapter";
 import { startTestStack } from "../../dev/stack/testStack";
 import { installApp, signIn } from "./device";
+import { startFakeStack } from "./fakeStack";
+import { openCityLab } from "./flows";
 import { startStaticServer } from "./staticServer";
 
 const STACK_TIMEOUT_MS = 120_000;
 
 export const test = baseTest.extend({
+  isFakeApi: [false, { scope: "worker", option: true }],
+
   appOrigin: [
     async ({}, use) => {
       if (process.env.E2E_APP_URL) {
@@ -21,10 +32,11 @@ export const test = baseTest.extend({
     { scope: "worker" },
   ],
 
-  /** The worker's real server. Tests share it, and stay independent by using new accounts. */
+  /** The worker's API. Tests share it, and stay independent by using new accounts. */
   stack: [
-    async ({ appOrigin }, use) => {
-      const stack = await startTestStack({ corsOrigins: [appOrigin] });
+    async ({ appOrigin, isFakeApi }, use) => {
+      const startStack = isFakeApi ? startFakeStack : startTestStack;
+      const stack = await startStack({ corsOrigins: [appOrigin] });
       await use(stack);
       await stack.stop();
     },
@@ -68,6 +80,24 @@ export const test = baseTest.extend({
     await addMember(owner, organisation.id, member, "member");
     await addMember(owner, organisation.id, consultant, "consultant");
     await use({ organisation, owner, member, consultant });
+  },
+
+  /** The Member's open task, linked to the first of the four requirements of the standard QMS. */
+  task: async ({ team: { organisation, owner, member } }, use) => {
+    const { requirements } = await createStandard(owner, organisation.id, {
+      chapters: [SAMPLE_CHAPTER],
+    });
+    const values = { assigneeId: member.id, requirementIds: [requirements[0].id] };
+    await use(await createTask(owner, organisation.id, values));
+  },
+
+  /** `openDashboard(account)` is a new device on the Dashboard of the team's organisation. */
+  openDashboard: async ({ openDevice }, use) => {
+    await use(async (account) => {
+      const page = await openDevice(account);
+      await openCityLab(page);
+      return page;
+    });
   },
 });
 
