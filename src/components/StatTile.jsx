@@ -14,7 +14,7 @@ export default function StatTile({ value, label, tone, onPress }) {
       style={styles.tile}
     >
       <AppText variant="title" color={color}>
-        {value}
+        {value.toLocaleString("en")}
       </AppText>
       <AppText variant="label" color={color}>
         {label}

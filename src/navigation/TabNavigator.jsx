@@ -34,8 +34,8 @@ export default function TabNavigator() {
           component={Standards}
           options={getTabOptions({
             label: "Standards",
-            icon: "book-open-outline",
-            activeIcon: "book-open",
+            icon: "book-open-variant-outline",
+            activeIcon: "book-open-variant",
           })}
         />
       )}

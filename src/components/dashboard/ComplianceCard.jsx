@@ -11,10 +11,10 @@ const RING_SIZE = 104;
 function getCaption({ applicableCount, compliantCount, standards }) {
   if (applicableCount === 0)
     return "Your compliance appears here once a standard has requirements.";
-  const scope = `${standards.length === 1 ? "in" : "across"} ${formatCount(standards.length, "standard")}`;
+  const scope = standards.length > 1 ? ` across ${standards.length} standards` : "";
   const remainingCount = applicableCount - compliantCount;
-  if (remainingCount === 0) return `Every requirement is met ${scope}.`;
-  return `${formatCount(remainingCount, "requirement")} to go ${scope}.`;
+  if (remainingCount === 0) return `Every requirement is met${scope}.`;
+  return `${formatCount(remainingCount, "requirement")} to go${scope}.`;
 }
 
 /** The organisation's overall percentage, with its counts. */

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
-import { styles } from "../../styles/components/dashboard/TaskCountTiles.styles";
 import StatTile from "../StatTile";
+import StatTileRow from "../StatTileRow";
 
 /** The organisation's task `counts`. Each tile opens the list that it counts. */
 export default function TaskCountTiles({ counts, onShowOverdue }) {
@@ -9,7 +8,7 @@ export default function TaskCountTiles({ counts, onShowOverdue }) {
   const { openCount, overdueCount, awaitingReviewCount } = counts;
   const showTasks = (filter) => navigation.navigate("Tasks", { view: "all", filter });
   return (
-    <View style={styles.tiles}>
+    <StatTileRow>
       <StatTile value={openCount} label="Open" onPress={() => showTasks("todo")} />
       <StatTile
         value={overdueCount}
@@ -23,6 +22,6 @@ export default function TaskCountTiles({ counts, onShowOverdue }) {
         tone={awaitingReviewCount > 0 ? "warning" : undefined}
         onPress={() => showTasks("submitted")}
       />
-    </View>
+    </StatTileRow>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
 import { styles } from "../../styles/components/standards/ChapterActionsRow.styles";
 import Button from "../Button";
 import CardRow from "../CardRow";
@@ -28,7 +29,9 @@ export default function ChapterActionsRow({ chapter, onDelete }) {
         onPress={() => openForm("RequirementForm")}
         style={styles.button}
       />
-      <OverflowMenu label={`Options for ${chapter.title}`} items={menuItems} />
+      <View style={styles.menu}>
+        <OverflowMenu label={`Options for ${chapter.title}`} items={menuItems} />
+      </View>
     </CardRow>
   );
 }

@@ -1,12 +1,10 @@
-import { View } from "react-native";
 import { formatPercent } from "../../lib/format";
-import { styles } from "../../styles/components/standards/ChapterRow.styles";
 import AppText from "../AppText";
 import CardRow from "../CardRow";
 import Icon from "../Icon";
 import WaitingMark from "../WaitingMark";
 import ChapterTitle from "./ChapterTitle";
-import { formatCompliance, formatRatio } from "./progressText";
+import { formatCompliance } from "./progressText";
 
 /** The heading of a chapter's card, which expands and collapses it. */
 export default function ChapterRow({ chapter, progress, isExpanded, onToggle }) {
@@ -19,14 +17,12 @@ export default function ChapterRow({ chapter, progress, isExpanded, onToggle }) 
       accessibilityLabel={`${name}, ${formatCompliance(progress)}`}
       onPress={onToggle}
     >
-      <ChapterTitle chapter={chapter}>
+      <ChapterTitle
+        chapter={chapter}
+        subtitle={progress.applicableCount > 0 && formatCompliance(progress)}
+      >
         <WaitingMark recordId={chapter.id} />
-        <View style={styles.figures}>
-          <AppText variant="row">{formatPercent(progress.percent)}</AppText>
-          {progress.applicableCount > 0 && (
-            <AppText variant="secondary">{formatRatio(progress)}</AppText>
-          )}
-        </View>
+        <AppText variant="row">{formatPercent(progress.percent)}</AppText>
         <Icon name={isExpanded ? "chevron-up" : "chevron-down"} />
       </ChapterTitle>
     </CardRow>

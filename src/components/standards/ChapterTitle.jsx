@@ -3,8 +3,8 @@ import { styles } from "../../styles/components/standards/ChapterTitle.styles";
 import AppText from "../AppText";
 import Chip from "../Chip";
 
-/** A chapter's code and title, followed by `children`. */
-export default function ChapterTitle({ chapter, children }) {
+/** A chapter's code and title over a `subtitle`, followed by `children`. */
+export default function ChapterTitle({ chapter, subtitle, children }) {
   return (
     <View style={styles.row}>
       {chapter.code ? (
@@ -12,9 +12,10 @@ export default function ChapterTitle({ chapter, children }) {
           <Chip label={chapter.code} tone="accent" />
         </View>
       ) : null}
-      <AppText variant="row" style={styles.title}>
-        {chapter.title}
-      </AppText>
+      <View style={styles.title}>
+        <AppText variant="row">{chapter.title}</AppText>
+        {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+      </View>
       {children}
     </View>
   );

@@ -8,6 +8,7 @@ import CardRow from "../CardRow";
 import List from "../List";
 import SectionHeader from "../SectionHeader";
 import StatTile from "../StatTile";
+import StatTileRow from "../StatTileRow";
 import ChapterTitle from "./ChapterTitle";
 import ImportEntryRow from "./ImportEntryRow";
 import ImportProblemRow from "./ImportProblemRow";
@@ -83,7 +84,7 @@ export default function ImportPlanList({ plan, problems }) {
   }
 
   const tiles = (
-    <View style={styles.tiles}>
+    <StatTileRow style={styles.tiles}>
       <StatTile value={plan.counts.create} label="New" />
       {plan.counts.update > 0 ? (
         <StatTile value={plan.counts.update} label="Updated" tone="info" />
@@ -98,7 +99,7 @@ export default function ImportPlanList({ plan, problems }) {
         label="To check"
         tone={problemCount > 0 ? "warning" : undefined}
       />
-    </View>
+    </StatTileRow>
   );
   return (
     <List

@@ -12,15 +12,10 @@ export function getStatusCounts(progress) {
   ];
 }
 
-/** "422 of 639". */
-export function formatRatio({ compliantCount, applicableCount }) {
-  return `${compliantCount.toLocaleString("en")} of ${applicableCount.toLocaleString("en")}`;
-}
-
 /** "422 of 639 compliant". */
-export function formatCompliance(progress) {
-  if (progress.applicableCount === 0) return "Nothing to measure yet";
-  return `${formatRatio(progress)} compliant`;
+export function formatCompliance({ compliantCount, applicableCount }) {
+  if (applicableCount === 0) return "Nothing to measure yet";
+  return `${compliantCount.toLocaleString("en")} of ${applicableCount.toLocaleString("en")} compliant`;
 }
 
 /** "422 of 639 compliant · 109 in progress · 19 non-compliant", without the counts that are 0. */

@@ -7,6 +7,7 @@ export const styles = StyleSheet.create({
   segment: {
     overflow: "hidden",
     borderWidth: 0,
+    borderRadius: radii.control - 2,
     borderTopLeftRadius: radii.control - 2,
     borderTopRightRadius: radii.control - 2,
     borderBottomLeftRadius: radii.control - 2,

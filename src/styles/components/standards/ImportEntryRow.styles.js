@@ -3,6 +3,6 @@ import { spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.md },
-  code: { width: "24%", paddingTop: 2 },
+  code: { minWidth: "22%", maxWidth: "40%", paddingTop: 2 },
   text: { flex: 1, alignItems: "flex-start", gap: spacing.xs },
 });

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
-  tiles: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, paddingBottom: spacing.md },
+  tiles: { paddingBottom: spacing.md },
   block: { paddingTop: spacing.md },
   showAll: { paddingVertical: 0 },
 });
