@@ -6,7 +6,7 @@ import { mixins, tones } from "../styles/theme";
 export default function Card({ tone, onPress, accessibilityLabel, style, children }) {
   const cardStyle = [
     styles.card,
-    tone && { backgroundColor: tones[tone].background, borderColor: tones[tone].border },
+    tone && { backgroundColor: tones[tone].card, borderColor: tones[tone].border },
     style,
   ];
   if (!onPress) return <View style={cardStyle}>{children}</View>;

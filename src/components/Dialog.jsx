@@ -1,9 +1,10 @@
-import { useLayoutEffect } from "react";
+import { use, useEffect, useLayoutEffect } from "react";
 import { Keyboard, ScrollView, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { styles } from "../styles/components/Dialog.styles";
 import { FIXED_AREA_MAX_FONT_SCALE, colors } from "../styles/theme";
 import AppText from "./AppText";
+import { OpenDialogCountContext } from "./DialogHost";
 import KeyboardAvoider from "./KeyboardAvoider";
 
 /**
@@ -16,6 +17,12 @@ export default function Dialog({ title, onDismiss, footer, isFullHeight = false,
   useLayoutEffect(() => {
     Keyboard.dismiss();
   }, []);
+
+  const setOpenDialogCount = use(OpenDialogCountContext);
+  useEffect(() => {
+    setOpenDialogCount((count) => count + 1);
+    return () => setOpenDialogCount((count) => count - 1);
+  }, [setOpenDialogCount]);
 
   return (
     <Portal>

@@ -1,5 +1,6 @@
 import { Searchbar } from "react-native-paper";
 import { styles } from "../styles/components/SearchField.styles";
+import { colors } from "../styles/theme";
 
 /** A controlled search box. `placeholder` is also its accessible name. */
 export default function SearchField({ value, onChange, placeholder }) {
@@ -8,6 +9,7 @@ export default function SearchField({ value, onChange, placeholder }) {
       value={value}
       onChangeText={onChange}
       placeholder={placeholder}
+      placeholderTextColor={colors.secondaryText}
       aria-label={placeholder}
       clearAccessibilityLabel="Clear search"
       autoCapitalize="none"

@@ -1,10 +1,10 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { NavigationContainer } from "@react-navigation/native";
 import { useFonts } from "expo-font";
-import { PaperProvider } from "react-native-paper";
+import DialogHost from "../components/DialogHost";
 import NoticeHost from "../components/NoticeHost";
 import { useAuthState, useServices } from "../store/hooks";
-import { navigationTheme, paperTheme } from "../styles/theme";
+import { navigationTheme } from "../styles/theme";
 import SignedInNavigator from "./SignedInNavigator";
 import SignedOutNavigator from "./SignedOutNavigator";
 
@@ -14,10 +14,10 @@ export default function RootNavigator() {
   const [isFontLoaded, fontError] = useFonts(MaterialCommunityIcons.font);
   if (authStatus === "loading" || !(isFontLoaded || fontError)) return null;
 
-  // PaperProvider is innermost, so that dialogs in its portal can use the store and navigation.
+  // DialogHost is innermost, so that dialogs in its portal can use the store and navigation.
   return (
     <NavigationContainer theme={navigationTheme} onReady={hideSplashScreen}>
-      <PaperProvider theme={paperTheme}>
+      <DialogHost>
         {authStatus === "signedIn" ? (
           <>
             <SignedInNavigator />
@@ -26,7 +26,7 @@ export default function RootNavigator() {
         ) : (
           <SignedOutNavigator />
         )}
-      </PaperProvider>
+      </DialogHost>
     </NavigationContainer>
   );
 }

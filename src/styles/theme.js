@@ -24,14 +24,50 @@ export const colors = {
   transparent: "transparent",
 };
 
-/** `text` on `background` has a contrast of at least 4.5:1. `graphic` is for bars and icons. */
+/** `text` has a contrast of 4.5:1 on `background` and on the paler `card`. `graphic` is for bars. */
 export const tones = {
-  neutral: { text: "#475569", background: "#f1f5f9", border: "#e2e8f0", graphic: "#94a3b8" },
-  accent: { text: "#c2410c", background: "#fff7ed", border: "#fdba74", graphic: "#f97316" },
-  success: { text: "#166534", background: "#dcfce7", border: "#86efac", graphic: "#16a34a" },
-  info: { text: "#1d4ed8", background: "#eff6ff", border: "#bfdbfe", graphic: "#3b82f6" },
-  warning: { text: "#92400e", background: "#fef3c7", border: "#fcd34d", graphic: "#f59e0b" },
-  danger: { text: "#b91c1c", background: "#fee2e2", border: "#fca5a5", graphic: "#ef4444" },
+  neutral: {
+    text: "#475569",
+    background: "#f1f5f9",
+    card: "#f8fafc",
+    border: "#e2e8f0",
+    graphic: "#94a3b8",
+  },
+  accent: {
+    text: "#c2410c",
+    background: "#fff7ed",
+    card: "#fff7ed",
+    border: "#fdba74",
+    graphic: "#f97316",
+  },
+  success: {
+    text: "#166534",
+    background: "#dcfce7",
+    card: "#f0fdf4",
+    border: "#86efac",
+    graphic: "#16a34a",
+  },
+  info: {
+    text: "#1d4ed8",
+    background: "#eff6ff",
+    card: "#eff6ff",
+    border: "#bfdbfe",
+    graphic: "#3b82f6",
+  },
+  warning: {
+    text: "#92400e",
+    background: "#fef3c7",
+    card: "#fffbeb",
+    border: "#fcd34d",
+    graphic: "#f59e0b",
+  },
+  danger: {
+    text: "#b91c1c",
+    background: "#fee2e2",
+    card: "#fef2f2",
+    border: "#fca5a5",
+    graphic: "#ef4444",
+  },
 };
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };

@@ -2,8 +2,8 @@ import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { render, screen } from "@testing-library/react-native";
 import { Text } from "react-native";
-import { PaperProvider } from "react-native-paper";
 
+import DialogHost from "../../src/components/DialogHost";
 import ToastHost from "../../src/components/ToastHost";
 import StoreProvider from "../../src/store/StoreProvider";
 
@@ -24,12 +24,12 @@ export async function renderInScreen(element) {
     <ToastHost>
       <StoreProvider services={SIGNED_OUT_SERVICES}>
         <NavigationContainer initialState={{ routes: [{ name: "Previous" }, { name: "Subject" }] }}>
-          <PaperProvider>
+          <DialogHost>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
               <Stack.Screen name="Previous" component={PreviousScreen} />
               <Stack.Screen name="Subject">{() => element}</Stack.Screen>
             </Stack.Navigator>
-          </PaperProvider>
+          </DialogHost>
         </NavigationContainer>
       </StoreProvider>
     </ToastHost>,

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useFormState } from "react-hook-form";
 import Button from "../Button";
 import ButtonRow from "../ButtonRow";
+import Callout from "../Callout";
 import Dialog from "../Dialog";
 import ErrorText from "../ErrorText";
 import { useFormSubmit } from "../hooks/useFormSubmit";
@@ -11,6 +12,7 @@ import DiscardDialog from "./DiscardDialog";
  * A Dialog for a react-hook-form `form`, whose fields are `children`. Render it only while it is
  * open. It awaits `onSubmit(values)` and then calls `onDismiss`, and asks before discarding input
  * unless `shouldConfirmDiscard` is false. `fieldByErrorCode`: see useFormSubmit.
+ * `warning` is a message that stays visible above the buttons.
  */
 export default function FormDialog({
   title,
@@ -21,6 +23,7 @@ export default function FormDialog({
   onSubmit,
   onDismiss,
   fieldByErrorCode,
+  warning,
   children,
 }) {
   const { isDirty } = useFormState({ control: form.control });
@@ -38,6 +41,7 @@ export default function FormDialog({
 
   const footer = (
     <>
+      {warning ? <Callout icon="alert-outline" message={warning} /> : null}
       <ErrorText message={formError} />
       <ButtonRow>
         <Button variant="secondary" label="Cancel" onPress={requestDismiss} />

@@ -5,7 +5,6 @@ import { formatCount } from "../../lib/format";
 import { useActions, useAuthState, useSessionState } from "../../store/hooks";
 import { selectToDoCountByUserId } from "../../store/selectors/members";
 import { selectActiveMembers } from "../../store/selectors/organisations";
-import Callout from "../Callout";
 import FormDialog from "../forms/FormDialog";
 import { useSchemaForm } from "../hooks/useSchemaForm";
 import LastOwnerDialog from "./LastOwnerDialog";
@@ -47,9 +46,9 @@ export default function RoleDialog({ member, onDismiss }) {
       onSubmit={({ role }) => changeMemberRole(member.userId, role)}
       onDismiss={onDismiss}
       shouldConfirmDiscard={false}
+      warning={warning}
     >
       <RoleField control={form.control} />
-      {warning ? <Callout icon="alert-outline" message={warning} /> : null}
     </FormDialog>
   );
 }

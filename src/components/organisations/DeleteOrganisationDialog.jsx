@@ -40,7 +40,7 @@ export default function DeleteOrganisationDialog({ name, onDismiss }) {
       onDismiss={onDismiss}
     >
       <AppText>
-        This deletes its standards, tasks, evidence and history for every member. It cannot be
+        This deletes its standards, tasks, evidence and history for every member. It can&apos;t be
         undone.
       </AppText>
       <TextField

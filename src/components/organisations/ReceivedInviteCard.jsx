@@ -9,17 +9,24 @@ import ButtonRow from "../ButtonRow";
 import Card from "../Card";
 import ConfirmDialog from "../ConfirmDialog";
 import { useAsyncAction } from "../hooks/useAsyncAction";
+import { useToasts } from "../hooks/useToasts";
 import IconTile from "../IconTile";
 import { describeInviteExpiry } from "../members/inviteExpiry";
 import RowContent from "../RowContent";
 
 /** An `invite` to the user, with Accept and Decline. */
 export default function ReceivedInviteCard({ invite }) {
-  const { acceptInvite, declineInvite } = useActions();
+  const { acceptInvite, declineInvite, refreshOrganisations } = useActions();
+  const { showError } = useToasts();
   const [isDeclining, setIsDeclining] = useState(false);
   const { id, organisationName, invitedByName, role } = invite;
   const [accept, isAccepting] = useAsyncAction(() => acceptInvite(id), {
     successMessage: `You've joined ${organisationName}.`,
+    onError(error) {
+      showError(error);
+      // The invite may have been revoked or have expired since the list was fetched.
+      refreshOrganisations();
+    },
   });
   const clockOffsetMs = useSessionState((state) => state.clockOffsetMs);
   const expiry = describeInviteExpiry(invite, clockOffsetMs);

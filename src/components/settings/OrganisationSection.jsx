@@ -27,7 +27,7 @@ export default function OrganisationSection({ organisation }) {
             isFirst
             icon="pencil-outline"
             title="Edit organisation"
-            subtitle={`${SECTOR_LABELS[organisation.sector]} · ${formatTimeZone(organisation.timeZone)} time`}
+            subtitle={`${SECTOR_LABELS[organisation.sector]} · ${formatTimeZone(organisation.timeZone)} time zone`}
             hasChevron
             onPress={() => navigation.navigate("OrganisationForm", { isEditing: true })}
           />

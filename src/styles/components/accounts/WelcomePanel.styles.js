@@ -3,6 +3,7 @@ import { spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
   panel: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
-  expanded: { paddingTop: 64, paddingBottom: 40 },
-  tagline: { fontSize: 17, lineHeight: 24 },
+  short: { gap: spacing.sm, paddingTop: spacing.lg, paddingBottom: spacing.lg },
+  tall: { paddingTop: 64, paddingBottom: 40 },
+  largeTagline: { fontSize: 17, lineHeight: 24 },
 });

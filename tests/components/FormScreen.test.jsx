@@ -1,0 +1,113 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
+
+import FormScreen from "../../src/components/forms/FormScreen";
+import TextField from "../../src/components/forms/TextField";
+import { useSchemaForm } from "../../src/components/hooks/useSchemaForm";
+import { profileSchema } from "../../src/domain/validation";
+import { AppError } from "../../src/lib/AppError";
+import { enterText, pressButton } from "../support/interactions";
+import { renderInScreen } from "./renderInScreen";
+
+function NameForm(props) {
+  const form = useSchemaForm(profileSchema, { displayName: "" });
+  return (
+    <FormScreen title="Profile" form={form} submitLabel="Save" {...props}>
+      <TextField control={form.control} name="displayName" label="Name" />
+    </FormScreen>
+  );
+}
+
+async function renderFilledForm(props) {
+  await renderInScreen(<NameForm {...props} />);
+  await enterText("Name", " Asha ");
+}
+
+test("shows the validation error instead of submitting", async () => {
+  const onSubmit = jest.fn();
+  await renderInScreen(<NameForm onSubmit={onSubmit} />);
+  await pressButton("Save");
+  expect(screen.getByText("Enter your name.")).toBeOnTheScreen();
+  expect(onSubmit).not.toHaveBeenCalled();
+});
+
+test("submits the parsed values", async () => {
+  const onSubmit = jest.fn();
+  await renderFilledForm({ onSubmit });
+  await pressButton("Save");
+  expect(onSubmit).toHaveBeenCalledWith({ displayName: "Asha" });
+});
+
+test("goes back without a question after saving", async () => {
+  await renderFilledForm({ onSubmit: jest.fn() });
+  await pressButton("Save");
+  expect(await screen.findByText("Previous screen")).toBeOnTheScreen();
+});
+
+test("passes the result of onSubmit to onSaved", async () => {
+  const onSaved = jest.fn();
+  await renderFilledForm({ onSubmit: async () => "new-id", onSaved });
+  await pressButton("Save");
+  expect(onSaved.mock.calls).toEqual([["new-id"]]);
+});
+
+test("submits once when pressed twice before a render", async () => {
+  const onSubmit = jest.fn(() => new Promise(() => {}));
+  await renderFilledForm({ onSubmit });
+  const button = screen.getByRole("button", { name: "Save" });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  expect(onSubmit).toHaveBeenCalledTimes(1);
+});
+
+test("shows a failed save and keeps the input", async () => {
+  await renderFilledForm({ onSubmit: () => Promise.reject(new AppError("network_error")) });
+  await pressButton("Save");
+  expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue(" Asha ");
+});
+
+test("clears a server error on a field once the field is edited", async () => {
+  await renderFilledForm({
+    onSubmit: () => Promise.reject(new AppError("email_taken")),
+    fieldByErrorCode: { email_taken: "displayName" },
+  });
+  await pressButton("Save");
+  const errorText = screen.getByText(/already an account/);
+  fireEvent.changeText(screen.getByLabelText("Name"), "Asha Rao");
+  await waitFor(() => expect(errorText).not.toBeOnTheScreen());
+});
+
+test("closes an unchanged form without a question", async () => {
+  await renderInScreen(<NameForm />);
+  await pressButton("Close");
+  expect(screen.getByText("Previous screen")).toBeOnTheScreen();
+});
+
+test("keeps the input when the user declines to discard it", async () => {
+  await renderFilledForm();
+  await pressButton("Close");
+  await pressButton("Keep editing");
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue(" Asha ");
+});
+
+test("leaves when the user confirms the discard", async () => {
+  await renderFilledForm();
+  await pressButton("Close");
+  await pressButton("Discard");
+  expect(screen.getByText("Previous screen")).toBeOnTheScreen();
+});
+
+test("asks before Android's back button discards input", async () => {
+  const pressHardwareBack = spyOnHardwareBack();
+  await renderFilledForm();
+  await pressHardwareBack();
+  expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+});
+
+function spyOnHardwareBack() {
+  const addEventListener = jest.spyOn(BackHandler, "addEventListener");
+  return () => act(async () => addEventListener.mock.lastCall[1]());
+}

@@ -1,0 +1,34 @@
+import { screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
+
+import Button from "../../src/components/Button";
+import { useAsyncAction } from "../../src/components/hooks/useAsyncAction";
+import { AppError } from "../../src/lib/AppError";
+import { pressButton } from "../support/interactions";
+import { renderInScreen } from "./renderInScreen";
+
+function ActionButton({ action }) {
+  const [run, isRunning] = useAsyncAction(action, { successMessage: "Invite sent." });
+  return <Button label="Send" isBusy={isRunning} onPress={run} />;
+}
+
+async function runAction(action) {
+  await renderInScreen(<ActionButton action={action} />);
+  await pressButton("Send");
+}
+
+test("announces a toast to screen readers", async () => {
+  await runAction(async () => {});
+  await screen.findByText("Invite sent.");
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Invite sent.");
+});
+
+test("shows a failed action's error as a toast", async () => {
+  await runAction(() => Promise.reject(new AppError("network_error")));
+  expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+});
+
+test("marks the button busy while the action runs", async () => {
+  await runAction(() => new Promise(() => {}));
+  expect(screen.getByRole("button", { name: "Send" })).toBeBusy();
+});

@@ -1,0 +1,68 @@
+import { screen } from "@testing-library/react-native";
+
+import { createFakeApi } from "../../../dev/fake-api";
+import { inviteMember } from "../../../dev/stack/apiSetup";
+import { enterText, pressButton } from "../../support/interactions";
+import { renderApp } from "../../support/renderApp";
+import { seedTeam } from "../../support/seed";
+import { signUpUnconfirmed } from "../../support/signUpUnconfirmed";
+
+describe("signing up", () => {
+  async function submitSignUp(
+    api,
+    { email = "asha@example.com", password = "correct-horse" } = {},
+  ) {
+    await renderApp({ api });
+    await pressButton("Create an account");
+    await enterText("Your name", "Asha Rao");
+    await enterText("Email", email);
+    await enterText("Password", password);
+    await pressButton("Create account");
+  }
+
+  test("leads to Organisations with a prompt to confirm the address", async () => {
+    await submitSignUp(createFakeApi());
+    expect(screen.getByText(/Enter the code we sent to asha@example.com/)).toBeOnTheScreen();
+  });
+
+  test("refuses a short password", async () => {
+    await submitSignUp(createFakeApi(), { password: "short" });
+    expect(screen.getByText("Use at least 8 characters.")).toBeOnTheScreen();
+  });
+
+  test("says when the address has an account", async () => {
+    const { api, owner } = await seedTeam();
+    await submitSignUp(api, { email: owner.email });
+    expect(screen.getByText(/already an account with this email/)).toBeOnTheScreen();
+  });
+});
+
+describe("confirming the address", () => {
+  async function openConfirmation(api, email) {
+    await renderApp({ api }, { account: await signUpUnconfirmed(api, email) });
+    await pressButton("Enter code");
+  }
+
+  async function submitCode(code) {
+    await enterText("Code", code);
+    await pressButton("Confirm email");
+  }
+
+  test("reveals the invites to it", async () => {
+    const { api, owner, orgId } = await seedTeam();
+    await inviteMember(owner, orgId, "Asha@Example.com", "consultant");
+    await openConfirmation(api, "asha@example.com");
+    await submitCode(api.getCode("asha@example.com"));
+    expect(screen.getByRole("button", { name: "Accept invite to City Lab" })).toBeOnTheScreen();
+  });
+
+  test("works with the code sent to a corrected address", async () => {
+    const api = createFakeApi();
+    await openConfirmation(api, "ahsa@example.com");
+    await pressButton("Change email");
+    await enterText("Email", "asha@example.com");
+    await pressButton("Send code");
+    await submitCode(api.getCode("asha@example.com"));
+    expect(await screen.findByText("Your email is confirmed.")).toBeOnTheScreen();
+  });
+});
