@@ -11,7 +11,7 @@ const { startMailReceiver } = require("../stack/mailReceiver");
 const { DATA_DIRECTORY } = require("../stack/paths");
 const { getConfiguredPort } = require("../stack/ports");
 const { spawnNodeTool } = require("../stack/processes");
-const { runScript } = require("../stack/setupError");
+const { SetupError, runScript } = require("../stack/setupError");
 
 /** Persisted, so that sessions survive a restart. */
 function getSecretKey() {
@@ -28,10 +28,17 @@ function printMessage({ to, subject, code }) {
 
 async function startBackend({ apiPort, metroPort }) {
   const databaseUrl = getDatabaseUrl();
-  await createDatabaseIfMissing(databaseUrl);
+  const databaseName = getDatabaseName(databaseUrl);
+  const isNewDatabase = await createDatabaseIfMissing(databaseUrl);
 
-  const storageDirectory = path.join(DATA_DIRECTORY, "storage", getDatabaseName(databaseUrl));
+  const storageDirectory = path.join(DATA_DIRECTORY, "storage", databaseName);
   fs.mkdirSync(storageDirectory, { recursive: true });
+
+  // Exists while a new database is being filled, so that an interrupted load is reported.
+  const loadMarkerPath = `${storageDirectory}.loading`;
+  if (!isNewDatabase && fs.existsSync(loadMarkerPath)) {
+    throw new SetupError(`The demo data is incomplete: run \`dropdb ${databaseName}\` and retry.`);
+  }
 
   let isDemoDataLoaded = false;
   const mailReceiver = await startMailReceiver({
@@ -51,7 +58,12 @@ async function startBackend({ apiPort, metroPort }) {
     port: apiPort,
     uvicornArgs: ["--host=0.0.0.0", "--reload", "--reload-dir=tickmark"],
   });
+  if (isNewDatabase) {
+    console.log("Loading the demo data...");
+    fs.writeFileSync(loadMarkerPath, "");
+  }
   await loadDemoData({ apiBaseUrl: apiServer.baseUrl, mailReceiver });
+  fs.rmSync(loadMarkerPath, { force: true });
   isDemoDataLoaded = true;
   return apiServer;
 }

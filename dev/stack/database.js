@@ -90,14 +90,17 @@ function createDatabase(databaseUrl) {
   return runMaintenanceQuery(databaseUrl, statement);
 }
 
+/** Resolves with whether it created the database. */
 async function createDatabaseIfMissing(databaseUrl) {
   try {
     await runQuery(databaseUrl, "SELECT 1");
+    return false;
   } catch (error) {
     if (error.code !== SQLSTATE_UNKNOWN_DATABASE) {
       throw error;
     }
     await createDatabase(databaseUrl);
+    return true;
   }
 }
 
