@@ -4,4 +4,6 @@ module.exports = {
   testEnvironment: "node",
   testMatch: ["<rootDir>/tests/integration/**/*.test.js"],
   testTimeout: 180_000,
+  // Each test file starts a server with about 20 connections; PostgreSQL allows 100 by default.
+  maxWorkers: 2,
 };
