@@ -51,6 +51,9 @@ function describeConnectionError(error, { user, host, port }) {
   if (error.code === SQLSTATE_INVALID_PASSWORD || error.message.startsWith("SASL")) {
     return `PostgreSQL needs the right password for the role "${user}": put it in DATABASE_URL.`;
   }
+  if (error instanceof pg.DatabaseError) {
+    return `PostgreSQL refused the connection: ${error.message}.`;
+  }
   const reason = error.message || error.code;
   return `Cannot reach PostgreSQL at ${host}:${port} (${reason}): start it, or set DATABASE_URL.`;
 }
