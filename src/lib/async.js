@@ -35,26 +35,27 @@ export function ignoreFailure(promise) {
  */
 export function createIdleTimeout(timeoutMs, parentSignals = []) {
   const controller = new AbortController();
-  const abort = () => controller.abort();
   const signals = parentSignals.filter(Boolean);
   let timer = setTimeout(abort, timeoutMs);
 
-  for (const signal of signals) {
-    if (signal.aborted) abort();
-    signal.addEventListener("abort", abort);
+  function dispose() {
+    clearTimeout(timer);
+    timer = null;
+    signals.forEach((signal) => signal.removeEventListener("abort", abort));
   }
 
-  return {
-    signal: controller.signal,
-    restart() {
-      if (timer === null) return;
-      clearTimeout(timer);
-      timer = setTimeout(abort, timeoutMs);
-    },
-    dispose() {
-      clearTimeout(timer);
-      timer = null;
-      signals.forEach((signal) => signal.removeEventListener("abort", abort));
-    },
-  };
+  function abort() {
+    dispose();
+    controller.abort();
+  }
+
+  function restart() {
+    if (timer === null) return;
+    clearTimeout(timer);
+    timer = setTimeout(abort, timeoutMs);
+  }
+
+  signals.forEach((signal) => signal.addEventListener("abort", abort));
+  if (signals.some(({ aborted }) => aborted)) abort();
+  return { signal: controller.signal, restart, dispose };
 }
