@@ -1,0 +1,88 @@
+import { canReviewTask, canWorkOnTask, isToDo, PRIORITIES } from "../../../../src/domain/tasks";
+import { selectAssignableMembers } from "../../../../src/store/selectors/organisations";
+
+const isOwnToDo = (task, { actor }) => canWorkOnTask(actor, task) && isToDo(task);
+const pickAssigneeId = ({ random, state }) => random.pick(selectAssignableMembers(state)).userId;
+const pickRequirementIds = ({ random, records }) =>
+  [...records.requirements.keys()].filter(() => random.hasChance(30));
+
+async function addEvidence({ actions, device, createText }, { id }) {
+  await actions.addEvidence(id, await device.createPickedFile(createText()));
+}
+
+export const taskOperations = [
+  {
+    weight: 6,
+    run: (context) =>
+      context.actions.createTask({
+        title: context.createText(),
+        assigneeId: pickAssigneeId(context),
+        dueDate: "2099-01-01",
+        requirementIds: pickRequirementIds(context),
+      }),
+  },
+  {
+    weight: 10,
+    collection: "tasks",
+    run(context, { id }) {
+      const { actions, random, createText } = context;
+      const values = random.pick([
+        { title: createText() },
+        { description: createText(), priority: random.pick(PRIORITIES) },
+        { assigneeId: pickAssigneeId(context) },
+        { requirementIds: pickRequirementIds(context) },
+        { dueDate: random.pick(["2020-01-01", "2099-06-01"]) },
+      ]);
+      return actions.updateTask(id, values);
+    },
+  },
+  { weight: 1, collection: "tasks", run: ({ actions }, { id }) => actions.deleteTask(id) },
+  {
+    weight: 1,
+    collection: "members",
+    run: (context, { userId }) => context.actions.reassignTasks(userId, pickAssigneeId(context)),
+  },
+  {
+    weight: 6,
+    collection: "tasks",
+    run: ({ actions, createText }, { id }) => actions.addComment(id, createText()),
+  },
+  {
+    weight: 2,
+    collection: "tasks",
+    isTarget: isOwnToDo,
+    run: ({ actions }, { id }) => actions.startTask(id),
+  },
+  { weight: 6, collection: "tasks", isTarget: isToDo, run: addEvidence },
+  {
+    weight: 8,
+    collection: "tasks",
+    isTarget: isOwnToDo,
+    async run(context, task) {
+      await addEvidence(context, task);
+      await context.actions.submitTask(task.id);
+    },
+  },
+  {
+    weight: 12,
+    collection: "tasks",
+    isTarget: (task, { actor }) => task.status === "submitted" && canReviewTask(actor, task),
+    run: ({ actions, random, createText }, { id, submissionEventId }) =>
+      actions.reviewTask(id, {
+        toStatus: random.pick(["accepted", "rejected", "rejected"]),
+        comment: createText(),
+        submissionEventId,
+      }),
+  },
+  {
+    weight: 3,
+    collection: "evidence",
+    run({ actions, state, ledger }, { id }) {
+      ledger.markDiscarded(
+        state.mutations.filter(({ type, payload }) => type === "addEvidence" && payload.id === id),
+      );
+      return actions.removeEvidence(id);
+    },
+  },
+  { weight: 2, collection: "evidence", run: ({ actions }, item) => actions.getEvidenceUri(item) },
+];
