@@ -8,6 +8,7 @@ from enum import StrEnum
 from typing import Annotated, Any, ClassVar, TypeVar
 from uuid import UUID
 
+from anyio import CancelScope
 from fastapi import Depends, Request
 from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import (
@@ -67,7 +68,7 @@ def build_engine_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def match_any(ids: Iterable[UUID]) -> ColumnElement[UUID]:
+def match_any(ids: Iterable[UUID]) -> ColumnElement[Any]:
     """Build `ANY(array)`, which unlike `IN` takes one parameter for any number of ids."""
     return any_(literal(list(ids), ARRAY(Uuid)))
 
@@ -117,12 +118,12 @@ class Database:
         session = Session(engine, expire_on_commit=False)
         try:
             yield session
+            await run_in_threadpool(_commit, session)
         except BaseException:
-            # Unlike run_in_threadpool, this also runs when the request was cancelled.
-            await asyncio.to_thread(session.close)
+            # Shielded, so that a cancelled request also returns its connection.
+            with CancelScope(shield=True):
+                await run_in_threadpool(session.close)
             raise
-        else:
-            await asyncio.to_thread(_commit, session)
         finally:
             self._semaphore.release()
 

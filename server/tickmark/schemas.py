@@ -71,6 +71,13 @@ def _check_year(value: date | datetime) -> date | datetime:
     return value
 
 
+def _normalise_email(email: str) -> str:
+    # In a mail header, "=?" starts an RFC 2047 word, which can decode to other text.
+    if "=?" in email:
+        raise ValueError('must not contain "=?"')
+    return email.lower()
+
+
 def limit_text(min_length: int, max_length: int) -> StringConstraints:
     return StringConstraints(strip_whitespace=True, min_length=min_length, max_length=max_length)
 
@@ -82,6 +89,6 @@ CodeOrEmpty = Annotated[str, limit_text(0, 64), NO_NUL]
 Title = Annotated[str, limit_text(1, 200), NO_NUL]
 LongText = Annotated[str, limit_text(1, 10_000), NO_NUL]
 LongTextOrEmpty = Annotated[str, limit_text(0, 10_000), NO_NUL]
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Email = Annotated[EmailStr, AfterValidator(_normalise_email)]
 CalendarDate = Annotated[date, BeforeValidator(_require_string), AfterValidator(_check_year)]
 Instant = Annotated[AwareDatetime, BeforeValidator(_require_string), AfterValidator(_check_year)]

@@ -26,11 +26,10 @@ def queue_mail(
     session: Session, *, recipient: str, subject: str, body: str, expires_at: datetime
 ) -> None:
     """Queue a plain-text message. Delivery is retried until `expires_at`."""
-    single_line_subject = " ".join(subject.split())
+    # The email package decodes an RFC 2047 "=?…?=" word in a header, line breaks included.
+    plain_subject = " ".join(subject.split()).replace("=?", "= ?")
     session.add(
-        OutboxMessage(
-            recipient=recipient, subject=single_line_subject, body=body, expires_at=expires_at
-        )
+        OutboxMessage(recipient=recipient, subject=plain_subject, body=body, expires_at=expires_at)
     )
     session.execute(select(func.pg_notify(MAIL_CHANNEL, "")))
 

@@ -65,7 +65,7 @@ def _upsert_rows(
     access: Access, model: type[PartT], standard_id: UUID, rows: list[dict[str, Any]]
 ) -> None:
     # One array per column: the statement and its change log trigger run once for all rows.
-    names = list(rows[0])
+    names: list[str] = list(rows[0])
     columns = [
         func.unnest(literal([row[name] for row in rows], ARRAY(model.__table__.c[name].type)))
         for name in names
