@@ -15,6 +15,11 @@ module.exports = defineConfig({
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 15_000 },
+  projects: [
+    { name: "server" },
+    // The same checks on the fake API show that it behaves as the server does.
+    { name: "fake-api", testDir: "e2e/acceptance", use: { isFakeApi: true } },
+  ],
   use: {
     viewport: { width: 390, height: 844 },
     hasTouch: true,

@@ -19,7 +19,7 @@ function getRefusalCode(refusalStatus, { method, headers, body }) {
 }
 
 /** `readFilePart` resolves with the bytes of a value that was appended to the form as a file. */
-async function decodeBody(data, readFilePart) {
+export async function decodeBody(data, readFilePart = readBlobPart) {
   if (!(data instanceof FormData)) return data ? JSON.parse(data) : undefined;
   const { file, ...fields } = Object.fromEntries(data.entries());
   return { ...fields, file: { mimeType: file.type, buffer: await readFilePart(file) } };
@@ -33,7 +33,7 @@ export async function readBlobPart(blob) {
  * One device's link to the fake API: the `services` to hand to App, and the `switches` store of
  * {isSlow, isOffline, refusalStatus}.
  */
-export function createConnection(api, { readFilePart = readBlobPart } = {}) {
+export function createConnection(api, { readFilePart } = {}) {
   const switches = createStore(() => ({ isSlow: false, isOffline: false, refusalStatus: null }));
 
   function throwIfInterrupted(signal) {

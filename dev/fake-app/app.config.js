@@ -1,3 +1,1 @@
-const devConfig = require("../app.config");
-
-module.exports = { ...devConfig, web: { favicon: "../../assets/favicon.png" } };
+module.exports = require("../app.config");

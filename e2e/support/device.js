@@ -16,12 +16,15 @@ export async function installApp(context, appOrigin) {
   );
 }
 
-/** Taps `button`, and answers the picker that opens with `files` (`{name, mimeType, buffer}`). */
+function toPlaywrightFile(file) {
+  return typeof file === "string" ? file : { ...file, buffer: Buffer.from(file.buffer) };
+}
+
+/** Taps `button`, and answers its picker with `files`: paths, or `{name, mimeType, buffer}`. */
 export async function pickFiles(button, files) {
   const fileChooserPromise = button.page().waitForEvent("filechooser");
   await button.click();
-  const payloads = [files].flat().map((file) => ({ ...file, buffer: Buffer.from(file.buffer) }));
-  await (await fileChooserPromise).setFiles(payloads);
+  await (await fileChooserPromise).setFiles(files.map(toPlaywrightFile));
 }
 
 export async function denyCameraPermission(page) {

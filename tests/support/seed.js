@@ -9,6 +9,7 @@ import {
   transitionTask,
   uploadEvidence,
 } from "../../dev/stack/apiSetup";
+import { SAMPLE_CHAPTER } from "../../dev/stack/sampleChapter";
 
 const DISPLAY_NAME_BY_ROLE = {
   owner: "Meera Nair",
@@ -16,19 +17,6 @@ const DISPLAY_NAME_BY_ROLE = {
   auditor: "Farah Siddiqui",
   member: "Priya Sharma",
 };
-
-const DEFAULT_CHAPTERS = [
-  {
-    code: "1",
-    title: "Equipment",
-    requirements: [
-      { code: "1.1", text: "Pipettes are calibrated every year." },
-      { code: "1.2", text: "Fridge temperatures are logged daily." },
-      { code: "1.3", text: "Balances are checked before use." },
-      { code: "1.4", text: "Faulty equipment is labelled." },
-    ],
-  },
-];
 
 export function createEvidenceFile(name = "Certificate.pdf", mimeType = "application/pdf") {
   return { name, mimeType, buffer: new Uint8Array(2048).fill(1) };
@@ -49,7 +37,7 @@ export async function seedTeam({ api = createFakeApi() } = {}) {
 
 /** "Quality manual" (QMS), by default with four requirements in one chapter. */
 export function seedStandard(team, values) {
-  return createStandard(team.owner, team.orgId, { chapters: DEFAULT_CHAPTERS, ...values });
+  return createStandard(team.owner, team.orgId, { chapters: [SAMPLE_CHAPTER], ...values });
 }
 
 /** A task that has been taken to `status`. A submission without `files` gets one PDF. */

@@ -1,0 +1,77 @@
+// Steps that a user takes in more than one spec.
+import { chooseOption, fillField, getButton, getRow } from "./controls";
+
+export async function signUp(page, { displayName, email }) {
+  await getButton(page, "Create an account").click();
+  await fillField(page, "Your name", displayName);
+  await fillField(page, "Email", email);
+  await fillField(page, "Password", "correct horse battery");
+  await getButton(page, "Create account").click();
+}
+
+export async function confirmEmail(page, stack, email) {
+  await getButton(page, "Enter code").click();
+  await fillField(page, "Code", await stack.mailReceiver.waitForCode(email));
+  await getButton(page, "Confirm email").click();
+}
+
+export async function createCityLab(page) {
+  await getButton(page, "Create organisation").click();
+  await fillField(page, "Name", "City Lab");
+  await chooseOption(page, "Lab");
+  await getButton(page, "Create organisation").click();
+}
+
+export const openCityLab = (page) => getRow(page, "City Lab Lab").click();
+
+export const openTab = (page, name) => page.getByRole("tab", { name }).click();
+
+export const goBack = (page) => getButton(page, "Back").click();
+
+/** From the Dashboard of an organisation without standards, to the new standard. */
+export async function addCustomStandard(page) {
+  await getButton(page, "Add standard").click();
+  await chooseOption(page, "Custom");
+  await fillField(page, "Code", "QMS");
+  await fillField(page, "Title", "Quality manual");
+  await getButton(page, "Add standard").click();
+}
+
+/** From a standard, and back to it. */
+export async function pasteRequirements(page, lines) {
+  await getButton(page, "Paste requirements").click();
+  await fillField(page, "Requirements", lines.join("\n"));
+  await getButton(page, "Preview").click();
+  await getButton(page, `Import ${lines.length} requirements`).click();
+}
+
+/** From a tab, and back to it. */
+export async function sendInvite(page, email, roleLabel) {
+  await getButton(page, "Members").click();
+  await getButton(page, "Invite").click();
+  await fillField(page, "Email", email);
+  await chooseOption(page, new RegExp(`^${roleLabel}`));
+  await getButton(page, "Send invite").click();
+  await page.getByText("Pending invites").waitFor();
+  await goBack(page);
+}
+
+export const acceptInvite = (page, organisationName) =>
+  getButton(page, `Accept invite to ${organisationName}`).click();
+
+export async function openOwnTask(page, title) {
+  await openTab(page, "Tasks");
+  await getRow(page, title).click();
+}
+
+export async function openTaskToReview(page, title) {
+  await openTab(page, "Tasks");
+  await getRow(page, "To review").click();
+  await getRow(page, title).click();
+}
+
+export async function addComment(page, comment) {
+  await getButton(page, "Add a comment").click();
+  await fillField(page, "Comment", comment);
+  await getButton(page, "Send").click();
+}
