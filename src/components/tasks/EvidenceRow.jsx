@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { ActivityIndicator, Pressable, View } from "react-native";
+import { ActivityIndicator, Pressable, View, useWindowDimensions } from "react-native";
 import { getErrorMessage } from "../../lib/errorMessages";
 import { formatDate, formatFileSize } from "../../lib/format";
 import { useActions, useSessionState } from "../../store/hooks";
@@ -10,6 +10,7 @@ import { colors, mixins } from "../../styles/theme";
 import Button from "../Button";
 import ButtonRow from "../ButtonRow";
 import CardRow from "../CardRow";
+import ChipRow from "../ChipRow";
 import { useAsyncAction } from "../hooks/useAsyncAction";
 import IconButton from "../IconButton";
 import IconTile from "../IconTile";
@@ -21,6 +22,8 @@ import UploadStateMark from "./UploadStateMark";
 
 // A thumbnail downloads the whole file, so a larger image keeps its icon to spare mobile data.
 const MAX_THUMBNAIL_BYTES = 8 * 1024 * 1024;
+// On a narrower screen, relative to the font scale, a state chip goes under the file name.
+const MIN_WIDTH_FOR_TRAILING_CHIP = 375;
 
 function getSubtitle({ uploadState, errorCode, sizeBytes, uploadedAt }, isOnline, today) {
   if (uploadState === "failed") return getErrorMessage({ code: errorCode });
@@ -40,6 +43,7 @@ export default function EvidenceRow({ evidence, isFirst, isLast, onRemove }) {
   const isOnline = useSessionState(selectIsOnline);
   const today = useSessionState(selectToday);
   const [openInSystemViewer, isOpening] = useAsyncAction(openEvidence);
+  const { width, fontScale } = useWindowDimensions();
   const { id, taskId, fileName, mimeType, uploadState } = evidence;
   const isImage = isDisplayableImage(mimeType);
   const isFailed = uploadState === "failed";
@@ -51,6 +55,12 @@ export default function EvidenceRow({ evidence, isFirst, isLast, onRemove }) {
 
   const icon = <IconTile {...getFileAppearance(mimeType)} />;
   const hasThumbnail = isImage && evidence.sizeBytes <= MAX_THUMBNAIL_BYTES;
+  const mark = isOpening ? (
+    <ActivityIndicator color={colors.accent} />
+  ) : (
+    <UploadStateMark uploadState={uploadState} />
+  );
+  const isMarkTrailing = uploadState === "done" || width / fontScale >= MIN_WIDTH_FOR_TRAILING_CHIP;
   return (
     <CardRow isFirst={isFirst} isLast={isLast} style={styles.content}>
       <View style={mixins.row}>
@@ -71,14 +81,10 @@ export default function EvidenceRow({ evidence, isFirst, isLast, onRemove }) {
             title={fileName}
             subtitle={getSubtitle(evidence, isOnline, today)}
             subtitleColor={isFailed ? colors.dangerText : undefined}
-            trailing={
-              isOpening ? (
-                <ActivityIndicator color={colors.accent} />
-              ) : (
-                <UploadStateMark uploadState={uploadState} />
-              )
-            }
-          />
+            trailing={isMarkTrailing && mark}
+          >
+            {!isMarkTrailing && <ChipRow>{mark}</ChipRow>}
+          </RowContent>
         </Pressable>
         {onRemove && !isFailed && (
           <View style={styles.remove}>

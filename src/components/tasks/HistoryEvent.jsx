@@ -24,16 +24,16 @@ function HistoryEvent({ event }) {
   const wasDelayed = Date.parse(at) - Date.parse(clientTime) > MAX_UNREPORTED_DELAY_MS;
 
   return (
-    <View role="listitem" style={styles.event}>
+    <View style={styles.event}>
       <IconTile icon={icon} tone={tone} size={28} isRound />
       <View style={styles.body}>
-        <AppText>
-          <AppText variant="row">{authorName}</AppText>
-          {fileName ? ` ${action} ${fileName} · ` : ` ${action} · `}
-          <AppText variant="secondary">
-            {formatInstant(at, today).replaceAll(" ", "\u00a0")}
+        <View style={styles.heading}>
+          <AppText style={styles.action}>
+            <AppText variant="row">{authorName}</AppText>
+            {fileName ? ` ${action} ${fileName}` : ` ${action}`}
           </AppText>
-        </AppText>
+          <AppText variant="secondary">{formatInstant(at, today)}</AppText>
+        </View>
         {sequence === null && (
           <TaskFact tone="warning" icon="cloud-upload-outline" text="Waiting to sync" />
         )}

@@ -13,15 +13,16 @@ import ChipRow from "../ChipRow";
 import TaskStatusChip from "../TaskStatusChip";
 import WaitingMark from "../WaitingMark";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 /** A task's status, title, assignee, due date, priority and description. */
 export default function TaskSummary({ task }) {
   const today = useSessionState(selectToday);
   const assigneeName = useSessionState((state) => selectDisplayName(state, task.assigneeId));
   const facts = [
-    assigneeName,
     `Due ${formatDate(task.dueDate, today)}`,
     `${PRIORITY_LABELS[task.priority]} priority`,
-  ];
+  ].map((fact) => fact.replaceAll(" ", NO_BREAK_SPACE));
   return (
     <View style={styles.summary}>
       <ChipRow>
@@ -37,7 +38,7 @@ export default function TaskSummary({ task }) {
       <View style={styles.assignee}>
         <Avatar name={assigneeName} size={26} />
         <AppText variant="secondary" style={styles.facts}>
-          {facts.join(" · ")}
+          {[assigneeName, ...facts].join(" · ")}
         </AppText>
       </View>
       {task.description ? <AppText selectable>{task.description}</AppText> : null}
