@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { View, useWindowDimensions } from "react-native";
 import { formatCount } from "../../lib/format";
 import { styles } from "../../styles/components/dashboard/ComplianceCard.styles";
 import AppText from "../AppText";
@@ -7,6 +7,8 @@ import ProgressRing from "../ProgressRing";
 import { formatCompliance } from "../standards/progressText";
 
 const RING_SIZE = 104;
+// Scaled by the system font size, so that large text wraps under the ring.
+const MIN_TEXT_WIDTH = 120;
 
 function getCaption({ applicableCount, compliantCount, standards }) {
   if (applicableCount === 0)
@@ -19,10 +21,11 @@ function getCaption({ applicableCount, compliantCount, standards }) {
 
 /** The organisation's overall percentage, with its counts. */
 export default function ComplianceCard({ dashboard }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Card style={styles.card}>
       <ProgressRing percent={dashboard.overallPercent} size={RING_SIZE} />
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText variant="section">{formatCompliance(dashboard)}</AppText>
         <AppText variant="secondary">{getCaption(dashboard)}</AppText>
       </View>

@@ -17,13 +17,13 @@ export default function Overview({ dashboard, onShowOverdue }) {
   const hasWork = applicableCount + openCount + awaitingReviewCount > 0;
   return (
     <ScrollContent isRefreshable>
+      <FirstPullCard />
       <ComplianceCard dashboard={dashboard} />
       {hasGuide && <FirstRunGuide steps={guideSteps} firstStandardId={standards[0]?.id} />}
       {hasWork && <TaskCountTiles counts={dashboard} onShowOverdue={onShowOverdue} />}
       <ReassignmentRow />
       {standards.length > 0 && <StandardBars standards={standards} />}
       {standards.length === 0 && !hasGuide && <NoStandardsState />}
-      <FirstPullCard />
     </ScrollContent>
   );
 }

@@ -13,6 +13,7 @@ export default function StandardsBreakdown({ standards }) {
   const navigation = useNavigation();
   return (
     <ScrollContent isRefreshable>
+      <FirstPullCard />
       {standards.length === 0 && <NoStandardsState />}
       {standards.map((progress) => (
         <Card
@@ -24,7 +25,6 @@ export default function StandardsBreakdown({ standards }) {
           {progress.applicableCount > 0 && <StatusLegend progress={progress} />}
         </Card>
       ))}
-      <FirstPullCard />
     </ScrollContent>
   );
 }

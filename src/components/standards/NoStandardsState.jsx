@@ -9,7 +9,7 @@ export default function NoStandardsState() {
   const canEdit = useSessionState((state) => selectCan(state, "edit_standards"));
   return (
     <EmptyState
-      icon="book-open-outline"
+      icon="book-open-variant-outline"
       title="No standards yet"
       message={
         canEdit

@@ -2,6 +2,6 @@ import { StyleSheet } from "react-native";
 import { mixins, spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
-  card: { ...mixins.row, gap: spacing.lg },
-  text: { flex: 1, gap: spacing.xs },
+  card: { ...mixins.row, flexWrap: "wrap", gap: spacing.lg },
+  text: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
 });

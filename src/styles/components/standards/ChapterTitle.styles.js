@@ -3,6 +3,6 @@ import { mixins, spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
   row: { ...mixins.row, gap: spacing.sm },
-  code: { maxWidth: "30%" },
-  title: { flex: 1 },
+  name: { ...mixins.row, flex: 1, flexWrap: "wrap", columnGap: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
 });
