@@ -39,7 +39,11 @@ export default function FilterChips({ options, value, onChange, label = "Filter"
           }
         >
           <ChoiceChip
-            label={option.count === undefined ? option.label : `${option.label} ${option.count}`}
+            label={
+              option.count === undefined
+                ? option.label
+                : `${option.label} ${option.count.toLocaleString("en")}`
+            }
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
           />

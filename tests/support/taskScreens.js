@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { enterText, pressButton, pressControl } from "./interactions";
 import { applyChange, renderApp } from "./renderApp";
@@ -6,8 +7,11 @@ import { seedTask, seedTeam } from "./seed";
 
 export const TASK_TITLE = "Calibrate the pipettes";
 
+// React Navigation gives a tab the role "button" on iOS.
+const TAB_ROLE = Platform.select({ ios: "button", default: "tab" });
+
 export function openTasksTab() {
-  return pressButton(/^(My tasks|Tasks)(, \d+ waiting for you)?$/);
+  return pressControl(TAB_ROLE, /^(My tasks|Tasks)(, \d+ waiting for you)?$/);
 }
 
 /** Opens `task` from the Tasks tab. A Member sees only their own tasks there. */
