@@ -37,6 +37,13 @@ def test_an_upload_records_size_and_hash_and_downloads_unchanged(org, task):
     assert org.member.get(evidence["blobUrl"]).content == PDF
 
 
+def test_a_download_whose_file_was_just_deleted_is_not_found(org, task, list_new_files):
+    evidence = read_json(org.member.upload(task))
+    (path,) = list_new_files()
+    path.unlink()
+    assert_error(org.member.get(evidence["blobUrl"]), 404, "not_found")
+
+
 @pytest.mark.parametrize("mime_type", CONTENT_BY_MIME_TYPE)
 def test_the_type_is_judged_by_content(org, task, mime_type):
     evidence = read_json(org.member.upload(task, CONTENT_BY_MIME_TYPE[mime_type]))

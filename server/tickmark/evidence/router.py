@@ -13,7 +13,7 @@ from tickmark.evidence.uploads import MAX_UPLOAD_BODY_BYTES, ReceivedUpload
 from tickmark.organisations.access import RecordAccess
 from tickmark.routing import MAX_BODY_BYTES_KEY, PathId, create_router
 from tickmark.settings import AppSettings
-from tickmark.sync.records import get_record
+from tickmark.sync.records import build_not_found_error, get_record
 from tickmark.tasks.models import Task
 
 router = create_router("evidence")
@@ -43,8 +43,15 @@ def add_evidence(upload: ReceivedUpload, access: RecordAccess, task_id: PathId) 
 )
 def download_evidence(access: RecordAccess, settings: AppSettings, evidence_id: PathId) -> Response:
     evidence = service.get_readable_evidence(access, evidence_id)
+    path = get_file_path(settings.storage_directory, evidence.storage_key)
+    try:
+        stat_result = path.stat()
+    except FileNotFoundError:
+        # A deletion can commit after this request's snapshot was taken.
+        raise build_not_found_error(Evidence, evidence_id) from None
     return FileResponse(
-        get_file_path(settings.storage_directory, evidence.storage_key),
+        path,
+        stat_result=stat_result,
         media_type=evidence.mime_type,
         filename=evidence.file_name,
         headers={"Cache-Control": "private, no-cache", "X-Content-Type-Options": "nosniff"},
