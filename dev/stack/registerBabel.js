@@ -5,11 +5,16 @@ const { transformFileSync } = require("@babel/core");
 
 const { ROOT_DIRECTORY } = require("./paths");
 
-const APP_DIRECTORIES = ["src", "tests"].map((name) => path.join(ROOT_DIRECTORY, name, path.sep));
+const SOURCE_DIRECTORIES = ["benchmarks", "dev", "src", "tests"];
 const loadUnchanged = require.extensions[".js"];
 
+function isProjectModule(filePath) {
+  const [directory] = path.relative(ROOT_DIRECTORY, filePath).split(path.sep);
+  return SOURCE_DIRECTORIES.includes(directory);
+}
+
 require.extensions[".js"] = (module, filePath) => {
-  if (APP_DIRECTORIES.some((directory) => filePath.startsWith(directory))) {
+  if (isProjectModule(filePath)) {
     module._compile(transformFileSync(filePath, { cwd: ROOT_DIRECTORY }).code, filePath);
   } else {
     loadUnchanged(module, filePath);

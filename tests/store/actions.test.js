@@ -77,3 +77,13 @@ test("creating an organisation again after a lost response creates only one", as
 
   expect(await scenario.team.owner.request("GET", "/orgs")).toHaveLength(2);
 });
+
+test("an edit keeps the identity of the records that earlier queued edits changed", async () => {
+  await scenario.setOffline(true);
+  await scenario.actions.updateTask(task.id, { title: "Edited" });
+  const editedTask = scenario.getRecords().tasks.get(task.id);
+
+  await scenario.actions.updateTask(scenario.otherTask.id, { title: "Also edited" });
+
+  expect(scenario.getRecords().tasks.get(task.id)).toBe(editedTask);
+});

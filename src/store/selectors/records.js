@@ -1,12 +1,8 @@
-import { createSelector, lruMemoize } from "reselect";
+import { createSelector } from "reselect";
 
 import { isFailed } from "../../sync/mutationOrder";
 import { applyMutations } from "../../sync/mutations";
 
-const haveSameIds = (first, second) =>
-  first.length === second.length && first.every(({ id }, index) => id === second[index].id);
-
-// Keeps its result while only statuses change, so that sending a mutation replays nothing.
 const selectAppliedMutations = createSelector(
   [
     (state) => state.mutations,
@@ -15,13 +11,27 @@ const selectAppliedMutations = createSelector(
   ],
   (mutations, orgId, pulledIds) =>
     mutations.filter((item) => item.orgId === orgId && !isFailed(item) && !pulledIds.has(item.id)),
-  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: haveSameIds } },
 );
+
+const lastReplayByServerRecords = new WeakMap();
+
+/**
+ * Continues the last replay when `mutations` only extends it. An edit then costs the same however
+ * long the queue is, and a change of status alone keeps the result's identity.
+ */
+function replayMutations(serverRecords, mutations) {
+  const last = lastReplayByServerRecords.get(serverRecords);
+  const records = last?.mutations.every(({ id }, index) => id === mutations[index]?.id)
+    ? applyMutations(last.records, mutations.slice(last.mutations.length))
+    : applyMutations(serverRecords, mutations);
+  lastReplayByServerRecords.set(serverRecords, { mutations, records });
+  return records;
+}
 
 /** What screens show: the server's records with the queued mutations applied on top. */
 export const selectRecords = createSelector(
   [(state) => state.replica.records, selectAppliedMutations],
-  (records, mutations) => applyMutations(records, mutations),
+  replayMutations,
   { devModeChecks: { identityFunctionCheck: "never" } },
 );
 
