@@ -27,7 +27,8 @@ async function readServerRecords(account, orgId) {
   expect(page.hasMore).toBe(false);
   // History and evidence depend on the role, so they come from the detail route instead.
   const tasks = await account.request("GET", `/orgs/${orgId}/tasks`);
-  const details = await Promise.all(tasks.map(({ id }) => account.request("GET", `/tasks/${id}`)));
+  const details = [];
+  for (const { id } of tasks) details.push(await account.request("GET", `/tasks/${id}`));
   return {
     ...page.records,
     tasks,
