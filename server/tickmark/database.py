@@ -31,7 +31,8 @@ from sqlalchemy.orm import DeclarativeBase, Session
 
 from tickmark.errors import build_unavailable_error
 
-POOL_SIZE = 16
+# Per process. With jobs and LISTEN, eight workers fit in PostgreSQL's default of 100 connections.
+POOL_SIZE = 8
 JOB_THREAD_COUNT = 2
 POOL_TIMEOUT_SECONDS = 15
 CONNECT_TIMEOUT_SECONDS = 5
@@ -93,8 +94,8 @@ class Database:
     def __init__(self, database_url: str) -> None:
         self.engine = create_engine(
             build_engine_url(database_url),
-            pool_size=POOL_SIZE + JOB_THREAD_COUNT,
-            max_overflow=0,
+            pool_size=POOL_SIZE,
+            max_overflow=JOB_THREAD_COUNT,
             hide_parameters=True,
             connect_args={
                 "options": CONNECTION_OPTIONS,

@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -57,6 +58,8 @@ async def run_services(app: FastAPI) -> AsyncIterator[None]:
             on_connect=streams.signal_all,
         )
     )
+    # Large responses trigger full garbage collections; these need not scan the imported modules.
+    gc.freeze()
     try:
         yield
     finally:

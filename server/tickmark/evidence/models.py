@@ -20,7 +20,3 @@ class Evidence(SynchronisedRecord):
     storage_key: Mapped[UUID]
     uploaded_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     uploaded_at: Mapped[datetime] = mapped_column(default=get_now)
-
-    @property
-    def blob_url(self) -> str:
-        return f"/evidence/{self.id}/content"

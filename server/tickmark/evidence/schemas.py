@@ -3,6 +3,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import UploadFile
+from pydantic import computed_field
 
 from tickmark.schemas import GENERATED_ID, NO_NUL, CreateModel, ResponseModel, limit_text
 
@@ -21,6 +22,10 @@ class EvidenceRecord(ResponseModel):
     mime_type: str
     size_bytes: int
     sha256: str
-    blob_url: str
     uploaded_by: UUID
     uploaded_at: datetime
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def blob_url(self) -> str:
+        return f"/evidence/{self.id}/content"

@@ -96,14 +96,8 @@ def _lock_received_invite(caller: Caller, invite_id: UUID) -> tuple[Access, Invi
 
 
 def _require_non_member(access: Access, email: str) -> None:
-    query = (
-        select(Member.user_id)
-        .join(Member.user)
-        .where(
-            Member.org_id == access.org_id,
-            Member.status == MemberStatus.ACTIVE,
-            User.email == email,
-        )
+    query = select_records(access, Member).where(
+        Member.status == MemberStatus.ACTIVE, Member.email == email
     )
     if access.session.scalar(query):
         raise ApiError(ErrorCode.ALREADY_MEMBER, f"email={email} belongs to an active member")

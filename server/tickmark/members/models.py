@@ -2,8 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, relationship, synonym
+from sqlalchemy import ForeignKey, UniqueConstraint, select
+from sqlalchemy.orm import Mapped, column_property, mapped_column, synonym
 
 from tickmark.accounts.models import User
 from tickmark.clock import get_now
@@ -30,15 +30,12 @@ class Member(SynchronisedRecord):
     joined_at: Mapped[datetime] = mapped_column(default=get_now)
 
     user_id: Mapped[UUID] = synonym("id")
-    user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
-
-    @property
-    def display_name(self) -> str:
-        return self.user.display_name
-
-    @property
-    def email(self) -> str:
-        return self.user.email
+    display_name: Mapped[str] = column_property(
+        select(User.display_name).where(User.id == id).correlate_except(User).scalar_subquery()
+    )
+    email: Mapped[str] = column_property(
+        select(User.email).where(User.id == id).correlate_except(User).scalar_subquery()
+    )
 
     def __str__(self) -> str:
         return self.display_name

@@ -28,7 +28,7 @@ def add_member(access: Access) -> None:
     """Store the membership that `access` describes, reactivating a removed one."""
     member = access.session.get(Member, {"id": access.user.id, "org_id": access.org_id})
     if member is None:
-        create_record(access, Member(user=access.user, role=access.role))
+        create_record(access, Member(id=access.user.id, role=access.role))
     else:
         new_values = {"role": access.role, "status": MemberStatus.ACTIVE, "joined_at": get_now()}
         update_record(access, member, new_values)

@@ -26,6 +26,7 @@ from tickmark.tasks.schemas import TaskEventRecord, TaskRecord
 @dataclass(frozen=True)
 class Collection:
     model: type[SynchronisedRecord]
+    # Each of its fields must name a column or a column_property of `model`.
     schema: type[ResponseModel]
     # Selects the rows of `model` that the caller may read.
     build_read_filter: Callable[[Access, Any], ColumnElement[bool]] = lambda _access, _model: true()

@@ -1,7 +1,7 @@
 """Reads the change log. The request's transaction is one snapshot."""
 
 import re
-from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -11,8 +11,7 @@ from tickmark.database import match_any
 from tickmark.errors import ApiError, ErrorCode
 from tickmark.organisations.access import Access
 from tickmark.sync.collections import COLLECTIONS, Collection
-from tickmark.sync.models import ChangeLogEntry, SynchronisedRecord
-from tickmark.sync.records import select_records
+from tickmark.sync.models import ChangeLogEntry
 from tickmark.sync.schemas import ChangePage
 
 PAGE_SIZE = 2000
@@ -36,14 +35,17 @@ def _parse_cursor(access: Access, cursor: str, latest_revision: int) -> int:
 
 def _load_readable_records(
     access: Access, collection: Collection, ids: list[UUID]
-) -> Sequence[SynchronisedRecord]:
+) -> list[dict[str, Any]]:
     if not ids:
         return []
-    model = collection.model
-    query = select_records(access, model).where(
-        model.id == match_any(ids), collection.build_read_filter(access, model)
+    # Plain rows: building ORM instances takes longer than the rest of a first pull.
+    model, names = collection.model, list(collection.schema.model_fields)
+    query = select(*(getattr(model, name) for name in names)).where(
+        model.org_id == access.org_id,
+        model.id == match_any(ids),
+        collection.build_read_filter(access, model),
     )
-    return access.session.scalars(query).all()
+    return [dict(zip(names, row, strict=True)) for row in access.session.execute(query)]
 
 
 def get_changes(access: Access, cursor: str) -> ChangePage:
@@ -79,7 +81,7 @@ def get_changes(access: Access, cursor: str) -> ChangePage:
     return ChangePage(
         records=records,
         deleted_ids={
-            name: set(ids).difference(record.id for record in records[name])
+            name: set(ids).difference(record["id"] for record in records[name])
             for name, ids in changed_ids.items()
         },
         cursor=f"{_build_cursor_prefix(access)}{revision}",
