@@ -15,7 +15,7 @@ function getStoredName(fileName) {
  * Evidence on the device. A file waits in `queuedFiles`, which the system never purges, until its
  * upload has left the queue. Uploaded and downloaded files are in `cachedFiles`, within a limit.
  */
-export function createEvidenceFiles({ services, api, userId, signal }) {
+export function createEvidenceFiles({ store, services, api, userId, signal }) {
   const { queuedFiles, cachedFiles } = services;
   const downloadsById = new Map();
 
@@ -40,9 +40,12 @@ export function createEvidenceFiles({ services, api, userId, signal }) {
     await deleteFiles(cachedFiles, excessPaths);
   }
 
-  async function download(path, evidence) {
+  async function download(orgId, evidence) {
+    const path = getRelativePath(orgId, evidence);
     const bytes = await api.evidence.download(evidence);
     if (signal.aborted) throw new AppError("unauthenticated");
+    const isAccessLost = store.getState().organisations?.every(({ id }) => id !== orgId);
+    if (isAccessLost) throw new AppError("not_a_member");
     try {
       await cachedFiles.writeFile(path, bytes);
     } catch (cause) {
@@ -59,7 +62,7 @@ export function createEvidenceFiles({ services, api, userId, signal }) {
     const localUri = (await cachedFiles.getUri(path)) ?? (await queuedFiles.getUri(path));
     if (localUri) return localUri;
     if (!downloadsById.has(evidence.id)) {
-      const promise = download(path, evidence).finally(() => downloadsById.delete(evidence.id));
+      const promise = download(orgId, evidence).finally(() => downloadsById.delete(evidence.id));
       downloadsById.set(evidence.id, promise);
     }
     return downloadsById.get(evidence.id);

@@ -52,6 +52,22 @@ test("removal deletes the organisation's records and files from the device", asy
   expect(await listStoredData()).toEqual([]);
 });
 
+test("a download that ends after the removal is not stored", async () => {
+  const { services } = scenario.device;
+  const [evidence] = scenario.getRecords().evidence.values();
+  await scenario.device.purgeCacheDirectory();
+  jest.spyOn(services, "fetch").mockImplementationOnce(async () => {
+    await removeMember();
+    return new Response(new Uint8Array(evidence.sizeBytes));
+  });
+
+  await expect(scenario.actions.openEvidence(evidence)).rejects.toMatchObject({
+    code: "not_a_member",
+  });
+
+  expect(await listStoredData()).toEqual([]);
+});
+
 test("removal while offline keeps the unsent work as failed", async () => {
   await scenario.setOffline(true);
   await scenario.actions.addComment(scenario.task.id, "Written offline");
