@@ -8,7 +8,7 @@ export const TAB_BAR_OPTIONS = {
   tabBarAllowFontScaling: false,
   tabBarLabelPosition: "below-icon",
   tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: "700" },
-  tabBarBadgeStyle: { fontSize: 11, fontWeight: "800" },
+  tabBarBadgeStyle: { end: -8, fontSize: 11, fontWeight: "800" },
 };
 
 /** Returns a tab's options. `badgeCount` is the number of items that need the user's attention. */

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 import Button from "../Button";
 import Dialog from "../Dialog";
+import { useIsKeyboardOpen } from "../hooks/useIsKeyboardOpen";
 import OptionContent from "./OptionContent";
 import PickerList from "./PickerList";
 import SelectBox from "./SelectBox";
@@ -27,6 +28,7 @@ export default function PickerField({
 }) {
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
+  const isKeyboardOpen = useIsKeyboardOpen();
   const closeDialog = () => setIsOpen(false);
   const selectedValues = isMultiple ? field.value : [field.value];
   const selectedOptions = options.filter((option) => selectedValues.includes(option.value));
@@ -42,10 +44,11 @@ export default function PickerField({
     }
   }
 
+  // Cancel is hidden while the keyboard is open, so that short phones have room for the results.
   const footer = isMultiple ? (
     <Button label="Done" onPress={closeDialog} />
   ) : (
-    <Button variant="secondary" label="Cancel" onPress={closeDialog} />
+    !isKeyboardOpen && <Button variant="secondary" label="Cancel" onPress={closeDialog} />
   );
   return (
     <>

@@ -2,8 +2,8 @@ import { useState } from "react";
 import { useAuthState } from "../../store/hooks";
 import ConfirmEmailPrompt from "../accounts/ConfirmEmailPrompt";
 import Avatar from "../Avatar";
-import Button from "../Button";
 import Card from "../Card";
+import Icon from "../Icon";
 import RowContent from "../RowContent";
 import NameDialog from "./NameDialog";
 
@@ -13,19 +13,15 @@ export default function AccountSection() {
   const [isEditingName, setIsEditingName] = useState(false);
   return (
     <>
-      <Card>
+      <Card
+        accessibilityLabel={`${displayName}, ${email}. Edit your name`}
+        onPress={() => setIsEditingName(true)}
+      >
         <RowContent
-          leading={<Avatar name={displayName} size={48} />}
+          leading={<Avatar name={displayName} size={40} />}
           title={displayName}
           subtitle={email}
-          trailing={
-            <Button
-              variant="link"
-              label="Edit"
-              accessibilityLabel="Edit your name"
-              onPress={() => setIsEditingName(true)}
-            />
-          }
+          trailing={<Icon name="pencil-outline" size={20} />}
         />
       </Card>
       {!emailVerified && (

@@ -26,7 +26,7 @@ async function renameOrganisation() {
 
 test("changes the user's name", async () => {
   await openSettings();
-  await pressButton("Edit your name");
+  await pressButton(/Edit your name/);
   await enterText("Your name", "Meera Menon");
   await pressButton("Save");
   expect(screen.getByText("Meera Menon")).toBeOnTheScreen();
