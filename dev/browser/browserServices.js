@@ -6,6 +6,7 @@ import { getTimeZone } from "../../src/platform/timeZone";
 import { createFileStore, readBlob } from "./fileStore";
 import { pickers } from "./pickers";
 import { createStorage } from "./storage";
+import { timePicker } from "./timePicker";
 import { tokenStorage } from "./tokenStorage";
 
 const connectivity = {
@@ -39,6 +40,7 @@ export function createBrowserServices({ apiBaseUrl }) {
     connectivity,
     appState,
     pickers,
+    timePicker,
     queuedFiles: createFileStore("queued-files"),
     cachedFiles: createFileStore("cached-files"),
     openFile,

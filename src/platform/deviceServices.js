@@ -10,6 +10,7 @@ import { createConnectivity } from "./connectivity";
 import { createFileStore } from "./fileStore";
 import { openFile } from "./openFile";
 import { pickers } from "./pickers";
+import { timePicker } from "./timePicker";
 import { getTimeZone } from "./timeZone";
 import { tokenStorage } from "./tokenStorage";
 
@@ -31,6 +32,7 @@ export function createDeviceServices({ apiBaseUrl }) {
     connectivity: createConnectivity(),
     appState,
     pickers,
+    timePicker,
     // The system purges the cache directory under storage pressure, never the document directory.
     queuedFiles: createFileStore(new Directory(Paths.document, "queued-files")),
     cachedFiles: createFileStore(new Directory(Paths.cache, "cached-files")),

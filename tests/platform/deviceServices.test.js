@@ -13,6 +13,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
+jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("expo-constants", () => ({ expoConfig: { version: "1.2.3" } }));
 jest.mock("expo-intent-launcher", () => ({}));
 jest.mock("expo-secure-store");

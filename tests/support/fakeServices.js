@@ -2,6 +2,7 @@ import { createConnection } from "../../dev/fake-api/connection";
 import { createMemoryStorage, createMemoryTokenStorage } from "../../dev/fake-api/memoryStorage";
 import { createId } from "../../dev/stack/createId";
 import { SIGNED_IN_USER_KEY } from "../../src/sync/storageKeys";
+import { fakeTimePicker } from "./fakeTimePicker";
 import { createMemoryFileStore } from "./memoryFileStore";
 
 function createFakePickers() {
@@ -48,6 +49,7 @@ export function createFakeServices(api, overrides) {
       },
     },
     pickers: createFakePickers(),
+    timePicker: fakeTimePicker,
     queuedFiles: createMemoryFileStore(filesByUri, "documents"),
     cachedFiles: createMemoryFileStore(filesByUri, "cache"),
     openFile: jest.fn(async () => {}),

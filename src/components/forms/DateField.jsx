@@ -1,23 +1,9 @@
 import { useState } from "react";
 import { useController } from "react-hook-form";
-import { Calendar } from "react-native-calendars";
 import { formatLongDate } from "../../lib/format";
-import { useSessionState } from "../../store/hooks";
-import { styles } from "../../styles/components/forms/DateField.styles";
-import { colors } from "../../styles/theme";
 import AppText from "../AppText";
-import Button from "../Button";
-import Dialog from "../Dialog";
-import Icon from "../Icon";
-import CalendarDay from "./CalendarDay";
+import CalendarDialog from "./CalendarDialog";
 import SelectBox from "./SelectBox";
-
-const CALENDAR_THEME = {
-  monthTextColor: colors.text,
-  textMonthFontWeight: "800",
-  textSectionTitleColor: colors.secondaryText,
-  textDayHeaderFontWeight: "700",
-};
 
 /** A calendar date (YYYY-MM-DD) for the field `name` of a form's `control`, from `minDate` on. */
 export default function DateField({
@@ -29,14 +15,8 @@ export default function DateField({
   placeholder = "Choose a date",
 }) {
   const { field, fieldState } = useController({ control, name });
-  const today = useSessionState((state) => state.today);
   const [isOpen, setIsOpen] = useState(false);
-  const closeDialog = () => setIsOpen(false);
   const valueText = field.value ? formatLongDate(field.value) : "";
-  const markedDates = {
-    [today]: { today: true },
-    ...(field.value && { [field.value]: { selected: true } }),
-  };
 
   return (
     <>
@@ -52,30 +32,13 @@ export default function DateField({
         <AppText>{valueText}</AppText>
       </SelectBox>
       {isOpen && (
-        <Dialog
+        <CalendarDialog
           title={label}
-          onDismiss={closeDialog}
-          footer={<Button variant="secondary" label="Cancel" onPress={closeDialog} />}
-        >
-          <Calendar
-            initialDate={field.value || today}
-            minDate={minDate}
-            markedDates={markedDates}
-            firstDay={1}
-            hideExtraDays
-            enableSwipeMonths
-            theme={CALENDAR_THEME}
-            style={styles.calendar}
-            dayComponent={CalendarDay}
-            renderArrow={(direction) => (
-              <Icon name={`chevron-${direction}`} size={24} color={colors.text} />
-            )}
-            onDayPress={(day) => {
-              field.onChange(day.dateString);
-              closeDialog();
-            }}
-          />
-        </Dialog>
+          selectedDate={field.value}
+          minDate={minDate}
+          onSelect={field.onChange}
+          onDismiss={() => setIsOpen(false)}
+        />
       )}
     </>
   );

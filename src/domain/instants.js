@@ -1,0 +1,16 @@
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+
+/** Returns the `date` (YYYY-MM-DD) and `time` (HH:mm) of an ISO instant in the device's zone. */
+export function splitInstant(instant) {
+  const parsed = parseISO(instant);
+  return { date: format(parsed, "yyyy-MM-dd"), time: format(parsed, "HH:mm") };
+}
+
+/**
+ * The inverse of splitInstant. The result is spelled as the server spells it, without
+ * milliseconds, because conflicts are detected by comparing `baseValues` as text.
+ */
+export function joinInstant({ date, time }) {
+  return parseISO(`${date}T${time}`).toISOString().replace(".000Z", "Z");
+}

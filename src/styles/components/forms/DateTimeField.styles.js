@@ -1,0 +1,9 @@
+import { StyleSheet } from "react-native";
+import { spacing } from "../../theme";
+
+export const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
+  date: { flexGrow: 2, flexShrink: 1 },
+  time: { flexGrow: 1, flexShrink: 1 },
+  clear: { alignSelf: "flex-start" },
+});
