@@ -40,3 +40,5 @@ function ignoreConsoleMessage(methodName, pattern) {
 // Emitted by react-native-toast-notifications, and by FlashList's own animation frame.
 ignoreConsoleMessage("warn", /^SafeAreaView has been deprecated/);
 ignoreConsoleMessage("error", /^An update to ForwardRef\(FlashList\) inside a test/);
+// Emitted by the timer that ends a tab transition.
+ignoreConsoleMessage("error", /^An update to BottomTabView inside a test/);

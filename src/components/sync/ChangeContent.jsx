@@ -24,7 +24,10 @@ export default function ChangeContent({ change: { details, evidence, orgId } }) 
   const { openEvidence } = useActions();
   const [openFile] = useAsyncAction(() => openEvidence(evidence, orgId));
   const { text, isShortened } = createPreview(details);
-  const fullText = details.length > 1 ? `all ${formatCount(details.length, "line")}` : "all of it";
+  const fullText =
+    details.length > MAX_PREVIEW_LINE_COUNT
+      ? `all ${formatCount(details.length, "line")}`
+      : "all of it";
   return (
     <View style={styles.content}>
       <AppText selectable>{text}</AppText>
