@@ -10,6 +10,12 @@ MEBIBYTE = 1_048_576
 NULLABLE_FIELDS = {"notApplicableReason", "submissionEventId", "comment"}
 
 
+@pytest.fixture(scope="module")
+def org(create_org):
+    """Shared, because no test here depends on what the others store."""
+    return create_org()
+
+
 def list_outcomes(org, case, value, skipped_fields=()):
     """Send `value` in each field of the case's body; map the field to the fields refused."""
     request = case.build_request(org)

@@ -1,7 +1,9 @@
 """Create, update and delete a record, with its entry in the activity log."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from typing import Any
+
+from sqlalchemy import insert
 
 from tickmark.activity.models import Activity, ActivityType
 from tickmark.organisations.access import Access
@@ -10,25 +12,36 @@ from tickmark.sync.models import SynchronisedRecord
 from tickmark.sync.records import insert_record
 
 
+def log_activities(
+    access: Access,
+    activity_type: ActivityType,
+    entries: Iterable[tuple[SynchronisedRecord, Sequence[dict[str, Any]]]],
+) -> None:
+    """Log each (record, changes) pair, labelled with `str(record)`."""
+    rows = [
+        {
+            "org_id": access.org_id,
+            "activity_type": activity_type,
+            "record_type": record.__tablename__,
+            "record_id": record.id,
+            "record_label": str(record),
+            "changes": changes,
+            "by_user_id": access.user.id,
+            "client_time": access.client_time,
+        }
+        for record, changes in entries
+    ]
+    if rows:
+        access.session.execute(insert(Activity), rows)
+
+
 def log_activity(
     access: Access,
     activity_type: ActivityType,
     record: SynchronisedRecord,
     changes: Sequence[dict[str, Any]] = (),
 ) -> None:
-    """The entry's label is `str(record)`."""
-    access.session.add(
-        Activity(
-            org_id=access.org_id,
-            activity_type=activity_type,
-            record_type=record.__tablename__,
-            record_id=record.id,
-            record_label=str(record),
-            changes=list(changes),
-            by_user_id=access.user.id,
-            client_time=access.client_time,
-        )
-    )
+    log_activities(access, activity_type, [(record, changes)])
 
 
 def create_record(access: Access, record: SynchronisedRecord) -> None:

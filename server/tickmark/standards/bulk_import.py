@@ -9,7 +9,7 @@ from sqlalchemy import ARRAY, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from tickmark.activity.models import ActivityType
-from tickmark.activity.service import log_activity
+from tickmark.activity.service import log_activities, log_activity
 from tickmark.errors import ApiError, ErrorCode
 from tickmark.organisations.access import Access
 from tickmark.schemas import CreateModel
@@ -48,14 +48,16 @@ def upsert_parts(
 
     new_orders = count(get_next_order(access, model, standard_id))
     rows = []
+    changed_parts = []
     for item in items:
         values = item.model_dump()
         part = existing_parts.get(item.id)
         if part is None:
             rows.append(values | {"order": next(new_orders)})
         elif changes := compare_fields(part, values, {}).changes:
-            log_activity(access, ActivityType.FIELDS_CHANGED, part, changes)
+            changed_parts.append((part, changes))
             rows.append(values | {"order": part.order})
+    log_activities(access, ActivityType.FIELDS_CHANGED, changed_parts)
     if rows:
         _upsert_rows(access, model, standard_id, rows)
     return len(new_ids)
