@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 
 import { createDeviceServices } from "../src/platform/deviceServices";
 import { createBrowserServices } from "./browser/browserServices";
+import "./browser/hiddenScreens.css";
 
 // Set by `npm run dev`. The API listens on the host that serves the bundle.
 const API_PORT = process.env.EXPO_PUBLIC_API_PORT;
