@@ -9,6 +9,7 @@ export function createDatabase() {
   const snapshotsByOrgId = new Map();
   // Keeps the ids of deleted records too, as the server's change log does.
   const orgIdByRecordId = new Map();
+  const findingCountByAuditId = new Map();
   let eventCount = 0;
 
   const getRecords = (orgId) => snapshotsByOrgId.get(orgId)?.at(-1) ?? EMPTY_RECORDS;
@@ -17,6 +18,14 @@ export function createDatabase() {
   function numberTaskEvents(draft) {
     for (const { id, sequence } of draft.records.taskEvents.values()) {
       if (sequence === null) draft.update("taskEvents", id, { sequence: ++eventCount });
+    }
+  }
+
+  function numberFindings(draft) {
+    for (const { id, auditId, number } of draft.records.findings.values()) {
+      if (number !== null) continue;
+      findingCountByAuditId.set(auditId, (findingCountByAuditId.get(auditId) ?? 0) + 1);
+      draft.update("findings", id, { number: findingCountByAuditId.get(auditId) });
     }
   }
 
@@ -44,6 +53,7 @@ export function createDatabase() {
       const draft = createDraft(previousRecords);
       edit(draft);
       numberTaskEvents(draft);
+      numberFindings(draft);
       for (const name of COLLECTIONS) {
         if (draft.records[name] === previousRecords[name]) continue;
         draft.records[name].forEach((record, id) => orgIdByRecordId.set(id, orgId));

@@ -9,6 +9,8 @@ const CODES_BY_STATUS = {
     "invalid_code",
     "comment_required",
     "reason_required",
+    "root_cause_required",
+    "invalid_date_range",
     "due_date_in_past",
     "empty_file",
   ],

@@ -1,7 +1,10 @@
 // Each write that works offline is served by the app's own definition of that mutation: a route
 // only turns its request back into the mutation's payload.
+import { MEETING_TYPES } from "../../src/domain/audits";
+import { deriveResultId } from "../../src/domain/checklist";
 import { getDateAtOffset } from "../../src/domain/dates";
 import { getEvidenceMimeType } from "../../src/domain/evidence";
+import { indexByUserId } from "../../src/domain/training";
 import { MUTATION_DEFINITIONS } from "../../src/sync/mutations";
 import { createId } from "../stack/createId";
 import { ApiError, throwIfError } from "./errors";
@@ -47,6 +50,13 @@ function createPatchRoute(type, collection) {
 function createDeleteRoute(type, collection) {
   return createRoute(type, collection, ({ params }) => ({ id: params.id }));
 }
+
+const getTaskDefaults = () => ({
+  eventId: createId(),
+  description: "",
+  priority: "med",
+  requirementIds: [],
+});
 
 const getTaskPayload = ({ params, body }) => ({ id: params.id, eventId: createId(), ...body });
 
@@ -95,6 +105,26 @@ function getEvidenceRemoval({ records, params, query }) {
   return { id: params.id, eventId: query.eventId ?? createId(), taskId, fileName };
 }
 
+function markAttendance(context) {
+  const { database, orgId, params, body } = context;
+  runMutation(context, "markAttendance", { ...params, ...body });
+  return indexByUserId(database.getRecords(orgId).attendance, params.id).get(params.userId);
+}
+
+function markGroupPresent(context) {
+  const { params, body } = context;
+  runMutation(context, "markGroupPresent", { id: params.id, ...body });
+  return { markedCount: body.userIds.length };
+}
+
+function setChecklistResult(context) {
+  const { id: auditId, requirementId } = context.params;
+  const { baseValues: _baseValues, ...changes } = context.body;
+  runMutation(context, "setChecklistResult", { auditId, requirementId, changes });
+  const { checklistResults } = context.database.getRecords(context.orgId);
+  return checklistResults.get(deriveResultId(auditId, requirementId));
+}
+
 export const MUTATION_ROUTES = {
   "PATCH /orgs/:id": createPatchRoute("updateOrganisation", "organisations"),
 
@@ -119,12 +149,7 @@ export const MUTATION_ROUTES = {
   "PATCH /requirements/:id": createPatchRoute("updateRequirement", "requirements"),
   "DELETE /requirements/:id": createDeleteRoute("deleteRequirement", "requirements"),
 
-  "POST /orgs/:id/tasks": createPostRoute("createTask", "tasks", () => ({
-    eventId: createId(),
-    description: "",
-    priority: "med",
-    requirementIds: [],
-  })),
+  "POST /orgs/:id/tasks": createPostRoute("createTask", "tasks", getTaskDefaults),
   "PATCH /tasks/:id": createPatchRoute("updateTask", "tasks"),
   "DELETE /tasks/:id": createDeleteRoute("deleteTask", "tasks"),
   "POST /orgs/:id/tasks/reassign": { handle: reassignTasks },
@@ -133,4 +158,39 @@ export const MUTATION_ROUTES = {
 
   "POST /tasks/:id/evidence": { status: 201, handle: addEvidence },
   "DELETE /evidence/:id": createRoute("removeEvidence", "evidence", getEvidenceRemoval),
+
+  "POST /orgs/:id/audits": createPostRoute("createAudit", "audits", () => ({
+    meetingIds: MEETING_TYPES.map(createId),
+  })),
+  "PATCH /audits/:id": createPatchRoute("updateAudit", "audits"),
+  "DELETE /audits/:id": createDeleteRoute("deleteAudit", "audits"),
+  "POST /audits/:id/close": createRoute("closeAudit", "audits", ({ params }) => params),
+  "PATCH /audit-meetings/:id": createPatchRoute("updateMeeting", "auditMeetings"),
+  "PUT /audits/:id/checklist/:requirementId": { handle: setChecklistResult },
+
+  "POST /audits/:id/findings": createPostRoute("createFinding", "findings", (auditId) => ({
+    auditId,
+  })),
+  "PATCH /findings/:id": createPatchRoute("updateFinding", "findings"),
+  "DELETE /findings/:id": createDeleteRoute("deleteFinding", "findings"),
+  "POST /findings/:id/corrective-task": createPostRoute(
+    "createCorrectiveTask",
+    "tasks",
+    (findingId) => ({ ...getTaskDefaults(), findingId }),
+  ),
+
+  "POST /orgs/:id/training-sessions": createPostRoute(
+    "createTrainingSession",
+    "trainingSessions",
+    () => ({ invitedIds: [] }),
+  ),
+  "PATCH /training-sessions/:id": createPatchRoute("updateTrainingSession", "trainingSessions"),
+  "DELETE /training-sessions/:id": createDeleteRoute("deleteTrainingSession", "trainingSessions"),
+  "PUT /training-sessions/:id/attendance/:userId": { handle: markAttendance },
+  "POST /training-sessions/:id/mark-present": { handle: markGroupPresent },
+  "POST /training-sessions/:id/feedback": createPostRoute(
+    "addFeedback",
+    "feedback",
+    (sessionId) => ({ sessionId, comment: "" }),
+  ),
 };

@@ -1,3 +1,4 @@
+import { countOpenMajorFindings, findNextAudit } from "../../src/domain/audits";
 import { computeProgress, countTasks, getRequirementStatus } from "../../src/domain/progress";
 import { filterRecords, groupByKeys } from "../../src/domain/records";
 import { organisationSchema } from "../../src/domain/validation";
@@ -9,10 +10,11 @@ function computeDashboard(records, today) {
   const tasks = [...records.tasks.values()];
   const requirements = [...records.requirements.values()];
   const tasksByRequirementId = groupByKeys(tasks, (task) => task.requirementIds);
+  const findingCounts = countOpenMajorFindings(records.findings, records.tasks);
   const statuses = new Map(
     requirements.map(({ id }) => [
       id,
-      getRequirementStatus(tasksByRequirementId.get(id) ?? [], today),
+      getRequirementStatus(tasksByRequirementId.get(id) ?? [], today, findingCounts.has(id)),
     ]),
   );
   const { percent, compliantCount, applicableCount } = computeProgress(requirements, statuses);
@@ -21,6 +23,7 @@ function computeDashboard(records, today) {
     compliantCount,
     applicableCount,
     ...countTasks(tasks, today),
+    nextAudit: findNextAudit(records.audits, today),
     standards: [...records.standards.values()].map(({ id, code, title }) => {
       const included = filterRecords(records.requirements, ({ standardId }) => standardId === id);
       return { id, code, title, ...computeProgress(included, statuses) };

@@ -1,3 +1,4 @@
+import { canReadMeeting } from "../../src/domain/audits";
 import { hasPermission } from "../../src/domain/permissions";
 import { COLLECTIONS, EMPTY_RECORDS, filterRecords } from "../../src/domain/records";
 import { canReadTaskDetail } from "../../src/domain/tasks";
@@ -21,6 +22,15 @@ export function getReadableRecords(records, actor) {
     invites: hasPermission(actor.role, "read_invites") ? records.invites : EMPTY_RECORDS.invites,
     taskEvents: filterByTask(records.taskEvents),
     evidence: filterByTask(records.evidence),
+    auditMeetings: new Map(
+      [...records.auditMeetings].filter(([, meeting]) => canReadMeeting(actor, meeting)),
+    ),
+    checklistResults: hasPermission(actor.role, "read_audit_detail")
+      ? records.checklistResults
+      : EMPTY_RECORDS.checklistResults,
+    feedback: hasPermission(actor.role, "read_any_feedback")
+      ? records.feedback
+      : new Map([...records.feedback].filter(([, { userId }]) => userId === actor.userId)),
   };
 }
 

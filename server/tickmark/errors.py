@@ -52,6 +52,17 @@ class ErrorCode(StrEnum):
     ALREADY_INVITED = "already_invited", 409
     INVITE_EXPIRED = "invite_expired", 409
     LAST_OWNER = "last_owner", 409
+    AUDIT_CLOSED = "audit_closed", 409
+    AUDIT_NOT_STARTED = "audit_not_started", 409
+    INVALID_LEAD_AUDITOR = "invalid_lead_auditor", 409
+    CLOSING_MEETING_REQUIRED = "closing_meeting_required", 409
+    CORRECTIVE_TASK_REQUIRED = "corrective_task_required", 409
+    CORRECTIVE_TASK_EXISTS = "corrective_task_exists", 409
+    CORRECTIVE_TASK_LOCKED = "corrective_task_locked", 409
+    REQUIREMENT_LOCKED = "requirement_locked", 409
+    OUT_OF_SCOPE = "out_of_scope", 409
+    NOT_PRESENT = "not_present", 409
+    FEEDBACK_ALREADY_GIVEN = "feedback_already_given", 409
     FILE_TOO_LARGE = "file_too_large", 413
     BODY_TOO_LARGE = "body_too_large", 413
     UNSUPPORTED_FILE_TYPE = "unsupported_file_type", 415
@@ -59,6 +70,8 @@ class ErrorCode(StrEnum):
     INVALID_CODE = "invalid_code", 422
     COMMENT_REQUIRED = "comment_required", 422
     REASON_REQUIRED = "reason_required", 422
+    ROOT_CAUSE_REQUIRED = "root_cause_required", 422
+    INVALID_DATE_RANGE = "invalid_date_range", 422
     DUE_DATE_IN_PAST = "due_date_in_past", 422
     EMPTY_FILE = "empty_file", 422
     RATE_LIMITED = "rate_limited", 429

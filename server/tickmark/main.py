@@ -8,6 +8,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
 from tickmark.accounts.router import router as accounts_router
+from tickmark.audits.router import router as audits_router
 from tickmark.database import Database
 from tickmark.errors import add_error_handlers
 from tickmark.evidence.file_types import ALLOWED_MIME_TYPES
@@ -25,6 +26,7 @@ from tickmark.sync.listener import listen_for_notifications
 from tickmark.sync.router import router as sync_router
 from tickmark.sync.streams import ACCESS_CHANNEL, CHANGES_CHANNEL, StreamRegistry
 from tickmark.tasks.router import router as tasks_router
+from tickmark.training.router import router as training_router
 
 ROUTERS = (
     accounts_router,
@@ -35,6 +37,8 @@ ROUTERS = (
     standards_router,
     tasks_router,
     evidence_router,
+    audits_router,
+    training_router,
     health_router,
 )
 

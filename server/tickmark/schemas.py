@@ -78,6 +78,10 @@ def _normalise_email(email: str) -> str:
     return email.lower()
 
 
+def remove_duplicates(ids: list[UUID]) -> list[UUID]:
+    return list(dict.fromkeys(ids))
+
+
 def limit_text(min_length: int, max_length: int) -> StringConstraints:
     return StringConstraints(strip_whitespace=True, min_length=min_length, max_length=max_length)
 

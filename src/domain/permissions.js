@@ -5,11 +5,16 @@ const ROLES_BY_ACTION = {
   manage_members: ["owner"],
   edit_standards: ["owner", "consultant"],
   edit_tasks: ["owner", "consultant"],
+  edit_training: ["owner", "consultant"],
   review_tasks: ["owner", "consultant", "auditor"],
   comment_on_any_task: ["owner", "consultant", "auditor"],
   read_any_task_detail: ["owner", "consultant", "auditor"],
+  read_any_feedback: ["owner", "consultant", "auditor"],
   read_invites: ["owner", "consultant", "auditor"],
   be_assignee: ["owner", "consultant", "member"],
+  edit_audits: ["owner", "consultant"],
+  record_audits: ["owner", "consultant", "auditor"],
+  read_audit_detail: ["owner", "consultant", "auditor"],
 };
 
 export function hasPermission(role, action) {

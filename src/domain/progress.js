@@ -7,8 +7,9 @@ const COUNT_FIELD_BY_STATUS = {
   not_started: "notStartedCount",
 };
 
-/** Computes a requirement's status from its linked tasks. The first matching rule wins. */
-export function getRequirementStatus(tasks, today) {
+/** Computes a requirement's status from its tasks and findings. The first matching rule wins. */
+export function getRequirementStatus(tasks, today, hasOpenMajorFinding = false) {
+  if (hasOpenMajorFinding) return "non_compliant";
   if (tasks.length === 0) return "not_started";
   if (tasks.some((task) => task.status === "rejected" || isOverdue(task, today))) {
     return "non_compliant";

@@ -10,6 +10,13 @@ export const COLLECTIONS = [
   "tasks",
   "taskEvents",
   "evidence",
+  "audits",
+  "auditMeetings",
+  "findings",
+  "checklistResults",
+  "trainingSessions",
+  "attendance",
+  "feedback",
 ];
 
 export const EMPTY_RECORDS = Object.fromEntries(COLLECTIONS.map((name) => [name, new Map()]));

@@ -11,9 +11,13 @@ const PREDICATE_BY_REASON = {
 
 /**
  * Explains the status that a requirement gets from its linked `tasks`: the `reason`, the `taskCount`
- * of the tasks that it applies to, and their earliest `dueDate`.
+ * of the tasks that it applies to, and their earliest `dueDate`. Open major findings come first,
+ * with their `findingCount`.
  */
-export function getStatusReason(tasks, today) {
+export function getStatusReason(tasks, today, openMajorFindingCount = 0) {
+  if (openMajorFindingCount > 0) {
+    return { reason: "major_finding", findingCount: openMajorFindingCount, taskCount: 0 };
+  }
   for (const [reason, predicate] of Object.entries(PREDICATE_BY_REASON)) {
     const dueDates = tasks.filter((task) => predicate(task, today)).map((task) => task.dueDate);
     if (dueDates.length > 0) {

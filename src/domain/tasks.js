@@ -64,6 +64,7 @@ export function getTransitionError({
   evidenceCount,
   comment,
   submissionEventId,
+  rootCause,
 }) {
   const isReview = isReviewStatus(toStatus);
   const hasRole = isReview ? hasPermission(actor.role, "review_tasks") : canWorkOnTask(actor, task);
@@ -72,6 +73,9 @@ export function getTransitionError({
   if (isReview && isOwnWork(actor.userId, task)) return "self_review";
   if (isReview && submissionEventId !== task.submissionEventId) return "submission_changed";
   if (toStatus === "submitted" && evidenceCount === 0) return "evidence_required";
+  if (toStatus === "submitted" && task.findingId && !rootCause && !task.rootCause) {
+    return "root_cause_required";
+  }
   if (toStatus === "rejected" && !comment?.trim()) return "comment_required";
   return null;
 }

@@ -38,12 +38,27 @@ export const MESSAGE_BY_ERROR_CODE = {
   submission_changed: "This task has been submitted again. Review the new evidence.",
   comment_required: "Add a comment to say what needs to change.",
 
+  audit_closed: "This audit is closed, so it can't be changed.",
+  audit_not_started: "Mark the pre-audit or opening meeting done first.",
+  invalid_lead_auditor: "The lead auditor must be an Owner, a Consultant or an Auditor.",
+  invalid_date_range: "The last day can't be before the first.",
+  closing_meeting_required: "Mark the closing meeting done before you close the audit.",
+  corrective_task_required: "Every major finding needs a corrective task before the audit closes.",
+  corrective_task_exists: "This finding already has a corrective task.",
+  corrective_task_locked: "This task corrects a major finding of a closed audit, so it must stay.",
+  requirement_locked: "A finding and its corrective task stay linked to the same requirement.",
+  root_cause_required: "Give the root cause before you submit a corrective task.",
+  out_of_scope: "This requirement's standard is no longer in the audit's scope.",
+
   evidence_required: "Add evidence first",
   evidence_locked: "Evidence can't change once a task is submitted.",
   evidence_limit_reached: `A task can hold up to ${MAX_EVIDENCE_COUNT} files.`,
   file_too_large: `This file is over the ${formatFileSize(MAX_EVIDENCE_BYTES)} limit.`,
   empty_file: "This file is empty.",
   unsupported_file_type: "Only photos, PDFs and Word, Excel or PowerPoint files can be added.",
+
+  not_present: "Only people marked present can give feedback.",
+  feedback_already_given: "You've already given feedback on this session.",
 
   not_found: "This, or something it links to, has been deleted.",
   id_conflict: "Part of this already exists or has been deleted by someone else.",

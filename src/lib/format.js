@@ -1,5 +1,6 @@
 import { format } from "date-fns/format";
 import { isSameDay } from "date-fns/isSameDay";
+import { isSameMonth } from "date-fns/isSameMonth";
 import { isSameYear } from "date-fns/isSameYear";
 import { parseISO } from "date-fns/parseISO";
 
@@ -21,6 +22,16 @@ export function formatDate(date, today) {
   const parsed = parseISO(date);
   const isThisYear = isSameYear(parsed, today ? parseISO(today) : Date.now());
   return format(parsed, isThisYear ? "d MMM" : "d MMM yyyy");
+}
+
+/** "7 Jan", "7–11 Jan" or "28 Jan – 2 Feb". */
+export function formatDateRange(startDate, endDate, today) {
+  const end = formatDate(endDate, today);
+  if (startDate === endDate) return end;
+  const start = parseISO(startDate);
+  return isSameMonth(start, parseISO(endDate))
+    ? `${format(start, "d")}–${end}`
+    : `${formatDate(startDate, today)} – ${end}`;
 }
 
 /** "Thu 14 Jan 2027". */
@@ -48,6 +59,20 @@ export function formatLastSynced(instant, now = Date.now()) {
   const parsed = parseISO(instant);
   const time = isSameDay(parsed, now) ? format(parsed, "HH:mm") : formatInstant(instant);
   return `Last synced ${time}`;
+}
+
+/** "45 min", "2 h" or "1 h 30 min". */
+export function formatDuration(totalMinutes) {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** "+35", "0" or "−10". */
+export function formatSignedNumber(value) {
+  if (value === 0) return "0";
+  return `${value > 0 ? "+" : "−"}${Math.abs(value)}`;
 }
 
 export function formatFileSize(sizeBytes) {

@@ -8,7 +8,7 @@ export const ROLE_LABELS = {
 export const ROLE_DESCRIPTIONS = {
   owner: "Does everything, and manages members and the organisation.",
   consultant: "Edits standards and tasks, and reviews evidence. Also for quality managers.",
-  auditor: "Sees everything, and accepts or rejects evidence.",
+  auditor: "Sees everything, records audits, and accepts or rejects evidence.",
   member: "Completes their own tasks and adds evidence.",
 };
 
@@ -40,6 +40,29 @@ export const REQUIREMENT_STATUS_LABELS = {
   not_applicable: "Not applicable",
 };
 
+/** `present` is true, false, or null for someone who is not yet marked. */
+export function getPresenceLabel(present) {
+  if (present === null) return "Not marked";
+  return present ? "Present" : "Absent";
+}
+
+export const AUDIT_STATUS_LABELS = {
+  planned: "Planned",
+  in_progress: "In progress",
+  closed: "Closed",
+};
+
+export const MEETING_TYPE_LABELS = {
+  pre_audit: "Pre-audit",
+  internal: "Internal",
+  opening: "Opening",
+  closing: "Closing",
+};
+
+export const SEVERITY_LABELS = { observation: "Observation", minor: "Minor", major: "Major" };
+
+export const CHECKLIST_RESULT_LABELS = { conforming: "Conforming", gap: "Gap" };
+
 export const FIELD_LABELS = {
   name: "Name",
   sector: "Sector",
@@ -56,4 +79,26 @@ export const FIELD_LABELS = {
   assigneeId: "Assignee",
   dueDate: "Due date",
   priority: "Priority",
+  rootCause: "Root cause",
+  standardIds: "Standards in scope",
+  leadAuditorId: "Lead auditor",
+  startDate: "First day",
+  endDate: "Last day",
+  scheduledAt: "Date and time",
+  attendeeIds: "Attendees",
+  agenda: "Agenda",
+  minutes: "Minutes",
+  done: "Done",
+  requirementId: "Requirement",
+  severity: "Severity",
+  result: "Result",
+  note: "Note",
+  topic: "Topic",
+  trainerName: "Trainer",
+  date: "Date",
+  durationMin: "Minutes",
+  invitedIds: "Invited",
+  preTestPct: "Pre-test %",
+  postTestPct: "Post-test %",
+  effectivenessNote: "Note",
 };

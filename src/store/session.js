@@ -1,4 +1,5 @@
 import { createSyncEngine } from "../sync/engine";
+import { createAuditActions } from "./actions/audits";
 import { createEvidenceActions } from "./actions/evidence";
 import { createMemberActions } from "./actions/members";
 import { createMutationWriter } from "./actions/mutationWriter";
@@ -6,6 +7,7 @@ import { createOrganisationActions } from "./actions/organisations";
 import { createStandardActions } from "./actions/standards";
 import { createSyncActions } from "./actions/sync";
 import { createTaskActions } from "./actions/tasks";
+import { createTrainingActions } from "./actions/training";
 
 /** The store and the actions of one signed-in user. */
 export function createSession({ services, token, userId, onUnauthenticated }) {
@@ -31,6 +33,8 @@ export function createSession({ services, token, userId, onUnauthenticated }) {
       ...createMemberActions(context),
       ...createStandardActions(context),
       ...createTaskActions(context),
+      ...createAuditActions(context),
+      ...createTrainingActions(context),
       ...evidenceActions,
     },
   };

@@ -7,6 +7,7 @@ organisation. Status is never stored, because it changes at midnight without a w
 from sqlalchemy import ARRAY, Date, Uuid, and_, any_, bindparam, case, func, or_, select
 from sqlalchemy.sql.expression import Grouping
 
+from tickmark.audits.models import Audit, AuditStatus, Finding, Severity
 from tickmark.organisations.models import Organisation
 from tickmark.progress.schemas import RequirementStatus
 from tickmark.standards.models import Requirement, Standard
@@ -48,7 +49,18 @@ _requirements = (
     .subquery("scoped_requirements")
 )
 
+_open_major_findings = (
+    select(Finding.requirement_id)
+    .outerjoin(Task, Task.id == Finding.corrective_task_id)
+    .where(
+        Finding.org_id == any_(_org_ids),
+        Finding.severity == Severity.MAJOR,
+        _is_accepted.is_not(True),
+    )
+)
+
 _status = case(
+    (_requirements.c.id.in_(_open_major_findings), RequirementStatus.NON_COMPLIANT.value),
     (_linked_tasks.c.any_failing, RequirementStatus.NON_COMPLIANT.value),
     (_linked_tasks.c.all_accepted, RequirementStatus.COMPLIANT.value),
     (_linked_tasks.c.requirement_id.is_not(None), RequirementStatus.IN_PROGRESS.value),
@@ -122,4 +134,16 @@ PROGRESS_QUERY = (
     .outerjoin(_task_counts, _task_counts.c.org_id == Organisation.id)
     .where(Organisation.id == any_(_org_ids))
     .order_by(Standard.created_at)
+)
+
+# One row per organisation that has an audit which is neither closed nor past its end date.
+NEXT_AUDIT_QUERY = (
+    select(Audit.org_id, Audit.id, Audit.title, Audit.start_date, Audit.end_date)
+    .distinct(Audit.org_id)
+    .where(
+        Audit.org_id == any_(_org_ids),
+        Audit.status != AuditStatus.CLOSED,
+        Audit.end_date >= _local_dates[func.array_position(_org_ids, Audit.org_id)],
+    )
+    .order_by(Audit.org_id, Audit.start_date, Audit.id)
 )

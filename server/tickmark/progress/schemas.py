@@ -1,3 +1,4 @@
+from datetime import date
 from enum import StrEnum
 from uuid import UUID
 
@@ -23,6 +24,13 @@ class StandardProgress(ResponseModel):
     not_started_count: int
 
 
+class NextAudit(ResponseModel):
+    id: UUID
+    title: str
+    start_date: date
+    end_date: date
+
+
 class OrganisationProgress(ResponseModel):
     overall_percent: int | None
     compliant_count: int
@@ -30,6 +38,7 @@ class OrganisationProgress(ResponseModel):
     open_count: int
     overdue_count: int
     awaiting_review_count: int
+    next_audit: NextAudit | None = None
 
 
 class Dashboard(OrganisationProgress):

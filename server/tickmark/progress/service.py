@@ -9,8 +9,8 @@ from sqlalchemy.orm import Session
 from tickmark.clock import get_local_date, get_now
 from tickmark.organisations.access import Access
 from tickmark.organisations.models import Organisation
-from tickmark.progress.queries import PROGRESS_QUERY, REQUIREMENT_STATUS_QUERY
-from tickmark.progress.schemas import Dashboard, RequirementStatus, StandardProgress
+from tickmark.progress.queries import NEXT_AUDIT_QUERY, PROGRESS_QUERY, REQUIREMENT_STATUS_QUERY
+from tickmark.progress.schemas import Dashboard, NextAudit, RequirementStatus, StandardProgress
 
 
 def compute_percent(compliant_count: int, applicable_count: int) -> int | None:
@@ -61,7 +61,10 @@ def compute_dashboards(
     rows_by_org_id = defaultdict(list)
     for row in session.execute(PROGRESS_QUERY, _build_parameters(organisations)):
         rows_by_org_id[row.org_id].append(row)
-    return {org_id: _build_dashboard(rows) for org_id, rows in rows_by_org_id.items()}
+    dashboards = {org_id: _build_dashboard(rows) for org_id, rows in rows_by_org_id.items()}
+    for row in session.execute(NEXT_AUDIT_QUERY, _build_parameters(organisations)):
+        dashboards[row.org_id].next_audit = NextAudit.model_validate(row)
+    return dashboards
 
 
 def compute_dashboard(access: Access) -> Dashboard:

@@ -1,4 +1,5 @@
 from tickmark.activity.service import create_record, delete_record, update_record
+from tickmark.audits.service import remove_standard_from_scopes
 from tickmark.errors import ApiError, ErrorCode
 from tickmark.organisations.access import Access
 from tickmark.standards.bulk_import import upsert_parts
@@ -60,3 +61,5 @@ def delete_and_unlink(access: Access, record: Standard | Chapter | Requirement) 
     """Delete `record` with everything under it, and keep the tasks that were linked."""
     delete_record(access, record)
     unlink_deleted_requirements(access)
+    if isinstance(record, Standard):
+        remove_standard_from_scopes(access, record.id)

@@ -6,6 +6,9 @@ from typing import Any
 
 from sqlalchemy import ColumnElement, true
 
+from tickmark.audits.models import Audit, AuditMeeting, ChecklistResult, Finding
+from tickmark.audits.queries import build_checklist_filter, build_meeting_filter
+from tickmark.audits.schemas import AuditRecord, ChecklistResultRecord, FindingRecord, MeetingRecord
 from tickmark.evidence.models import Evidence
 from tickmark.evidence.schemas import EvidenceRecord
 from tickmark.members.invites import build_invite_filter
@@ -21,6 +24,9 @@ from tickmark.sync.models import SynchronisedRecord
 from tickmark.tasks.models import Task, TaskEvent
 from tickmark.tasks.queries import build_task_detail_filter
 from tickmark.tasks.schemas import TaskEventRecord, TaskRecord
+from tickmark.training.models import Attendance, Feedback, TrainingSession
+from tickmark.training.queries import build_feedback_filter
+from tickmark.training.schemas import AttendanceRecord, FeedbackRecord, TrainingSessionRecord
 
 
 @dataclass(frozen=True)
@@ -44,5 +50,12 @@ COLLECTIONS = {
         Collection(Task, TaskRecord),
         Collection(TaskEvent, TaskEventRecord, build_task_detail_filter),
         Collection(Evidence, EvidenceRecord, build_task_detail_filter),
+        Collection(TrainingSession, TrainingSessionRecord),
+        Collection(Attendance, AttendanceRecord),
+        Collection(Feedback, FeedbackRecord, build_feedback_filter),
+        Collection(Audit, AuditRecord),
+        Collection(AuditMeeting, MeetingRecord, build_meeting_filter),
+        Collection(Finding, FindingRecord),
+        Collection(ChecklistResult, ChecklistResultRecord, build_checklist_filter),
     )
 }

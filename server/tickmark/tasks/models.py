@@ -48,6 +48,11 @@ class Task(SynchronisedRecord):
     status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.OPEN)
     submission_event_id: Mapped[UUID | None]
     submitted_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    # use_alter, because findings also refers to tasks.
+    finding_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("findings.id", ondelete="SET NULL", use_alter=True), index=True
+    )
+    root_cause: Mapped[str | None]
     created_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     created_at: Mapped[datetime] = mapped_column(default=get_now)
     updated_at: Mapped[datetime] = mapped_column(default=get_now, onupdate=get_now)

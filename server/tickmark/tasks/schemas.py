@@ -17,16 +17,16 @@ from tickmark.schemas import (
     RequestModel,
     ResponseModel,
     limit_text,
+    remove_duplicates,
 )
 from tickmark.tasks.models import Priority, TaskEventType, TaskStatus
 
-
-def _remove_duplicates(ids: list[UUID]) -> list[UUID]:
-    return list(dict.fromkeys(ids))
-
+MAX_LINKED_REQUIREMENT_COUNT = 50
 
 TaskTitle = Annotated[str, limit_text(3, 120), NO_NUL]
-RequirementIds = Annotated[list[UUID], Field(max_length=50), AfterValidator(_remove_duplicates)]
+RequirementIds = Annotated[
+    list[UUID], Field(max_length=MAX_LINKED_REQUIREMENT_COUNT), AfterValidator(remove_duplicates)
+]
 
 
 class TaskCreate(CreateModel):
@@ -54,6 +54,7 @@ class TaskTransition(RequestModel):
     to_status: TaskStatus
     comment: LongTextOrEmpty | None = None
     submission_event_id: UUID | None = None
+    root_cause: LongTextOrEmpty | None = None
 
 
 class CommentCreate(RequestModel):
@@ -83,6 +84,8 @@ class TaskRecord(ResponseModel):
     status: TaskStatus
     submission_event_id: UUID | None
     submitted_by: UUID | None
+    finding_id: UUID | None
+    root_cause: str | None
     created_by: UUID
     created_at: datetime
     updated_at: datetime

@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select, text
 
 from tickmark.activity.service import delete_record
+from tickmark.audits.task_rules import check_corrective_deletion, check_corrective_link
 from tickmark.clock import get_local_date, get_now
 from tickmark.database import match_any
 from tickmark.errors import ApiError, ErrorCode
@@ -66,6 +67,7 @@ def update_task(access: Access, task: Task, body: TaskUpdate) -> None:
             raise ApiError(ErrorCode.ASSIGNEE_LOCKED, message)
         _check_assignee(access, body.assignee_id)
         _log_details_again(access, [task.id])
+    check_corrective_link(access, task, new_values.get("requirement_ids", task.requirement_ids))
     require_records(access, Requirement, new_values.get("requirement_ids", []))
     add_merge_events(access, task, merge_fields(task, new_values, body.base_values), body.event_id)
     access.session.flush()
@@ -101,6 +103,7 @@ def add_comment(access: Access, task: Task, body: CommentCreate) -> TaskEvent:
 
 
 def delete_task(access: Access, task: Task, storage_directory: Path) -> None:
+    check_corrective_deletion(access, task)
     delete_files_after_commit(access.session, storage_directory, Evidence.task_id == task.id)
     delete_record(access, task)
 

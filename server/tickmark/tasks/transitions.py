@@ -1,10 +1,13 @@
 """The task state machine. The order of the checks is part of the API: the app mirrors it."""
 
+from uuid import uuid4
+
 from tickmark.errors import ApiError, ErrorCode
 from tickmark.organisations.access import Access
 from tickmark.organisations.permissions import Action
+from tickmark.sync.merge import merge_fields
 from tickmark.sync.records import require_unused_ids
-from tickmark.tasks.history import add_event
+from tickmark.tasks.history import add_event, add_merge_events
 from tickmark.tasks.models import Task, TaskEventType, TaskStatus
 from tickmark.tasks.queries import count_evidence
 from tickmark.tasks.schemas import TaskTransition
@@ -40,6 +43,9 @@ def transition_task(access: Access, task: Task, body: TaskTransition) -> None:
     if body.to_status == TaskStatus.SUBMITTED:
         task.submission_event_id = body.event_id
         task.submitted_by = access.user.id
+        if body.root_cause:
+            result = merge_fields(task, {"root_cause": body.root_cause}, {})
+            add_merge_events(access, task, result, uuid4())
     access.session.flush()
 
 
@@ -58,6 +64,10 @@ def _check_transition(access: Access, task: Task, body: TaskTransition) -> None:
     if to_status == TaskStatus.SUBMITTED and count_evidence(access, task) == 0:
         message = f"task_id={task.id} has evidence_count=0; status=submitted requires at least 1"
         raise ApiError(ErrorCode.EVIDENCE_REQUIRED, message)
+    has_root_cause = bool(body.root_cause or task.root_cause)
+    if to_status == TaskStatus.SUBMITTED and task.finding_id and not has_root_cause:
+        message = f"task_id={task.id} is a corrective task; status=submitted requires root_cause"
+        raise ApiError(ErrorCode.ROOT_CAUSE_REQUIRED, message)
 
 
 def _check_review(access: Access, task: Task, body: TaskTransition) -> None:

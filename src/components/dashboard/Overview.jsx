@@ -8,6 +8,7 @@ import FirstRunGuide from "./FirstRunGuide";
 import ReassignmentRow from "./ReassignmentRow";
 import StandardBars from "./StandardBars";
 import TaskCountTiles from "./TaskCountTiles";
+import UpcomingCard from "./UpcomingCard";
 
 /** A column of independent cards over `dashboard`, the result of selectDashboard. */
 export default function Overview({ dashboard, onShowOverdue }) {
@@ -24,6 +25,7 @@ export default function Overview({ dashboard, onShowOverdue }) {
       <ReassignmentRow />
       {standards.length > 0 && <StandardBars standards={standards} />}
       {standards.length === 0 && !hasGuide && <NoStandardsState />}
+      <UpcomingCard dashboard={dashboard} />
     </ScrollContent>
   );
 }

@@ -1,8 +1,10 @@
 import { View } from "react-native";
+import { getDateAtOffset } from "../../domain/dates";
 import { hasPermission } from "../../domain/permissions";
 import { ROLE_LABELS, SECTOR_LABELS } from "../../lib/labels";
 import { styles } from "../../styles/components/organisations/OrganisationCard.styles";
 import { colors } from "../../styles/theme";
+import { formatAuditCountdown } from "../audits/auditText";
 import Card from "../Card";
 import Chip from "../Chip";
 import ChipRow from "../ChipRow";
@@ -10,10 +12,18 @@ import Icon from "../Icon";
 import ProgressRing from "../ProgressRing";
 import RowContent from "../RowContent";
 
+function formatAuditChip({ nextAudit, utcOffsetMinutes }) {
+  const today = getDateAtOffset(Date.now(), utcOffsetMinutes);
+  // The list is cached, so its audit may have ended since.
+  if (!nextAudit || nextAudit.endDate < today) return null;
+  return `Audit ${formatAuditCountdown(nextAudit, today).toLowerCase()}`;
+}
+
 /** One `organisation` of the user's list. `isOpen` marks the one that the tabs show. */
 export default function OrganisationCard({ organisation, isOpen, onPress }) {
   const { name, sector, role, overallPercent, overdueCount, awaitingReviewCount } = organisation;
   const reviewCount = hasPermission(role, "review_tasks") ? awaitingReviewCount : 0;
+  const auditLabel = formatAuditChip(organisation);
   return (
     <Card onPress={onPress} style={[styles.card, isOpen && styles.open]}>
       <RowContent
@@ -29,10 +39,11 @@ export default function OrganisationCard({ organisation, isOpen, onPress }) {
           )
         }
       >
-        {overdueCount + reviewCount > 0 && (
+        {(overdueCount + reviewCount > 0 || auditLabel) && (
           <ChipRow style={styles.chips}>
             {overdueCount > 0 && <Chip tone="danger" label={`${overdueCount} overdue`} />}
             {reviewCount > 0 && <Chip tone="warning" label={`${reviewCount} to review`} />}
+            {auditLabel && <Chip label={auditLabel} />}
           </ChipRow>
         )}
       </RowContent>

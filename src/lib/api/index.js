@@ -137,6 +137,52 @@ export function createApi(settings) {
       /** @type {SendById<"CommentCreate", "TaskEventRecord">} */
       addComment: (taskId, body, options) => http.post(`/tasks/${taskId}/comments`, body, options),
     },
+    training: {
+      /** @type {SendById<"TrainingSessionCreate", "TrainingSessionRecord">} */
+      create: (orgId, body, options) =>
+        http.post(`/orgs/${orgId}/training-sessions`, body, options),
+      /** @type {SendById<"TrainingSessionUpdate", "TrainingSessionRecord">} */
+      update: (sessionId, body, options) =>
+        http.patch(`/training-sessions/${sessionId}`, body, options),
+      /** @type {DeleteById} */
+      delete: (sessionId, options) => http.delete(`/training-sessions/${sessionId}`, options),
+      /** @type {(sessionId, userId, body: Schemas["AttendanceUpdate"], options?: RequestOptions) => Promise<Schemas["AttendanceRecord"]>} */
+      markAttendance: (sessionId, userId, body, options) =>
+        http.put(`/training-sessions/${sessionId}/attendance/${userId}`, body, options),
+      /** @type {SendById<"GroupAttendance", "MarkedCount">} */
+      markGroupPresent: (sessionId, body, options) =>
+        http.post(`/training-sessions/${sessionId}/mark-present`, body, options),
+      /** @type {SendById<"FeedbackCreate", "FeedbackRecord">} */
+      addFeedback: (sessionId, body, options) =>
+        http.post(`/training-sessions/${sessionId}/feedback`, body, options),
+    },
+    audits: {
+      /** @type {SendById<"AuditCreate", "AuditRecord">} */
+      create: (orgId, body, options) => http.post(`/orgs/${orgId}/audits`, body, options),
+      /** @type {SendById<"AuditUpdate", "AuditRecord">} */
+      update: (auditId, body, options) => http.patch(`/audits/${auditId}`, body, options),
+      /** @type {DeleteById} */
+      delete: (auditId, options) => http.delete(`/audits/${auditId}`, options),
+      /** @type {CallById<"AuditRecord">} */
+      close: (auditId, options) => http.post(`/audits/${auditId}/close`, undefined, options),
+      /** @type {SendById<"MeetingUpdate", "MeetingRecord">} */
+      updateMeeting: (meetingId, body, options) =>
+        http.patch(`/audit-meetings/${meetingId}`, body, options),
+      /** @type {(auditId, requirementId, body: Schemas["ChecklistUpdate"], options?: RequestOptions) => Promise<Schemas["ChecklistResultRecord"]>} */
+      setChecklistResult: (auditId, requirementId, body, options) =>
+        http.put(`/audits/${auditId}/checklist/${requirementId}`, body, options),
+    },
+    findings: {
+      /** @type {SendById<"FindingCreate", "FindingRecord">} */
+      create: (auditId, body, options) => http.post(`/audits/${auditId}/findings`, body, options),
+      /** @type {SendById<"FindingUpdate", "FindingRecord">} */
+      update: (findingId, body, options) => http.patch(`/findings/${findingId}`, body, options),
+      /** @type {DeleteById} */
+      delete: (findingId, options) => http.delete(`/findings/${findingId}`, options),
+      /** @type {SendById<"TaskCreate", "TaskRecord">} */
+      createCorrectiveTask: (findingId, body, options) =>
+        http.post(`/findings/${findingId}/corrective-task`, body, options),
+    },
     evidence: {
       /** @type {(taskId, fields, options?: RequestOptions) => Promise<Schemas["EvidenceRecord"]>} */
       upload(taskId, fields, options) {

@@ -14,9 +14,11 @@ export function createTaskActions({ services, engine, writer }) {
 
   const startTask = (id) => enqueueWithEvent("transitionTask", { id, toStatus: "in_progress" });
 
+  /** With a `findingId`, the task is that finding's corrective task. */
   async function createTask({ description = "", priority = "med", requirementIds = [], ...rest }) {
     const id = services.createId();
-    await enqueueWithEvent("createTask", { ...rest, id, description, priority, requirementIds });
+    const type = rest.findingId ? "createCorrectiveTask" : "createTask";
+    await enqueueWithEvent(type, { ...rest, id, description, priority, requirementIds });
     return id;
   }
 
@@ -27,12 +29,12 @@ export function createTaskActions({ services, engine, writer }) {
   }
 
   /** An open task is started first, but only if it can then be submitted. */
-  async function submitTask(id) {
+  async function submitTask(id, rootCause) {
     if (writer.getRecord("tasks", id).status === "open") {
       if (countEvidence(getRecords(), id) === 0) throw new AppError("evidence_required");
       await startTask(id);
     }
-    await enqueueWithEvent("transitionTask", { id, toStatus: "submitted" });
+    await enqueueWithEvent("transitionTask", { id, toStatus: "submitted", rootCause });
   }
 
   /** `submissionEventId` is that of the submission which the reviewer was shown. */

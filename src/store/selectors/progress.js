@@ -8,6 +8,7 @@ import {
 } from "../../domain/progress";
 import { groupByKeys } from "../../domain/records";
 import { EMPTY_ARRAY } from "../../lib/arrays";
+import { selectNextAudit, selectOpenMajorFindingCounts } from "./audits";
 import { selectRequirementsById, selectTasksById, selectToday } from "./records";
 import { selectStandards } from "./standards";
 
@@ -17,11 +18,12 @@ export const selectTasksByRequirementId = createSelector([selectTasksById], (tas
 );
 
 export const selectStatusByRequirementId = createSelector(
-  [selectRequirementsById, selectTasksByRequirementId, selectToday],
-  (requirementsById, tasksByRequirementId, today) => {
+  [selectRequirementsById, selectTasksByRequirementId, selectOpenMajorFindingCounts, selectToday],
+  (requirementsById, tasksByRequirementId, findingCounts, today) => {
     const statuses = new Map();
     for (const id of requirementsById.keys()) {
-      statuses.set(id, getRequirementStatus(tasksByRequirementId.get(id) ?? EMPTY_ARRAY, today));
+      const tasks = tasksByRequirementId.get(id) ?? EMPTY_ARRAY;
+      statuses.set(id, getRequirementStatus(tasks, today, findingCounts.has(id)));
     }
     return statuses;
   },
@@ -45,8 +47,8 @@ export const selectStandardProgress = createSelector(
 );
 
 const selectLocalDashboard = createSelector(
-  [selectStandardProgress, selectTasksById, selectToday],
-  (standards, tasksById, today) => {
+  [selectStandardProgress, selectTasksById, selectNextAudit, selectToday],
+  (standards, tasksById, nextAudit, today) => {
     const sumField = (field) => standards.reduce((sum, standard) => sum + standard[field], 0);
     const compliantCount = sumField("compliantCount");
     const applicableCount = sumField("applicableCount");
@@ -56,6 +58,7 @@ const selectLocalDashboard = createSelector(
       applicableCount,
       standards,
       ...countTasks(tasksById.values(), today),
+      nextAudit,
     };
   },
 );

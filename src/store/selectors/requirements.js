@@ -5,6 +5,7 @@ import { filterRecords } from "../../domain/records";
 import { getStatusReason } from "../../domain/statusReason";
 import { canReadTaskDetail, compareByDueDate } from "../../domain/tasks";
 import { EMPTY_ARRAY } from "../../lib/arrays";
+import { selectOpenMajorFindingCounts } from "./audits";
 import { selectTaskEvidence } from "./evidence";
 import { selectActor } from "./organisations";
 import { selectStatusByRequirementId, selectTasksByRequirementId } from "./progress";
@@ -57,8 +58,9 @@ export function selectRequirementEvidence(state, requirementId) {
 export function selectRequirementSummary(state, requirement) {
   const tasks = selectUnsortedTasks(state, requirement.id);
   const computedStatus = selectStatusByRequirementId(state).get(requirement.id) ?? "not_started";
+  const findingCount = selectOpenMajorFindingCounts(state).get(requirement.id);
   return {
-    ...getStatusReason(tasks, selectToday(state)),
+    ...getStatusReason(tasks, selectToday(state), findingCount),
     status: requirement.applicable ? computedStatus : "not_applicable",
     fileCount: selectRequirementEvidence(state, requirement.id).length,
   };

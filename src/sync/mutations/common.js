@@ -1,6 +1,12 @@
 import { getPermissionError } from "../../domain/permissions";
-import { formatLongDate } from "../../lib/format";
-import { FIELD_LABELS, PRIORITY_LABELS, SECTOR_LABELS } from "../../lib/labels";
+import { formatInstant, formatLongDate } from "../../lib/format";
+import {
+  CHECKLIST_RESULT_LABELS,
+  FIELD_LABELS,
+  PRIORITY_LABELS,
+  SECTOR_LABELS,
+  SEVERITY_LABELS,
+} from "../../lib/labels";
 
 export function getNotFoundError(recordsById, ids) {
   return ids.every((id) => recordsById.has(id)) ? null : "not_found";
@@ -24,10 +30,15 @@ export function getNextOrder(recordsById, standardId) {
 
 function formatFieldValue(field, value) {
   if (field.endsWith("Id") || field.endsWith("Ids")) return "changed";
-  if (field === "dueDate") return formatLongDate(value);
+  if (field.endsWith("Date")) return formatLongDate(value);
+  if (field === "scheduledAt" && value) return formatInstant(value);
+  if (field === "severity") return SEVERITY_LABELS[value];
+  if (field === "result" && value) return CHECKLIST_RESULT_LABELS[value];
+  if (field === "date") return formatInstant(value);
   if (field === "priority") return PRIORITY_LABELS[value];
   if (field === "sector") return SECTOR_LABELS[value];
   if (typeof value === "boolean") return value ? "Yes" : "No";
+  if (typeof value === "number") return String(value);
   return value || "cleared";
 }
 

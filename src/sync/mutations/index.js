@@ -1,10 +1,13 @@
 import { createDraft } from "../../domain/records";
+import { auditMutations } from "./audits";
 import { chapterMutations } from "./chapters";
 import { evidenceMutations } from "./evidence";
+import { findingMutations } from "./findings";
 import { organisationMutations } from "./organisations";
 import { requirementMutations } from "./requirements";
 import { standardMutations } from "./standards";
 import { taskMutations } from "./tasks";
+import { trainingMutations } from "./training";
 
 /**
  * One kind of change that works offline. Type names and payloads are stored in the queue, so
@@ -33,6 +36,9 @@ export const MUTATION_DEFINITIONS = {
   ...requirementMutations,
   ...taskMutations,
   ...evidenceMutations,
+  ...auditMutations,
+  ...findingMutations,
+  ...trainingMutations,
 };
 
 export function applyMutations(records, mutations) {

@@ -1,5 +1,6 @@
 import { getPermissionError } from "../../domain/permissions";
 import { formatCount } from "../../lib/format";
+import { removeStandardFromScopes } from "./audits";
 import { appendChapters } from "./chapters";
 import { createRecordGuard, describeChanges } from "./common";
 import { appendRequirements, removeRequirements } from "./requirements";
@@ -50,6 +51,7 @@ export const standardMutations = {
       removeRequirements(draft, ({ standardId }) => standardId === id);
       draft.removeWhere("chapters", ({ standardId }) => standardId === id);
       draft.remove("standards", id);
+      removeStandardFromScopes(draft, id);
     },
     send: (api, { id }, options) => api.standards.delete(id, options),
     describe: () => ({ action: "Delete standard" }),

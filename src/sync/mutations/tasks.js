@@ -1,3 +1,4 @@
+import { dropsCorrectiveLink, isCorrectiveTaskLocked } from "../../domain/audits";
 import { getPermissionError, isActiveWithPermission } from "../../domain/permissions";
 import {
   canCommentOnTask,
@@ -27,6 +28,16 @@ function getReferenceError(records, { assigneeId, requirementIds = [] }) {
   return getNotFoundError(records.requirements, requirementIds);
 }
 
+/** Checks the fields of a new task, but not the role. */
+export function getNewTaskError(records, task, { today }) {
+  return getReferenceError(records, task) ?? (task.dueDate < today ? "due_date_in_past" : null);
+}
+
+function getCorrectiveLinkError(records, { id, changes }) {
+  const isDropped = dropsCorrectiveLink(records, records.tasks.get(id), changes.requirementIds);
+  return isDropped ? "requirement_locked" : null;
+}
+
 function getTaskMetadata(records, { id, changes }) {
   return {
     subjectName: records.tasks.get(id).title,
@@ -43,10 +54,9 @@ function removeMissingLinks(draft, values) {
 
 export const taskMutations = {
   createTask: {
-    getError: (records, payload, { actor, today }) =>
-      getPermissionError(actor.role, "edit_tasks") ??
-      getReferenceError(records, payload) ??
-      (payload.dueDate < today ? "due_date_in_past" : null),
+    getError: (records, payload, context) =>
+      getPermissionError(context.actor.role, "edit_tasks") ??
+      getNewTaskError(records, payload, context),
     getMetadata: (records, { id, title, requirementIds }) => ({
       subjectName: title,
       scopeIds: [id],
@@ -60,6 +70,8 @@ export const taskMutations = {
         status: "open",
         submissionEventId: null,
         submittedBy: null,
+        findingId: null,
+        rootCause: null,
         createdBy: mutation.userId,
         createdAt: mutation.clientTime,
         updatedAt: mutation.clientTime,
@@ -76,6 +88,7 @@ export const taskMutations = {
   updateTask: {
     getError: (records, payload, context) =>
       getEditError(records, payload, context) ??
+      getCorrectiveLinkError(records, payload) ??
       (payload.changes.assigneeId && isLocked(records.tasks.get(payload.id))
         ? "assignee_locked"
         : getReferenceError(records, payload.changes)),
@@ -102,9 +115,19 @@ export const taskMutations = {
 
   deleteTask: {
     isDeletion: true,
-    getError: getEditError,
-    getMetadata: getTaskMetadata,
+    getError: (records, payload, context) =>
+      getEditError(records, payload, context) ??
+      (isCorrectiveTaskLocked(records, records.tasks.get(payload.id))
+        ? "corrective_task_locked"
+        : null),
+    getMetadata(records, payload) {
+      // The audit's later mutations may replace a corrective task, or close the audit.
+      const finding = records.findings.get(records.tasks.get(payload.id).findingId);
+      const scopeIds = finding ? [payload.id, finding.auditId] : [payload.id];
+      return { ...getTaskMetadata(records, payload), scopeIds };
+    },
     apply(draft, { id }) {
+      draft.update("findings", draft.records.tasks.get(id)?.findingId, { correctiveTaskId: null });
       draft.removeWhere("evidence", ({ taskId }) => taskId === id);
       draft.removeWhere("taskEvents", ({ taskId }) => taskId === id);
       draft.remove("tasks", id);
@@ -140,13 +163,14 @@ export const taskMutations = {
         evidenceCount: countEvidence(records, id),
       }),
     getMetadata: getTaskMetadata,
-    apply(draft, { id, eventId, toStatus, comment, submissionEventId }, mutation) {
+    apply(draft, { id, eventId, toStatus, comment, submissionEventId, rootCause }, mutation) {
       const task = getTargetTask(draft, id, eventId);
       if (!task || !isTransitionAllowed(task.status, toStatus)) return;
       if (isReviewStatus(toStatus) && submissionEventId !== task.submissionEventId) return;
       draft.update("tasks", id, { status: toStatus });
       if (toStatus === "submitted") {
         draft.update("tasks", id, { submissionEventId: eventId, submittedBy: mutation.userId });
+        if (rootCause) draft.update("tasks", id, { rootCause });
       }
       addTaskEvent(draft, mutation, {
         id: eventId,
@@ -158,9 +182,9 @@ export const taskMutations = {
       });
     },
     send: (api, { id, ...body }, options) => api.tasks.transition(id, body, options),
-    describe: ({ toStatus, comment }) => ({
+    describe: ({ toStatus, comment, rootCause }) => ({
       action: ACTION_BY_TO_STATUS[toStatus],
-      details: [comment],
+      details: [comment, rootCause],
     }),
   },
 

@@ -1,0 +1,40 @@
+import { colors } from "../../styles/theme";
+import AppText from "../AppText";
+import CardRow from "../CardRow";
+import Chip from "../Chip";
+import IconTile from "../IconTile";
+import RowContent from "../RowContent";
+
+/**
+ * A row of UpcomingCard. `event` is `{title, subtitle, timeLabel, onPress}`. Without one the row
+ * shows `emptyTitle` and, given `onPlan`, offers to plan one. Takes CardRow's position props.
+ */
+export default function UpcomingRow({ icon, tone, event, emptyTitle, onPlan, ...position }) {
+  if (!event) {
+    const planLink = (
+      <AppText variant="row" color={colors.accentText}>
+        Plan one
+      </AppText>
+    );
+    return (
+      <CardRow {...position} onPress={onPlan}>
+        <RowContent
+          leading={<IconTile icon={icon} />}
+          title={emptyTitle}
+          titleColor={colors.secondaryText}
+          trailing={onPlan && planLink}
+        />
+      </CardRow>
+    );
+  }
+  return (
+    <CardRow {...position} onPress={event.onPress}>
+      <RowContent
+        leading={<IconTile icon={icon} tone={tone} />}
+        title={event.title}
+        subtitle={event.subtitle}
+        trailing={<Chip label={event.timeLabel} />}
+      />
+    </CardRow>
+  );
+}

@@ -1,0 +1,51 @@
+import { MEETING_TYPES } from "../../domain/audits";
+import { deriveResultId } from "../../domain/checklist";
+import { selectRecords } from "../selectors/records";
+
+const UNCHECKED = { result: null, note: "" };
+
+export function createAuditActions({ services, engine, writer }) {
+  async function enqueueCreation(type, payload) {
+    const id = services.createId();
+    await writer.enqueue(type, { ...payload, id });
+    return id;
+  }
+
+  /** Returns an action `(id, values, original?)`. See enqueueUpdate for `original`. */
+  function createUpdateAction(type, collection) {
+    return async (id, values, original = writer.getRecord(collection, id)) =>
+      writer.enqueueUpdate(type, { id }, values, original);
+  }
+
+  function findResult(auditId, requirementId) {
+    const { checklistResults } = selectRecords(engine.store.getState());
+    return checklistResults.get(deriveResultId(auditId, requirementId)) ?? UNCHECKED;
+  }
+
+  /** `values` has a `result`, a `note` or both. See enqueueUpdate for `original`. */
+  function setChecklistResult(auditId, requirementId, values, original) {
+    const baseValues = original ?? findResult(auditId, requirementId);
+    return writer.enqueueUpdate(
+      "setChecklistResult",
+      { auditId, requirementId },
+      values,
+      baseValues,
+    );
+  }
+
+  return {
+    createAudit: (values) =>
+      enqueueCreation("createAudit", {
+        ...values,
+        meetingIds: MEETING_TYPES.map(() => services.createId()),
+      }),
+    updateAudit: createUpdateAction("updateAudit", "audits"),
+    deleteAudit: (id) => writer.enqueue("deleteAudit", { id }),
+    closeAudit: (id) => writer.enqueue("closeAudit", { id }),
+    updateMeeting: createUpdateAction("updateMeeting", "auditMeetings"),
+    setChecklistResult,
+    createFinding: (auditId, values) => enqueueCreation("createFinding", { ...values, auditId }),
+    updateFinding: createUpdateAction("updateFinding", "findings"),
+    deleteFinding: (id) => writer.enqueue("deleteFinding", { id }),
+  };
+}
