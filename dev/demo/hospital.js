@@ -1,3 +1,5 @@
+const { HOSPITAL_TRAINING } = require("./training");
+
 // The wording of every requirement is invented; none is taken from the published standard.
 const HOSPITAL = {
   name: "Riverside Hospital",
@@ -11,6 +13,7 @@ const HOSPITAL = {
     engineer: "member",
   },
   invites: [{ email: "new-nurse@example.com", role: "member" }],
+  training: HOSPITAL_TRAINING,
   standards: [
     {
       template: "NABH",

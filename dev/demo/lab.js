@@ -1,3 +1,5 @@
+const { LAB_TRAINING } = require("./training");
+
 // The wording of every requirement is invented; none is taken from the published standard.
 const LAB = {
   name: "City Lab",
@@ -8,6 +10,7 @@ const LAB = {
     { email: "owner@example.com", role: "auditor" },
     { email: "auditor@example.com", role: "auditor" },
   ],
+  training: LAB_TRAINING,
   standards: [
     {
       template: "ISO",

@@ -12,6 +12,7 @@ const { createImageFile, createPdfFile } = require("../stack/sampleFiles");
 const { HOSPITAL } = require("./hospital");
 const { LAB } = require("./lab");
 const { DEMO_PASSWORD, PEOPLE } = require("./people");
+const { loadTraining } = require("./training");
 
 const REVIEWED_STATUSES = ["accepted", "rejected"];
 
@@ -86,6 +87,7 @@ async function loadOrganisation(demo, accounts) {
     });
     await loadTaskHistory(task, demoTask, { accounts, owner });
   }
+  await loadTraining(demo.training, { accounts, owner, orgId });
 }
 
 /** Loads the demo through the public API. Does nothing when its first account already exists. */

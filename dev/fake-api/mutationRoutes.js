@@ -117,12 +117,9 @@ function markGroupPresent(context) {
   return { markedCount: body.userIds.length };
 }
 
-function setChecklistResult(context) {
-  const { id: auditId, requirementId } = context.params;
-  const { baseValues: _baseValues, ...changes } = context.body;
-  runMutation(context, "setChecklistResult", { auditId, requirementId, changes });
-  const { checklistResults } = context.database.getRecords(context.orgId);
-  return checklistResults.get(deriveResultId(auditId, requirementId));
+function getChecklistPayload({ params: { id: auditId, requirementId }, body }) {
+  const { baseValues: _baseValues, ...changes } = body;
+  return { id: deriveResultId(auditId, requirementId), auditId, requirementId, changes };
 }
 
 export const MUTATION_ROUTES = {
@@ -166,7 +163,7 @@ export const MUTATION_ROUTES = {
   "DELETE /audits/:id": createDeleteRoute("deleteAudit", "audits"),
   "POST /audits/:id/close": createRoute("closeAudit", "audits", ({ params }) => params),
   "PATCH /audit-meetings/:id": createPatchRoute("updateMeeting", "auditMeetings"),
-  "PUT /audits/:id/checklist/:requirementId": { handle: setChecklistResult },
+  "PUT /audits/:id/checklist/:requirementId": createRoute("setChecklistResult", "checklistResults", getChecklistPayload),
 
   "POST /audits/:id/findings": createPostRoute("createFinding", "findings", (auditId) => ({
     auditId,

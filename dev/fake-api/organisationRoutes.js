@@ -1,6 +1,7 @@
 import { countOpenMajorFindings, findNextAudit } from "../../src/domain/audits";
 import { computeProgress, countTasks, getRequirementStatus } from "../../src/domain/progress";
 import { filterRecords, groupByKeys } from "../../src/domain/records";
+import { compareSessions, findNextTraining } from "../../src/domain/training";
 import { organisationSchema } from "../../src/domain/validation";
 import { createId } from "../stack/createId";
 import { findMember, requirePermission } from "./access";
@@ -29,6 +30,12 @@ function computeDashboard(records, today) {
       return { id, code, title, ...computeProgress(included, statuses) };
     }),
   };
+}
+
+function getDashboard({ records, today, now }) {
+  const sessions = [...records.trainingSessions.values()].sort(compareSessions);
+  const nextTraining = findNextTraining(sessions, Date.parse(now));
+  return { ...computeDashboard(records, today), nextTraining };
 }
 
 /** Returns an item of GET /orgs. */
@@ -74,5 +81,5 @@ export const ORGANISATION_ROUTES = {
   "GET /orgs": { access: "user", handle: listOrganisations },
   "POST /orgs": { access: "user", status: 201, handle: createOrganisation },
   "DELETE /orgs/:id": { handle: deleteOrganisation },
-  "GET /orgs/:id/dashboard": { handle: ({ records, today }) => computeDashboard(records, today) },
+  "GET /orgs/:id/dashboard": { handle: getDashboard },
 };

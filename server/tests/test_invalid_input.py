@@ -7,7 +7,14 @@ from tests.support.routes import JSON_BODY_CASES, get_case_name
 
 MEBIBYTE = 1_048_576
 # Null clears these fields or stands for "none", so a rule judges it, not the schema.
-NULLABLE_FIELDS = {"notApplicableReason", "submissionEventId", "comment"}
+NULLABLE_FIELDS = {
+    "notApplicableReason",
+    "submissionEventId",
+    "present",
+    "preTestPct",
+    "postTestPct",
+    "comment",
+}
 
 
 @pytest.fixture(scope="module")

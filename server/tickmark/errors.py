@@ -65,15 +65,22 @@ class ErrorCode(StrEnum):
     FEEDBACK_ALREADY_GIVEN = "feedback_already_given", 409
     FILE_TOO_LARGE = "file_too_large", 413
     BODY_TOO_LARGE = "body_too_large", 413
+    IMPORT_TOO_LARGE = "import_too_large", 413
+    TOO_MANY_ROWS = "too_many_rows", 413
     UNSUPPORTED_FILE_TYPE = "unsupported_file_type", 415
+    UNSUPPORTED_IMPORT_FORMAT = "unsupported_import_format", 415
     VALIDATION_FAILED = "validation_failed", 422
     INVALID_CODE = "invalid_code", 422
+    WRONG_PASSWORD = "wrong_password", 422
     COMMENT_REQUIRED = "comment_required", 422
     REASON_REQUIRED = "reason_required", 422
     ROOT_CAUSE_REQUIRED = "root_cause_required", 422
     INVALID_DATE_RANGE = "invalid_date_range", 422
     DUE_DATE_IN_PAST = "due_date_in_past", 422
     EMPTY_FILE = "empty_file", 422
+    CORRUPT_FILE = "corrupt_file", 422
+    PROTECTED_FILE = "protected_file", 422
+    UNBALANCED_QUOTES = "unbalanced_quotes", 422
     RATE_LIMITED = "rate_limited", 429
     INTERNAL_ERROR = "internal_error", 500
     UNAVAILABLE = "unavailable", 503
@@ -84,6 +91,8 @@ class ErrorBody(ResponseModel):
     message: str
     fields: dict[str, str] = OMITTED
     org_id: UUID = OMITTED
+    organisation_names: list[str] = OMITTED
+    row_number: int = OMITTED
 
 
 class ApiError(HTTPException):

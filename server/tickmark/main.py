@@ -8,12 +8,14 @@ from fastapi.middleware.cors import CORSMiddleware
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
 from tickmark.accounts.router import router as accounts_router
+from tickmark.assignments.router import router as assignments_router
 from tickmark.audits.router import router as audits_router
 from tickmark.database import Database
 from tickmark.errors import add_error_handlers
 from tickmark.evidence.file_types import ALLOWED_MIME_TYPES
 from tickmark.evidence.router import router as evidence_router
 from tickmark.health.router import router as health_router
+from tickmark.imports.router import router as imports_router
 from tickmark.jobs import Jobs
 from tickmark.mail.service import MAIL_CHANNEL
 from tickmark.members.router import router as members_router
@@ -30,11 +32,13 @@ from tickmark.training.router import router as training_router
 
 ROUTERS = (
     accounts_router,
+    assignments_router,
     sync_router,
     organisations_router,
     progress_router,
     members_router,
     standards_router,
+    imports_router,
     tasks_router,
     evidence_router,
     audits_router,

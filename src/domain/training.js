@@ -1,5 +1,7 @@
 import { millisecondsInMinute } from "date-fns/constants";
 
+export const RATINGS = [1, 2, 3, 4, 5];
+
 /** Returns the post-test minus the pre-test in percentage points, or null until both are set. */
 export function getEffectiveness({ preTestPct, postTestPct }) {
   return preTestPct === null || postTestPct === null ? null : postTestPct - preTestPct;

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import * as limits from "./limits";
+import { RATINGS } from "./training";
 import { createOptionalText, createRequiredText } from "./validation";
 
 /** Parses the text of a number field. */
@@ -43,6 +44,6 @@ export const effectivenessSchema = z.object({
 });
 
 export const feedbackSchema = z.object({
-  rating: z.int("Choose a rating.").min(1).max(limits.MAX_RATING),
+  rating: z.literal(RATINGS, "Choose a rating."),
   comment: createOptionalText(limits.MAX_TEXT_LENGTH),
 });

@@ -3,6 +3,7 @@ import {
   MAX_EVIDENCE_COUNT,
   MAX_IMPORT_BYTES,
   MAX_IMPORT_ROW_COUNT,
+  MAX_LINKED_REQUIREMENT_COUNT,
 } from "../domain/limits";
 import { formatCount, formatFileSize } from "./format";
 
@@ -33,6 +34,7 @@ export const MESSAGE_BY_ERROR_CODE = {
   due_date_in_past: "The due date is in the past.",
   invalid_assignee: "This person can no longer be given tasks.",
   assignee_locked: "The assignee can't change once a task is submitted.",
+  too_many_links: `A task can be linked to up to ${MAX_LINKED_REQUIREMENT_COUNT} requirements.`,
   invalid_transition: "Someone else has already moved this task on.",
   self_review: "Someone else has to review your own work.",
   submission_changed: "This task has been submitted again. Review the new evidence.",

@@ -24,6 +24,19 @@ export const SECTOR_LABELS = {
 
 export const PRIORITY_LABELS = { low: "Low", med: "Medium", high: "High" };
 
+const RECURRENCE_LABELS = {
+  weekly: "Weekly",
+  monthly: "Monthly",
+  quarterly: "Quarterly",
+  half_yearly: "Half-yearly",
+  yearly: "Yearly",
+};
+
+/** `recurrence` is null for a task that does not repeat. */
+export function getRecurrenceLabel(recurrence) {
+  return RECURRENCE_LABELS[recurrence] ?? "Never";
+}
+
 export const TASK_STATUS_LABELS = {
   open: "Open",
   in_progress: "In progress",
@@ -79,6 +92,7 @@ export const FIELD_LABELS = {
   assigneeId: "Assignee",
   dueDate: "Due date",
   priority: "Priority",
+  recurrence: "Repeats",
   rootCause: "Root cause",
   standardIds: "Standards in scope",
   leadAuditorId: "Lead auditor",

@@ -16,6 +16,9 @@ import WaitingToSync from "../screens/sync/WaitingToSync";
 import EvidenceViewer from "../screens/tasks/EvidenceViewer";
 import TaskDetail from "../screens/tasks/TaskDetail";
 import TaskForm from "../screens/tasks/TaskForm";
+import TrainingDetail from "../screens/training/TrainingDetail";
+import TrainingForm from "../screens/training/TrainingForm";
+import TrainingHistory from "../screens/training/TrainingHistory";
 import { useAuthState, useSessionState } from "../store/hooks";
 import TabNavigator from "./TabNavigator";
 
@@ -45,6 +48,9 @@ export default function SignedInNavigator() {
               <Stack.Screen name="TaskForm" component={TaskForm} />
               <Stack.Screen name="TaskDetail" component={TaskDetail} />
               <Stack.Screen name="EvidenceViewer" component={EvidenceViewer} />
+              <Stack.Screen name="TrainingForm" component={TrainingForm} />
+              <Stack.Screen name="TrainingDetail" component={TrainingDetail} />
+              <Stack.Screen name="TrainingHistory" component={TrainingHistory} />
             </>
           )}
           <Stack.Screen name="Organisations" component={Organisations} />

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Dashboard from "../screens/dashboard/Dashboard";
 import Standards from "../screens/standards/Standards";
 import Tasks from "../screens/tasks/Tasks";
+import Training from "../screens/training/Training";
 import { useSessionState } from "../store/hooks";
 import { selectRole } from "../store/selectors/organisations";
 import { selectTaskBadgeCount } from "../store/selectors/tasks";
@@ -49,6 +50,11 @@ export default function TabNavigator() {
           activeIcon: "checkbox-marked-circle",
           badgeCount: taskBadgeCount,
         })}
+      />
+      <Tab.Screen
+        name="Training"
+        component={Training}
+        options={getTabOptions({ label: "Training", icon: "school-outline", activeIcon: "school" })}
       />
     </Tab.Navigator>
   );

@@ -6,6 +6,7 @@ import { createMutationWriter } from "./actions/mutationWriter";
 import { createOrganisationActions } from "./actions/organisations";
 import { createStandardActions } from "./actions/standards";
 import { createSyncActions } from "./actions/sync";
+import { createTaskBatchActions } from "./actions/taskBatches";
 import { createTaskActions } from "./actions/tasks";
 import { createTrainingActions } from "./actions/training";
 
@@ -33,6 +34,7 @@ export function createSession({ services, token, userId, onUnauthenticated }) {
       ...createMemberActions(context),
       ...createStandardActions(context),
       ...createTaskActions(context),
+      ...createTaskBatchActions(context),
       ...createAuditActions(context),
       ...createTrainingActions(context),
       ...evidenceActions,

@@ -100,10 +100,27 @@ class OrganisationFixture:
     def read_standard(self):
         return self.owner.read(f"/standards/{self.standard['id']}")
 
-    def post_task(self, headers=None, **fields):
+    def build_task_body(self, **fields):
         body = {"title": "Calibrate the balance", "dueDate": format_due_date(7), **fields}
         body["assigneeId"] = fields.get("assigneeId") or self.member.id
-        return self.owner.post(f"{self.path}/tasks", body, headers=headers)
+        return body
+
+    def post_task(self, headers=None, **fields):
+        return self.owner.post(
+            f"{self.path}/tasks", self.build_task_body(**fields), headers=headers
+        )
+
+    def post_tasks(self, field_sets, headers=None):
+        body = {"tasks": [self.build_task_body(**fields) for fields in field_sets]}
+        return self.owner.post(f"{self.path}/tasks/batch", body, headers=headers)
+
+    def patch_tasks(self, tasks, **fields):
+        """Change `tasks` as an editor who saw them with the values that they hold."""
+        targets = [
+            {"id": task["id"], "baseValues": {name: task[name] for name in fields}}
+            for task in tasks
+        ]
+        return self.owner.patch(f"{self.path}/tasks/batch", {"tasks": targets, **fields})
 
     def create_task(self, **fields):
         return read_json(self.post_task(**fields))
@@ -121,6 +138,23 @@ class OrganisationFixture:
         """Put a task in a state directly, including states that no request can produce."""
         with self.engine.begin() as connection:
             connection.execute(update(Task).where(Task.id == UUID(task["id"])).values(**values))
+
+    def post_training(self, **fields):
+        body = {
+            "topic": "Spill response",
+            "trainerName": "Meera Shah",
+            "date": "2030-01-08T08:30:00Z",
+            "durationMin": 45,
+            **fields,
+        }
+        return self.owner.post(f"{self.path}/training-sessions", body)
+
+    def create_training(self, **fields):
+        return read_json(self.post_training(**fields))
+
+    def mark_attendance(self, training, user, present, **fields):
+        path = f"/training-sessions/{training['id']}/attendance/{user.id}"
+        return self.owner.send("PUT", path, {"present": present, **fields})
 
     def list_activity(self, activity_type):
         query = select(Activity).filter_by(org_id=UUID(self.id), activity_type=activity_type)

@@ -20,6 +20,7 @@ RECORD_FACTORIES = {
     "chapters": lambda org: org.chapter,
     "requirements": lambda org: org.create_requirement(),
     "tasks": lambda org: org.create_task(),
+    "training-sessions": lambda org: org.create_training(),
     "evidence": lambda org: read_json(org.member.upload(org.create_task())),
 }
 
@@ -56,6 +57,27 @@ def build_task_body(org, _record):
     }
 
 
+def build_training_body(org, _record):
+    return {
+        "topic": "Hand hygiene",
+        "trainerName": "Meera Shah",
+        "date": "2030-02-01T10:00:00+05:30",
+        "durationMin": 30,
+        "invitedIds": [org.member.id],
+        "preTestPct": 40,
+        "postTestPct": 75,
+        "effectivenessNote": "Observed on the ward",
+    }
+
+
+def create_training_with_everyone_present(org):
+    training = org.create_training()
+    user_ids = [member["id"] for member in org.owner.read(f"{org.path}/members")]
+    path = f"/training-sessions/{training['id']}/mark-present"
+    read_json(org.owner.post(path, {"userIds": user_ids}))
+    return training
+
+
 STANDARD_BODY = {"template": "ISO", "code": "ISO 9001", "title": "Quality", "version": "2015"}
 CHAPTER_BODY = {"code": "2", "title": "Safety"}
 REQUIREMENT_BODY = {"code": "2.1", "text": "Wear gloves"}
@@ -83,6 +105,7 @@ ROUTE_CASES = [
         EDITORS,
         lambda org, _: {"chapters": [CHAPTER_BODY], "requirements": org.build_import_rows(2)},
     ),
+    RouteCase("POST /standards/{id}/copy", EDITORS, lambda org, _: {"orgId": org.id}),
     RouteCase("POST /standards/{id}/chapters", EDITORS, CHAPTER_BODY),
     RouteCase("PATCH /chapters/{id}", EDITORS, CHAPTER_BODY),
     RouteCase("DELETE /chapters/{id}", EDITORS),
@@ -96,9 +119,16 @@ ROUTE_CASES = [
     RouteCase("GET /orgs/{id}/tasks", ALL_ROLES),
     RouteCase("POST /orgs/{id}/tasks", EDITORS, build_task_body),
     RouteCase(
-        "POST /orgs/{id}/tasks/reassign",
+        "POST /orgs/{id}/tasks/batch", EDITORS, lambda org, _: {"tasks": [org.build_task_body()]}
+    ),
+    RouteCase(
+        "PATCH /orgs/{id}/tasks/batch",
         EDITORS,
-        lambda org, _: {"taskIds": [org.create_task()["id"]], "assigneeId": org.owner.id},
+        lambda org, _: {
+            "tasks": [{"id": org.create_task()["id"]}],
+            "assigneeId": org.owner.id,
+            "dueDate": format_due_date(3),
+        },
     ),
     RouteCase("GET /tasks/{id}", ALL_ROLES),
     RouteCase("PATCH /tasks/{id}", EDITORS, build_task_body),
@@ -121,6 +151,23 @@ ROUTE_CASES = [
     ),
     RouteCase("GET /evidence/{id}/content", REVIEWERS),
     RouteCase("DELETE /evidence/{id}", EDITORS),
+    RouteCase("GET /orgs/{id}/training-sessions", ALL_ROLES),
+    RouteCase("POST /orgs/{id}/training-sessions", EDITORS, build_training_body),
+    RouteCase("GET /training-sessions/{id}", ALL_ROLES),
+    RouteCase("PATCH /training-sessions/{id}", EDITORS, build_training_body),
+    RouteCase("DELETE /training-sessions/{id}", EDITORS),
+    RouteCase("PUT /training-sessions/{id}/attendance/{userId}", EDITORS, {"present": True}),
+    RouteCase(
+        "POST /training-sessions/{id}/mark-present",
+        EDITORS,
+        lambda org, _: {"userIds": [org.member.id]},
+    ),
+    RouteCase(
+        "POST /training-sessions/{id}/feedback",
+        ALL_ROLES,
+        {"rating": 4, "comment": "Clear"},
+        create_record=create_training_with_everyone_present,
+    ),
 ]
 
 WRITE_CASES = [case for case in ROUTE_CASES if not case.name.startswith("GET")]

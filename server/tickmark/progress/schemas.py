@@ -3,6 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from tickmark.schemas import ResponseModel
+from tickmark.training.schemas import NextTraining
 
 
 class RequirementStatus(StrEnum):
@@ -43,3 +44,4 @@ class OrganisationProgress(ResponseModel):
 
 class Dashboard(OrganisationProgress):
     standards: list[StandardProgress]
+    next_training: NextTraining | None = None

@@ -1,11 +1,14 @@
 import { useState } from "react";
 import { useController } from "react-hook-form";
+import AppText from "../AppText";
 import Button from "../Button";
 import Dialog from "../Dialog";
 import { useIsKeyboardOpen } from "../hooks/useIsKeyboardOpen";
 import OptionContent from "./OptionContent";
 import PickerList from "./PickerList";
 import SelectBox from "./SelectBox";
+
+const MAX_LISTED_COUNT = 8;
 
 /**
  * A searchable choice for the field `name` of a form's `control`.
@@ -62,9 +65,12 @@ export default function PickerField({
         isDisabled={isDisabled}
         onPress={() => setIsOpen(true)}
       >
-        {selectedOptions.map((option) => (
+        {selectedOptions.slice(0, MAX_LISTED_COUNT).map((option) => (
           <OptionContent key={option.value} option={option} isCompact />
         ))}
+        {selectedOptions.length > MAX_LISTED_COUNT && (
+          <AppText variant="label">and {selectedOptions.length - MAX_LISTED_COUNT} more</AppText>
+        )}
       </SelectBox>
       {isOpen && (
         <Dialog title={label} isFullHeight onDismiss={closeDialog} footer={footer}>

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { ROLE_LABELS } from "../../lib/labels";
 import { useAuthState, useSessionState } from "../../store/hooks";
 import { selectToDoCountByUserId } from "../../store/selectors/members";
@@ -13,6 +14,7 @@ import RowMenu from "./RowMenu";
 
 /** An active `member`, with a menu of the actions that the user's role allows on them. */
 export default function MemberRow({ member, onOpenDialog }) {
+  const navigation = useNavigation();
   const isCurrentUser = useAuthState((state) => state.user.id === member.userId);
   const canManageMembers = useSessionState((state) => selectCan(state, "manage_members"));
   const canReassign = useSessionState(
@@ -24,6 +26,11 @@ export default function MemberRow({ member, onOpenDialog }) {
     onPress: () => onOpenDialog(DialogComponent, { member }),
   });
   const menuItems = [
+    {
+      label: "Training history",
+      icon: "certificate-outline",
+      onPress: () => navigation.navigate("TrainingHistory", { userId: member.userId }),
+    },
     canManageMembers && createItem("Change role", "shield-account-outline", RoleDialog),
     canReassign && createItem("Reassign tasks", "account-switch-outline", ReassignDialog),
     canManageMembers &&

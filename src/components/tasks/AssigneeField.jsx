@@ -1,17 +1,10 @@
 import { isLocked, needsNewAssignee } from "../../domain/tasks";
 import { MESSAGE_BY_ERROR_CODE } from "../../lib/errorMessages";
-import { ROLE_LABELS } from "../../lib/labels";
 import { useSessionState } from "../../store/hooks";
 import { selectAssignableMembers } from "../../store/selectors/organisations";
 import { selectMembersById } from "../../store/selectors/records";
 import PickerField from "../forms/PickerField";
-
-const createOption = ({ userId, displayName, role, email }) => ({
-  value: userId,
-  label: displayName,
-  avatarName: displayName,
-  description: [ROLE_LABELS[role], email].filter(Boolean).join(" · "),
-});
+import { createMemberOption } from "../members/memberOption";
 
 function getHint(task, membersById) {
   if (isLocked(task)) return MESSAGE_BY_ERROR_CODE.assignee_locked;
@@ -32,7 +25,7 @@ export default function AssigneeField({ control, task }) {
       name="assigneeId"
       label="Assignee"
       hint={task && getHint(task, membersById)}
-      options={members.map(createOption)}
+      options={members.map(createMemberOption)}
       searchPlaceholder="Find a person"
       isDisabled={isDisabled}
     />

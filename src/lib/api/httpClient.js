@@ -116,6 +116,7 @@ export function createHttpClient({ services, getToken, signal: clientSignal, onO
   return {
     get: (url, params, options) => request("get", url, undefined, { ...options, params }),
     post: (url, data, options) => request("post", url, data, options),
+    put: (url, data, options) => request("put", url, data, options),
     patch: (url, data, options) => request("patch", url, data, options),
     delete: (url, options) => request("delete", url, undefined, options),
     readStream,

@@ -129,8 +129,11 @@ export function createApi(settings) {
       update: (taskId, body, options) => http.patch(`/tasks/${taskId}`, body, options),
       /** @type {DeleteById} */
       delete: (taskId, options) => http.delete(`/tasks/${taskId}`, options),
-      /** @type {SendById<"TaskReassignment", "ReassignmentCount">} */
-      reassign: (orgId, body, options) => http.post(`/orgs/${orgId}/tasks/reassign`, body, options),
+      /** @type {SendById<"TaskBatchCreate", "BatchCreateCounts">} */
+      createBatch: (orgId, body, options) => http.post(`/orgs/${orgId}/tasks/batch`, body, options),
+      /** @type {SendById<"TaskBatchUpdate", "BatchUpdateCounts">} */
+      updateBatch: (orgId, body, options) =>
+        http.patch(`/orgs/${orgId}/tasks/batch`, body, options),
       /** @type {SendById<"TaskTransition", "TaskRecord">} */
       transition: (taskId, body, options) =>
         http.post(`/tasks/${taskId}/transition`, body, options),

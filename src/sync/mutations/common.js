@@ -36,6 +36,7 @@ function formatFieldValue(field, value) {
   if (field === "result" && value) return CHECKLIST_RESULT_LABELS[value];
   if (field === "date") return formatInstant(value);
   if (field === "priority") return PRIORITY_LABELS[value];
+  if (field === "recurrence") return getRecurrenceLabel(value);
   if (field === "sector") return SECTOR_LABELS[value];
   if (typeof value === "boolean") return value ? "Yes" : "No";
   if (typeof value === "number") return String(value);

@@ -6,6 +6,7 @@ import { findingMutations } from "./findings";
 import { organisationMutations } from "./organisations";
 import { requirementMutations } from "./requirements";
 import { standardMutations } from "./standards";
+import { taskBatchMutations } from "./taskBatches";
 import { taskMutations } from "./tasks";
 import { trainingMutations } from "./training";
 
@@ -24,6 +25,8 @@ import { trainingMutations } from "./training";
  * @property {(api, payload, options) => Promise} send `options` are RequestOptions and `orgId`.
  * @property {(payload) => {action: string, details?: string[]}} describe
  *   The change and the text that was typed, in the user's words.
+ * @property {(payload, response) => string | null} [getNotice]
+ *   What to tell the user about a change that the server applied only in part.
  * @property {boolean} [isUpload] Sent in the upload lane, with `options.file`.
  * @property {boolean} [isDeletion] A `not_found` answer counts as success.
  */
@@ -35,6 +38,7 @@ export const MUTATION_DEFINITIONS = {
   ...chapterMutations,
   ...requirementMutations,
   ...taskMutations,
+  ...taskBatchMutations,
   ...evidenceMutations,
   ...auditMutations,
   ...findingMutations,

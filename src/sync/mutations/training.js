@@ -1,6 +1,5 @@
-import { MAX_RATING } from "../../domain/limits";
 import { getPermissionError } from "../../domain/permissions";
-import { getFeedbackError, indexByUserId } from "../../domain/training";
+import { getFeedbackError, indexByUserId, RATINGS } from "../../domain/training";
 import { formatCount } from "../../lib/format";
 import { getPresenceLabel } from "../../lib/labels";
 import { createRecordGuard, describeChanges, getNotFoundError } from "./common";
@@ -118,7 +117,7 @@ export const trainingMutations = {
       api.training.addFeedback(sessionId, body, options),
     describe: ({ rating, comment }) => ({
       action: "Feedback on",
-      details: [`Rating: ${rating} of ${MAX_RATING}`, comment],
+      details: [`Rating: ${rating} of ${RATINGS.length}`, comment],
     }),
   },
 };

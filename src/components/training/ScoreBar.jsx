@@ -1,0 +1,26 @@
+import { View, useWindowDimensions } from "react-native";
+import { formatPercent } from "../../lib/format";
+import { styles } from "../../styles/components/training/ScoreBar.styles";
+import AppText from "../AppText";
+import StackedBar from "../StackedBar";
+
+const LABEL_WIDTH = 62;
+const VALUE_WIDTH = 42;
+
+/** A test's `label`, and its `percent`, which may be null, as a bar in `tone` and a figure. */
+export default function ScoreBar({ label, percent, tone }) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.row}>
+      <AppText variant="label" style={{ minWidth: LABEL_WIDTH * fontScale }}>
+        {label}
+      </AppText>
+      <View style={styles.bar}>
+        <StackedBar segments={[{ tone, count: percent ?? 0 }]} total={100} />
+      </View>
+      <AppText variant="row" style={[styles.value, { minWidth: VALUE_WIDTH * fontScale }]}>
+        {formatPercent(percent)}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { useNavigation } from "@react-navigation/native";
+import { useSessionState } from "../../store/hooks";
+import { selectToday } from "../../store/selectors/records";
+import Header from "../Header";
+import HeaderSummary from "../HeaderSummary";
+import DeleteSessionDialog from "./DeleteSessionDialog";
+import { formatSessionFacts } from "./sessionText";
+
+/** The header of a session's screen and, with `canEdit`, its menu. */
+export default function SessionHeader({ session, canEdit, onOpenDialog }) {
+  const navigation = useNavigation();
+  const today = useSessionState(selectToday);
+  const menuItems = [
+    {
+      label: "Edit session",
+      icon: "pencil-outline",
+      onPress: () => navigation.navigate("TrainingForm", { sessionId: session.id }),
+    },
+    {
+      label: "Delete session",
+      icon: "trash-can-outline",
+      isDestructive: true,
+      onPress: () => onOpenDialog(DeleteSessionDialog, { onDeleted: navigation.goBack }),
+    },
+  ];
+  return (
+    <Header title="Training" menuItems={canEdit ? menuItems : []}>
+      <HeaderSummary title={session.topic} subtitle={formatSessionFacts(session, today)} />
+    </Header>
+  );
+}

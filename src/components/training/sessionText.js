@@ -1,0 +1,29 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { parseISO } from "date-fns/parseISO";
+import { hasStarted } from "../../domain/training";
+import { formatDuration, formatInstant } from "../../lib/format";
+
+/** "8 Jan, 14:00 · 45 min · Trainer: Meera Shah". */
+export function formatSessionFacts({ date, durationMin, trainerName }, today) {
+  return `${formatInstant(date, today)} · ${formatDuration(durationMin)} · Trainer: ${trainerName}`;
+}
+
+/** "On now", "Today", "Tomorrow" or "In 3 days", for a session that has not ended. */
+export function formatSessionCountdown(session, nowMs) {
+  if (hasStarted(session, nowMs)) return "On now";
+  const dayCount = differenceInCalendarDays(parseISO(session.date), nowMs);
+  if (dayCount === 0) return "Today";
+  return dayCount === 1 ? "Tomorrow" : `In ${dayCount} days`;
+}
+
+/** "2 of 3 present", or "3 invited" until someone is marked. */
+export function formatAttendance({ totalCount, presentCount, unmarkedCount }) {
+  if (totalCount === 0) return "Nobody invited";
+  if (unmarkedCount === totalCount) return `${totalCount.toLocaleString("en")} invited`;
+  return `${presentCount.toLocaleString("en")} of ${totalCount.toLocaleString("en")} present`;
+}
+
+export function getEffectivenessTone(effectiveness) {
+  if (effectiveness === 0) return "neutral";
+  return effectiveness > 0 ? "success" : "danger";
+}

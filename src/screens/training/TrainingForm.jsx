@@ -1,0 +1,75 @@
+import { useState } from "react";
+import Callout from "../../components/Callout";
+import DateTimeField from "../../components/forms/DateTimeField";
+import FormScreen from "../../components/forms/FormScreen";
+import TextField from "../../components/forms/TextField";
+import { useSchemaForm } from "../../components/hooks/useSchemaForm";
+import InviteesField from "../../components/training/InviteesField";
+import { trainingSessionSchema } from "../../domain/trainingValidation";
+import { useActions, useSessionState } from "../../store/hooks";
+import { selectTrainingSessionsById } from "../../store/selectors/training";
+
+const DEFAULT_DURATION_MINUTES = 60;
+
+function getInitialValues(session) {
+  return {
+    topic: session?.topic ?? "",
+    trainerName: session?.trainerName ?? "",
+    date: session?.date ?? null,
+    durationMin: String(session?.durationMin ?? DEFAULT_DURATION_MINUTES),
+    invitedIds: session?.invitedIds ?? [],
+  };
+}
+
+/** Edits the session `sessionId`, or creates one. */
+export default function TrainingForm({ navigation, route }) {
+  const { sessionId } = route.params ?? {};
+  const { createTrainingSession, updateTrainingSession } = useActions();
+  const session = useSessionState((state) => selectTrainingSessionsById(state).get(sessionId));
+  const [original] = useState(session);
+  const form = useSchemaForm(trainingSessionSchema, getInitialValues(original));
+  const { control } = form;
+
+  const saveSession = (values) =>
+    sessionId ? updateTrainingSession(sessionId, values, original) : createTrainingSession(values);
+
+  function leaveForm(createdId) {
+    if (sessionId) navigation.goBack();
+    else navigation.replace("TrainingDetail", { sessionId: createdId });
+  }
+
+  return (
+    <FormScreen
+      title={sessionId ? "Edit session" : "New session"}
+      form={form}
+      submitLabel={sessionId ? "Save changes" : "Create session"}
+      onSubmit={saveSession}
+      onSaved={leaveForm}
+    >
+      {sessionId && !session ? (
+        <Callout
+          tone="danger"
+          icon="delete-off-outline"
+          title="This session was deleted"
+          message="Your changes can't be saved. Copy anything you need before you close."
+        />
+      ) : null}
+      <TextField control={control} name="topic" label="Topic" placeholder="What is it about?" />
+      <TextField
+        control={control}
+        name="trainerName"
+        label="Trainer"
+        placeholder="A colleague or an outside trainer"
+        autoCapitalize="words"
+      />
+      <DateTimeField control={control} name="date" />
+      <TextField
+        control={control}
+        name="durationMin"
+        label="Duration in minutes"
+        keyboardType="number-pad"
+      />
+      <InviteesField control={control} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,8 @@
+import { StyleSheet } from "react-native";
+import { mixins, spacing } from "../../theme";
+
+export const styles = StyleSheet.create({
+  row: { ...mixins.row, gap: spacing.sm },
+  bar: { flex: 1 },
+  value: { textAlign: "right" },
+});

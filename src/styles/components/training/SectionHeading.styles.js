@@ -1,0 +1,21 @@
+import { StyleSheet } from "react-native";
+import { mixins, sizes, spacing } from "../../theme";
+
+export const styles = StyleSheet.create({
+  heading: {
+    ...mixins.row,
+    justifyContent: "space-between",
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    marginTop: spacing.sm,
+  },
+  titles: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  summary: { ...mixins.row, gap: spacing.xs + 2 },
+});

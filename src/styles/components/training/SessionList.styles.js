@@ -1,0 +1,7 @@
+import { StyleSheet } from "react-native";
+import { spacing } from "../../theme";
+
+export const styles = StyleSheet.create({
+  heading: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  chips: { marginTop: spacing.xs },
+});
