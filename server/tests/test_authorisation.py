@@ -16,8 +16,12 @@ SIGNED_IN_ROUTES = {
     "POST /auth/logout",
     "GET /me",
     "PATCH /me",
+    "DELETE /me",
+    "GET /me/assignments",
+    "POST /auth/password-change",
     "GET /orgs",
     "POST /orgs",
+    "POST /imports/preview",
     "GET /invites",
     "POST /invites/{id}/accept",
     "POST /invites/{id}/decline",
@@ -79,10 +83,10 @@ def test_outsiders_read_and_change_nothing(org, create_org, case):
             f"/requirements/{org.create_requirement()['id']}", {"chapterId": other.chapter["id"]}
         ),
         lambda org, other: org.post_import(other.build_import_rows(1)),
-        lambda org, other: org.owner.post(
-            f"{org.path}/tasks/reassign",
-            {"taskIds": [other.create_task()["id"]], "assigneeId": org.owner.id},
-        ),
+        lambda org, other: org.patch_tasks([other.create_task()], assigneeId=org.owner.id),
+        lambda org, other: org.patch_tasks([org.create_task()], assigneeId=other.owner.id),
+        lambda org, other: org.post_tasks([{}, {"assigneeId": other.owner.id}]),
+        lambda org, other: org.post_tasks([{}, {"requirementIds": other.import_requirements(1)}]),
         lambda org, other: org.owner.delete(org.get_member_path(other.owner)),
     ],
 )

@@ -92,4 +92,4 @@ def test_the_activity_log_names_a_deleted_task(org):
 
 def test_the_activity_log_refuses_updates(engine):
     with pytest.raises(ProgrammingError, match="append-only"), engine.begin() as connection:
-        connection.execute(update(Activity).values(record_label=""))
+        connection.execute(update(Activity).values(changes=[]))

@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 
 from tickmark.accounts.models import AuthSession, User
 from tickmark.clock import get_now
-from tickmark.database import RequestSession
+from tickmark.database import AppDatabase, RequestSession
 from tickmark.errors import ApiError, ErrorCode
 from tickmark.settings import Settings, get_settings
 
@@ -63,6 +63,14 @@ def authenticate(session: RequestSession, auth_session_id: AuthSessionId) -> Aut
 
 
 CurrentAuthSession = Annotated[AuthSession, Depends(authenticate)]
+
+
+async def verify_auth_session_id(database: AppDatabase, auth_session_id: AuthSessionId) -> UUID:
+    return await database.run_transaction(lambda session: authenticate(session, auth_session_id).id)
+
+
+# For a route that must not hold a database connection for the whole request.
+VerifiedAuthSessionId = Annotated[UUID, Depends(verify_auth_session_id)]
 
 
 def require_verified_email(user: User) -> None:

@@ -6,17 +6,33 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tickmark.clock import get_now
 from tickmark.database import Base
+from tickmark.errors import ApiError, ErrorCode
 
 
 class User(Base):
     __tablename__ = "users"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    email: Mapped[str] = mapped_column(unique=True)
+    # Null once the account is deleted.
+    email: Mapped[str | None] = mapped_column(unique=True)
     display_name: Mapped[str] = mapped_column(default="")
     password_hash: Mapped[str | None]
     email_verified: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_now)
+
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
+
+    def require_not_deleted(self) -> None:
+        """A concurrent request can delete the account after this one has authenticated."""
+        if self.email is None:
+            raise ApiError(ErrorCode.UNAUTHENTICATED, f"user_id={self.id} is deleted")
+
+    def get_email(self) -> str:
+        self.require_not_deleted()
+        assert self.email is not None
+        return self.email
 
 
 class AuthSession(Base):

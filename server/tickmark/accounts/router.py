@@ -1,11 +1,17 @@
-from tickmark.accounts import codes, service
-from tickmark.accounts.authentication import AuthSessionId, CurrentAuthSession, encode_token
+from tickmark.accounts import codes, deletion, service
+from tickmark.accounts.authentication import (
+    AuthSessionId,
+    CurrentAuthSession,
+    VerifiedAuthSessionId,
+    encode_token,
+)
 from tickmark.accounts.models import AuthSession
 from tickmark.accounts.passwords import hash_password, verify_password
 from tickmark.accounts.schemas import (
     CodeRequest,
     CodeVerification,
     Login,
+    PasswordChange,
     PasswordReset,
     SignedIn,
     SignUp,
@@ -89,6 +95,29 @@ async def reset_password(
     return _build_signed_in(_require_valid_code(auth_session), settings)
 
 
+@router.post("/auth/password-change")
+async def change_password(
+    database: AppDatabase,
+    auth_session_id: VerifiedAuthSessionId,
+    body: PasswordChange,
+) -> UserRecord:
+    """Change the password, or set a first one. Ends the user's other sessions."""
+    attempt = await database.run_transaction(
+        lambda session: service.begin_password_change(session, auth_session_id)
+    )
+    old_hash = attempt.password_hash
+    if old_hash is None or await verify_password(body.current_password, old_hash):
+        new_hash = await hash_password(body.new_password)
+        user = await database.run_transaction(
+            lambda session: service.complete_password_change(
+                session, attempt, auth_session_id, new_hash
+            )
+        )
+        if user:
+            return UserRecord.model_validate(user)
+    raise ApiError(ErrorCode.WRONG_PASSWORD, "currentPassword is not the account's password")
+
+
 @router.post("/auth/logout", status_code=204)
 def log_out(session: RequestSession, auth_session: CurrentAuthSession) -> None:
     session.delete(auth_session)
@@ -103,3 +132,9 @@ async def get_user(auth_session: CurrentAuthSession) -> UserRecord:
 def update_user(caller: CurrentCaller, settings: AppSettings, body: UserUpdate) -> UserRecord:
     service.update_user(caller.session, settings, caller.user, body)
     return UserRecord.model_validate(caller.user)
+
+
+@router.delete("/me", status_code=204)
+def delete_user(caller: CurrentCaller) -> None:
+    """Refused with last_owner, and `organisationNames`, while the caller is an only Owner."""
+    deletion.delete_account(caller)

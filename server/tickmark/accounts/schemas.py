@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
 from tickmark.accounts.passwords import MAX_PASSWORD_BYTES
 from tickmark.schemas import NO_NUL, OMITTED, Email, RequestModel, ResponseModel, limit_text
@@ -41,6 +41,11 @@ class Login(RequestModel):
     password: Annotated[str, StringConstraints(min_length=1)]
 
 
+class PasswordChange(RequestModel):
+    current_password: str = Field("", description="Ignored for an account without a password.")
+    new_password: NewPassword
+
+
 class UserUpdate(RequestModel):
     display_name: DisplayName = OMITTED
     email: Email = OMITTED
@@ -51,6 +56,7 @@ class UserRecord(ResponseModel):
     email: str
     display_name: str
     email_verified: bool
+    has_password: bool
     created_at: datetime
 
 

@@ -5,13 +5,13 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from tickmark.accounts.authentication import create_auth_session
+from tickmark.accounts.authentication import authenticate, create_auth_session
 from tickmark.accounts.codes import consume_code, lock_email, send_code
 from tickmark.accounts.models import AuthSession, User
 from tickmark.accounts.schemas import CodeVerification, SignUp, UserUpdate
 from tickmark.errors import ApiError, ErrorCode, build_validation_error
 from tickmark.members.models import Member
-from tickmark.organisations.models import Organisation
+from tickmark.organisations.access import lock_organisations
 from tickmark.rate_limits.service import RateLimit, delete_hit, record_hit
 from tickmark.settings import Settings
 from tickmark.sync.records import log_records_again
@@ -50,13 +50,34 @@ def begin_login(session: Session, email: str) -> LoginAttempt:
     return LoginAttempt(email, password_hash, hit_id)
 
 
-def complete_login(session: Session, attempt: LoginAttempt) -> AuthSession | None:
+def _confirm_attempt(session: Session, attempt: LoginAttempt) -> User | None:
     """Return None if the password changed while it was being verified."""
     user = _lock_user(session, attempt.email)
     if user is None or user.password_hash != attempt.password_hash:
         return None
     delete_hit(session, attempt.hit_id)
-    return create_auth_session(session, user)
+    return user
+
+
+def complete_login(session: Session, attempt: LoginAttempt) -> AuthSession | None:
+    user = _confirm_attempt(session, attempt)
+    return create_auth_session(session, user) if user else None
+
+
+def begin_password_change(session: Session, auth_session_id: UUID | None) -> LoginAttempt:
+    return begin_login(session, authenticate(session, auth_session_id).user.get_email())
+
+
+def complete_password_change(
+    session: Session, attempt: LoginAttempt, auth_session_id: UUID | None, password_hash: str
+) -> User | None:
+    user = _confirm_attempt(session, attempt)
+    # The session may have been revoked while the password was being hashed.
+    auth_session = authenticate(session, auth_session_id)
+    if user is None or user.id != auth_session.user_id:
+        return None
+    replace_credentials(session, user, password_hash, kept_session_id=auth_session.id)
+    return user
 
 
 def _confirm_address(session: Session, settings: Settings, body: CodeVerification) -> User | None:
@@ -69,9 +90,14 @@ def _confirm_address(session: Session, settings: Settings, body: CodeVerificatio
     return user
 
 
-def _replace_credentials(session: Session, user: User, password_hash: str | None) -> None:
+def replace_credentials(
+    session: Session, user: User, password_hash: str | None, kept_session_id: UUID | None = None
+) -> None:
+    """Set the password, and end each of the user's sessions except `kept_session_id`."""
     user.password_hash = password_hash
-    session.execute(delete(AuthSession).where(AuthSession.user_id == user.id))
+    session.execute(
+        delete(AuthSession).where(AuthSession.user_id == user.id, AuthSession.id != kept_session_id)
+    )
 
 
 def sign_in_with_code(
@@ -86,7 +112,7 @@ def sign_in_with_code(
         return auth_session
     if not was_verified:
         # Whoever chose the password never proved control of the address.
-        _replace_credentials(session, user, None)
+        replace_credentials(session, user, None)
     return create_auth_session(session, user)
 
 
@@ -97,21 +123,16 @@ def reset_password(
     if user is None:
         return None
     user.email_verified = True
-    _replace_credentials(session, user, password_hash)
+    replace_credentials(session, user, password_hash)
     return create_auth_session(session, user)
 
 
 def update_user(session: Session, settings: Settings, user: User, body: UserUpdate) -> None:
     # Member records show the name and the address, so this writes to each organisation.
-    session.execute(
-        select(Organisation.id)
-        .where(Organisation.id.in_(select(Member.org_id).where(Member.user_id == user.id)))
-        .order_by(Organisation.id)
-        .with_for_update(key_share=True)
-    )
+    lock_organisations(session, select(Member.org_id).where(Member.user_id == user.id))
     # Without this lock, a concurrent confirmation of the old address would confirm the new one.
     session.refresh(user, with_for_update={"key_share": True})
-    if body.email and body.email != user.email:
+    if body.email and body.email != user.get_email():
         if user.email_verified:
             raise build_validation_error({"email": "cannot change once email_verified=true"})
         _claim_email(session, settings, body.email)

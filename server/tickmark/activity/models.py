@@ -20,7 +20,10 @@ class ActivityType(StrEnum):
 
 
 class Activity(Base):
-    """What happened outside a task's history. Append-only: a trigger refuses updates."""
+    """What happened outside a task's history.
+
+    Append-only: a trigger refuses updates, except of record_label, which account deletion redacts.
+    """
 
     __tablename__ = "activity"
     __table_args__ = (Index(None, "org_id", "id"),)

@@ -33,7 +33,7 @@ class Member(SynchronisedRecord):
     display_name: Mapped[str] = column_property(
         select(User.display_name).where(User.id == id).correlate_except(User).scalar_subquery()
     )
-    email: Mapped[str] = column_property(
+    email: Mapped[str | None] = column_property(
         select(User.email).where(User.id == id).correlate_except(User).scalar_subquery()
     )
 

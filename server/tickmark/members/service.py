@@ -2,6 +2,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.orm import Session
 
 from tickmark.activity.service import create_record, update_record
 from tickmark.clock import get_now
@@ -26,6 +27,9 @@ def get_active_member(access: Access, user_id: UUID) -> Member:
 
 def add_member(access: Access) -> None:
     """Store the membership that `access` describes, reactivating a removed one."""
+    # Waits for a concurrent deletion of the account, which would not see this membership.
+    access.session.refresh(access.user, with_for_update={"read": True, "key_share": True})
+    access.user.require_not_deleted()
     member = access.session.get(Member, {"id": access.user.id, "org_id": access.org_id})
     if member is None:
         create_record(access, Member(id=access.user.id, role=access.role))
@@ -45,14 +49,11 @@ def remove_member(access: Access, member: Member) -> None:
     update_record(access, member, {"status": MemberStatus.REMOVED})
 
 
-def _release_ownership(access: Access, member: Member) -> None:
-    """Require another owner besides `member`, and keep owner_id naming a current one."""
-    if member.role != Role.OWNER:
-        return
-    other_owner_id = access.session.scalar(
+def find_other_owner_id(session: Session, member: Member) -> UUID | None:
+    return session.scalar(
         select(Member.user_id)
         .where(
-            Member.org_id == access.org_id,
+            Member.org_id == member.org_id,
             Member.user_id != member.user_id,
             Member.role == Role.OWNER,
             Member.status == MemberStatus.ACTIVE,
@@ -60,6 +61,13 @@ def _release_ownership(access: Access, member: Member) -> None:
         .order_by(Member.joined_at)
         .limit(1)
     )
+
+
+def _release_ownership(access: Access, member: Member) -> None:
+    """Require another owner besides `member`, and keep owner_id naming a current one."""
+    if member.role != Role.OWNER:
+        return
+    other_owner_id = find_other_owner_id(access.session, member)
     if other_owner_id is None:
         message = f"user_id={member.user_id} is the only owner of org_id={access.org_id}"
         raise ApiError(ErrorCode.LAST_OWNER, message)

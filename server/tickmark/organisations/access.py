@@ -11,7 +11,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Header, Request
-from sqlalchemy import bindparam, select
+from sqlalchemy import SelectBase, bindparam, select
 from sqlalchemy.orm import Session
 
 from tickmark.accounts.authentication import AuthSessionId, authenticate
@@ -80,6 +80,16 @@ def lock_organisation(session: Session, org_id: UUID) -> None:
     session.execute(_LOCK_QUERY, {"org_id": org_id})
 
 
+def lock_organisations(session: Session, org_ids: SelectBase) -> None:
+    """Lock in id order, so that two such transactions cannot deadlock."""
+    session.execute(
+        select(Organisation.id)
+        .where(Organisation.id.in_(org_ids))
+        .order_by(Organisation.id)
+        .with_for_update(key_share=True)
+    )
+
+
 def require_membership(session: Session, org_id: UUID, user_id: UUID) -> tuple[Organisation, Role]:
     row = session.execute(_MEMBERSHIP_QUERY, {"org_id": org_id, "user_id": user_id}).first()
     if row is None:
@@ -121,7 +131,7 @@ async def _get_request_context(
     return _RequestContext(request, session, auth_session_id, idempotency_key, client_time)
 
 
-_Context = Annotated[_RequestContext, Depends(_get_request_context)]
+RequestContext = Annotated[_RequestContext, Depends(_get_request_context)]
 
 
 def _authorise(context: _RequestContext, caller: Caller, org_id: UUID) -> Access:
@@ -138,7 +148,7 @@ def _authorise(context: _RequestContext, caller: Caller, org_id: UUID) -> Access
     return caller.with_membership(organisation, role)
 
 
-def _get_caller(context: _Context) -> Caller:
+def _get_caller(context: RequestContext) -> Caller:
     caller = context.authenticate()
     session, user_id, key = caller.session, caller.user.id, context.idempotency_key
     if key:
@@ -148,13 +158,26 @@ def _get_caller(context: _Context) -> Caller:
     return caller
 
 
-def _get_organisation_access(context: _Context, org_id: PathId) -> Access:
+def _get_organisation_access(context: RequestContext, org_id: PathId) -> Access:
     return _authorise(context, context.authenticate(), org_id)
 
 
-def _get_record_access(context: _Context, record_id: PathId) -> Access:
+def _get_record_access(context: RequestContext, record_id: PathId) -> Access:
     caller = context.authenticate()
     return _authorise(context, caller, get_record_org_id(caller.session, record_id))
+
+
+def authorise_copy(
+    context: RequestContext, record_id: UUID, target_org_id: UUID
+) -> tuple[Access, Access]:
+    """Return the caller's access to the record's organisation and to the target."""
+    caller = context.authenticate()
+    source_org_id = get_record_org_id(caller.session, record_id)
+    # In id order, so that two copies in opposite directions cannot deadlock.
+    for org_id in sorted({source_org_id, target_org_id}):
+        lock_organisation(caller.session, org_id)
+    membership = require_membership(caller.session, source_org_id, caller.user.id)
+    return caller.with_membership(*membership), _authorise(context, caller, target_org_id)
 
 
 # For a route that needs no membership.

@@ -1,5 +1,6 @@
 """Sliding-window rate limits, kept in PostgreSQL so that they hold across processes."""
 
+import hashlib
 import math
 from dataclasses import dataclass
 from datetime import timedelta
@@ -23,7 +24,8 @@ class RateLimit:
 
 def record_hit(session: Session, limit: RateLimit, subject: str) -> UUID:
     """Count one attempt by `subject` and return its id, or raise rate_limited."""
-    key = f"{limit.name}:{subject}"
+    # Hashed, because a subject can be an address, and its count must outlive a deleted account.
+    key = f"{limit.name}:{hashlib.sha256(subject.encode()).hexdigest()}"
     acquire_advisory_lock(session, key)
     now = get_now()
     hit_count, earliest_expiry = session.execute(
