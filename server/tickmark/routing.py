@@ -1,11 +1,14 @@
-"""What every route shares: body limits, stored responses and documented errors."""
+"""What every route shares: body limits, uploads, stored responses and documented errors."""
 
-from collections.abc import Callable, Coroutine
-from typing import Annotated, Any
+from collections.abc import AsyncIterator, Callable, Coroutine
+from contextlib import asynccontextmanager
+from typing import Annotated, Any, TypeVar
 from uuid import UUID
 
 from fastapi import APIRouter, Path, Request, Response
+from fastapi.exceptions import RequestValidationError
 from fastapi.routing import APIRoute
+from pydantic import BaseModel, ValidationError
 from starlette.types import Message
 
 from tickmark.errors import ApiError, ErrorCode, describe_errors
@@ -15,8 +18,34 @@ MEBIBYTE = 1_048_576
 DEFAULT_MAX_BODY_BYTES = MEBIBYTE
 # A route overrides the limit with `openapi_extra={MAX_BODY_BYTES_KEY: byte_count}`.
 MAX_BODY_BYTES_KEY = "x-max-body-bytes"
+# Covers multipart boundaries and the text fields.
+UPLOAD_MARGIN_BYTES = 65_536
 
 PathId = Annotated[UUID, Path(alias="id")]
+FormT = TypeVar("FormT", bound=BaseModel)
+
+
+def describe_upload(form_model: type[BaseModel], max_file_bytes: int) -> dict[str, Any]:
+    """Build the `openapi_extra` of a route that calls receive_form."""
+    return {
+        MAX_BODY_BYTES_KEY: max_file_bytes + UPLOAD_MARGIN_BYTES,
+        "requestBody": {
+            "required": True,
+            "content": {"multipart/form-data": {"schema": form_model.model_json_schema()}},
+        },
+    }
+
+
+@asynccontextmanager
+async def receive_form(request: Request, form_model: type[FormT]) -> AsyncIterator[FormT]:
+    """Read a form with one file. An UploadFile parameter would spool it before authentication."""
+    async with request.form(max_files=1, max_fields=len(form_model.model_fields)) as form_data:
+        try:
+            form = form_model.model_validate(dict(form_data))
+        except ValidationError as error:
+            problems = [item | {"loc": ("body", *item["loc"])} for item in error.errors()]
+            raise RequestValidationError(problems) from error
+        yield form
 
 
 def _limit_body(request: Request, max_body_bytes: int) -> Request:

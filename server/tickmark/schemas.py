@@ -19,6 +19,9 @@ from pydantic.alias_generators import to_camel
 
 MIN_YEAR = 1900
 MAX_YEAR = 2999
+MAX_CODE_LENGTH = 64
+MAX_TITLE_LENGTH = 200
+MAX_TEXT_LENGTH = 10_000
 
 # The default of a field that may be absent but not null.
 OMITTED: Any = Field(default_factory=lambda: None)
@@ -88,11 +91,11 @@ def limit_text(min_length: int, max_length: int) -> StringConstraints:
 
 NO_NUL = AfterValidator(reject_nul)
 
-Code = Annotated[str, limit_text(1, 64), NO_NUL]
-CodeOrEmpty = Annotated[str, limit_text(0, 64), NO_NUL]
-Title = Annotated[str, limit_text(1, 200), NO_NUL]
-LongText = Annotated[str, limit_text(1, 10_000), NO_NUL]
-LongTextOrEmpty = Annotated[str, limit_text(0, 10_000), NO_NUL]
+Code = Annotated[str, limit_text(1, MAX_CODE_LENGTH), NO_NUL]
+CodeOrEmpty = Annotated[str, limit_text(0, MAX_CODE_LENGTH), NO_NUL]
+Title = Annotated[str, limit_text(1, MAX_TITLE_LENGTH), NO_NUL]
+LongText = Annotated[str, limit_text(1, MAX_TEXT_LENGTH), NO_NUL]
+LongTextOrEmpty = Annotated[str, limit_text(0, MAX_TEXT_LENGTH), NO_NUL]
 Email = Annotated[EmailStr, AfterValidator(_normalise_email)]
 CalendarDate = Annotated[date, BeforeValidator(_require_string), AfterValidator(_check_year)]
 Instant = Annotated[AwareDatetime, BeforeValidator(_require_string), AfterValidator(_check_year)]

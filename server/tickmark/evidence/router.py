@@ -9,9 +9,9 @@ from tickmark.evidence import service
 from tickmark.evidence.models import Evidence
 from tickmark.evidence.schemas import EvidenceForm, EvidenceRecord
 from tickmark.evidence.storage import get_file_path
-from tickmark.evidence.uploads import MAX_UPLOAD_BODY_BYTES, ReceivedUpload
+from tickmark.evidence.uploads import MAX_FILE_BYTES, ReceivedUpload
 from tickmark.organisations.access import RecordAccess
-from tickmark.routing import MAX_BODY_BYTES_KEY, PathId, create_router
+from tickmark.routing import PathId, create_router, describe_upload
 from tickmark.settings import AppSettings
 from tickmark.sync.records import build_not_found_error, get_record
 from tickmark.tasks.models import Task
@@ -23,13 +23,7 @@ router = create_router("evidence")
     "/tasks/{id}/evidence",
     status_code=201,
     responses=describe_errors(415),
-    openapi_extra={
-        MAX_BODY_BYTES_KEY: MAX_UPLOAD_BODY_BYTES,
-        "requestBody": {
-            "required": True,
-            "content": {"multipart/form-data": {"schema": EvidenceForm.model_json_schema()}},
-        },
-    },
+    openapi_extra=describe_upload(EvidenceForm, MAX_FILE_BYTES),
 )
 def add_evidence(upload: ReceivedUpload, access: RecordAccess, task_id: PathId) -> EvidenceRecord:
     evidence = service.add_evidence(access, get_record(access, Task, task_id), upload)

@@ -7,10 +7,7 @@ from uuid import UUID, uuid4
 
 from fastapi import Depends, Request, UploadFile
 from fastapi.concurrency import run_in_threadpool
-from fastapi.exceptions import RequestValidationError
-from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError
-from starlette.datastructures import FormData
 
 from tickmark.accounts.authentication import AuthSessionId, authenticate
 from tickmark.database import AppDatabase
@@ -18,12 +15,10 @@ from tickmark.errors import ApiError, ErrorCode
 from tickmark.evidence.file_types import detect_mime_type
 from tickmark.evidence.schemas import EvidenceForm
 from tickmark.evidence.storage import delete_file, get_file_path, write_file
-from tickmark.routing import MEBIBYTE
+from tickmark.routing import MEBIBYTE, receive_form
 from tickmark.settings import AppSettings
 
 MAX_FILE_BYTES = 25 * MEBIBYTE
-# The margin covers multipart boundaries and the text fields.
-MAX_UPLOAD_BODY_BYTES = MAX_FILE_BYTES + 65_536
 
 
 @dataclass(frozen=True)
@@ -32,14 +27,6 @@ class Upload:
     mime_type: str
     sha256: str
     storage_key: UUID
-
-
-def _parse_form(form_data: FormData) -> EvidenceForm:
-    try:
-        return EvidenceForm.model_validate(dict(form_data))
-    except ValidationError as error:
-        problems = [item | {"loc": ("body", *item["loc"])} for item in error.errors()]
-        raise RequestValidationError(problems) from error
 
 
 def _check_file(file: UploadFile) -> str:
@@ -59,12 +46,10 @@ def _check_file(file: UploadFile) -> str:
 async def _receive_upload(
     request: Request, database: AppDatabase, settings: AppSettings, auth_session_id: AuthSessionId
 ) -> AsyncIterator[Upload]:
-    # An UploadFile parameter would spool the whole body before authentication.
     await database.run_transaction(lambda session: authenticate(session, auth_session_id))
     storage_key = uuid4()
     path = get_file_path(settings.storage_directory, storage_key)
-    async with request.form(max_files=1, max_fields=len(EvidenceForm.model_fields)) as form_data:
-        form = _parse_form(form_data)
+    async with receive_form(request, EvidenceForm) as form:
         mime_type = await run_in_threadpool(_check_file, form.file)
         try:
             yield Upload(form, mime_type, await write_file(path, form.file), storage_key)

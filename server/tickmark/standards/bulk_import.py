@@ -15,24 +15,39 @@ from tickmark.organisations.access import Access
 from tickmark.schemas import CreateModel
 from tickmark.standards.models import Chapter, Requirement, Standard
 from tickmark.standards.queries import PartT, get_next_order, list_parts
-from tickmark.standards.schemas import ImportCounts, StandardImport
+from tickmark.standards.schemas import (
+    ChapterCreate,
+    ImportCounts,
+    ImportedRequirement,
+    StandardImport,
+)
 from tickmark.sync.merge import compare_fields
 from tickmark.sync.records import require_all_found, require_unused_ids
 
 
 def import_standard(access: Access, standard: Standard, body: StandardImport) -> ImportCounts:
-    created_chapter_count = upsert_parts(access, Chapter, standard.id, body.chapters)
+    counts = upsert_contents(access, standard.id, body.chapters, body.requirements)
+    log_activity(access, ActivityType.IMPORTED, standard)
+    return counts
+
+
+def upsert_contents(
+    access: Access,
+    standard_id: UUID,
+    chapters: Sequence[ChapterCreate],
+    requirements: Sequence[ImportedRequirement],
+) -> ImportCounts:
+    created_chapter_count = upsert_parts(access, Chapter, standard_id, chapters)
     require_all_found(
         Chapter,
-        (requirement.chapter_id for requirement in body.requirements),
-        (chapter.id for chapter in list_parts(access, Chapter, standard.id)),
+        (requirement.chapter_id for requirement in requirements),
+        (chapter.id for chapter in list_parts(access, Chapter, standard_id)),
     )
-    created_requirement_count = upsert_parts(access, Requirement, standard.id, body.requirements)
-    log_activity(access, ActivityType.IMPORTED, standard)
+    created_requirement_count = upsert_parts(access, Requirement, standard_id, requirements)
     return ImportCounts(
         created_chapter_count=created_chapter_count,
         created_requirement_count=created_requirement_count,
-        updated_requirement_count=len(body.requirements) - created_requirement_count,
+        updated_requirement_count=len(requirements) - created_requirement_count,
     )
 
 

@@ -1,5 +1,10 @@
 from tickmark.activity.service import update_record
-from tickmark.organisations.access import OrganisationAccess, RecordAccess
+from tickmark.organisations.access import (
+    OrganisationAccess,
+    RecordAccess,
+    RequestContext,
+    authorise_copy,
+)
 from tickmark.organisations.permissions import Action
 from tickmark.routing import MAX_BODY_BYTES_KEY, MEBIBYTE, PathId, create_router
 from tickmark.standards import bulk_import, queries, service
@@ -12,6 +17,7 @@ from tickmark.standards.schemas import (
     RequirementCreate,
     RequirementRecord,
     RequirementUpdate,
+    StandardCopy,
     StandardCreate,
     StandardDetail,
     StandardImport,
@@ -63,6 +69,17 @@ def import_standard(
     """Create or update chapters and requirements by id, all or none."""
     access.require_permission(Action.EDIT_STANDARDS)
     return bulk_import.import_standard(access, get_record(access, Standard, standard_id), body)
+
+
+@router.post("/standards/{id}/copy", status_code=201)
+def copy_standard(
+    context: RequestContext, standard_id: PathId, body: StandardCopy
+) -> StandardRecord:
+    """Copy a standard that the caller can read to an organisation where they can edit standards."""
+    source, target = authorise_copy(context, standard_id, body.org_id)
+    target.require_permission(Action.EDIT_STANDARDS)
+    standard = get_record(source, Standard, standard_id)
+    return StandardRecord.model_validate(service.copy_standard(source, target, standard, body.id))
 
 
 @router.post("/standards/{id}/chapters", status_code=201)

@@ -44,6 +44,10 @@ class RequirementCreate(CreateModel):
     text: LongText
 
 
+class ImportedRequirement(RequirementCreate):
+    chapter_id: UUID
+
+
 class RequirementUpdate(PatchModel):
     code: Code = OMITTED
     text: LongText = OMITTED
@@ -73,6 +77,13 @@ class StandardCreate(CreateModel):
     title: Title
     version: CodeOrEmpty
     chapters: list[ChapterCreate] = Field(default_factory=list, max_length=MAX_IMPORT_ROW_COUNT)
+    requirements: list[ImportedRequirement] = Field(
+        default_factory=list, max_length=MAX_IMPORT_ROW_COUNT
+    )
+
+
+class StandardCopy(CreateModel):
+    org_id: UUID
 
 
 class StandardUpdate(PatchModel):
@@ -101,10 +112,6 @@ class StandardSummary(StandardProgress, StandardRecord):
 class StandardDetail(StandardSummary):
     chapters: list[ChapterRecord]
     requirements: list[RequirementWithStatus]
-
-
-class ImportedRequirement(RequirementCreate):
-    chapter_id: UUID
 
 
 class StandardImport(RequestModel):

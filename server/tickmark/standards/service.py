@@ -1,12 +1,15 @@
+from uuid import UUID
+
 from tickmark.activity.service import create_record, delete_record, update_record
 from tickmark.audits.service import remove_standard_from_scopes
 from tickmark.errors import ApiError, ErrorCode
 from tickmark.organisations.access import Access
-from tickmark.standards.bulk_import import upsert_parts
+from tickmark.standards.bulk_import import upsert_contents
 from tickmark.standards.models import Chapter, Requirement, Standard
-from tickmark.standards.queries import get_next_order
+from tickmark.standards.queries import get_next_order, list_parts
 from tickmark.standards.schemas import (
     ChapterCreate,
+    ImportedRequirement,
     RequirementCreate,
     RequirementUpdate,
     StandardCreate,
@@ -17,10 +20,28 @@ from tickmark.tasks.service import unlink_deleted_requirements
 
 def create_standard(access: Access, body: StandardCreate) -> Standard:
     require_unused_ids(access.session, body.id)
-    standard = Standard(**body.model_dump(exclude={"chapters"}), created_by=access.user.id)
+    standard = Standard(
+        **body.model_dump(exclude={"chapters", "requirements"}), created_by=access.user.id
+    )
     create_record(access, standard)
-    upsert_parts(access, Chapter, standard.id, body.chapters)
+    upsert_contents(access, standard.id, body.chapters, body.requirements)
     return standard
+
+
+def copy_standard(source: Access, target: Access, standard: Standard, copy_id: UUID) -> Standard:
+    """Copy the codes and the wording. What applies, and what proves it, differs by organisation."""
+    chapters = {
+        chapter.id: ChapterCreate(code=chapter.code, title=chapter.title)
+        for chapter in list_parts(source, Chapter, standard.id)
+    }
+    requirements = [
+        ImportedRequirement(chapterId=chapters[item.chapter_id].id, code=item.code, text=item.text)
+        for item in list_parts(source, Requirement, standard.id)
+    ]
+    fields = {name: getattr(standard, name) for name in ("template", "code", "title", "version")}
+    copy = create_standard(target, StandardCreate(id=copy_id, **fields))
+    upsert_contents(target, copy.id, list(chapters.values()), requirements)
+    return copy
 
 
 def create_chapter(access: Access, standard: Standard, body: ChapterCreate) -> Chapter:

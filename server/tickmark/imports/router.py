@@ -1,0 +1,29 @@
+from anyio import CapacityLimiter, to_thread
+from fastapi import Request
+
+from tickmark.accounts.authentication import AuthSessionId, authenticate
+from tickmark.database import AppDatabase
+from tickmark.errors import describe_errors
+from tickmark.imports.schemas import ImportPreview, PreviewForm
+from tickmark.imports.service import preview_file
+from tickmark.imports.table import MAX_FILE_BYTES
+from tickmark.routing import create_router, describe_upload, receive_form
+
+router = create_router("imports", (401, 413, 422))
+
+# Bounds the memory that simultaneous previews take in one process.
+PARSER_LIMITER = CapacityLimiter(2)
+
+
+@router.post(
+    "/imports/preview",
+    responses=describe_errors(415),
+    openapi_extra=describe_upload(PreviewForm, MAX_FILE_BYTES),
+)
+async def preview_import(
+    request: Request, database: AppDatabase, auth_session_id: AuthSessionId
+) -> ImportPreview:
+    """Read requirements from an XLSX, CSV or TSV file, and store nothing."""
+    await database.run_transaction(lambda session: authenticate(session, auth_session_id))
+    async with receive_form(request, PreviewForm) as form:
+        return await to_thread.run_sync(preview_file, form, limiter=PARSER_LIMITER)

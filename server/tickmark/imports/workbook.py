@@ -1,0 +1,99 @@
+"""Reads XLSX. openpyxl parses its XML with defusedxml, which refuses entity declarations."""
+
+import re
+import zipfile
+from collections.abc import Iterator
+from contextlib import closing
+from datetime import datetime, time
+from itertools import islice
+from typing import Any, BinaryIO
+
+import openpyxl
+
+from tickmark.errors import ApiError, ErrorCode, build_validation_error
+from tickmark.imports.delimited import build_format_error
+from tickmark.imports.layout import count_requirement_rows
+from tickmark.imports.table import (
+    MAX_UNPACKED_BYTES,
+    Row,
+    Table,
+    check_size,
+    collect_rows,
+    generate_rows,
+)
+
+EXCEL_MAX_ROW_NUMBER = 1_048_576
+SHEET_SAMPLE_ROW_COUNT = 300
+# "0.00" or "000", which show 1.1 as 1.10 and 7 as 007.
+FIXED_FORMAT_PATTERN = re.compile(r"[#,]*(0+)(?:\.(0+))?(?:[_; ].*)?")
+
+
+def _format_number(value: float, number_format: str) -> str:
+    if match := FIXED_FORMAT_PATTERN.fullmatch(number_format):
+        integer_zeros, decimal_zeros = match.groups("")
+        width = len(f"{integer_zeros}.{decimal_zeros}".rstrip("."))
+        return f"{value:0{width}.{len(decimal_zeros)}f}"
+    # Excel keeps 15 significant digits, so 1.1 + 0.1 shows as 1.2.
+    return f"{value:.15g}"
+
+
+def _format_cell(cell: Any) -> str:
+    """Return the text that the spreadsheet shows; a date is in ISO 8601."""
+    match cell.value:
+        case None:
+            return ""
+        case bool() as value:
+            return str(value).upper()
+        case int() | float() as value:
+            return _format_number(value, cell.number_format)
+        case datetime() as value if value.time() == time.min:
+            return value.date().isoformat()
+        case value:
+            # Excel stores the CR of a CRLF in this escaped form.
+            return str(value).replace("_x000D_", "")
+
+
+def _generate_sheet_rows(sheet: Any) -> Iterator[Row]:
+    # Some programs declare a range smaller than the data, and openpyxl would stop at its end.
+    sheet.reset_dimensions()
+    records = sheet.iter_rows(max_row=EXCEL_MAX_ROW_NUMBER)
+    return generate_rows(map(_format_cell, record) for record in records)
+
+
+def _score_sheet(sheet: Any) -> tuple[bool, int]:
+    sample = list(islice(_generate_sheet_rows(sheet), SHEET_SAMPLE_ROW_COUNT))
+    return bool(sample) and sheet.sheet_state == "visible", count_requirement_rows(sample)
+
+
+def _check_archive(file: BinaryIO) -> None:
+    with zipfile.ZipFile(file) as archive:
+        entries = archive.infolist()
+    if not any(re.fullmatch(r"xl/workbook\d*\.xml", entry.filename) for entry in entries):
+        raise build_format_error()
+    # zipfile never yields more than an entry's declared size.
+    check_size("unpacked_bytes", sum(entry.file_size for entry in entries), MAX_UNPACKED_BYTES)
+
+
+def _read_sheet(file: BinaryIO, sheet_name: str | None) -> Table:
+    workbook = openpyxl.load_workbook(file, read_only=True, data_only=True, keep_links=False)
+    with closing(workbook):
+        sheets = {sheet.title: sheet for sheet in workbook.worksheets}
+        if sheet_name is None:
+            sheet_name = max(sheets, key=lambda name: _score_sheet(sheets[name]))
+        elif sheet_name not in sheets:
+            raise build_validation_error({"sheetName": "names no sheet of the workbook"})
+        rows = collect_rows(_generate_sheet_rows(sheets[sheet_name]))
+    return Table(rows, list(sheets), sheet_name)
+
+
+def read_workbook(file: BinaryIO, sheet_name: str | None) -> Table:
+    """Read the sheet named `sheet_name`, or else the one with the most requirements."""
+    try:
+        _check_archive(file)
+        return _read_sheet(file, sheet_name)
+    except ApiError:
+        raise
+    except Exception as error:
+        # zipfile and openpyxl raise many unrelated exception types on a corrupt workbook.
+        message = f"file is not a readable workbook: {type(error).__name__}"
+        raise ApiError(ErrorCode.CORRUPT_FILE, message) from error
