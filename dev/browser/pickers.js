@@ -36,7 +36,8 @@ export const pickers = {
       : openFileInput(["image/*"], 1);
   },
   pickPhotos: (selectionLimit) => openFileInput(["image/*"], selectionLimit),
-  pickDocuments: (mimeTypes) => openFileInput(mimeTypes, Infinity),
+  pickDocuments: (mimeTypes, { isMultiple = true } = {}) =>
+    openFileInput(mimeTypes, isMultiple ? Infinity : 1),
   getPendingFiles: async () => [],
   async openSystemSettings() {
     window.alert("On a phone this opens Settings. Here, allow the camera in the site settings.");

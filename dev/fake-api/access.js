@@ -12,6 +12,13 @@ export function findMember(database, orgId, userId) {
   return member?.status === "active" ? member : undefined;
 }
 
+export function getMembership(database, user, recordId) {
+  const orgId = database.getOrgId(recordId);
+  const actor = findMember(database, orgId, user.id);
+  if (!actor) throw new ApiError("not_a_member", { orgId });
+  return { orgId, actor, records: database.getRecords(orgId) };
+}
+
 export function requirePermission({ actor }, action) {
   throwIfError(getPermissionError(actor.role, action));
 }

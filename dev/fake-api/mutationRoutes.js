@@ -9,7 +9,7 @@ import { MUTATION_DEFINITIONS } from "../../src/sync/mutations";
 import { createId } from "../stack/createId";
 import { ApiError, throwIfError } from "./errors";
 
-function runMutation(context, type, payload) {
+export function runMutation(context, type, payload) {
   const { database, records, actor, orgId, now, clientTime = now, utcOffsetMinutes } = context;
   const { getError, getMetadata, apply } = MUTATION_DEFINITIONS[type];
   // A task that was written offline yesterday is judged by yesterday's date.
@@ -163,7 +163,11 @@ export const MUTATION_ROUTES = {
   "DELETE /audits/:id": createDeleteRoute("deleteAudit", "audits"),
   "POST /audits/:id/close": createRoute("closeAudit", "audits", ({ params }) => params),
   "PATCH /audit-meetings/:id": createPatchRoute("updateMeeting", "auditMeetings"),
-  "PUT /audits/:id/checklist/:requirementId": createRoute("setChecklistResult", "checklistResults", getChecklistPayload),
+  "PUT /audits/:id/checklist/:requirementId": createRoute(
+    "setChecklistResult",
+    "checklistResults",
+    getChecklistPayload,
+  ),
 
   "POST /audits/:id/findings": createPostRoute("createFinding", "findings", (auditId) => ({
     auditId,

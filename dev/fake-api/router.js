@@ -1,5 +1,6 @@
-import { findMember, findUser } from "./access";
+import { findUser, getMembership } from "./access";
 import { ACCOUNT_ROUTES } from "./accountRoutes";
+import { COPY_ROUTES } from "./copyRoutes";
 import { ApiError } from "./errors";
 import { MEMBER_ROUTES } from "./memberRoutes";
 import { MUTATION_ROUTES } from "./mutationRoutes";
@@ -15,6 +16,7 @@ const ROUTES = Object.entries({
   ...ORGANISATION_ROUTES,
   ...MEMBER_ROUTES,
   ...MUTATION_ROUTES,
+  ...COPY_ROUTES,
   ...SYNC_ROUTES,
 }).map(([template, route]) => ({
   ...route,
@@ -30,13 +32,6 @@ function matchRoute(requestLine) {
   const values = requestLine.match(route.pattern).slice(1);
   const params = Object.fromEntries(route.paramNames.map((name, index) => [name, values[index]]));
   return { ...route, params };
-}
-
-function getMembership(database, user, recordId) {
-  const orgId = database.getOrgId(recordId);
-  const actor = findMember(database, orgId, user.id);
-  if (!actor) throw new ApiError("not_a_member", { orgId });
-  return { orgId, actor, records: database.getRecords(orgId) };
 }
 
 /** Returns {status, data}, or throws an ApiError. Header names are in lower case. */

@@ -1,5 +1,6 @@
 // Steps that a user takes in more than one spec.
 import { chooseOption, fillField, getButton, getRow } from "./controls";
+import { pickFiles } from "./device";
 
 export async function signUp(page, { displayName, email }) {
   await getButton(page, "Create an account").click();
@@ -39,10 +40,18 @@ export async function addCustomStandard(page) {
 
 /** From a standard, and back to it. */
 export async function pasteRequirements(page, lines) {
-  await getButton(page, "Paste requirements").click();
+  await getButton(page, "Import requirements").click();
+  await getButton(page, "Paste").click();
   await fillField(page, "Requirements", lines.join("\n"));
   await getButton(page, "Preview").click();
   await getButton(page, `Import ${lines.length} requirements`).click();
+}
+
+/** From a standard, and back to it. `file` is `{name, mimeType, buffer}`. */
+export async function importFile(page, file, requirementCount) {
+  await getButton(page, "Import requirements").click();
+  await pickFiles(getButton(page, "Choose a file"), [file]);
+  await getButton(page, `Import ${requirementCount} requirements`).click();
 }
 
 /** From a tab, and back to it. */

@@ -1,7 +1,12 @@
-import { createChapterResolver } from "./chapters";
+import { createRowChapterResolver } from "./chapters";
 import { groupByKeys } from "./records";
 
 const groupByCode = (requirements) => groupByKeys(requirements, ({ code }) => [code]);
+
+const LAYOUT_ROW_TYPES = ["title", "heading", "table_header", "table_divider", "outside_table"];
+
+/** True for a source's problem that is a title, a heading or the like, and not a faulty requirement. */
+export const isLayoutRow = ({ type }) => LAYOUT_ROW_TYPES.includes(type);
 
 function getAction(row, existingRequirement) {
   if (!existingRequirement) return "create";
@@ -9,17 +14,17 @@ function getAction(row, existingRequirement) {
 }
 
 /**
- * Decides what importing `rows` (`{rowNumber, code, text}`) does to a standard that has `chapters`
- * and `requirements`. The nth row with a code matches the nth requirement with that code. With a
- * `chosenChapterId` only that chapter's requirements match, because checklists that restart their
- * numbering in each chapter would otherwise overwrite one another.
+ * Decides what importing `rows` (`{rowNumber, code, text, chapter?}`) does to a standard that has
+ * `chapters` and `requirements`. The nth row with a code matches the nth requirement with that code.
+ * With a `chosenChapterId` only that chapter's requirements match, because checklists that restart
+ * their numbering in each chapter would otherwise overwrite one another.
  *
  * Returns `entries` (each row with its `action`, `chapter` and `requirementId`), `warnings` about
  * rows that are imported all the same, and a count per action.
  */
 export function planImport({ rows, chapters, requirements, chosenChapterId }) {
   const chaptersById = new Map(chapters.map((chapter) => [chapter.id, chapter]));
-  const resolveChapter = createChapterResolver(chapters, chosenChapterId);
+  const resolveChapter = createRowChapterResolver(chapters, chosenChapterId);
   const isInScope = ({ chapterId }) =>
     !chaptersById.has(chosenChapterId) || chapterId === chosenChapterId;
   const candidatesByCode = groupByCode(
@@ -37,7 +42,7 @@ export function planImport({ rows, chapters, requirements, chosenChapterId }) {
     occurrenceCountByCode.set(code, occurrenceIndex + 1);
     const match = candidatesByCode.get(code)?.[occurrenceIndex];
     const action = getAction(row, match);
-    const chapter = match ? chaptersById.get(match.chapterId) : resolveChapter(code);
+    const chapter = match ? chaptersById.get(match.chapterId) : resolveChapter(row);
 
     counts[action] += 1;
     entries.push({ rowNumber, code, text, action, chapter, requirementId: match?.id ?? null });

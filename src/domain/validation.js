@@ -3,7 +3,7 @@ import { z } from "zod";
 import * as limits from "./limits";
 import { SECTORS } from "./organisations";
 import { ROLES } from "./permissions";
-import { PRIORITIES } from "./tasks";
+import { PRIORITIES, RECURRENCES } from "./tasks";
 
 export function createOptionalText(maxLength) {
   return z
@@ -74,6 +74,22 @@ export const requirementSchema = z.object({
 });
 
 // `text` is not trimmed, because leading blank lines count towards the row numbers.
+export const importChoicesSchema = z
+  .object({
+    sheetName: z.string().optional(),
+    codeColumn: z.string(),
+    textColumn: z.string(),
+    chapterColumn: z.string(),
+  })
+  .refine(({ codeColumn, textColumn }) => codeColumn !== textColumn, {
+    path: ["textColumn"],
+    message: "Choose different columns for the code and the text.",
+  });
+
+export const standardCopySchema = z.object({
+  orgId: z.string().min(1, "Choose an organisation."),
+});
+
 export const pasteSchema = z.object({
   chapterId: z.string(),
   text: z.string().regex(/\S/, "Paste at least one requirement."),
@@ -107,6 +123,7 @@ export const taskSchema = z.object({
   assigneeId: z.string("Choose who does this.").min(1, "Choose who does this."),
   dueDate: z.iso.date("Choose a due date."),
   priority: z.enum(PRIORITIES),
+  recurrence: z.enum(RECURRENCES).nullish(),
 });
 
 /** The schema of a new task: only at creation must the due date not be in the past. */
@@ -117,4 +134,11 @@ export function createTaskSchema(today) {
       "Choose today or a later date.",
     ),
   });
+}
+
+/** The values that every task of a new batch shares. */
+export function createTaskBatchSchema(today) {
+  return createTaskSchema(today)
+    .pick({ assigneeId: true, dueDate: true, priority: true, recurrence: true })
+    .extend({ skipsLinked: z.boolean() });
 }

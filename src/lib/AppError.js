@@ -1,15 +1,16 @@
 /**
- * Any failure that the app can explain to the user. `code` is an error code of the API, or one of
- * network_error, storage_full, storage_unreadable, file_missing and no_viewer.
+ * Any failure that the app can explain to the user. `code` is an error code of the API, or one that the
+ * app raises, such as network_error. errorMessages.js has them all.
  */
 export class AppError extends Error {
-  constructor(code, { message, cause, status, fields, orgId, retryAfterSeconds } = {}) {
+  constructor(code, { message, cause, status, fields, orgId, rowNumber, retryAfterSeconds } = {}) {
     super(message ?? `code=${code}`, { cause });
     this.name = "AppError";
     this.code = code;
     this.status = status;
     this.fields = fields;
     this.orgId = orgId;
+    this.rowNumber = rowNumber;
     this.retryAfterSeconds = retryAfterSeconds;
   }
 }

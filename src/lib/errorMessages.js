@@ -30,6 +30,17 @@ export const MESSAGE_BY_ERROR_CODE = {
 
   import_too_large: `This list is over the ${formatFileSize(MAX_IMPORT_BYTES)} limit. Import it in parts.`,
   too_many_rows: `One import can have up to ${formatCount(MAX_IMPORT_ROW_COUNT, "requirement")}. Import this list in parts.`,
+  unsupported_import_format:
+    "Tickmark reads Excel (.xlsx), CSV and TSV files. Open this list in Excel or Google Sheets, save it as .xlsx, and choose that file.",
+  protected_file:
+    "This workbook has a password. Open it in Excel, remove the password, save it as .xlsx, and choose that file.",
+  corrupt_file:
+    "This workbook is damaged or incomplete. Open it in Excel or Google Sheets, save a new copy as .xlsx, and choose that file.",
+  unbalanced_quotes:
+    "A quotation mark is out of place. Fix it, or open the list in Excel and save it as .xlsx.",
+  unreadable_file: "This file couldn't be opened on this phone. Choose it again.",
+  file_import_unavailable: "This server can't read files. Use Paste instead.",
+  changes_unsent: "Some changes to this standard haven't synced yet. Copy it once they have.",
   reason_required: "Say why this requirement doesn't apply.",
   due_date_in_past: "The due date is in the past.",
   invalid_assignee: "This person can no longer be given tasks.",
@@ -85,5 +96,6 @@ export function getErrorMessage(error) {
   if (error.code === "rate_limited" && error.retryAfterSeconds) {
     return `Too many tries. Try again in ${formatRetryDelay(error.retryAfterSeconds)}.`;
   }
-  return MESSAGE_BY_ERROR_CODE[error.code] ?? "Something went wrong. Try again.";
+  const message = MESSAGE_BY_ERROR_CODE[error.code] ?? "Something went wrong. Try again.";
+  return error.rowNumber ? `Row ${error.rowNumber}: ${message}` : message;
 }

@@ -7,7 +7,8 @@ import OrganisationForm from "../screens/organisations/OrganisationForm";
 import Organisations from "../screens/organisations/Organisations";
 import Settings from "../screens/settings/Settings";
 import ChapterForm from "../screens/standards/ChapterForm";
-import PasteRequirements from "../screens/standards/PasteRequirements";
+import CopyStandard from "../screens/standards/CopyStandard";
+import ImportRequirements from "../screens/standards/ImportRequirements";
 import RequirementDetail from "../screens/standards/RequirementDetail";
 import RequirementForm from "../screens/standards/RequirementForm";
 import StandardDetail from "../screens/standards/StandardDetail";
@@ -44,7 +45,8 @@ export default function SignedInNavigator() {
               <Stack.Screen name="ChapterForm" component={ChapterForm} />
               <Stack.Screen name="RequirementDetail" component={RequirementDetail} />
               <Stack.Screen name="RequirementForm" component={RequirementForm} />
-              <Stack.Screen name="PasteRequirements" component={PasteRequirements} />
+              <Stack.Screen name="ImportRequirements" component={ImportRequirements} />
+              <Stack.Screen name="CopyStandard" component={CopyStandard} />
               <Stack.Screen name="TaskForm" component={TaskForm} />
               <Stack.Screen name="TaskDetail" component={TaskDetail} />
               <Stack.Screen name="EvidenceViewer" component={EvidenceViewer} />

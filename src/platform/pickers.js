@@ -56,8 +56,8 @@ export const pickers = {
       }),
     ),
 
-  pickDocuments: (mimeTypes) =>
-    runPicker(() => DocumentPicker.getDocumentAsync({ type: mimeTypes, multiple: true })),
+  pickDocuments: (mimeTypes, { isMultiple = true } = {}) =>
+    runPicker(() => DocumentPicker.getDocumentAsync({ type: mimeTypes, multiple: isMultiple })),
 
   /** The result of a picker that was open when Android destroyed the activity. */
   async getPendingFiles() {

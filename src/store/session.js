@@ -1,6 +1,7 @@
 import { createSyncEngine } from "../sync/engine";
 import { createAuditActions } from "./actions/audits";
 import { createEvidenceActions } from "./actions/evidence";
+import { createImportActions } from "./actions/imports";
 import { createMemberActions } from "./actions/members";
 import { createMutationWriter } from "./actions/mutationWriter";
 import { createOrganisationActions } from "./actions/organisations";
@@ -33,6 +34,7 @@ export function createSession({ services, token, userId, onUnauthenticated }) {
       ...createOrganisationActions(context),
       ...createMemberActions(context),
       ...createStandardActions(context),
+      ...createImportActions(context),
       ...createTaskActions(context),
       ...createTaskBatchActions(context),
       ...createAuditActions(context),

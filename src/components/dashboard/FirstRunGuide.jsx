@@ -12,9 +12,9 @@ const CONTENT_BY_STEP_ID = {
   },
   requirements: {
     title: "Add its requirements",
-    subtitle: "Paste the whole list at once",
-    actionLabel: "Paste requirements",
-    routeName: "PasteRequirements",
+    subtitle: "From a spreadsheet or a pasted list",
+    actionLabel: "Import requirements",
+    routeName: "ImportRequirements",
     needsStandard: true,
   },
   invite: {

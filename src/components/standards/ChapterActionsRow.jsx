@@ -14,7 +14,7 @@ export default function ChapterActionsRow({ chapter, onDelete }) {
     {
       label: "Paste into chapter",
       icon: "content-paste",
-      onPress: () => openForm("PasteRequirements"),
+      onPress: () => openForm("ImportRequirements"),
     },
     { label: "Edit chapter", icon: "pencil-outline", onPress: () => openForm("ChapterForm") },
     { label: "Delete chapter", icon: "delete-outline", isDestructive: true, onPress: onDelete },

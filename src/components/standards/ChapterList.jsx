@@ -92,7 +92,7 @@ export default function ChapterList({ standardId, canEdit }) {
       title="No requirements yet"
       message={
         canEdit
-          ? "Paste your list with one “code | text” on each line, or add them one at a time."
+          ? "Import a spreadsheet, paste a list, or add them one at a time."
           : "They appear here once an Owner or a Consultant adds them."
       }
     />

@@ -1,10 +1,13 @@
 import { useMemo, useState } from "react";
 import { View } from "react-native";
+import { isLayoutRow } from "../../domain/importPlan";
 import { groupByKeys } from "../../domain/records";
+import { formatCount } from "../../lib/format";
 import { styles } from "../../styles/components/standards/ImportPlanList.styles";
 import AppText from "../AppText";
 import Button from "../Button";
 import CardRow from "../CardRow";
+import Icon from "../Icon";
 import List from "../List";
 import SectionHeader from "../SectionHeader";
 import StatTile from "../StatTile";
@@ -25,6 +28,16 @@ function getProblemItems(problems, isShowingAll) {
   return items.length < problems.length ? [...items, { id: "showAll", type: "showAll" }] : items;
 }
 
+function getLayoutItems(layoutRows, isExpanded) {
+  if (layoutRows.length === 0) return [];
+  const items = (isExpanded ? layoutRows : []).map((problem, index) => ({
+    id: `layout/${problem.rowNumber}`,
+    type: "problem",
+    props: { problem, isLast: index === layoutRows.length - 1 },
+  }));
+  return [{ id: "layoutToggle", type: "layoutToggle", count: layoutRows.length }, ...items];
+}
+
 function getEntryItems(entriesByChapter) {
   const items = Array.from(entriesByChapter).flatMap(([chapter, entries]) => [
     { id: `chapter/${entries[0].rowNumber}`, type: "chapter", chapter, count: entries.length },
@@ -37,20 +50,30 @@ function getEntryItems(entriesByChapter) {
   return items.length > 0 ? [{ id: "heading", type: "heading" }, ...items] : [];
 }
 
-/** The counts of an import `plan`, the `problems` of its source, and its rows by chapter. */
-export default function ImportPlanList({ plan, problems }) {
+/** A `summary`, the counts of an import `plan`, its source's `problems`, and its rows by chapter. */
+export default function ImportPlanList({ plan, problems, summary }) {
   const [isShowingAll, setIsShowingAll] = useState(false);
-  const problemCount = problems.length + plan.warnings.length;
+  const [isLayoutExpanded, setIsLayoutExpanded] = useState(false);
+  const doubtfulRows = useMemo(
+    () =>
+      [...problems.filter((problem) => !isLayoutRow(problem)), ...plan.warnings].sort(
+        (first, second) => first.rowNumber - second.rowNumber,
+      ),
+    [plan, problems],
+  );
+  const problemCount = doubtfulRows.length;
   const entriesByChapter = useMemo(
     () => groupByKeys(plan.entries, ({ chapter }) => [chapter]),
     [plan],
   );
-  const items = useMemo(() => {
-    const allProblems = [...problems, ...plan.warnings].sort(
-      (first, second) => first.rowNumber - second.rowNumber,
-    );
-    return getProblemItems(allProblems, isShowingAll).concat(getEntryItems(entriesByChapter));
-  }, [plan, problems, entriesByChapter, isShowingAll]);
+  const items = useMemo(
+    () => [
+      ...getProblemItems(doubtfulRows, isShowingAll),
+      ...getLayoutItems(problems.filter(isLayoutRow), isLayoutExpanded),
+      ...getEntryItems(entriesByChapter),
+    ],
+    [doubtfulRows, problems, entriesByChapter, isShowingAll, isLayoutExpanded],
+  );
 
   function renderItem({ item, index }) {
     switch (item.type) {
@@ -65,6 +88,23 @@ export default function ImportPlanList({ plan, problems }) {
               <ChapterTitle chapter={item.chapter}>
                 <AppText variant="secondary">{item.count.toLocaleString("en")}</AppText>
               </ChapterTitle>
+            </CardRow>
+          </View>
+        );
+      case "layoutToggle":
+        return (
+          <View style={index > 0 && styles.block}>
+            <CardRow
+              isFirst
+              isLast={!isLayoutExpanded}
+              isExpanded={isLayoutExpanded}
+              onPress={() => setIsLayoutExpanded(!isLayoutExpanded)}
+              style={styles.toggle}
+            >
+              <AppText variant="secondary" style={styles.toggleLabel}>
+                {`${formatCount(item.count, "row")} of titles, headings or notes`}
+              </AppText>
+              <Icon name={isLayoutExpanded ? "chevron-up" : "chevron-down"} />
             </CardRow>
           </View>
         );
@@ -84,7 +124,7 @@ export default function ImportPlanList({ plan, problems }) {
   }
 
   const tiles = (
-    <StatTileRow style={styles.tiles}>
+    <StatTileRow>
       <StatTile value={plan.counts.create} label="New" />
       {plan.counts.update > 0 ? (
         <StatTile value={plan.counts.update} label="Updated" tone="info" />
@@ -106,7 +146,12 @@ export default function ImportPlanList({ plan, problems }) {
       data={items}
       renderItem={renderItem}
       getItemType={(item) => item.type}
-      ListHeaderComponent={tiles}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {summary}
+          {tiles}
+        </View>
+      }
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useMemo, useState } from "react";
-import { createImportBody, planImport } from "../../domain/importPlan";
+import { createImportBody, isLayoutRow, planImport } from "../../domain/importPlan";
 import { exceedsImportSize } from "../../domain/pasteParser";
 import { AppError } from "../../lib/AppError";
 import { getErrorMessage } from "../../lib/errorMessages";
@@ -13,7 +13,7 @@ import {
 import BottomBar from "../BottomBar";
 import Button from "../Button";
 import ErrorText from "../ErrorText";
-import Header from "../Header";
+import DiscardGuard from "../forms/DiscardGuard";
 import { useAsyncAction } from "../hooks/useAsyncAction";
 import { useToasts } from "../hooks/useToasts";
 import Screen from "../Screen";
@@ -22,8 +22,9 @@ import ImportPlanList from "./ImportPlanList";
 function getHint({ entries, counts }, problems) {
   if (entries.length === 0) return "No row has both a code and a text.";
   if (counts.keep === entries.length) return "These requirements are already in the standard.";
+  const leftOutCount = problems.filter((problem) => !isLayoutRow(problem)).length;
   const parts = [
-    problems.length > 0 && `${formatCount(problems.length, "row")} left out`,
+    leftOutCount > 0 && `${formatCount(leftOutCount, "row")} left out`,
     counts.keep > 0 && `${formatCount(counts.keep, "row")} unchanged`,
   ];
   return parts.filter(Boolean).join(" · ");
@@ -31,9 +32,22 @@ function getHint({ entries, counts }, problems) {
 
 /**
  * Shows what importing `source` (`{rows, problems, chosenChapterId}`) does to a standard, and stores
- * it on confirmation. Going back calls `onEdit` instead of leaving the screen.
+ * it on confirmation.
+ * - `summary`: shown above the counts.
+ * - `editLabel` and `onEdit`: the action when there is nothing to import.
+ * - `onBack`: runs in place of leaving the screen.
+ * - `hasUnsavedInput`: asks before leaving the screen without importing.
  */
-export default function ImportPreview({ standardId, source, onEdit }) {
+export default function ImportPreview({
+  header,
+  standardId,
+  source,
+  summary,
+  editLabel,
+  onEdit,
+  onBack,
+  hasUnsavedInput = false,
+}) {
   const { rows, problems, chosenChapterId } = source;
   const navigation = useNavigation();
   const { createId } = useServices();
@@ -69,7 +83,7 @@ export default function ImportPreview({ standardId, source, onEdit }) {
     },
   );
 
-  usePreventRemove(!isImported, () => confirmedPlan === null && onEdit());
+  usePreventRemove(Boolean(onBack) && !isImported, () => confirmedPlan === null && onBack());
   useEffect(() => {
     if (isImported) navigation.goBack();
   }, [isImported, navigation]);
@@ -84,13 +98,14 @@ export default function ImportPreview({ standardId, source, onEdit }) {
           onPress={() => confirmImport()}
         />
       ) : (
-        <Button label="Edit the list" onPress={onEdit} />
+        <Button label={editLabel} onPress={onEdit} />
       )}
     </BottomBar>
   );
   return (
-    <Screen header={<Header title="Check and import" />} footer={footer}>
-      <ImportPlanList plan={plan} problems={problems} />
+    <Screen header={header} footer={footer}>
+      <ImportPlanList plan={plan} problems={problems} summary={summary} />
+      <DiscardGuard isActive={hasUnsavedInput && !isImported} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { View } from "react-native";
-import { MAX_CODE_LENGTH, MAX_TEXT_LENGTH } from "../../domain/limits";
+import { isLayoutRow } from "../../domain/importPlan";
+import { MAX_CODE_LENGTH, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from "../../domain/limits";
 import { formatCount } from "../../lib/format";
 import { styles } from "../../styles/components/standards/ImportProblemRow.styles";
 import { tones } from "../../styles/theme";
@@ -18,18 +19,23 @@ const FORMATTER_BY_TYPE = {
     `has a code of more than ${formatCount(MAX_CODE_LENGTH, "character")}, so it is left out.`,
   text_too_long: () =>
     `has a text of more than ${formatCount(MAX_TEXT_LENGTH, "character")}, so it is left out.`,
-  table_header: () => "is a table's heading, so it is left out.",
-  table_divider: () => "is a table's dividing line, so it is left out.",
+  chapter_too_long: () =>
+    `has a chapter name of more than ${formatCount(MAX_TITLE_LENGTH, "character")}, so it is left out.`,
+  title: () => "is above the column names.",
+  heading: () => "is a heading.",
+  table_header: () => "has the column names.",
+  table_divider: () => "is a table's dividing line.",
+  outside_table: () => "is outside the tables.",
   repeated_code: (code) => `repeats the code ${code}. Both are kept.`,
   code_in_other_chapter: (code) => `has the code ${code}, as another chapter does. Both are kept.`,
 };
 
-/** One problem of parsePastedList or one warning of planImport. */
+/** One problem of a pasted list or a file, or one warning of planImport. */
 export default function ImportProblemRow({ problem, isFirst, isLast }) {
   const { rowNumber, type, code, line } = problem;
   return (
     <CardRow isFirst={isFirst} isLast={isLast} style={styles.row}>
-      <Icon name="alert-outline" size={20} color={tones.warning.text} />
+      {!isLayoutRow(problem) && <Icon name="alert-outline" size={20} color={tones.warning.text} />}
       <View style={styles.text}>
         <AppText>
           <AppText variant="row">{`Row ${rowNumber}`}</AppText>

@@ -5,11 +5,15 @@ import Field from "../forms/Field";
 import ChapterTitle from "./ChapterTitle";
 
 /** The `chapters` that a template adds. */
-export default function OutlinePreview({ chapters }) {
+export default function OutlinePreview({ chapters, hasStarter }) {
   return (
     <Field
       label={`Starts with ${formatCount(chapters.length, "chapter")}`}
-      hint="The wording is copyrighted, so you paste the requirements from your own copy next."
+      hint={
+        hasStarter
+          ? "Check the starter against your own copy of the standard before an audit."
+          : "The wording is copyrighted, so you import the requirements from your own copy next."
+      }
     >
       <View>
         {chapters.map((chapter, index) => (

@@ -1,37 +1,55 @@
 import { useState } from "react";
 import { parsePastedList } from "../../domain/pasteParser";
-import { pasteSchema } from "../../domain/validation";
 import { AppError } from "../../lib/AppError";
 import { useSessionState } from "../../store/hooks";
 import { selectStandardChapters } from "../../store/selectors/requirements";
 import { styles } from "../../styles/components/standards/PasteFlow.styles";
+import Callout from "../Callout";
 import FormScreen from "../forms/FormScreen";
 import TextField from "../forms/TextField";
-import { useSchemaForm } from "../hooks/useSchemaForm";
-import ChapterField, { MATCH_BY_CODE } from "./ChapterField";
+import Header from "../Header";
+import ChapterField from "./ChapterField";
 import ImportPreview from "./ImportPreview";
 
 const EXAMPLE = "4.1 | Fridges are checked twice a day.\n4.2 | Expired stock is removed.";
 
 // Parsing on submit, not on each keystroke, keeps the input responsive with a long list.
 function parseValues({ text, chapterId }) {
-  const { rows, problems, errorCode } = parsePastedList(text);
+  const { rows, problems, hasExtraColumns, errorCode } = parsePastedList(text);
   if (errorCode) throw new AppError(errorCode);
-  return { rows, problems, chosenChapterId: chapterId };
+  return { rows, problems, hasExtraColumns, chosenChapterId: chapterId };
 }
 
-/** Takes a pasted list and then previews it. The form's values outlive the preview. */
-export default function PasteFlow({ title, standardId, chapterId = MATCH_BY_CODE }) {
+/** Takes a pasted list in `form`, whose schema is pasteSchema, and then previews it. */
+export default function PasteFlow({ title, headerContent, standardId, form }) {
   const chapters = useSessionState((state) => selectStandardChapters(state, standardId));
-  const form = useSchemaForm(pasteSchema, { chapterId, text: "" });
   const [source, setSource] = useState(null);
 
   if (source) {
-    return <ImportPreview standardId={standardId} source={source} onEdit={() => setSource(null)} />;
+    const editList = () => setSource(null);
+    return (
+      <ImportPreview
+        header={<Header title="Check and import" />}
+        standardId={standardId}
+        source={source}
+        summary={
+          source.hasExtraColumns && (
+            <Callout
+              tone="info"
+              message="The first two columns are read as the code and the text, and the others are left out. To choose columns, import the file instead."
+            />
+          )
+        }
+        editLabel="Edit the list"
+        onEdit={editList}
+        onBack={editList}
+      />
+    );
   }
   return (
     <FormScreen
       title={title}
+      headerContent={headerContent}
       form={form}
       submitLabel="Preview"
       onSubmit={parseValues}
@@ -43,7 +61,7 @@ export default function PasteFlow({ title, standardId, chapterId = MATCH_BY_CODE
         control={form.control}
         name="text"
         label="Requirements"
-        hint="One on each line, as “code | text”. Two columns copied from a spreadsheet work too. A code that is already here gets the new text and keeps its tasks."
+        hint="One on each line, as “code | text”. Rows copied from Excel and Markdown tables work too, with the code first and the text second. A code that is already here gets the new text and keeps its tasks."
         placeholder={EXAMPLE}
         multiline
         autoCapitalize="none"

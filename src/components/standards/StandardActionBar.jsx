@@ -18,9 +18,9 @@ export default function StandardActionBar({ standardId }) {
           onPress={() => navigation.navigate("RequirementForm", { standardId })}
         />
         <Button
-          label="Paste requirements"
-          icon="content-paste"
-          onPress={() => navigation.navigate("PasteRequirements", { standardId })}
+          label="Import requirements"
+          icon="file-import-outline"
+          onPress={() => navigation.navigate("ImportRequirements", { standardId })}
           style={styles.mainButton}
         />
       </View>

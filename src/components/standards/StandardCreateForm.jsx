@@ -1,29 +1,46 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { getStarterRequirements } from "../../domain/standardTemplates";
 import { standardSchema } from "../../domain/validation";
 import { useActions } from "../../store/hooks";
 import FormScreen from "../forms/FormScreen";
 import { useSchemaForm } from "../hooks/useSchemaForm";
 import OutlinePreview from "./OutlinePreview";
 import StandardFields from "./StandardFields";
+import StarterOption from "./StarterOption";
 import TemplatePicker from "./TemplatePicker";
 
 const EMPTY_VALUES = { code: "", title: "", version: "" };
+
+/** The title says that a standard is a starter, so that nobody takes it for the official text. */
+function getDefaultValues({ outline, hasStarter }) {
+  if (!outline) return EMPTY_VALUES;
+  return hasStarter ? { ...outline, title: `${outline.title} (starter checklist)` } : outline;
+}
 
 /** Adds a standard, and then opens it. */
 export default function StandardCreateForm() {
   const navigation = useNavigation();
   const { createStandard } = useActions();
-  const [{ template, outline }, setSelection] = useState({ template: "custom" });
+  const [selection, setSelection] = useState({ template: "custom", hasStarter: false });
+  const { template, outline, hasStarter } = selection;
+  const starterRequirements = getStarterRequirements(outline);
   const form = useSchemaForm(standardSchema, EMPTY_VALUES);
 
-  function selectTemplate(nextTemplate, nextOutline) {
+  function changeSelection(nextSelection) {
     for (const name of Object.keys(EMPTY_VALUES)) {
       const value = form.getValues(name);
-      const isUserInput = value !== "" && value !== outline?.[name];
-      if (!isUserInput) form.resetField(name, { defaultValue: nextOutline?.[name] ?? "" });
+      const isUserInput = value !== "" && value !== getDefaultValues(selection)[name];
+      if (!isUserInput) {
+        form.resetField(name, { defaultValue: getDefaultValues(nextSelection)[name] });
+      }
     }
-    setSelection({ template: nextTemplate, outline: nextOutline });
+    setSelection(nextSelection);
+  }
+
+  function submitStandard(values) {
+    const requirements = hasStarter ? starterRequirements : [];
+    return createStandard({ ...values, template, chapters: outline?.chapters, requirements });
   }
 
   return (
@@ -31,12 +48,25 @@ export default function StandardCreateForm() {
       title="New standard"
       form={form}
       submitLabel="Add standard"
-      onSubmit={(values) => createStandard({ ...values, template, chapters: outline?.chapters })}
+      onSubmit={submitStandard}
       onSaved={(standardId) => navigation.replace("StandardDetail", { standardId })}
     >
-      <TemplatePicker template={template} outline={outline} onChange={selectTemplate} />
+      <TemplatePicker
+        template={template}
+        outline={outline}
+        onChange={(nextTemplate, nextOutline) =>
+          changeSelection({ template: nextTemplate, outline: nextOutline, hasStarter: false })
+        }
+      />
+      {starterRequirements && (
+        <StarterOption
+          requirements={starterRequirements}
+          isSelected={hasStarter}
+          onChange={(isSelected) => changeSelection({ ...selection, hasStarter: isSelected })}
+        />
+      )}
       <StandardFields control={form.control} />
-      {outline && <OutlinePreview chapters={outline.chapters} />}
+      {outline && <OutlinePreview chapters={outline.chapters} hasStarter={hasStarter} />}
     </FormScreen>
   );
 }

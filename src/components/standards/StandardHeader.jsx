@@ -45,6 +45,11 @@ export default function StandardHeader({ standard, canEdit }) {
       onPress: () => navigation.navigate("StandardForm", { standardId }),
     },
     {
+      label: "Copy to another organisation",
+      icon: "content-copy",
+      onPress: () => navigation.navigate("CopyStandard", { standardId }),
+    },
+    {
       label: "Delete standard",
       icon: "delete-outline",
       isDestructive: true,

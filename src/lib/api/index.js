@@ -32,6 +32,14 @@ import { createHttpClient } from "./httpClient";
 
 /** @typedef {(id: string, options?: RequestOptions) => Promise<null>} DeleteById */
 
+function createForm(fields) {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) {
+    if (value !== undefined) form.append(name, value);
+  }
+  return form;
+}
+
 /** Creates the API client, with calls grouped by resource. See createHttpClient for `settings`. */
 export function createApi(settings) {
   const http = createHttpClient(settings);
@@ -102,6 +110,13 @@ export function createApi(settings) {
       /** @type {SendById<"StandardImport", "ImportCounts">} */
       importRequirements: (standardId, body, options) =>
         http.post(`/standards/${standardId}/import`, body, options),
+      /** @type {SendById<"StandardCopy", "StandardRecord">} */
+      copy: (standardId, body, options) =>
+        http.post(`/standards/${standardId}/copy`, body, options),
+    },
+    imports: {
+      /** @type {(fields: object) => Promise<Schemas["ImportPreview"]>} */
+      preview: (fields) => http.post("/imports/preview", createForm(fields)),
     },
     chapters: {
       /** @type {SendById<"ChapterCreate", "ChapterRecord">} */
@@ -188,11 +203,8 @@ export function createApi(settings) {
     },
     evidence: {
       /** @type {(taskId, fields, options?: RequestOptions) => Promise<Schemas["EvidenceRecord"]>} */
-      upload(taskId, fields, options) {
-        const form = new FormData();
-        Object.entries(fields).forEach(([name, value]) => form.append(name, value));
-        return http.post(`/tasks/${taskId}/evidence`, form, options);
-      },
+      upload: (taskId, fields, options) =>
+        http.post(`/tasks/${taskId}/evidence`, createForm(fields), options),
       /** @type {(evidenceId: string, eventId: string, options?: RequestOptions) => Promise<null>} */
       delete: (evidenceId, eventId, options) =>
         http.delete(`/evidence/${evidenceId}`, { ...options, params: { eventId } }),

@@ -1,4 +1,8 @@
-export function createStandardActions({ services, writer }) {
+import { createChapterResolver } from "../../domain/chapters";
+import { AppError } from "../../lib/AppError";
+import { selectIsWaiting } from "../selectors/sync";
+
+export function createStandardActions({ services, engine, writer }) {
   async function enqueueCreate(type, values) {
     const id = services.createId();
     await writer.enqueue(type, { ...values, id });
@@ -9,15 +13,36 @@ export function createStandardActions({ services, writer }) {
   const createUpdateAction = (type, collection) => async (id, values, original) =>
     writer.enqueueUpdate(type, { id }, values, original ?? writer.getRecord(collection, id));
 
+  /** Each of `requirements` ({code, text}) goes to the one of `chapters` that prefixes its code. */
+  function createStandard({ template, code, title, version, chapters = [], requirements = [] }) {
+    const newChapters = chapters.map((chapter) => ({ ...chapter, id: services.createId() }));
+    const resolveChapter = createChapterResolver(newChapters);
+    return enqueueCreate("createStandard", {
+      template,
+      code,
+      title,
+      version,
+      chapters: newChapters,
+      requirements: requirements.map((requirement) => ({
+        ...requirement,
+        id: services.createId(),
+        chapterId: resolveChapter(requirement.code).id,
+      })),
+    });
+  }
+
+  /** Needs a connection. Calls with the same `attemptId` and `orgId` make one copy. */
+  async function copyStandard(standardId, orgId, attemptId) {
+    // The server copies what it has, which would leave out the unsent changes.
+    if (selectIsWaiting(engine.store.getState(), standardId)) throw new AppError("changes_unsent");
+    const idempotencyKey = `${attemptId}/${orgId}`;
+    await engine.api.standards.copy(standardId, { orgId }, { idempotencyKey });
+    engine.organisationList.refresh();
+  }
+
   return {
-    createStandard: ({ template, code, title, version, chapters = [] }) =>
-      enqueueCreate("createStandard", {
-        template,
-        code,
-        title,
-        version,
-        chapters: chapters.map((chapter) => ({ ...chapter, id: services.createId() })),
-      }),
+    createStandard,
+    copyStandard,
     updateStandard: createUpdateAction("updateStandard", "standards"),
     deleteStandard: (id) => writer.enqueue("deleteStandard", { id }),
 

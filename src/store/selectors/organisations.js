@@ -13,6 +13,15 @@ export const selectOrganisationList = createSelector(
   (organisations, receivedInvites, error) => ({ organisations, receivedInvites, error }),
 );
 
+/** The user's other organisations in which they can add a standard. */
+export const selectCopyTargets = createSelector(
+  [(state) => state.organisations, (state) => state.orgId],
+  (organisations, orgId) =>
+    (organisations ?? []).filter(
+      ({ id, role }) => id !== orgId && hasPermission(role, "edit_standards"),
+    ),
+);
+
 const selectListEntry = (state) => state.organisations?.find(({ id }) => id === state.orgId);
 
 /** The open organisation, or null. Its list entry stands in until its records are loaded. */

@@ -14,12 +14,12 @@ function getStandardMetadata(records, { id }) {
 export const standardMutations = {
   createStandard: {
     getError: (records, payload, { actor }) => getPermissionError(actor.role, "edit_standards"),
-    getMetadata: (records, { id, title, chapters }) => ({
+    getMetadata: (records, { id, title, chapters, requirements = [] }) => ({
       subjectName: title,
       scopeIds: [id],
-      createdIds: [id, ...getIds(chapters)],
+      createdIds: [id, ...getIds(chapters), ...getIds(requirements)],
     }),
-    apply(draft, { chapters, ...values }, { orgId, userId, clientTime }) {
+    apply(draft, { chapters, requirements = [], ...values }, { orgId, userId, clientTime }) {
       if (draft.records.standards.has(values.id)) return;
       draft.put("standards", {
         ...values,
@@ -29,6 +29,7 @@ export const standardMutations = {
         updatedAt: clientTime,
       });
       appendChapters(draft, values.id, chapters);
+      appendRequirements(draft, values.id, requirements);
     },
     send: (api, payload, options) => api.standards.create(options.orgId, payload, options),
     describe: ({ code, version }) => ({ action: "Add standard", details: [code, version] }),

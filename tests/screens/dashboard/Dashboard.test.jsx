@@ -47,7 +47,8 @@ describe("the first-run guide", () => {
   test("a standard without requirements leads to pasting them", async () => {
     await seedStandard(team, { chapters: [{ code: "1", title: "Equipment", requirements: [] }] });
     await renderApp(team, { role: "owner" });
-    await pressButton("Paste requirements");
+    await pressButton("Import requirements");
+    await pressButton("Paste");
     expect(screen.getByLabelText("Requirements")).toBeOnTheScreen();
   });
 

@@ -82,7 +82,7 @@ describe("a standard of four requirements", () => {
   test.each(["auditor", "member"])("is read-only for %s", async (role) => {
     await openStandard(team, role);
     expect(queryButton(/Pipettes/)).toBeOnTheScreen();
-    expect(queryButton(/options|Add requirement|Paste/i)).not.toBeOnTheScreen();
+    expect(queryButton(/options|Add requirement|Import/i)).not.toBeOnTheScreen();
   });
 
   test("says so when someone else deletes it", async () => {

@@ -1,8 +1,10 @@
 import { StyleSheet } from "react-native";
-import { spacing } from "../../theme";
+import { mixins, spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
-  tiles: { paddingBottom: spacing.md },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  toggle: { ...mixins.row, gap: spacing.md },
+  toggleLabel: { flex: 1 },
   block: { paddingTop: spacing.md },
   showAll: { paddingVertical: 0 },
 });

@@ -16,7 +16,8 @@ const createList = (rowCount) =>
 
 async function previewList(text) {
   const app = await openStandard(team);
-  await pressButton("Paste requirements");
+  await pressButton("Import requirements");
+  await pressButton("Paste");
   await enterText("Requirements", text);
   await pressButton("Preview");
   return app;
