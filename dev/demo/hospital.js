@@ -1,3 +1,5 @@
+const { HOSPITAL_AUDITS } = require("./audits");
+
 const { HOSPITAL_TRAINING } = require("./training");
 
 // The wording of every requirement is invented; none is taken from the published standard.
@@ -107,6 +109,7 @@ const HOSPITAL = {
     },
   ],
   notApplicableReasons: { "COP.10.a": "The hospital performs no transplants." },
+  audits: HOSPITAL_AUDITS,
   tasks: [
     {
       title: "Put up the bilingual service board",
@@ -161,6 +164,7 @@ const HOSPITAL = {
     },
     {
       title: "Hold the quarterly code blue drill",
+      recurrence: "quarterly",
       codes: ["COP.2.b"],
       assignee: "member",
       status: "open",
@@ -168,6 +172,7 @@ const HOSPITAL = {
     },
     {
       title: "Upload the fridge temperature log",
+      recurrence: "monthly",
       codes: ["MOM.1.a"],
       assignee: "member",
       status: "rejected",
@@ -195,6 +200,7 @@ const HOSPITAL = {
     },
     {
       title: "Withdraw near-expiry stock",
+      recurrence: "monthly",
       codes: ["MOM.3.a"],
       assignee: "pharmacist",
       status: "accepted",
@@ -242,6 +248,7 @@ const HOSPITAL = {
     },
     {
       title: "Calibrate the infusion pumps",
+      recurrence: "half_yearly",
       codes: ["FMS.2.a"],
       assignee: "engineer",
       status: "in_progress",

@@ -1,3 +1,5 @@
+const { LAB_AUDITS } = require("./audits");
+
 const { LAB_TRAINING } = require("./training");
 
 // The wording of every requirement is invented; none is taken from the published standard.
@@ -56,9 +58,11 @@ const LAB = {
     },
   ],
   notApplicableReasons: {},
+  audits: LAB_AUDITS,
   tasks: [
     {
       title: "Collect this year's declarations",
+      recurrence: "yearly",
       codes: ["4.1"],
       assignee: "labOwner",
       status: "accepted",
@@ -103,6 +107,7 @@ const LAB = {
     },
     {
       title: "File the daily control charts",
+      recurrence: "weekly",
       codes: ["7.2"],
       assignee: "technician",
       status: "accepted",

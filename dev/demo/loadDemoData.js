@@ -11,20 +11,23 @@ const {
 const { createImageFile, createPdfFile } = require("../stack/sampleFiles");
 const { HOSPITAL } = require("./hospital");
 const { LAB } = require("./lab");
+const { loadAudits } = require("./loadAudits");
 const { DEMO_PASSWORD, PEOPLE } = require("./people");
 const { loadTraining } = require("./training");
 
 const REVIEWED_STATUSES = ["accepted", "rejected"];
 
 async function loadStandards(owner, orgId, { standards, notApplicableReasons }) {
+  const standardIdByCode = new Map();
   const requirementIdByCode = new Map();
   for (const standard of standards) {
     const chapters = standard.chapters.map((chapter) => ({
       ...chapter,
       requirements: Object.entries(chapter.requirements).map(([code, text]) => ({ code, text })),
     }));
-    const { requirements } = await createStandard(owner, orgId, { ...standard, chapters });
-    requirements.forEach(({ code, id }) => requirementIdByCode.set(code, id));
+    const created = await createStandard(owner, orgId, { ...standard, chapters });
+    standardIdByCode.set(created.code, created.id);
+    created.requirements.forEach(({ code, id }) => requirementIdByCode.set(code, id));
   }
   for (const [code, notApplicableReason] of Object.entries(notApplicableReasons)) {
     await owner.request("PATCH", `/requirements/${requirementIdByCode.get(code)}`, {
@@ -32,7 +35,7 @@ async function loadStandards(owner, orgId, { standards, notApplicableReasons }) 
       notApplicableReason,
     });
   }
-  return requirementIdByCode;
+  return { standardIdByCode, requirementIdByCode };
 }
 
 /** Takes an open task to `demoTask.status`, as its assignee and reviewer would. */
@@ -73,20 +76,22 @@ async function loadOrganisation(demo, accounts) {
   for (const { email, role } of demo.invites) {
     await inviteMember(owner, orgId, email, role);
   }
-  const requirementIdByCode = await loadStandards(owner, orgId, demo);
+  const { standardIdByCode, requirementIdByCode } = await loadStandards(owner, orgId, demo);
 
   for (const demoTask of demo.tasks) {
-    const { title, description, priority, dueInDays, codes, assignee } = demoTask;
+    const { title, description, priority, recurrence, dueInDays, codes, assignee } = demoTask;
     const task = await createTask(owner, orgId, {
       title,
       description,
       priority,
+      recurrence,
       dueInDays,
       assigneeId: accounts[assignee].id,
       requirementIds: codes.map((code) => requirementIdByCode.get(code)),
     });
     await loadTaskHistory(task, demoTask, { accounts, owner });
   }
+  await loadAudits(demo.audits, { accounts, owner, orgId, standardIdByCode, requirementIdByCode });
   await loadTraining(demo.training, { accounts, owner, orgId });
 }
 

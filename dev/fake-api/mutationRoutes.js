@@ -4,10 +4,12 @@ import { MEETING_TYPES } from "../../src/domain/audits";
 import { deriveResultId } from "../../src/domain/checklist";
 import { getDateAtOffset } from "../../src/domain/dates";
 import { getEvidenceMimeType } from "../../src/domain/evidence";
+import { isChangeableInBatch } from "../../src/domain/taskBatches";
 import { indexByUserId } from "../../src/domain/training";
 import { MUTATION_DEFINITIONS } from "../../src/sync/mutations";
 import { createId } from "../stack/createId";
 import { ApiError, throwIfError } from "./errors";
+import { createNextOccurrence } from "./recurrence";
 
 export function runMutation(context, type, payload) {
   const { database, records, actor, orgId, now, clientTime = now, utcOffsetMinutes } = context;
@@ -71,12 +73,37 @@ function importRequirements(context) {
   };
 }
 
-function reassignTasks(context) {
+function createTasks(context) {
+  const tasks = context.body.tasks.map((task) => ({
+    id: createId(),
+    ...getTaskDefaults(),
+    ...task,
+  }));
+  runMutation(context, "createTasks", { tasks });
+  return { createdCount: tasks.length };
+}
+
+function updateTasks(context) {
   const { database, orgId, records, body } = context;
-  runMutation(context, "reassignTasks", body);
-  const { tasks } = database.getRecords(orgId);
-  const changedIds = body.taskIds.filter((id) => tasks.get(id) !== records.tasks.get(id));
-  return { reassignedCount: changedIds.length };
+  const { tasks: targets, ...changes } = body;
+  const tasks = targets.map((target) => ({ eventId: createId(), ...target }));
+  runMutation(context, "updateTasks", { tasks, changes });
+  const changeableTasks = tasks
+    .map(({ id }) => records.tasks.get(id))
+    .filter((task) => task && isChangeableInBatch(task, Object.keys(changes)));
+  const newTasksById = database.getRecords(orgId).tasks;
+  return {
+    updatedCount: changeableTasks.filter((task) => newTasksById.get(task.id) !== task).length,
+    skippedCount: tasks.length - changeableTasks.length,
+  };
+}
+
+function transitionTask(context) {
+  const { database, orgId, params } = context;
+  runMutation(context, "transitionTask", getTaskPayload(context));
+  const task = database.getRecords(orgId).tasks.get(params.id);
+  if (task.status === "accepted" && task.recurrence) createNextOccurrence(context, task);
+  return task;
 }
 
 function addComment(context) {
@@ -149,8 +176,9 @@ export const MUTATION_ROUTES = {
   "POST /orgs/:id/tasks": createPostRoute("createTask", "tasks", getTaskDefaults),
   "PATCH /tasks/:id": createPatchRoute("updateTask", "tasks"),
   "DELETE /tasks/:id": createDeleteRoute("deleteTask", "tasks"),
-  "POST /orgs/:id/tasks/reassign": { handle: reassignTasks },
-  "POST /tasks/:id/transition": createRoute("transitionTask", "tasks", getTaskPayload),
+  "POST /orgs/:id/tasks/batch": { status: 201, handle: createTasks },
+  "PATCH /orgs/:id/tasks/batch": { handle: updateTasks },
+  "POST /tasks/:id/transition": { handle: transitionTask },
   "POST /tasks/:id/comments": { status: 201, handle: addComment },
 
   "POST /tasks/:id/evidence": { status: 201, handle: addEvidence },

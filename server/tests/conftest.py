@@ -9,6 +9,7 @@ from sqlalchemy import event
 from sqlalchemy.orm import Session
 
 from tests.support.api import PASSWORD, Client, generate_email, read_json
+from tests.support.audit import AuditFixture
 from tests.support.database import create_temporary_database
 from tests.support.organisation import OrganisationFixture
 from tests.support.server import run_server
@@ -118,6 +119,11 @@ def create_org(create_user, engine):
 @pytest.fixture
 def org(create_org):
     return create_org()
+
+
+@pytest.fixture
+def audit(org):
+    return AuditFixture(org)
 
 
 @pytest.fixture

@@ -1,3 +1,5 @@
+from collections import defaultdict
+
 import pytest
 
 from tests.support.api import Device, assert_error, generate_id, get_outcome
@@ -42,7 +44,7 @@ def test_every_route_has_an_expectation(app):
 @pytest.mark.parametrize("route", sorted(PRIVATE_ROUTES))
 def test_a_token_is_required(anonymous, route):
     method, template = route.split()
-    path = template.format(id=generate_id(), userId=generate_id())
+    path = template.format_map(defaultdict(generate_id))
     assert_error(anonymous.send(method, path), 401, "unauthenticated")
 
 

@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 import pytest
 
 from tests.support.api import generate_id, get_outcome, read_json
+from tests.support.audit import AuditFixture
 from tests.support.database import SERVER_DIRECTORY
 from tests.support.organisation import format_due_date
 from tickmark.organisations.permissions import ALLOWED_ROLES
@@ -24,6 +25,14 @@ def test_requirement_status(org, case):
         task = org.create_task(requirementIds=[requirement["id"]])
         due_date = format_due_date(linked["dueInDays"])
         org.set_task_columns(task, status=linked["status"], due_date=due_date)
+        if linked.get("isOccurrence"):
+            org.set_task_columns(task, previous_task_id=uuid4())
+    for finding in case.get("findings", []):
+        audit = AuditFixture(org)
+        created = audit.create_finding(finding["severity"], requirementId=requirement["id"])
+        if finding["taskStatus"]:
+            task = audit.create_corrective_task(created)
+            org.set_task_columns(task, status=finding["taskStatus"])
 
     assert org.read_standard()["requirements"][0]["status"] == case["expected"]
 

@@ -1,3 +1,4 @@
+import { MAX_TASK_TITLE_LENGTH } from "./limits";
 import { hasPermission } from "./permissions";
 import { filterRecords } from "./records";
 
@@ -5,6 +6,7 @@ export const MEETING_TYPES = ["pre_audit", "internal", "opening", "closing"];
 export const SEVERITIES = ["observation", "minor", "major"];
 
 const STARTING_MEETING_TYPES = ["pre_audit", "opening"];
+const PRIORITY_BY_SEVERITY = { observation: "low", minor: "med", major: "high" };
 
 export function isClosed(audit) {
   return audit.status === "closed";
@@ -44,6 +46,11 @@ export function getClosingBlockers(meetings, findings) {
   };
 }
 
+export function getClosingBlockerError({ needsClosingMeeting, missingTaskCount }) {
+  if (needsClosingMeeting) return "closing_meeting_required";
+  return missingTaskCount > 0 ? "corrective_task_required" : null;
+}
+
 /** A finding is open until its corrective task is accepted, whatever the audit's status. */
 export function isFindingOpen(finding, tasksById) {
   return tasksById.get(finding.correctiveTaskId)?.status !== "accepted";
@@ -58,6 +65,19 @@ export function countOpenMajorFindings(findingsById, tasksById) {
     countByRequirementId.set(requirementId, (countByRequirementId.get(requirementId) ?? 0) + 1);
   }
   return countByRequirementId;
+}
+
+/** Returns the values that the form for the corrective task of `finding` starts with. */
+export function getCorrectiveTaskValues({ requirementId, requirementCode, severity, description }) {
+  const title = `Correct ${requirementCode}: ${description.replace(/\s+/g, " ")}`;
+  // The cut must not leave half of a surrogate pair, which the server refuses.
+  const shortTitle = title.slice(0, MAX_TASK_TITLE_LENGTH - 1).replace(/[\ud800-\udbff]$/, "");
+  return {
+    title: title.length > MAX_TASK_TITLE_LENGTH ? `${shortTitle}…` : title,
+    description,
+    requirementIds: [requirementId],
+    priority: PRIORITY_BY_SEVERITY[severity],
+  };
 }
 
 /** The corrective task of a major finding cannot be deleted once the audit is closed. */

@@ -1,6 +1,15 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import ConfirmEmail from "../screens/accounts/ConfirmEmail";
 import NameForm from "../screens/accounts/NameForm";
+import AssignmentLoader from "../screens/assignments/AssignmentLoader";
+import Assignments from "../screens/assignments/Assignments";
+import AuditChecklist from "../screens/audits/AuditChecklist";
+import AuditDetail from "../screens/audits/AuditDetail";
+import AuditForm from "../screens/audits/AuditForm";
+import FindingDetail from "../screens/audits/FindingDetail";
+import FindingForm from "../screens/audits/FindingForm";
+import MeetingDetail from "../screens/audits/MeetingDetail";
+import MeetingForm from "../screens/audits/MeetingForm";
 import InviteForm from "../screens/members/InviteForm";
 import Members from "../screens/members/Members";
 import OrganisationForm from "../screens/organisations/OrganisationForm";
@@ -50,6 +59,13 @@ export default function SignedInNavigator() {
               <Stack.Screen name="TaskForm" component={TaskForm} />
               <Stack.Screen name="TaskDetail" component={TaskDetail} />
               <Stack.Screen name="EvidenceViewer" component={EvidenceViewer} />
+              <Stack.Screen name="AuditChecklist" component={AuditChecklist} />
+              <Stack.Screen name="AuditDetail" component={AuditDetail} />
+              <Stack.Screen name="AuditForm" component={AuditForm} />
+              <Stack.Screen name="FindingDetail" component={FindingDetail} />
+              <Stack.Screen name="FindingForm" component={FindingForm} />
+              <Stack.Screen name="MeetingDetail" component={MeetingDetail} />
+              <Stack.Screen name="MeetingForm" component={MeetingForm} />
               <Stack.Screen name="TrainingForm" component={TrainingForm} />
               <Stack.Screen name="TrainingDetail" component={TrainingDetail} />
               <Stack.Screen name="TrainingHistory" component={TrainingHistory} />
@@ -57,6 +73,7 @@ export default function SignedInNavigator() {
           )}
           <Stack.Screen name="Organisations" component={Organisations} />
           <Stack.Screen name="OrganisationForm" component={OrganisationForm} />
+          <Stack.Screen name="Assignments" component={Assignments} />
           <Stack.Screen name="Settings" component={Settings} />
           <Stack.Screen name="ConfirmEmail" component={ConfirmEmail} />
           <Stack.Screen name="WaitingToSync" component={WaitingToSync} />
@@ -64,6 +81,11 @@ export default function SignedInNavigator() {
       ) : (
         <Stack.Screen name="NameForm" component={NameForm} />
       )}
+      <Stack.Screen
+        name="AssignmentLoader"
+        component={AssignmentLoader}
+        options={{ animation: "fade" }}
+      />
     </Stack.Navigator>
   );
 }

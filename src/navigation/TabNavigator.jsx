@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Audits from "../screens/audits/Audits";
 import Dashboard from "../screens/dashboard/Dashboard";
 import Standards from "../screens/standards/Standards";
 import Tasks from "../screens/tasks/Tasks";
@@ -51,6 +52,17 @@ export default function TabNavigator() {
           badgeCount: taskBadgeCount,
         })}
       />
+      {!isMember && (
+        <Tab.Screen
+          name="Audits"
+          component={Audits}
+          options={getTabOptions({
+            label: "Audits",
+            icon: "clipboard-search-outline",
+            activeIcon: "clipboard-search",
+          })}
+        />
+      )}
       <Tab.Screen
         name="Training"
         component={Training}

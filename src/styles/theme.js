@@ -74,7 +74,13 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radii = { control: 12, card: 16, dialog: 20, pill: 999 };
 
-export const sizes = { touchTarget: 44, control: 48, floatingButton: 52, tabBar: 56 };
+export const sizes = {
+  stepMarker: 28,
+  touchTarget: 44,
+  control: 48,
+  floatingButton: 52,
+  tabBar: 56,
+};
 
 export const typography = {
   display: { fontSize: 28, lineHeight: 34, fontWeight: "900", color: colors.text },

@@ -1,5 +1,6 @@
 import { addDays, format, parseISO } from "date-fns";
 
+import { countOpenMajorFindings } from "../../src/domain/audits";
 import { hasPermission, ROLES } from "../../src/domain/permissions";
 import { computeProgress, getRequirementStatus } from "../../src/domain/progress";
 import { getTransitionError } from "../../src/domain/tasks";
@@ -9,14 +10,28 @@ import ruleCases from "../../test-data/rule-cases.json";
 
 const TODAY = "2027-01-10";
 
-test.each(ruleCases.requirementStatus)("requirement status: $name", ({ tasks, expected }) => {
-  const linkedTasks = tasks.map(({ status, dueInDays }) => ({
-    status,
-    dueDate: format(addDays(parseISO(TODAY), dueInDays), "yyyy-MM-dd"),
-  }));
+test.each(ruleCases.requirementStatus)(
+  "requirement status: $name",
+  ({ tasks, findings = [], expected }) => {
+    const linkedTasks = tasks.map(({ status, dueInDays }) => ({
+      status,
+      dueDate: format(addDays(parseISO(TODAY), dueInDays), "yyyy-MM-dd"),
+    }));
 
-  expect(getRequirementStatus(linkedTasks, TODAY)).toBe(expected);
-});
+    const findingsById = new Map(
+      findings.map(({ severity }, id) => [id, { severity, correctiveTaskId: id }]),
+    );
+    const correctiveTasks = new Map(
+      findings
+        .map(({ taskStatus }, id) => [id, { status: taskStatus, dueDate: TODAY }])
+        .filter(([, task]) => task.status),
+    );
+    const hasOpenMajorFinding = countOpenMajorFindings(findingsById, correctiveTasks).size > 0;
+    const allTasks = [...linkedTasks, ...correctiveTasks.values()];
+
+    expect(getRequirementStatus(allTasks, TODAY, hasOpenMajorFinding)).toBe(expected);
+  },
+);
 
 test.each(ruleCases.percentage)("percentage: $name", (row) => {
   const requirements = [

@@ -4,6 +4,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 
 from tests.support.api import PDF, generate_email, read_json
+from tests.support.audit import AuditFixture, build_audit_body
 from tests.support.organisation import format_due_date
 
 OWNERS = {"owner"}
@@ -20,6 +21,9 @@ RECORD_FACTORIES = {
     "chapters": lambda org: org.chapter,
     "requirements": lambda org: org.create_requirement(),
     "tasks": lambda org: org.create_task(),
+    "audits": lambda org: AuditFixture(org).record,
+    "audit-meetings": lambda org: AuditFixture(org).read_meeting("opening"),
+    "findings": lambda org: AuditFixture(org).create_finding(),
     "training-sessions": lambda org: org.create_training(),
     "evidence": lambda org: read_json(org.member.upload(org.create_task())),
 }
@@ -40,7 +44,7 @@ class RouteCase:
         record = (self.create_record or RECORD_FACTORIES[template.split("/")[1]])(org)
         return {
             "method": method,
-            "path": template.format(id=record["id"], userId=org.member.id),
+            "path": template.format_map(record | {"userId": org.member.id}),
             "body": self.body(org, record) if callable(self.body) else self.body,
             **(self.multipart_options or {}),
         }
@@ -76,6 +80,16 @@ def create_training_with_everyone_present(org):
     path = f"/training-sessions/{training['id']}/mark-present"
     read_json(org.owner.post(path, {"userIds": user_ids}))
     return training
+
+
+def build_finding_body(org, _record):
+    requirement_id = org.create_requirement()["id"]
+    return {"requirementId": requirement_id, "severity": "minor", "description": "Unsigned log"}
+
+
+def create_checklist_item(org):
+    audit = AuditFixture(org)
+    return {"id": audit.id, "requirementId": audit.requirement["id"]}
 
 
 STANDARD_BODY = {"template": "ISO", "code": "ISO 9001", "title": "Quality", "version": "2015"}
@@ -151,6 +165,37 @@ ROUTE_CASES = [
     ),
     RouteCase("GET /evidence/{id}/content", REVIEWERS),
     RouteCase("DELETE /evidence/{id}", EDITORS),
+    RouteCase("GET /orgs/{id}/audits", ALL_ROLES),
+    RouteCase("POST /orgs/{id}/audits", EDITORS, build_audit_body),
+    RouteCase("GET /audits/{id}", ALL_ROLES),
+    RouteCase("PATCH /audits/{id}", EDITORS, build_audit_body),
+    RouteCase("DELETE /audits/{id}", EDITORS),
+    RouteCase(
+        "POST /audits/{id}/close",
+        EDITORS,
+        create_record=lambda org: AuditFixture(org).hold_meetings().record,
+    ),
+    RouteCase(
+        "PATCH /audit-meetings/{id}",
+        REVIEWERS,
+        lambda org, _: {
+            "scheduledAt": "2030-01-07T09:00:00Z",
+            "attendeeIds": [org.member.id],
+            "agenda": "Scope",
+            "minutes": "Agreed",
+            "done": True,
+        },
+    ),
+    RouteCase("POST /audits/{id}/findings", REVIEWERS, build_finding_body),
+    RouteCase("PATCH /findings/{id}", REVIEWERS, build_finding_body),
+    RouteCase("DELETE /findings/{id}", EDITORS),
+    RouteCase("POST /findings/{id}/corrective-task", REVIEWERS, build_task_body),
+    RouteCase(
+        "PUT /audits/{id}/checklist/{requirementId}",
+        REVIEWERS,
+        {"result": "gap", "note": "Log stops in March"},
+        create_record=create_checklist_item,
+    ),
     RouteCase("GET /orgs/{id}/training-sessions", ALL_ROLES),
     RouteCase("POST /orgs/{id}/training-sessions", EDITORS, build_training_body),
     RouteCase("GET /training-sessions/{id}", ALL_ROLES),

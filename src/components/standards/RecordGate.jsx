@@ -5,7 +5,14 @@ import Header from "../Header";
 import OrganisationGate from "../OrganisationGate";
 import Screen from "../Screen";
 
-const RECORD_NAMES = { standards: "standard", chapters: "chapter", requirements: "requirement" };
+const RECORD_NAMES = {
+  audits: "audit",
+  auditMeetings: "meeting",
+  findings: "finding",
+  standards: "standard",
+  chapters: "chapter",
+  requirements: "requirement",
+};
 
 /**
  * Renders the screen `children(record)` while `collection` has a record with `recordId`. Otherwise

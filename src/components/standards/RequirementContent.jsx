@@ -1,5 +1,6 @@
 import { useShallow } from "zustand/react/shallow";
 import { useSessionState } from "../../store/hooks";
+import { selectRequirementFindings } from "../../store/selectors/audits";
 import { selectCan } from "../../store/selectors/organisations";
 import {
   selectRequirementEvidence,
@@ -7,6 +8,7 @@ import {
 } from "../../store/selectors/requirements";
 import { styles } from "../../styles/components/standards/RequirementContent.styles";
 import AppText from "../AppText";
+import FindingRow from "../audits/FindingRow";
 import Card from "../Card";
 import List from "../List";
 import SectionHeader from "../SectionHeader";
@@ -39,6 +41,8 @@ function renderItem({ item }) {
       );
     case "task":
       return <TaskRow task={item.record} showsRequirement={false} {...item.position} />;
+    case "finding":
+      return <FindingRow finding={item.record} showsAudit {...item.position} />;
     case "evidence":
       return <EvidenceRow evidence={item.record} {...item.position} />;
     default:
@@ -50,12 +54,13 @@ function renderItem({ item }) {
   }
 }
 
-/** A requirement's summary, its linked tasks, and the evidence of theirs that the user may read. */
+/** A requirement's summary, findings and linked tasks, and the evidence that the user may read. */
 export default function RequirementContent({ requirement }) {
   const tasks = useSessionState((state) => selectRequirementTasks(state, requirement.id));
   const evidence = useSessionState(
     useShallow((state) => selectRequirementEvidence(state, requirement.id)),
   );
+  const findings = useSessionState((state) => selectRequirementFindings(state, requirement.id));
   const canAddTask = useSessionState((state) => selectCan(state, "edit_tasks"));
   const canReadAll = useSessionState((state) => selectCan(state, "read_any_task_detail"));
 
@@ -75,7 +80,11 @@ export default function RequirementContent({ requirement }) {
       ? "No files yet. They appear here as they're added to the tasks."
       : "No files. You see only the evidence on your own tasks.",
   };
-  const sections = tasks.length > 0 ? [taskSection, evidenceSection] : [taskSection];
+  const sections = [
+    findings.length > 0 && { title: "Findings", type: "finding", records: findings },
+    taskSection,
+    tasks.length > 0 && evidenceSection,
+  ].filter(Boolean);
   return (
     <List
       data={sections.flatMap(getSectionItems)}

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { formatLongDate } from "../../lib/format";
-import { FIELD_LABELS, PRIORITY_LABELS } from "../../lib/labels";
+import { FIELD_LABELS, PRIORITY_LABELS, getRecurrenceLabel } from "../../lib/labels";
 import { useSessionState } from "../../store/hooks";
 import { selectRequirementsById } from "../../store/selectors/records";
 import { selectDisplayName } from "../../store/selectors/tasks";
@@ -8,7 +8,8 @@ import { colors } from "../../styles/theme";
 import AppText from "../AppText";
 
 function selectValueText(state, field, value) {
-  if (value.length === 0) return "None";
+  if (field === "recurrence") return getRecurrenceLabel(value);
+  if (value === null || value.length === 0) return "None";
   if (field === "assigneeId") return selectDisplayName(state, value);
   if (field === "dueDate") return formatLongDate(value);
   if (field === "priority") return PRIORITY_LABELS[value];

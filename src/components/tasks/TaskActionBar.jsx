@@ -13,8 +13,8 @@ import { useAsyncAction } from "../hooks/useAsyncAction";
 import IconButton from "../IconButton";
 import { useActionHint } from "./useActionHint";
 
-/** The actions that the user has on `task`. `onComment` and `onReject` open their dialogs. */
-export default function TaskActionBar({ task, onComment, onReject }) {
+/** The actions that the user has on `task`. Each `on…` callback opens its dialog. */
+export default function TaskActionBar({ task, onComment, onReject, onAskRootCause }) {
   const { startTask, submitTask, reviewTask } = useActions();
   const actor = useSessionState(selectActor);
   const hasEvidence = useSessionState((state) => selectEvidenceCount(state, task.id) > 0);
@@ -25,10 +25,11 @@ export default function TaskActionBar({ task, onComment, onReject }) {
   const [start, isStarting] = useAsyncAction(() => startTask(id));
   const [submit, isSubmitting] = useAsyncAction(() => submitTask(id));
   const [accept, isAccepting] = useAsyncAction(
-    () => reviewTask(id, { toStatus: "accepted", submissionEventId }),
+    () => reviewTask(id, { toStatus: "accepted", submissionEventId }).then(onAccepted),
     { successMessage: "Evidence accepted." },
   );
 
+  const continueSubmission = task.findingId ? onAskRootCause : submit;
   const canSubmit = isToDo(task) && canWorkOnTask(actor, task);
   const canReview = status === "submitted" && canReviewTask(actor, task);
   const isEvidenceMissing = canSubmit && wasSubmitBlocked && !hasEvidence;
@@ -65,7 +66,7 @@ export default function TaskActionBar({ task, onComment, onReject }) {
           <Button
             label="Submit for review"
             isBusy={isSubmitting}
-            onPress={() => (hasEvidence ? submit() : setWasSubmitBlocked(true))}
+            onPress={() => (hasEvidence ? continueSubmission() : setWasSubmitBlocked(true))}
             style={styles.button}
           />
         )}
@@ -75,6 +76,7 @@ export default function TaskActionBar({ task, onComment, onReject }) {
             <Button
               label="Accept"
               isBusy={isAccepting}
+              isDisabled={isAcceptDelayed}
               onPress={() => accept()}
               style={styles.button}
             />

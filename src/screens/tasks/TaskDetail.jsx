@@ -1,5 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
+import CorrectedFinding from "../../components/audits/CorrectedFinding";
+import RootCauseDialog from "../../components/audits/RootCauseDialog";
 import Callout from "../../components/Callout";
 import Header from "../../components/Header";
 import List from "../../components/List";
@@ -11,11 +13,14 @@ import EvidenceSection from "../../components/tasks/EvidenceSection";
 import HistoryEvent from "../../components/tasks/HistoryEvent";
 import LinkedRequirements from "../../components/tasks/LinkedRequirements";
 import MissingTaskScreen from "../../components/tasks/MissingTaskScreen";
+import OccurrenceLinks from "../../components/tasks/OccurrenceLinks";
 import RefusedTaskChanges from "../../components/tasks/RefusedTaskChanges";
 import RejectDialog from "../../components/tasks/RejectDialog";
+import ReviewsFinishedBar from "../../components/tasks/ReviewsFinishedBar";
 import TaskActionBar from "../../components/tasks/TaskActionBar";
 import TaskNotices from "../../components/tasks/TaskNotices";
 import TaskSummary from "../../components/tasks/TaskSummary";
+import { useReviewQueue } from "../../components/tasks/useReviewQueue";
 import { hasPermission } from "../../domain/permissions";
 import { canCommentOnTask, canReadTaskDetail } from "../../domain/tasks";
 import { EMPTY_ARRAY } from "../../lib/arrays";
@@ -32,6 +37,7 @@ export default function TaskDetail({ navigation, route }) {
   const task = useSessionState((state) => selectTasksById(state).get(taskId));
   const history = useSessionState((state) => selectTaskHistory(state, taskId));
   const actor = useSessionState(selectActor);
+  const reviewQueue = useReviewQueue(task, route.params);
   // A dialog keeps the task as it was when it opened; see RejectDialog.
   const [dialog, setDialog] = useState(null);
   if (!task) return <MissingTaskScreen taskId={taskId} />;
@@ -53,13 +59,19 @@ export default function TaskDetail({ navigation, route }) {
   ];
 
   const header = (
-    <Header title="Task" menuItems={hasPermission(actor.role, "edit_tasks") ? editingItems : []} />
+    <Header
+      title={reviewQueue.title ?? "Task"}
+      menuItems={hasPermission(actor.role, "edit_tasks") ? editingItems : []}
+    />
   );
   const footer = canCommentOnTask(actor, task) && (
     <TaskActionBar
       task={task}
       onComment={() => openDialog(CommentDialog)}
-      onReject={() => openDialog(RejectDialog)}
+      onReject={() => openDialog(RejectDialog, { onReviewed: reviewQueue.markReviewed })}
+      onAccepted={reviewQueue.markReviewed}
+      isAcceptDelayed={reviewQueue.isAcceptDelayed}
+      onAskRootCause={() => openDialog(RootCauseDialog)}
     />
   );
   const overview = (
@@ -68,6 +80,8 @@ export default function TaskDetail({ navigation, route }) {
       <RefusedTaskChanges taskId={taskId} />
       <TaskNotices task={task} />
       <LinkedRequirements requirementIds={task.requirementIds} />
+      <OccurrenceLinks task={task} />
+      <CorrectedFinding task={task} />
       {canReadDetail ? (
         <>
           <EvidenceSection task={task} />
@@ -85,7 +99,7 @@ export default function TaskDetail({ navigation, route }) {
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={reviewQueue.isFinished ? <ReviewsFinishedBar /> : footer}>
       <List
         data={canReadDetail ? history : EMPTY_ARRAY}
         renderItem={renderEvent}

@@ -1,17 +1,18 @@
 import { useState } from "react";
 import Callout from "../../components/Callout";
-import ChoiceField from "../../components/forms/ChoiceField";
 import DateField from "../../components/forms/DateField";
 import FormScreen from "../../components/forms/FormScreen";
 import PickerField from "../../components/forms/PickerField";
 import TextField from "../../components/forms/TextField";
 import { useSchemaForm } from "../../components/hooks/useSchemaForm";
 import AssigneeField from "../../components/tasks/AssigneeField";
+import PriorityField from "../../components/tasks/PriorityField";
+import RecurrenceField from "../../components/tasks/RecurrenceField";
+import { getCorrectiveTaskValues } from "../../domain/audits";
 import { MAX_LINKED_REQUIREMENT_COUNT } from "../../domain/limits";
-import { PRIORITIES } from "../../domain/tasks";
 import { createTaskSchema, taskSchema } from "../../domain/validation";
-import { PRIORITY_LABELS } from "../../lib/labels";
 import { useActions, useSessionState } from "../../store/hooks";
+import { selectFindingsById } from "../../store/selectors/audits";
 import {
   selectRequirementsById,
   selectTasksById,
@@ -19,12 +20,11 @@ import {
 } from "../../store/selectors/records";
 import { selectRequirementOptions } from "../../store/selectors/taskDetail";
 
-const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_LABELS[value] }));
-
 const FIELD_BY_ERROR_CODE = {
   due_date_in_past: "dueDate",
   invalid_assignee: "assigneeId",
   assignee_locked: "assigneeId",
+  requirement_locked: "requirementIds",
 };
 
 function getInitialValues(task, requirementId) {
@@ -33,20 +33,28 @@ function getInitialValues(task, requirementId) {
     description: task?.description ?? "",
     requirementIds: task?.requirementIds ?? (requirementId ? [requirementId] : []),
     assigneeId: task?.assigneeId ?? "",
+    recurrence: task?.recurrence ?? null,
     dueDate: task?.dueDate ?? "",
     priority: task?.priority ?? "med",
   };
 }
 
-/** Edits the task `taskId`, or creates one, which starts linked to `requirementId` if given. */
+/**
+ * Edits the task `taskId`, or creates one, which starts linked to `requirementId` if given.
+ * With `findingId` the new task is that finding's corrective task.
+ */
 export default function TaskForm({ navigation, route }) {
-  const { taskId, requirementId } = route.params ?? {};
+  const { taskId, findingId, requirementId } = route.params ?? {};
   const { createTask, updateTask } = useActions();
   const task = useSessionState((state) => selectTasksById(state).get(taskId));
+  const finding = useSessionState((state) => selectFindingsById(state).get(findingId));
   const today = useSessionState(selectToday);
   const requirementsById = useSessionState(selectRequirementsById);
   const requirementOptions = useSessionState(selectRequirementOptions);
-  const [initialValues] = useState(() => getInitialValues(task, requirementId));
+  const [initialValues] = useState(() => ({
+    ...getInitialValues(task, requirementId),
+    ...(finding && getCorrectiveTaskValues(finding)),
+  }));
   const form = useSchemaForm(taskId ? taskSchema : createTaskSchema(today), initialValues);
   const { control } = form;
 
@@ -59,17 +67,18 @@ export default function TaskForm({ navigation, route }) {
   const saveTask = (values) =>
     taskId
       ? updateTask(taskId, dropDeletedLinks(values), dropDeletedLinks(initialValues))
-      : createTask(dropDeletedLinks(values));
+      : createTask({ ...dropDeletedLinks(values), findingId });
 
   // The list behind the form may not include a task for someone else, so that task opens instead.
   function leaveForm(createdTaskId) {
-    if (taskId || requirementId) navigation.goBack();
+    if (taskId || requirementId || findingId) navigation.goBack();
     else navigation.replace("TaskDetail", { taskId: createdTaskId });
   }
 
+  const newTaskTitle = findingId ? "Corrective task" : "New task";
   return (
     <FormScreen
-      title={taskId ? "Edit task" : "New task"}
+      title={taskId ? "Edit task" : newTaskTitle}
       form={form}
       submitLabel={taskId ? "Save changes" : "Create task"}
       onSubmit={saveTask}
@@ -109,7 +118,9 @@ export default function TaskForm({ navigation, route }) {
         label="Due date"
         minDate={taskId ? undefined : today}
       />
-      <ChoiceField control={control} name="priority" label="Priority" options={PRIORITY_OPTIONS} />
+      <PriorityField control={control} />
+      {/* The series of an accepted task continues in its next occurrence. */}
+      {task?.status !== "accepted" && <RecurrenceField control={control} />}
     </FormScreen>
   );
 }

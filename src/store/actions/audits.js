@@ -17,20 +17,12 @@ export function createAuditActions({ services, engine, writer }) {
       writer.enqueueUpdate(type, { id }, values, original);
   }
 
-  function findResult(auditId, requirementId) {
-    const { checklistResults } = selectRecords(engine.store.getState());
-    return checklistResults.get(deriveResultId(auditId, requirementId)) ?? UNCHECKED;
-  }
-
   /** `values` has a `result`, a `note` or both. See enqueueUpdate for `original`. */
   function setChecklistResult(auditId, requirementId, values, original) {
-    const baseValues = original ?? findResult(auditId, requirementId);
-    return writer.enqueueUpdate(
-      "setChecklistResult",
-      { auditId, requirementId },
-      values,
-      baseValues,
-    );
+    const id = deriveResultId(auditId, requirementId);
+    const stored = selectRecords(engine.store.getState()).checklistResults.get(id) ?? UNCHECKED;
+    const payload = { id, auditId, requirementId };
+    return writer.enqueueUpdate("setChecklistResult", payload, values, original ?? stored);
   }
 
   return {

@@ -25,7 +25,7 @@ import {
 
 export const selectAuditsById = (state) => selectRecords(state).audits;
 export const selectFindingsById = (state) => selectRecords(state).findings;
-const selectMeetingsById = (state) => selectRecords(state).auditMeetings;
+export const selectMeetingsById = (state) => selectRecords(state).auditMeetings;
 const selectResultsById = (state) => selectRecords(state).checklistResults;
 
 /** A Map from status to audits: the most recent closed one first, and the earliest of the others. */
@@ -88,7 +88,7 @@ export const selectChecklistResult = (state, auditId, requirementId) =>
   selectResultsById(state).get(deriveResultId(auditId, requirementId));
 
 /** Omits the records whose result and note were both cleared. */
-const selectAuditResults = createSelector(
+export const selectAuditResults = createSelector(
   [selectResultsById, (state, audit) => audit.id],
   (resultsById, auditId) =>
     filterRecords(resultsById, (item) => item.auditId === auditId && (item.result || item.note)),

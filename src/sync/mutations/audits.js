@@ -1,12 +1,13 @@
 import {
   canCloseAudit,
   canMarkMeetingDone,
+  getClosingBlockerError,
   getClosingBlockers,
   isClosed,
   MEETING_TYPES,
   startsAudit,
 } from "../../domain/audits";
-import { buildLiveScope, deriveResultId } from "../../domain/checklist";
+import { buildLiveScope } from "../../domain/checklist";
 import { getPermissionError, isActiveWithPermission } from "../../domain/permissions";
 import { filterRecords } from "../../domain/records";
 import { MEETING_TYPE_LABELS } from "../../lib/labels";
@@ -39,12 +40,11 @@ function getFieldError(records, changes, audit) {
 
 function getClosingError(records, { id }, { actor }) {
   if (!canCloseAudit(actor, records.audits.get(id))) return "role_forbidden";
-  const { needsClosingMeeting, missingTaskCount } = getClosingBlockers(
+  const blockers = getClosingBlockers(
     filterRecords(records.auditMeetings, isPartOf(id)),
     filterRecords(records.findings, isPartOf(id)),
   );
-  if (needsClosingMeeting) return "closing_meeting_required";
-  return missingTaskCount > 0 ? "corrective_task_required" : null;
+  return getClosingBlockerError(blockers);
 }
 
 function getMeetingChangeError(records, { id, changes }) {
@@ -199,10 +199,9 @@ export const auditMutations = {
       scopeIds: [auditId],
       usedIds: [requirementId],
     }),
-    apply(draft, { auditId, requirementId, changes }) {
+    apply(draft, { id, auditId, requirementId, changes }) {
       const requirement = draft.records.requirements.get(requirementId);
       if (!requirement || !isEditable(draft, "audits", auditId)) return;
-      const id = deriveResultId(auditId, requirementId);
       draft.insert("checklistResults", { id, auditId, requirementId, ...EMPTY_RESULT });
       draft.update("checklistResults", id, { ...changes, ...copyWording(requirement) });
     },

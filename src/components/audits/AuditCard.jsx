@@ -1,0 +1,74 @@
+import { useNavigation } from "@react-navigation/native";
+import { isFindingOpen, MEETING_TYPES } from "../../domain/audits";
+import { formatCount } from "../../lib/format";
+import { useSessionState } from "../../store/hooks";
+import { selectAuditFindings, selectAuditMeetings } from "../../store/selectors/audits";
+import { selectTasksById, selectToday } from "../../store/selectors/records";
+import { styles } from "../../styles/components/audits/AuditCard.styles";
+import Card from "../Card";
+import Chip from "../Chip";
+import ChipRow from "../ChipRow";
+import IconTile from "../IconTile";
+import RowContent from "../RowContent";
+import { AUDIT_STATUS_APPEARANCE, SEVERITY_APPEARANCE } from "../statusAppearance";
+import WaitingMark from "../WaitingMark";
+import { formatAuditCountdown } from "./auditText";
+import { useAuditFacts } from "./useAuditFacts";
+
+function getProgressChip(audit, meetings, today) {
+  if (audit.status === "in_progress") {
+    const doneCount = meetings.filter(({ done }) => done).length;
+    return { tone: "info", label: `${doneCount} of ${MEETING_TYPES.length} meetings` };
+  }
+  if (audit.status === "closed") return null;
+  return audit.startDate < today
+    ? { tone: "warning", label: "Not started yet" }
+    : { label: formatAuditCountdown(audit, today) };
+}
+
+function getFindingChip(audit, findings, tasksById) {
+  const openFindings = findings.filter((finding) => isFindingOpen(finding, tasksById));
+  const majorCount = openFindings.filter(({ severity }) => severity === "major").length;
+  if (majorCount > 0) {
+    return { ...SEVERITY_APPEARANCE.major, label: formatCount(majorCount, "open major finding") };
+  }
+  if (openFindings.length > 0) {
+    return { tone: "warning", label: formatCount(openFindings.length, "open finding") };
+  }
+  return audit.status === "closed" ? { tone: "success", label: "No open findings" } : null;
+}
+
+/** One `audit` of the Audits tab. */
+export default function AuditCard({ audit }) {
+  const navigation = useNavigation();
+  const today = useSessionState(selectToday);
+  const tasksById = useSessionState(selectTasksById);
+  const meetings = useSessionState((state) => selectAuditMeetings(state, audit.id));
+  const findings = useSessionState((state) => selectAuditFindings(state, audit.id));
+  const facts = useAuditFacts(audit);
+  const chips = [
+    getProgressChip(audit, meetings, today),
+    getFindingChip(audit, findings, tasksById),
+  ].filter(Boolean);
+
+  return (
+    <Card
+      onPress={() => navigation.navigate("AuditDetail", { auditId: audit.id })}
+      style={styles.card}
+    >
+      <RowContent
+        leading={<IconTile {...AUDIT_STATUS_APPEARANCE[audit.status]} />}
+        title={audit.title}
+        subtitle={facts}
+        hasChevron
+      >
+        <ChipRow style={styles.chips}>
+          {chips.map((chip) => (
+            <Chip key={chip.label} {...chip} />
+          ))}
+          <WaitingMark recordId={audit.id} />
+        </ChipRow>
+      </RowContent>
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import { isClosed } from "../../domain/audits";
+import { useSessionState } from "../../store/hooks";
+import { selectAuditFindings } from "../../store/selectors/audits";
+import { selectCan } from "../../store/selectors/organisations";
+import { styles } from "../../styles/components/audits/AuditContent.styles";
+import AppText from "../AppText";
+import Card from "../Card";
+import List from "../List";
+import SectionHeader from "../SectionHeader";
+import RefusedChanges from "../sync/RefusedChanges";
+import AuditStatusChip from "./AuditStatusChip";
+import ChecklistCard from "./ChecklistCard";
+import ClosedAuditNotice from "./ClosedAuditNotice";
+import FindingRow from "./FindingRow";
+import MeetingList from "./MeetingList";
+import { useCanRecord } from "./useCanRecord";
+
+/** The meetings, checklist progress and findings of `audit`, as one list. */
+export default function AuditContent({ audit }) {
+  const auditId = audit.id;
+  const navigation = useNavigation();
+  const findings = useSessionState((state) => selectAuditFindings(state, auditId));
+  const canReadDetail = useSessionState((state) => selectCan(state, "read_audit_detail"));
+  const canRecord = useCanRecord(auditId);
+  const addAction = {
+    label: "Add finding",
+    onPress: () => navigation.navigate("FindingForm", { auditId }),
+  };
+
+  const overview = (
+    <>
+      <View style={styles.cards}>
+        <RefusedChanges recordId={auditId} />
+        {isClosed(audit) && <ClosedAuditNotice audit={audit} />}
+        <View style={styles.meetingsHeading}>
+          <AppText role="heading" variant="section">
+            {canReadDetail ? "Meetings" : "Your meetings"}
+          </AppText>
+          <AuditStatusChip status={audit.status} />
+        </View>
+        <MeetingList auditId={auditId} />
+        {canReadDetail && <ChecklistCard audit={audit} />}
+      </View>
+      <SectionHeader title="Findings" action={canRecord && addAction} style={styles.heading} />
+    </>
+  );
+  const emptyCard = (
+    <Card>
+      <AppText variant="secondary">
+        {canRecord ? "No findings yet. Add one, or raise it from a gap." : "No findings recorded."}
+      </AppText>
+    </Card>
+  );
+  return (
+    <List
+      data={findings}
+      renderItem={({ item, index }) => (
+        <FindingRow finding={item} isFirst={index === 0} isLast={index === findings.length - 1} />
+      )}
+      ListHeaderComponent={overview}
+      ListEmptyComponent={emptyCard}
+    />
+  );
+}

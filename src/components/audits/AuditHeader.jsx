@@ -1,0 +1,58 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { isClosed } from "../../domain/audits";
+import { formatCount } from "../../lib/format";
+import { useActions, useSessionState } from "../../store/hooks";
+import { selectAuditFindings } from "../../store/selectors/audits";
+import { selectCan } from "../../store/selectors/organisations";
+import ConfirmDialog from "../ConfirmDialog";
+import Header from "../Header";
+import HeaderSummary from "../HeaderSummary";
+import { useAuditFacts } from "./useAuditFacts";
+
+function formatDeletionMessage(audit, findings) {
+  const parts = `its meetings, checklist and ${formatCount(findings.length, "finding")}`;
+  const taskNote = findings.some(({ correctiveTaskId }) => correctiveTaskId)
+    ? " Its corrective tasks are kept."
+    : "";
+  return `“${audit.title}” will be deleted for everyone, with ${parts}.${taskNote} This can't be undone.`;
+}
+
+/** The name and facts of `audit` and, for those who may edit it, its menu. */
+export default function AuditHeader({ audit }) {
+  const navigation = useNavigation();
+  const { deleteAudit } = useActions();
+  const canEdit = useSessionState((state) => selectCan(state, "edit_audits")) && !isClosed(audit);
+  const findings = useSessionState((state) => selectAuditFindings(state, audit.id));
+  const facts = useAuditFacts(audit);
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  const menuItems = [
+    {
+      label: "Edit audit",
+      icon: "pencil-outline",
+      onPress: () => navigation.navigate("AuditForm", { auditId: audit.id }),
+    },
+    {
+      label: "Delete audit",
+      icon: "trash-can-outline",
+      isDestructive: true,
+      onPress: () => setIsDeleting(true),
+    },
+  ];
+  return (
+    <Header title="Audit" menuItems={canEdit ? menuItems : []}>
+      <HeaderSummary title={audit.title} subtitle={facts} />
+      {isDeleting && (
+        <ConfirmDialog
+          title="Delete this audit?"
+          message={formatDeletionMessage(audit, findings)}
+          confirmLabel="Delete"
+          isDestructive
+          onConfirm={() => deleteAudit(audit.id).then(navigation.goBack)}
+          onDismiss={() => setIsDeleting(false)}
+        />
+      )}
+    </Header>
+  );
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from "@react-navigation/native";
+import { Pressable, View } from "react-native";
+import { isOverdue } from "../../domain/tasks";
+import { formatDueDate } from "../../lib/format";
+import { useSessionState } from "../../store/hooks";
+import { selectAuditsById } from "../../store/selectors/audits";
+import { selectTasksById, selectToday } from "../../store/selectors/records";
+import { styles } from "../../styles/components/audits/FindingRow.styles";
+import { mixins } from "../../styles/theme";
+import AppText from "../AppText";
+import Button from "../Button";
+import CardRow from "../CardRow";
+import ChipRow from "../ChipRow";
+import TaskFact from "../tasks/TaskFact";
+import WaitingMark from "../WaitingMark";
+import SeverityChip from "./SeverityChip";
+import { useCanRecord } from "./useCanRecord";
+
+/** Returns the TaskFact props that say whether a finding with this corrective `task` is open. */
+function getStateFact(task, today) {
+  if (!task) return { text: "Open" };
+  if (task.status === "accepted") return { text: "Resolved", tone: "success", icon: "check" };
+  if (task.status === "submitted") return { text: "Open · task in review" };
+  if (task.status === "rejected") return { text: "Open · task rejected", tone: "danger" };
+  const dueText = formatDueDate(task.dueDate, today).replace("Due", "due");
+  return { text: `Open · ${dueText}`, tone: isOverdue(task, today) ? "danger" : undefined };
+}
+
+/**
+ * A `finding` as a CardRow that opens it; `isFirst` and `isLast` are its position in the card.
+ * `showsAudit` names its audit instead of its requirement.
+ */
+export default function FindingRow({ finding, isFirst, isLast, showsAudit = false }) {
+  const { id: findingId, auditId, number, severity, requirementCode, description } = finding;
+  const navigation = useNavigation();
+  const today = useSessionState(selectToday);
+  const task = useSessionState((state) => selectTasksById(state).get(finding.correctiveTaskId));
+  const auditTitle = useSessionState((state) => selectAuditsById(state).get(auditId)?.title);
+  const offersTask = useCanRecord(auditId) && !task && severity !== "observation";
+  const name = [number && `#${number}`, showsAudit ? auditTitle : requirementCode].filter(Boolean);
+
+  return (
+    <CardRow isFirst={isFirst} isLast={isLast} style={styles.row}>
+      <Pressable
+        role="button"
+        onPress={() => navigation.push("FindingDetail", { findingId })}
+        style={({ pressed }) => [styles.summary, pressed && mixins.pressed]}
+      >
+        <ChipRow>
+          <SeverityChip severity={severity} />
+          <View style={styles.name}>
+            <AppText variant="label">{name.join(" · ")}</AppText>
+          </View>
+          <WaitingMark recordId={findingId} />
+          <TaskFact {...getStateFact(task, today)} />
+        </ChipRow>
+        <AppText numberOfLines={4}>{description}</AppText>
+      </Pressable>
+      {offersTask && (
+        <Button
+          variant="secondary"
+          label="Create corrective task"
+          onPress={() => navigation.push("TaskForm", { findingId })}
+        />
+      )}
+    </CardRow>
+  );
+}

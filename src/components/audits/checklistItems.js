@@ -1,0 +1,48 @@
+import { formatChecklistCounts } from "./auditText";
+
+// A longer list opens as a table of contents, unless one chapter holds all of it.
+const MAX_EXPANDED_ITEM_COUNT = 50;
+
+const FORMER_CHAPTER = { id: "former", code: "", title: "No longer in scope" };
+
+/**
+ * Returns a predicate on checklist items for `filter` ("all", "unchecked" or "gaps"). It judges by
+ * `results` as they are now, so a row that the user then marks stays on screen.
+ */
+export function createItemFilter(filter, results) {
+  const outcomeById = new Map(results.map(({ requirementId, result }) => [requirementId, result]));
+  if (filter === "unchecked") return ({ requirementId }) => !outcomeById.get(requirementId);
+  if (filter === "gaps") return ({ requirementId }) => outcomeById.get(requirementId) === "gap";
+  return () => true;
+}
+
+/**
+ * Flattens the items of `checklist` that pass `isMatch` into List items of type "standard",
+ * "chapter" and "requirement". `isExpandedById` holds the chapters that the user toggled.
+ */
+export function getChecklistItems({ sections, formerItems }, isMatch, isExpandedById) {
+  const groups = [
+    ...sections.map((section) => ({ ...section, subtitle: formatChecklistCounts(section) })),
+    { chapter: { ...FORMER_CHAPTER, items: formerItems }, subtitle: "Not counted" },
+  ]
+    .map((group) => ({ ...group, matches: group.chapter.items.filter(isMatch) }))
+    .filter(({ matches }) => matches.length > 0);
+  const matchCount = groups.reduce((sum, { matches }) => sum + matches.length, 0);
+  const isExpandedByDefault = matchCount <= MAX_EXPANDED_ITEM_COUNT || groups.length === 1;
+
+  return groups.flatMap(({ standard, chapter, subtitle, matches }, groupIndex) => {
+    const isExpanded = isExpandedById[chapter.id] ?? isExpandedByDefault;
+    const startsStandard = standard && standard !== groups[groupIndex - 1]?.standard;
+    const rows = (isExpanded ? matches : []).map((item, index) => ({
+      id: item.requirementId,
+      type: "requirement",
+      item,
+      isInScope: standard !== undefined,
+      isLast: index === matches.length - 1,
+    }));
+    return [
+      ...(startsStandard ? [{ id: standard.id, type: "standard", title: standard.title }] : []),
+      { id: chapter.id, type: "chapter", chapter, subtitle, isExpanded },
+    ].concat(rows);
+  });
+}

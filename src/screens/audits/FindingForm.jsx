@@ -1,0 +1,63 @@
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import FindingRequirementField from "../../components/audits/FindingRequirementField";
+import ChoiceField from "../../components/forms/ChoiceField";
+import FormScreen from "../../components/forms/FormScreen";
+import TextField from "../../components/forms/TextField";
+import { useSchemaForm } from "../../components/hooks/useSchemaForm";
+import { SEVERITIES } from "../../domain/audits";
+import { findingSchema } from "../../domain/auditValidation";
+import { SEVERITY_LABELS } from "../../lib/labels";
+import { useActions, useSessionState } from "../../store/hooks";
+import { selectFindingsById } from "../../store/selectors/audits";
+
+const SEVERITY_OPTIONS = SEVERITIES.map((value) => ({ value, label: SEVERITY_LABELS[value] }));
+
+const SEVERITY_HINTS = {
+  observation: "The requirement is met, but this could be better.",
+  minor: "An isolated lapse. A corrective task is optional.",
+  major: "Needs a corrective task. The requirement is non-compliant until that task is accepted.",
+};
+
+/**
+ * Edits the finding `findingId`, or adds one to the audit `auditId`. A new finding starts with the
+ * `requirementId` and `description` given.
+ */
+export default function FindingForm({ route }) {
+  const { auditId, findingId, requirementId = "", description = "" } = route.params;
+  const { createFinding, updateFinding } = useActions();
+  const finding = useSessionState((state) => selectFindingsById(state).get(findingId));
+  const [initialValues] = useState(finding ?? { requirementId, severity: "", description });
+  const form = useSchemaForm(findingSchema, initialValues);
+  const { control } = form;
+  const severity = useWatch({ control, name: "severity" });
+
+  const saveFinding = (values) =>
+    findingId ? updateFinding(findingId, values, initialValues) : createFinding(auditId, values);
+
+  return (
+    <FormScreen
+      title={findingId ? "Edit finding" : "New finding"}
+      form={form}
+      submitLabel={findingId ? "Save changes" : "Add finding"}
+      onSubmit={saveFinding}
+      fieldByErrorCode={{ requirement_locked: "requirementId" }}
+    >
+      <FindingRequirementField control={control} auditId={auditId} finding={finding} />
+      <ChoiceField
+        control={control}
+        name="severity"
+        label="Severity"
+        hint={SEVERITY_HINTS[severity]}
+        options={SEVERITY_OPTIONS}
+      />
+      <TextField
+        control={control}
+        name="description"
+        label="Description"
+        placeholder="What did you see, and where?"
+        multiline
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,100 @@
+import { useState } from "react";
+import AppText from "../../components/AppText";
+import ChoiceField from "../../components/forms/ChoiceField";
+import DateTimeField from "../../components/forms/DateTimeField";
+import FormScreen from "../../components/forms/FormScreen";
+import PickerField from "../../components/forms/PickerField";
+import TextField from "../../components/forms/TextField";
+import { useSchemaForm } from "../../components/hooks/useSchemaForm";
+import { createMemberOption } from "../../components/members/memberOption";
+import { canMarkMeetingDone, startsAudit } from "../../domain/audits";
+import { meetingSchema } from "../../domain/auditValidation";
+import { MESSAGE_BY_ERROR_CODE } from "../../lib/errorMessages";
+import { MEETING_TYPE_LABELS } from "../../lib/labels";
+import { useActions, useSessionState } from "../../store/hooks";
+import { selectAuditsById, selectMeetingsById } from "../../store/selectors/audits";
+import { selectActiveMembers } from "../../store/selectors/organisations";
+import { selectMembersById } from "../../store/selectors/records";
+import { colors } from "../../styles/theme";
+
+const STATUS_OPTIONS = [
+  { value: false, label: "Pending" },
+  { value: true, label: "Done" },
+];
+
+const AGENDA_PLACEHOLDERS = {
+  pre_audit: "Scope, schedule and the documents to prepare",
+  internal: "Who prepares what, and the known gaps",
+  opening: "Introductions, scope and how the audit runs",
+  closing: "The findings, and who corrects them by when",
+};
+
+function getStatusHint(audit, meeting) {
+  if (!canMarkMeetingDone(audit, meeting)) return MESSAGE_BY_ERROR_CODE.audit_not_started;
+  const isStarting = startsAudit(audit, { ...meeting, done: true });
+  return isStarting ? "Marking this done starts the audit." : undefined;
+}
+
+export default function MeetingForm({ route }) {
+  const { meetingId } = route.params;
+  const { updateMeeting } = useActions();
+  // Kept as it was on opening, so that typed text outlives the audit's deletion.
+  const [meeting] = useState(useSessionState((state) => selectMeetingsById(state).get(meetingId)));
+  const audit = useSessionState((state) => selectAuditsById(state).get(meeting.auditId));
+  const activeMembers = useSessionState(selectActiveMembers);
+  const membersById = useSessionState(selectMembersById);
+  const form = useSchemaForm(meetingSchema, meeting);
+  const { control } = form;
+  const formerAttendees = meeting.attendeeIds
+    .map((id) => membersById.get(id))
+    .filter((member) => member?.status === "removed");
+
+  return (
+    <FormScreen
+      title={`${MEETING_TYPE_LABELS[meeting.type]} meeting`}
+      headerContent={
+        audit && (
+          <AppText variant="secondary" color={colors.onNavySecondary} numberOfLines={1}>
+            {audit.title}
+          </AppText>
+        )
+      }
+      form={form}
+      submitLabel="Save meeting"
+      onSubmit={(values) => updateMeeting(meetingId, values, meeting)}
+      fieldByErrorCode={{ audit_not_started: "done" }}
+    >
+      <ChoiceField
+        control={control}
+        name="done"
+        label="Status"
+        hint={audit && getStatusHint(audit, meeting)}
+        options={STATUS_OPTIONS}
+      />
+      <DateTimeField control={control} name="scheduledAt" isOptional />
+      <PickerField
+        control={control}
+        name="attendeeIds"
+        label="Attendees"
+        hint="Attendees can read the agenda and the minutes."
+        options={[...activeMembers, ...formerAttendees].map(createMemberOption)}
+        isMultiple
+        searchPlaceholder="Find a person"
+      />
+      <TextField
+        control={control}
+        name="agenda"
+        label="Agenda"
+        placeholder={AGENDA_PLACEHOLDERS[meeting.type]}
+        multiline
+      />
+      <TextField
+        control={control}
+        name="minutes"
+        label="Minutes"
+        placeholder="What was said and agreed"
+        multiline
+      />
+    </FormScreen>
+  );
+}
