@@ -3,7 +3,7 @@ import { addDays, format, subDays } from "date-fns";
 import { createTask, submitTask, transitionTask } from "../../dev/stack/apiSetup";
 import { selectRecords } from "../../src/store/selectors/records";
 import { selectUnsentChanges } from "../../src/store/selectors/sync";
-import { setUpTeam } from "./support/team";
+import { reconnectDevices, setUpTeam } from "./support/team";
 
 const team = setUpTeam();
 
@@ -12,19 +12,6 @@ const getServerTask = (id) => team.owner.request("GET", `/tasks/${id}`);
 const getRecords = (device) => selectRecords(device.getState());
 const listErrorCodes = (device) =>
   selectUnsentChanges(device.getState()).map(({ errorCode }) => errorCode);
-
-async function openOfflineDevice(account) {
-  const device = await team.openDevice(account);
-  device.setConnected(false);
-  return device;
-}
-
-async function reconnect(...devices) {
-  for (const device of devices) {
-    device.setConnected(true);
-    await device.synchronise();
-  }
-}
 
 /** Runs `callback` while `Date.now` is `offsetMs` ahead. The server's clock is unaffected. */
 async function runWithClockOffset(offsetMs, callback) {
@@ -35,12 +22,12 @@ async function runWithClockOffset(offsetMs, callback) {
 
 test("offline edits to different fields are both kept", async () => {
   const { id } = await createMemberTask();
-  const first = await openOfflineDevice(team.owner);
-  const second = await openOfflineDevice(team.consultant);
+  const first = await team.openOfflineDevice(team.owner);
+  const second = await team.openOfflineDevice(team.consultant);
   await first.actions.updateTask(id, { title: "First title" });
   await second.actions.updateTask(id, { priority: "high" });
 
-  await reconnect(first, second);
+  await reconnectDevices(first, second);
 
   expect(getRecords(second).tasks.get(id)).toMatchObject({
     title: "First title",
@@ -50,12 +37,12 @@ test("offline edits to different fields are both kept", async () => {
 
 test("of two edits to one field the later wins, and history shows the other", async () => {
   const { id } = await createMemberTask();
-  const first = await openOfflineDevice(team.owner);
-  const second = await openOfflineDevice(team.consultant);
+  const first = await team.openOfflineDevice(team.owner);
+  const second = await team.openOfflineDevice(team.consultant);
   await first.actions.updateTask(id, { title: "First title" });
   await second.actions.updateTask(id, { title: "Second title" });
 
-  await reconnect(first, second, first);
+  await reconnectDevices(first, second, first);
 
   const { tasks, taskEvents } = getRecords(first);
   expect(tasks.get(id).title).toBe("Second title");
@@ -68,11 +55,11 @@ test("of two edits to one field the later wins, and history shows the other", as
 
 test("an offline edit of a deleted task leaves it deleted and tells the user", async () => {
   const { id } = await createMemberTask();
-  const device = await openOfflineDevice(team.consultant);
+  const device = await team.openOfflineDevice(team.consultant);
   await device.actions.updateTask(id, { title: "Too late" });
   await team.owner.request("DELETE", `/tasks/${id}`);
 
-  await reconnect(device);
+  await reconnectDevices(device);
 
   expect(getRecords(device).tasks.has(id)).toBe(false);
   expect(device.getState().notices).toMatchObject([{ message: expect.stringMatching(/deleted/) }]);
@@ -80,12 +67,12 @@ test("an offline edit of a deleted task leaves it deleted and tells the user", a
 
 test("of two different reviews one applies, and the other reviewer is told", async () => {
   const { id, submissionEventId } = await submitTask(team.member, await createMemberTask());
-  const first = await openOfflineDevice(team.consultant);
-  const second = await openOfflineDevice(team.auditor);
+  const first = await team.openOfflineDevice(team.consultant);
+  const second = await team.openOfflineDevice(team.auditor);
   await first.actions.reviewTask(id, { toStatus: "accepted", submissionEventId });
   await second.actions.reviewTask(id, { toStatus: "rejected", comment: "No", submissionEventId });
 
-  await reconnect(first, second);
+  await reconnectDevices(first, second);
 
   expect(getRecords(second).tasks.get(id).status).toBe("accepted");
   expect(listErrorCodes(second)).toEqual(["invalid_transition"]);
@@ -94,12 +81,12 @@ test("of two different reviews one applies, and the other reviewer is told", asy
 test("an offline acceptance is refused after a rejection and a new submission", async () => {
   const task = await submitTask(team.member, await createMemberTask());
   const { id, submissionEventId } = task;
-  const device = await openOfflineDevice(team.consultant);
+  const device = await team.openOfflineDevice(team.consultant);
   await device.actions.reviewTask(id, { toStatus: "accepted", submissionEventId });
   await transitionTask(team.auditor, task, "rejected", "Expired");
   await transitionTask(team.member, task, "submitted");
 
-  await reconnect(device);
+  await reconnectDevices(device);
 
   expect((await getServerTask(id)).status).toBe("submitted");
   expect(listErrorCodes(device)).toEqual(["submission_changed"]);
@@ -107,14 +94,14 @@ test("an offline acceptance is refused after a rejection and a new submission", 
 
 test("an upload whose response is lost is stored once, and the queue goes on", async () => {
   const { id } = await createMemberTask();
-  const device = await openOfflineDevice(team.member);
+  const device = await team.openOfflineDevice(team.member);
   await device.actions.addEvidence(id, await device.createPickedFile("Certificate"));
   await device.actions.submitTask(id);
   device.interceptRequest = async (send) => {
     await send();
     throw new Error("The response was dropped");
   };
-  await reconnect(device);
+  await reconnectDevices(device);
   device.interceptRequest = (send) => send();
 
   await device.synchronise();
@@ -126,7 +113,7 @@ test("an upload whose response is lost is stored once, and the queue goes on", a
 });
 
 test("a task due today, created offline and sent tomorrow, is created", async () => {
-  const device = await openOfflineDevice(team.owner);
+  const device = await team.openOfflineDevice(team.owner);
   const yesterday = subDays(new Date(), 1);
   const id = await runWithClockOffset(yesterday - Date.now(), async () => {
     await device.restart();
@@ -135,7 +122,7 @@ test("a task due today, created offline and sent tomorrow, is created", async ()
     return device.actions.createTask({ title: "Fire drill", assigneeId: team.member.id, dueDate });
   });
 
-  await reconnect(device);
+  await reconnectDevices(device);
 
   expect((await getServerTask(id)).dueDate).toBe(format(yesterday, "yyyy-MM-dd"));
 });
@@ -159,13 +146,13 @@ test.each([365, -365])(
 
 test("history keeps the server's order when a device's clock is a year behind", async () => {
   const { id } = await createMemberTask();
-  const device = await openOfflineDevice(team.member);
+  const device = await team.openOfflineDevice(team.member);
   await runWithClockOffset(subDays(new Date(), 365) - Date.now(), () =>
     device.actions.addComment(id, "Arrives second"),
   );
   await team.owner.request("POST", `/tasks/${id}/comments`, { comment: "Arrives first" });
 
-  await reconnect(device);
+  await reconnectDevices(device);
 
   const events = [...getRecords(device).taskEvents.values()];
   events.sort((first, second) => first.sequence - second.sequence);

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { waitUntilIdle } from "./startApp";
 
@@ -18,6 +19,11 @@ export function pressControl(role, name) {
 
 export function pressButton(name) {
   return pressControl("button", name);
+}
+
+export function openTab(name) {
+  // React Navigation gives a tab the role "button" on iOS.
+  return pressControl(Platform.select({ ios: "button", default: "tab" }), name);
 }
 
 export function enterText(label, text) {

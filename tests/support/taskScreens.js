@@ -1,17 +1,13 @@
 import { screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
 
-import { enterText, pressButton, pressControl } from "./interactions";
+import { enterText, openTab, pressButton, pressControl } from "./interactions";
 import { applyChange, renderApp } from "./renderApp";
 import { seedTask, seedTeam } from "./seed";
 
 export const TASK_TITLE = "Calibrate the pipettes";
 
-// React Navigation gives a tab the role "button" on iOS.
-const TAB_ROLE = Platform.select({ ios: "button", default: "tab" });
-
 export function openTasksTab() {
-  return pressControl(TAB_ROLE, /^(My tasks|Tasks)(, \d+ waiting for you)?$/);
+  return openTab(/^(My tasks|Tasks)(, \d+ waiting for you)?$/);
 }
 
 /** Opens `task` from the Tasks tab. A Member sees only their own tasks there. */

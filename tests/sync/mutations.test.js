@@ -57,12 +57,11 @@ test.each(TYPES)("applying %s a second time changes nothing", (type) => {
   expect(applyMutations(appliedOnce, [mutation])).toEqual(appliedOnce);
 });
 
-test.each(TYPES.filter((type) => !["createStandard", "createTask"].includes(type)))(
-  "%s does nothing when its target is gone",
-  (type) => {
-    expect(applyMutations(EMPTY_RECORDS, [findMutation(type).mutation])).toEqual(EMPTY_RECORDS);
-  },
-);
+test.each(
+  TYPES.filter((type) => !["createStandard", "createTrainingSession", "createTask"].includes(type)),
+)("%s does nothing when its target is gone", (type) => {
+  expect(applyMutations(EMPTY_RECORDS, [findMutation(type).mutation])).toEqual(EMPTY_RECORDS);
+});
 
 test.each(TYPES)("%s is described in words", (type) => {
   const { title, details } = describeMutation(findMutation(type).mutation);

@@ -1,14 +1,17 @@
-import { getFeedbackError } from "../../domain/training";
+import { getFeedbackError, hasStarted } from "../../domain/training";
 import { MESSAGE_BY_ERROR_CODE } from "../../lib/errorMessages";
 import { useSessionState } from "../../store/hooks";
 import { selectOwnParticipation } from "../../store/selectors/training";
 import BottomBar from "../BottomBar";
 import Button from "../Button";
+import { useNowMs } from "../hooks/useNowMs";
 
-/** Give feedback, for a user on the attendance list of the session `sessionId` who has not yet. */
-export default function FeedbackBar({ sessionId, onPress }) {
-  const participation = useSessionState((state) => selectOwnParticipation(state, sessionId));
-  if (participation.present === undefined || participation.hasFeedback) return null;
+/** Give feedback on `session`. Once that starts, a listed user who is not present sees it blocked. */
+export default function FeedbackBar({ session, onPress }) {
+  const participation = useSessionState((state) => selectOwnParticipation(state, session.id));
+  const isStarted = hasStarted(session, useNowMs());
+  const { present, hasFeedback } = participation;
+  if (hasFeedback || present === undefined || (!present && !isStarted)) return null;
   const errorCode = getFeedbackError(participation);
   return (
     <BottomBar hint={MESSAGE_BY_ERROR_CODE[errorCode]}>

@@ -20,7 +20,7 @@ export default function FeedbackRow({ entry }) {
       {comment ? <AppText>{comment}</AppText> : null}
       {!isCounted && (
         <ChipRow>
-          <Chip label="Not counted: not marked present" />
+          <Chip label="Not counted: no longer marked present" />
         </ChipRow>
       )}
     </>

@@ -22,7 +22,7 @@ export default function TrainingDetail({ route }) {
       {session ? (
         <Screen
           header={<SessionHeader session={session} canEdit={canEdit} onOpenDialog={openDialog} />}
-          footer={<FeedbackBar sessionId={sessionId} onPress={() => openDialog(FeedbackDialog)} />}
+          footer={<FeedbackBar session={session} onPress={() => openDialog(FeedbackDialog)} />}
         >
           <SessionContent session={session} canEdit={canEdit} onOpenDialog={openDialog} />
         </Screen>

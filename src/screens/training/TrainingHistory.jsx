@@ -45,7 +45,7 @@ export default function TrainingHistory({ route }) {
             <EmptyState
               icon="certificate-outline"
               title="No training on record"
-              message="A session appears here with an invite to it, or an attendance mark."
+              message="Sessions appear here once this person is invited to them or attends."
             />
           }
         />

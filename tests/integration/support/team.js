@@ -18,6 +18,11 @@ export function setUpTeam() {
       await device.synchronise();
       return device;
     },
+    async openOfflineDevice(account) {
+      const device = await team.openDevice(account);
+      device.setConnected(false);
+      return device;
+    },
   };
 
   beforeAll(async () => {
@@ -40,4 +45,11 @@ export function setUpTeam() {
   afterAll(() => team.stack?.stop());
 
   return team;
+}
+
+export async function reconnectDevices(...devices) {
+  for (const device of devices) {
+    device.setConnected(true);
+    await device.synchronise();
+  }
 }

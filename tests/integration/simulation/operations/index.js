@@ -2,6 +2,7 @@ import { deviceOperations } from "./device";
 import { membershipOperations } from "./membership";
 import { standardOperations } from "./standards";
 import { taskOperations } from "./tasks";
+import { trainingOperations } from "./training";
 
 /**
  * One thing that a user, the network or the system does. To cover another area, add a file of
@@ -22,4 +23,5 @@ export const OPERATIONS = [
   ...membershipOperations,
   ...standardOperations,
   ...taskOperations,
+  ...trainingOperations,
 ];
