@@ -4,6 +4,7 @@ import { randomUUID } from "expo-crypto";
 import { appState } from "../../src/platform/appState";
 import { getTimeZone } from "../../src/platform/timeZone";
 import { createFileStore, readBlob } from "./fileStore";
+import { createNotifications } from "./notifications";
 import { pickers } from "./pickers";
 import { createStorage } from "./storage";
 import { timePicker } from "./timePicker";
@@ -39,6 +40,7 @@ export function createBrowserServices({ apiBaseUrl }) {
     getTimeZone,
     connectivity,
     appState,
+    notifications: createNotifications(),
     pickers,
     timePicker,
     queuedFiles: createFileStore("queued-files"),

@@ -1,13 +1,17 @@
+import { isLastOwner } from "../../src/domain/permissions";
 import {
   emailSchema,
+  newPasswordSchema,
   passwordResetSchema,
   profileSchema,
   signUpSchema,
 } from "../../src/domain/validation";
 import { createId } from "../stack/createId";
+import { findMember } from "./access";
 import { ApiError, parseBody } from "./errors";
+import { updateMember } from "./memberRoutes";
 
-const toPublicUser = ({ password: _password, ...user }) => user;
+const toPublicUser = ({ password, ...user }) => ({ ...user, hasPassword: Boolean(password) });
 const parseEmail = (body) => parseBody(emailSchema, body).email;
 
 function findUserByEmail(database, email) {
@@ -86,6 +90,49 @@ function updateUser({ database, user, body }) {
   return toPublicUser(user);
 }
 
+function endSessions(database, user, keptToken) {
+  for (const [token, userId] of database.userIdByToken) {
+    if (userId === user.id && token !== keptToken) database.userIdByToken.delete(token);
+  }
+  database.notify(null);
+}
+
+function changePassword({ database, user, token, body }) {
+  const { newPassword } = parseBody(newPasswordSchema, body);
+  if (user.password && user.password !== body.currentPassword) throw new ApiError("wrong_password");
+  user.password = newPassword;
+  endSessions(database, user, token);
+  return toPublicUser(user);
+}
+
+function deleteUser({ database, user }) {
+  const organisationNames = database.listOrgIds().flatMap((orgId) => {
+    const { members, organisations } = database.getRecords(orgId);
+    return isLastOwner([...members.values()], user.id) ? organisations.get(orgId).name : [];
+  });
+  if (organisationNames.length > 0) throw new ApiError("last_owner", { organisationNames });
+
+  endSessions(database, user);
+  database.usersById.delete(user.id);
+  database.codeByEmail.delete(user.email);
+  for (const orgId of database.listOrgIds()) {
+    if (findMember(database, orgId, user.id)) {
+      const records = database.getRecords(orgId);
+      updateMember(
+        { database, orgId, records, params: { userId: user.id } },
+        { status: "removed" },
+      );
+    }
+    database.commit(orgId, (draft) => {
+      draft.update("members", user.id, { email: null });
+      draft.removeWhere(
+        "invites",
+        (item) => user.emailVerified && item.invitedEmail === user.email,
+      );
+    });
+  }
+}
+
 export const ACCOUNT_ROUTES = {
   "POST /auth/signup": { access: "public", status: 201, handle: signUp },
   "POST /auth/login": { access: "public", handle: logIn },
@@ -95,7 +142,9 @@ export const ACCOUNT_ROUTES = {
   },
   "POST /auth/verify": { access: "public", handle: verifyCode },
   "POST /auth/password-reset": { access: "public", handle: resetPassword },
+  "POST /auth/password-change": { access: "user", handle: changePassword },
   "POST /auth/logout": { access: "user", handle: logOut },
   "GET /me": { access: "user", handle: ({ user }) => toPublicUser(user) },
   "PATCH /me": { access: "user", handle: updateUser },
+  "DELETE /me": { access: "user", handle: deleteUser },
 };

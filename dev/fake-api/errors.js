@@ -7,6 +7,7 @@ const CODES_BY_STATUS = {
   422: [
     "validation_failed",
     "invalid_code",
+    "wrong_password",
     "comment_required",
     "reason_required",
     "root_cause_required",

@@ -12,7 +12,7 @@ const INVITE_LIFETIME_MS = 14 * millisecondsInDay;
 
 const isActiveOwner = ({ role, status }) => role === "owner" && status === "active";
 
-function updateMember({ database, orgId, records, params }, changes) {
+export function updateMember({ database, orgId, records, params }, changes) {
   const member = findMember(database, orgId, params.userId);
   if (!member) throw new ApiError("not_found");
   const updatedMember = { ...member, ...changes };

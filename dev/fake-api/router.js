@@ -1,5 +1,6 @@
 import { findUser, getMembership } from "./access";
 import { ACCOUNT_ROUTES } from "./accountRoutes";
+import { ASSIGNMENT_ROUTES } from "./assignmentRoutes";
 import { COPY_ROUTES } from "./copyRoutes";
 import { ApiError } from "./errors";
 import { MEMBER_ROUTES } from "./memberRoutes";
@@ -13,6 +14,7 @@ import { SYNC_ROUTES } from "./syncRoutes";
  */
 const ROUTES = Object.entries({
   ...ACCOUNT_ROUTES,
+  ...ASSIGNMENT_ROUTES,
   ...ORGANISATION_ROUTES,
   ...MEMBER_ROUTES,
   ...MUTATION_ROUTES,

@@ -47,6 +47,10 @@ export const signInSchema = z.object({
   password: z.string().min(1, "Enter your password."),
 });
 export const passwordResetSchema = z.object({ code, password: newPassword });
+export const newPasswordSchema = z.object({ newPassword });
+export const passwordChangeSchema = newPasswordSchema.extend({
+  currentPassword: z.string().min(1, "Enter your current password."),
+});
 
 export const organisationSchema = z.object({
   name: createOptionalText(limits.MAX_NAME_LENGTH).min(2, "Enter a name of at least 2 characters."),

@@ -3,13 +3,17 @@
  * app raises, such as network_error. errorMessages.js has them all.
  */
 export class AppError extends Error {
-  constructor(code, { message, cause, status, fields, orgId, rowNumber, retryAfterSeconds } = {}) {
+  constructor(
+    code,
+    { message, cause, status, fields, orgId, organisationNames, rowNumber, retryAfterSeconds } = {},
+  ) {
     super(message ?? `code=${code}`, { cause });
     this.name = "AppError";
     this.code = code;
     this.status = status;
     this.fields = fields;
     this.orgId = orgId;
+    this.organisationNames = organisationNames;
     this.rowNumber = rowNumber;
     this.retryAfterSeconds = retryAfterSeconds;
   }

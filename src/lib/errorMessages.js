@@ -16,6 +16,7 @@ export const MESSAGE_BY_ERROR_CODE = {
 
   unauthenticated: "You've been signed out. Sign in again to carry on.",
   invalid_credentials: "That email and password don't match.",
+  wrong_password: "That isn't your current password.",
   invalid_code: "That code is wrong or has expired. Check it, or ask for a new one.",
   email_taken: "There's already an account with this email.",
   email_unverified: "Confirm your email address first.",

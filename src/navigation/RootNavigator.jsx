@@ -5,6 +5,7 @@ import DialogHost from "../components/DialogHost";
 import NoticeHost from "../components/NoticeHost";
 import { useAuthState, useServices } from "../store/hooks";
 import { navigationTheme } from "../styles/theme";
+import ReminderTapHandler from "./ReminderTapHandler";
 import SignedInNavigator from "./SignedInNavigator";
 import SignedOutNavigator from "./SignedOutNavigator";
 
@@ -22,6 +23,7 @@ export default function RootNavigator() {
           <>
             <SignedInNavigator />
             <NoticeHost />
+            <ReminderTapHandler />
           </>
         ) : (
           <SignedOutNavigator />

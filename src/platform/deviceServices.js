@@ -8,6 +8,7 @@ import { fetch } from "expo/fetch";
 import { appState } from "./appState";
 import { createConnectivity } from "./connectivity";
 import { createFileStore } from "./fileStore";
+import { createNotifications } from "./notifications";
 import { openFile } from "./openFile";
 import { pickers } from "./pickers";
 import { timePicker } from "./timePicker";
@@ -31,6 +32,7 @@ export function createDeviceServices({ apiBaseUrl }) {
     getTimeZone,
     connectivity: createConnectivity(),
     appState,
+    notifications: createNotifications(),
     pickers,
     timePicker,
     // The system purges the cache directory under storage pressure, never the document directory.

@@ -1,10 +1,11 @@
 import { createStore } from "zustand/vanilla";
 
 import { createApi } from "../lib/api";
-import { rethrowAs } from "../lib/AppError";
+import { AppError, rethrowAs } from "../lib/AppError";
 import { createSerialRunner, ignoreFailure } from "../lib/async";
 import { readJson } from "../sync/storage";
 import { SIGNED_IN_USER_KEY } from "../sync/storageKeys";
+import { createReminderReconciler } from "./reminders";
 import { createSession } from "./session";
 
 const SIGNED_OUT_STATE = {
@@ -17,10 +18,17 @@ const SIGNED_OUT_STATE = {
 /** Holds who is signed in, and starts and ends that user's session. */
 export function createAuth(services) {
   const { storage, tokenStorage } = services;
-  const store = createStore(() => ({ ...SIGNED_OUT_STATE, status: "loading" }));
+  const store = createStore(() => ({
+    ...SIGNED_OUT_STATE,
+    status: "loading",
+    notificationPermission: null,
+  }));
+  const reminders = createReminderReconciler({ services, authStore: store });
   const publicApi = createApi({ services });
   // Sessions start and end one at a time.
   const runSerially = createSerialRunner();
+  // The session whose request to delete the account got no answer.
+  let deletingSession = null;
 
   const getSession = () => store.getState().session;
   const writeUser = (user) => storage.setItem(SIGNED_IN_USER_KEY, JSON.stringify(user));
@@ -48,9 +56,17 @@ export function createAuth(services) {
     return session;
   }
 
+  async function eraseSession(session) {
+    session.stop();
+    await deleteCredentials();
+    await session.eraseUser();
+    store.setState(SIGNED_OUT_STATE);
+  }
+
   /** Keeps the queue and the cache for the user's next sign-in. */
   async function expireSession(session) {
     if (session !== getSession()) return;
+    if (session === deletingSession) return eraseSession(session);
     session.stop();
     await deleteCredentials();
     store.setState({ ...SIGNED_OUT_STATE, didSessionExpire: true });
@@ -94,6 +110,26 @@ export function createAuth(services) {
     store.setState(SIGNED_OUT_STATE);
   }
 
+  async function deleteAccount() {
+    const session = getSession();
+    if (!session) throw new AppError("unauthenticated");
+    try {
+      await session.api.accounts.deleteUser();
+    } catch (error) {
+      // If only the response was lost, the next 401 confirms the deletion.
+      const isConnected = session.store.getState().isConnected;
+      if (error.code === "network_error" && isConnected) deletingSession = session;
+      else if (error.code !== "unauthenticated") deletingSession = null;
+      throw error;
+    }
+    await eraseSession(session);
+  }
+
+  async function changePassword(values) {
+    const session = getSession();
+    await setUser(session, await session.api.accounts.changePassword(values));
+  }
+
   async function confirmEmail(code) {
     const { session, user } = store.getState();
     const confirmed = await session.api.accounts.verifyCode({ email: user.email, code });
@@ -109,8 +145,12 @@ export function createAuth(services) {
   const { accounts } = publicApi;
   return {
     store,
-    start: () => runSerially(restoreSession),
+    start() {
+      reminders.start();
+      return runSerially(restoreSession);
+    },
     stop() {
+      reminders.stop();
       runSerially(() => getSession()?.stop());
     },
     actions: {
@@ -121,7 +161,10 @@ export function createAuth(services) {
       requestCode: (email) => accounts.requestCode({ email }),
       confirmEmail,
       updateProfile,
+      changePassword,
+      requestNotificationPermission: reminders.requestPermission,
       signOut: () => runSerially(signOut),
+      deleteAccount: () => runSerially(deleteAccount),
     },
   };
 }

@@ -5,6 +5,7 @@ import { createImportActions } from "./actions/imports";
 import { createMemberActions } from "./actions/members";
 import { createMutationWriter } from "./actions/mutationWriter";
 import { createOrganisationActions } from "./actions/organisations";
+import { createSettingsActions } from "./actions/settings";
 import { createStandardActions } from "./actions/standards";
 import { createSyncActions } from "./actions/sync";
 import { createTaskBatchActions } from "./actions/taskBatches";
@@ -29,6 +30,7 @@ export function createSession({ services, token, userId, onUnauthenticated }) {
     },
     stop: engine.stop,
     clearCache: engine.clearCache,
+    eraseUser: engine.eraseUser,
     actions: {
       ...createSyncActions(context),
       ...createOrganisationActions(context),
@@ -39,6 +41,7 @@ export function createSession({ services, token, userId, onUnauthenticated }) {
       ...createTaskBatchActions(context),
       ...createAuditActions(context),
       ...createTrainingActions(context),
+      ...createSettingsActions(context),
       ...evidenceActions,
     },
   };

@@ -2,12 +2,17 @@ import { ignoreFailure } from "../lib/async";
 import { isFailed, isUnsent } from "./mutationOrder";
 import { QUEUED_STATUS } from "./mutationQueue";
 import { removeRecordCache } from "./recordCache";
-import { listKeys, removeKeys } from "./storage";
-import { getCachePrefix, getRecordCachePrefix } from "./storageKeys";
+import { listKeys, readValues, removeKeys } from "./storage";
+import {
+  getCachePrefix,
+  getPreferencesKey,
+  getQueuePrefix,
+  getRecordCachePrefix,
+} from "./storageKeys";
 
 const NOT_A_MEMBER_STATUS = { ...QUEUED_STATUS, state: "failed", errorCode: "not_a_member" };
 
-/** Removes from the device what the user may no longer read. Unsent work is never removed. */
+/** Removes from the device what the user may no longer read. Only `eraseUser` removes unsent work. */
 export function createCacheCleaner({ store, services, queue, evidenceFiles, runCacheJob }) {
   const { storage } = services;
   const { userId } = store.getState();
@@ -31,8 +36,15 @@ export function createCacheCleaner({ store, services, queue, evidenceFiles, runC
     await Promise.all([clearOrganisation(orgId), removeAcknowledged(mutations)]);
   }
 
+  /** Queues every job before it returns, so that a cache read that follows finds nothing. */
+  function clearOrganisations() {
+    return Promise.all(
+      (store.getState().organisations ?? []).map(({ id }) => clearOrganisation(id)),
+    );
+  }
+
   async function clearAccount() {
-    for (const { id } of store.getState().organisations ?? []) await clearOrganisation(id);
+    await clearOrganisations();
     await ignoreFailure(
       runCacheJob(async () => removeKeys(storage, await listKeys(storage, getCachePrefix(userId)))),
     );
@@ -40,5 +52,32 @@ export function createCacheCleaner({ store, services, queue, evidenceFiles, runC
     await removeAcknowledged(store.getState().mutations);
   }
 
-  return { clearOrganisation, revokeOrganisation, clearAccount };
+  /** Removes all that the device holds for the user. */
+  async function eraseUser() {
+    await clearAccount();
+    await Promise.allSettled([
+      listKeys(storage, getQueuePrefix(userId)).then((keys) => removeKeys(storage, keys)),
+      storage.removeItem(getPreferencesKey(userId)),
+      evidenceFiles.clearQueued(),
+    ]);
+  }
+
+  /** Counts a character of a record as one byte. */
+  async function measureCache() {
+    const valuesByKey = await readValues(storage, await listKeys(storage, getCachePrefix(userId)));
+    const recordBytes = [...valuesByKey.values()].reduce(
+      (sum, text) => sum + (text?.length ?? 0),
+      0,
+    );
+    return { recordBytes, fileBytes: await evidenceFiles.measureCache() };
+  }
+
+  return {
+    clearOrganisation,
+    clearOrganisations,
+    revokeOrganisation,
+    clearAccount,
+    eraseUser,
+    measureCache: () => runCacheJob(measureCache),
+  };
 }

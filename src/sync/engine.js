@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { createApi } from "../lib/api";
 import { createSerialRunner, ignoreFailure } from "../lib/async";
 import { getErrorMessage } from "../lib/errorMessages";
+import { createAssignmentList } from "./assignmentList";
 import { createCacheCleaner } from "./cacheCleaner";
 import { createClock } from "./clock";
 import { createEvidenceFiles } from "./evidenceFiles";
@@ -11,6 +12,7 @@ import { createMutationQueue } from "./mutationQueue";
 import { describeMutation } from "./mutations";
 import { createMutationSender } from "./mutationSender";
 import { createOrganisationList } from "./organisationList";
+import { createPreferences } from "./preferences";
 import { openReplica } from "./replica";
 import { createInitialState, EMPTY_REPLICA } from "./state";
 
@@ -28,18 +30,25 @@ export function createSyncEngine({ services, userId, getToken, onUnauthenticated
   const clock = createClock(context);
   const evidenceFiles = createEvidenceFiles(context);
   const queue = createMutationQueue({ ...context, evidenceFiles });
-  const sender = createMutationSender({ ...context, queue, evidenceFiles, onSettled });
+  const sender = createMutationSender({ ...context, queue, evidenceFiles, onSettled, addNotice });
   const cacheCleaner = createCacheCleaner({ ...context, queue, evidenceFiles });
   const organisationList = createOrganisationList({
     ...context,
     onOmitted: handleAccessLost,
     onRoleChanged,
   });
+  const assignmentList = createAssignmentList(context);
+  const preferences = createPreferences(context);
 
   let replica = null;
   let subscriptions = [];
 
   const isOpen = (orgId) => store.getState().orgId === orgId;
+
+  /** Never rejects. */
+  async function refreshLists() {
+    await Promise.all([organisationList.refresh(), assignmentList.refresh()]);
+  }
 
   function addNotice(message) {
     store.setState(({ notices }) => ({
@@ -58,7 +67,8 @@ export function createSyncEngine({ services, userId, getToken, onUnauthenticated
 
   function onSettled(mutation) {
     if (isOpen(mutation.orgId)) replica?.requestPull();
-    else if (isOpen(null)) organisationList.refresh();
+    else if (isOpen(null)) refreshLists();
+    else assignmentList.refresh();
     if (isFailed(mutation)) {
       const reason = getErrorMessage({ code: mutation.status.errorCode });
       addNotice(`Not saved: ${describeMutation(mutation).title}. ${reason}`);
@@ -81,6 +91,7 @@ export function createSyncEngine({ services, userId, getToken, onUnauthenticated
     const revocation = cacheCleaner.revokeOrganisation(orgId);
     if (isOpen(orgId)) setOpenOrganisation(null);
     organisationList.remove(orgId);
+    assignmentList.removeOrganisation(orgId);
     return revocation;
   }
 
@@ -95,11 +106,18 @@ export function createSyncEngine({ services, userId, getToken, onUnauthenticated
     replica.requestPull();
   }
 
+  /** Removes every organisation's records and files, and pulls the open one from the start. */
+  async function clearDownloads() {
+    const removal = cacheCleaner.clearOrganisations();
+    setOpenOrganisation(store.getState().orgId);
+    await removal;
+  }
+
   /** Sends and pulls at once. Never rejects. */
   async function syncNow() {
     await ignoreFailure(queue.load());
     sender.resume();
-    await Promise.all([organisationList.refresh(), replica?.requestPull()]);
+    await Promise.all([refreshLists(), replica?.requestPull()]);
   }
 
   function reconnect() {
@@ -121,7 +139,11 @@ export function createSyncEngine({ services, userId, getToken, onUnauthenticated
 
   /** Resolves when the first screen can be chosen; the network is not awaited. */
   async function start() {
-    await organisationList.loadCache();
+    await Promise.all([
+      organisationList.loadCache(),
+      assignmentList.loadCache(),
+      preferences.load(),
+    ]);
     clock.updateToday();
     subscriptions = [
       services.connectivity.subscribe(handleConnectivityChange),
@@ -129,7 +151,7 @@ export function createSyncEngine({ services, userId, getToken, onUnauthenticated
     ];
     setOpenOrganisation(store.getState().orgId);
     await ignoreFailure(queue.load());
-    organisationList.refresh();
+    refreshLists();
   }
 
   function stop() {
@@ -147,13 +169,19 @@ export function createSyncEngine({ services, userId, getToken, onUnauthenticated
     sender,
     evidenceFiles,
     organisationList,
+    assignmentList,
+    preferences,
+    refreshLists,
     start,
     stop,
     syncNow,
     addNotice,
     setOpenOrganisation,
     dropOrganisation,
+    clearDownloads,
     clearCache: cacheCleaner.clearAccount,
+    eraseUser: cacheCleaner.eraseUser,
+    measureCache: cacheCleaner.measureCache,
     /** Resolves when a pull that began after the call has ended. Never rejects. */
     pull: async () => replica?.requestPull(),
   };

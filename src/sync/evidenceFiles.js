@@ -1,7 +1,6 @@
 import { AppError, rethrowAs } from "../lib/AppError";
 import { ignoreFailure } from "../lib/async";
 
-export const EVIDENCE_CACHE_LIMIT_BYTES = 200 * 1024 * 1024;
 // File systems allow 255 bytes in a name, and a character takes up to 4.
 const MAX_STORED_NAME_LENGTH = 60;
 
@@ -31,11 +30,12 @@ export function createEvidenceFiles({ store, services, api, userId, signal }) {
   /** Deletes the oldest cached files until the rest fit the limit. */
   async function enforceCacheLimit() {
     const files = await cachedFiles.listFiles(userId);
+    const { fileCacheLimitBytes } = store.getState().preferences;
     const excessPaths = [];
     let totalBytes = 0;
     for (const file of files.sort((first, second) => second.modifiedAt - first.modifiedAt)) {
       totalBytes += file.sizeBytes;
-      if (totalBytes > EVIDENCE_CACHE_LIMIT_BYTES) excessPaths.push(file.path);
+      if (totalBytes > fileCacheLimitBytes) excessPaths.push(file.path);
     }
     await deleteFiles(cachedFiles, excessPaths);
   }
@@ -98,6 +98,12 @@ export function createEvidenceFiles({ store, services, api, userId, signal }) {
       const unusedPaths = paths.filter((path) => !isInUse(path.split("/").at(-2)));
       await deleteFiles(cachedFiles, unusedPaths);
     },
+    enforceCacheLimit,
+    async measureCache() {
+      const files = await cachedFiles.listFiles(userId);
+      return files.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+    },
+    clearQueued: () => queuedFiles.deletePath(userId),
     clearOrganisationCache: (orgId) => cachedFiles.deletePath(`${userId}/${orgId}`),
     clearCache: () => cachedFiles.deletePath(userId),
   };

@@ -1,4 +1,5 @@
 import { EMPTY_RECORDS } from "../domain/records";
+import { DEFAULT_PREFERENCES } from "./preferences";
 
 /** The server's records of the open organisation, without queued mutations. */
 export const EMPTY_REPLICA = {
@@ -25,6 +26,9 @@ export function createInitialState(userId) {
     organisations: null,
     organisationsError: null,
     receivedInvites: [],
+    assignments: { items: [], serverTime: null },
+    assignmentsError: null,
+    preferences: DEFAULT_PREFERENCES,
     orgId: null,
     replica: EMPTY_REPLICA,
     mutations: [],

@@ -16,6 +16,7 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("expo-constants", () => ({ expoConfig: { version: "1.2.3" } }));
 jest.mock("expo-intent-launcher", () => ({}));
+jest.mock("expo-notifications", () => ({ setNotificationHandler: jest.fn() }));
 jest.mock("expo-secure-store");
 jest.mock("expo-splash-screen");
 jest.mock("idb-keyval");
@@ -85,7 +86,7 @@ test("unsubscribing from appState removes the native listener", () => {
   expect(AppState.addEventListener.mock.results[0].value.remove).toHaveBeenCalled();
 });
 
-test.each(["pickers", "queuedFiles", "tokenStorage", "connectivity"])(
+test.each(["pickers", "queuedFiles", "tokenStorage", "connectivity", "notifications"])(
   "the browser stand-in for %s has the same methods",
   (serviceName) => {
     const getMethodNames = (source) => Object.keys(source[serviceName]).sort();

@@ -2,6 +2,7 @@ import { createConnection } from "../../dev/fake-api/connection";
 import { createMemoryStorage, createMemoryTokenStorage } from "../../dev/fake-api/memoryStorage";
 import { createId } from "../../dev/stack/createId";
 import { SIGNED_IN_USER_KEY } from "../../src/sync/storageKeys";
+import { createFakeNotifications } from "./fakeNotifications";
 import { fakeTimePicker } from "./fakeTimePicker";
 import { createMemoryFileStore } from "./memoryFileStore";
 
@@ -24,6 +25,7 @@ export function createFakeServices(api, overrides) {
   const { switches, services: networkServices } = createConnection(api);
   const filesByUri = new Map();
   const appStateListeners = new Set();
+  const notifications = createFakeNotifications();
   const requests = [];
   let interceptor = null;
 
@@ -48,6 +50,7 @@ export function createFakeServices(api, overrides) {
         return () => appStateListeners.delete(listener);
       },
     },
+    notifications: notifications.service,
     pickers: createFakePickers(),
     timePicker: fakeTimePicker,
     queuedFiles: createMemoryFileStore(filesByUri, "documents"),
@@ -61,6 +64,7 @@ export function createFakeServices(api, overrides) {
     services,
     /** Every request but the event stream and downloads, as {method, path, config}. */
     requests,
+    notifications: notifications.controls,
     setSwitches: switches.setState,
     setOffline: (isOffline) => switches.setState({ isOffline }),
     setForeground: (isForeground) =>

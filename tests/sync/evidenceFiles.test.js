@@ -1,6 +1,6 @@
 import { uploadEvidence } from "../../dev/stack/apiSetup";
 import { MAX_EVIDENCE_BYTES } from "../../src/domain/limits";
-import { EVIDENCE_CACHE_LIMIT_BYTES } from "../../src/sync/evidenceFiles";
+import { DEFAULT_PREFERENCES } from "../../src/sync/preferences";
 import { createEvidenceFile } from "../support/seed";
 import { waitUntilIdle } from "../support/startApp";
 import { advanceTime, startScenario } from "./support/scenario";
@@ -63,7 +63,7 @@ test("a captive portal's page is not cached as evidence", async () => {
 test("past the cache limit the oldest file is deleted", async () => {
   const file = { ...createEvidenceFile(), buffer: new Uint8Array(MAX_EVIDENCE_BYTES) };
   const ids = [];
-  while (ids.length * MAX_EVIDENCE_BYTES <= EVIDENCE_CACHE_LIMIT_BYTES) {
+  while (ids.length * MAX_EVIDENCE_BYTES <= DEFAULT_PREFERENCES.fileCacheLimitBytes) {
     const evidence = await uploadAsColleague(file);
     await scenario.actions.getEvidenceUri(evidence);
     ids.push(evidence.id);

@@ -6,6 +6,7 @@ import ComplianceCard from "./ComplianceCard";
 import FirstPullCard from "./FirstPullCard";
 import FirstRunGuide from "./FirstRunGuide";
 import ReassignmentRow from "./ReassignmentRow";
+import ReminderPrompt from "./ReminderPrompt";
 import StandardBars from "./StandardBars";
 import TaskCountTiles from "./TaskCountTiles";
 import UpcomingCard from "./UpcomingCard";
@@ -20,6 +21,7 @@ export default function Overview({ dashboard, onShowOverdue }) {
     <ScrollContent isRefreshable>
       <FirstPullCard />
       <ComplianceCard dashboard={dashboard} />
+      <ReminderPrompt />
       {hasGuide && <FirstRunGuide steps={guideSteps} firstStandardId={standards[0]?.id} />}
       {hasWork && <TaskCountTiles counts={dashboard} onShowOverdue={onShowOverdue} />}
       <ReassignmentRow />

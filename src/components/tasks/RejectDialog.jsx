@@ -6,7 +6,7 @@ import TextField from "../forms/TextField";
 import { useSchemaForm } from "../hooks/useSchemaForm";
 
 /** `task` is the record as the reviewer saw it, so that a later submission is not rejected unseen. */
-export default function RejectDialog({ task, onDismiss }) {
+export default function RejectDialog({ task, onReviewed, onDismiss }) {
   const { reviewTask } = useActions();
   const assigneeName = useSessionState((state) => selectDisplayName(state, task.assigneeId));
   const form = useSchemaForm(createRejectionSchema(assigneeName), { comment: "" });
@@ -18,7 +18,7 @@ export default function RejectDialog({ task, onDismiss }) {
       submitLabel="Reject"
       isDestructive
       onSubmit={({ comment }) =>
-        reviewTask(id, { toStatus: "rejected", comment, submissionEventId })
+        reviewTask(id, { toStatus: "rejected", comment, submissionEventId }).then(onReviewed)
       }
       onDismiss={onDismiss}
     >

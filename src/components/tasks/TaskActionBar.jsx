@@ -13,8 +13,18 @@ import { useAsyncAction } from "../hooks/useAsyncAction";
 import IconButton from "../IconButton";
 import { useActionHint } from "./useActionHint";
 
-/** The actions that the user has on `task`. Each `on…` callback opens its dialog. */
-export default function TaskActionBar({ task, onComment, onReject, onAskRootCause }) {
+/**
+ * The actions that the user has on `task`. `onAccepted` follows an acceptance; each other `on…`
+ * callback opens its dialog. `isAcceptDelayed`: see useReviewQueue.
+ */
+export default function TaskActionBar({
+  task,
+  onComment,
+  onReject,
+  onAskRootCause,
+  onAccepted,
+  isAcceptDelayed,
+}) {
   const { startTask, submitTask, reviewTask } = useActions();
   const actor = useSessionState(selectActor);
   const hasEvidence = useSessionState((state) => selectEvidenceCount(state, task.id) > 0);

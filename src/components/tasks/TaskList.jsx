@@ -1,40 +1,35 @@
 import { useCallback } from "react";
 import { useSessionState } from "../../store/hooks";
 import { selectTaskListItems } from "../../store/selectors/taskLists";
-import { styles } from "../../styles/components/tasks/TaskList.styles";
-import { colors } from "../../styles/theme";
 import List from "../List";
-import SectionHeader from "../SectionHeader";
+import TaskGroupHeading from "./TaskGroupHeading";
 import TaskListEmptyState from "./TaskListEmptyState";
 import TaskRow from "./TaskRow";
 
-const GROUP_LABELS = {
-  overdue: "Overdue",
-  today: "Today",
-  week: "This week",
-  later: "Later",
-  accepted: "Accepted",
-};
+const isTask = (item) => item !== undefined && !item.group;
+const getItemType = (item) => (isTask(item) ? "task" : "heading");
 
-const getItemType = (item) => (item.task ? "task" : "heading");
-
-/** The tasks of `view` that match `filter`, grouped by due date. */
-export default function TaskList({ view, filter, hasFloatingButton }) {
-  const items = useSessionState((state) => selectTaskListItems(state, view, filter));
+/** The matches of `search`, from useTaskSearch, grouped by due date. */
+export default function TaskList({ search, selection, hasFloatingButton }) {
+  const { view, filter, criteria, tasksByFilter } = search;
+  const items = useSessionState((state) => selectTaskListItems(state, tasksByFilter[filter]));
 
   const renderItem = useCallback(
-    ({ item: { group, task, isFirst, isLast }, index }) =>
-      task ? (
-        <TaskRow task={task} isFirst={isFirst} isLast={isLast} showsAssignee={view !== "mine"} />
-      ) : (
-        <SectionHeader
-          isCompact
-          title={GROUP_LABELS[group]}
-          color={group === "overdue" ? colors.dangerText : undefined}
-          style={[styles.heading, index === 0 && styles.firstHeading]}
+    ({ item, index }) =>
+      isTask(item) ? (
+        <TaskRow
+          task={item}
+          isFirst={!isTask(items[index - 1])}
+          isLast={!isTask(items[index + 1])}
+          showsAssignee={view !== "mine"}
+          reviewScope={view === "review" ? "organisation" : undefined}
+          isSelected={selection.selectedIds?.has(item.id)}
+          onSelect={selection.isAllowed ? selection.setSelected : undefined}
         />
+      ) : (
+        <TaskGroupHeading group={item.group} isFirst={index === 0} />
       ),
-    [view],
+    [items, view, selection],
   );
 
   return (
@@ -43,7 +38,8 @@ export default function TaskList({ view, filter, hasFloatingButton }) {
       renderItem={renderItem}
       getItemType={getItemType}
       hasFloatingButton={hasFloatingButton}
-      ListEmptyComponent={<TaskListEmptyState view={view} filter={filter} />}
+      scrollResetKey={JSON.stringify([view, filter, criteria])}
+      ListEmptyComponent={<TaskListEmptyState search={search} />}
     />
   );
 }

@@ -3,6 +3,7 @@ import { memo } from "react";
 import { View } from "react-native";
 import { isOverdue, needsNewAssignee } from "../../domain/tasks";
 import { formatCount, formatDate, formatDueDate } from "../../lib/format";
+import { getRecurrenceLabel } from "../../lib/labels";
 import { useSessionState } from "../../store/hooks";
 import { selectEvidenceCount } from "../../store/selectors/evidence";
 import {
@@ -13,8 +14,8 @@ import {
 import { selectDisplayName } from "../../store/selectors/tasks";
 import { styles } from "../../styles/components/tasks/TaskRow.styles";
 import AppText from "../AppText";
-import CardRow from "../CardRow";
 import ChipRow from "../ChipRow";
+import SelectableRow from "../SelectableRow";
 import TaskStatusChip from "../TaskStatusChip";
 import WaitingMark from "../WaitingMark";
 import TaskFact from "./TaskFact";
@@ -22,8 +23,18 @@ import TaskFact from "./TaskFact";
 /**
  * A task as a CardRow that opens it; `isFirst` and `isLast` are its position in the card. Turn
  * `showsAssignee` or `showsRequirement` off where the list already implies that value.
+ * `isSelected` and `onSelect`: see SelectableRow. `reviewScope`: see useReviewQueue.
  */
-function TaskRow({ task, isFirst, isLast, showsAssignee = true, showsRequirement = true }) {
+function TaskRow({
+  task,
+  isFirst,
+  isLast,
+  showsAssignee = true,
+  showsRequirement = true,
+  isSelected,
+  onSelect,
+  reviewScope,
+}) {
   const navigation = useNavigation();
   const today = useSessionState(selectToday);
   const assigneeName = useSessionState((state) => selectDisplayName(state, task.assigneeId));
@@ -34,12 +45,16 @@ function TaskRow({ task, isFirst, isLast, showsAssignee = true, showsRequirement
   const evidenceCount = useSessionState((state) => selectEvidenceCount(state, task.id));
   const isAccepted = task.status === "accepted";
   const otherCodeCount = task.requirementIds.length - 1;
+  const isCodeInTitle = otherCodeCount === 0 && task.title.startsWith(`${code}:`);
 
   return (
-    <CardRow
+    <SelectableRow
+      recordId={task.id}
+      isSelected={isSelected}
+      onSelect={onSelect}
       isFirst={isFirst}
       isLast={isLast}
-      onPress={() => navigation.push("TaskDetail", { taskId: task.id })}
+      onPress={() => navigation.push("TaskDetail", { taskId: task.id, reviewScope })}
     >
       <View style={styles.heading}>
         <AppText variant="row" numberOfLines={3} style={styles.title}>
@@ -48,7 +63,7 @@ function TaskRow({ task, isFirst, isLast, showsAssignee = true, showsRequirement
         <TaskStatusChip status={task.status} />
       </View>
       <ChipRow style={styles.facts}>
-        {showsRequirement && code ? (
+        {showsRequirement && code && !isCodeInTitle ? (
           <TaskFact tone="neutral" text={otherCodeCount ? `${code} +${otherCodeCount}` : code} />
         ) : null}
         <TaskFact
@@ -61,6 +76,13 @@ function TaskRow({ task, isFirst, isLast, showsAssignee = true, showsRequirement
         />
         {task.priority === "high" && !isAccepted && (
           <TaskFact tone="accent" icon="flag" text="High" accessibilityLabel="High priority" />
+        )}
+        {task.recurrence && (
+          <TaskFact
+            icon="repeat"
+            text={getRecurrenceLabel(task.recurrence)}
+            accessibilityLabel={`Repeats ${getRecurrenceLabel(task.recurrence).toLowerCase()}`}
+          />
         )}
         {evidenceCount > 0 && (
           <TaskFact
@@ -75,7 +97,7 @@ function TaskRow({ task, isFirst, isLast, showsAssignee = true, showsRequirement
         {showsAssignee && !isUnassigned && <TaskFact icon="account-outline" text={assigneeName} />}
         <WaitingMark recordId={task.id} />
       </ChipRow>
-    </CardRow>
+    </SelectableRow>
   );
 }
 

@@ -62,6 +62,12 @@ export function createApi(settings) {
       getUser: () => http.get("/me"),
       /** @type {Send<"UserUpdate", "UserRecord">} */
       updateUser: (body) => http.patch("/me", body),
+      /** @type {() => Promise<null>} */
+      deleteUser: () => http.delete("/me"),
+      /** @type {Send<"PasswordChange", "UserRecord">} */
+      changePassword: (body) => http.post("/auth/password-change", body),
+      /** @type {() => Promise<Schemas["Assignments"]>} */
+      listAssignments: () => http.get("/me/assignments"),
     },
     organisations: {
       /** @type {() => Promise<Schemas["OrganisationSummary"][]>} */

@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { View } from "react-native";
 import ConfirmEmailPrompt from "../../components/accounts/ConfirmEmailPrompt";
 import AppText from "../../components/AppText";
+import AssignmentsCard from "../../components/assignments/AssignmentsCard";
 import BrandMark from "../../components/BrandMark";
 import EmptyState from "../../components/EmptyState";
 import ErrorState from "../../components/ErrorState";
@@ -58,6 +59,7 @@ export default function Organisations({ navigation }) {
       ]}
     />
   );
+  const hasClients = organisations?.length > 1 || organisations?.[0]?.role === "consultant";
   const listHeader = (
     <View style={styles.listHeader}>
       <AppText role="heading" variant="title">
@@ -71,6 +73,7 @@ export default function Organisations({ navigation }) {
       {receivedInvites.map((invite) => (
         <ReceivedInviteCard key={invite.id} invite={invite} />
       ))}
+      {hasClients && <AssignmentsCard />}
     </View>
   );
   const hasOnlyInvites = organisations?.length === 0 && receivedInvites.length > 0;

@@ -1,8 +1,9 @@
+import { selectAssignments } from "../selectors/assignments";
 import { selectOrganisation } from "../selectors/organisations";
 import { selectDashboard } from "../selectors/progress";
 
 export function createOrganisationActions({ services, engine, writer }) {
-  const { store, api, organisationList } = engine;
+  const { store, api, organisationList, assignmentList } = engine;
   // Kept until a creation succeeds, so that trying again after a lost response creates only one.
   let pendingCreation = null;
 
@@ -18,7 +19,9 @@ export function createOrganisationActions({ services, engine, writer }) {
   async function openOrganisation(orgId) {
     if (orgId === store.getState().orgId) return;
     updateListEntry();
+    assignmentList.replaceItems(selectAssignments(store.getState()));
     engine.setOpenOrganisation(orgId);
+    assignmentList.refresh();
   }
 
   async function createOrganisation({ name, sector }) {
@@ -57,7 +60,8 @@ export function createOrganisationActions({ services, engine, writer }) {
   }
 
   return {
-    refreshOrganisations: organisationList.refresh,
+    refreshOrganisations: engine.refreshLists,
+    pullOrganisation: engine.pull,
     openOrganisation,
     closeOrganisation: () => openOrganisation(null),
     createOrganisation,

@@ -3,7 +3,8 @@ import { createSelector } from "reselect";
 import { isFailed } from "../../sync/mutationOrder";
 import { applyMutations } from "../../sync/mutations";
 
-const selectAppliedMutations = createSelector(
+/** The queued mutations of the open organisation that its records do not include yet. */
+export const selectAppliedMutations = createSelector(
   [
     (state) => state.mutations,
     (state) => state.replica.isLoaded && state.orgId,

@@ -21,6 +21,8 @@ const selectUnsentMutations = createSelector([(state) => state.mutations], (muta
   mutations.filter(isUnsent),
 );
 
+export const selectUnsentCount = (state) => selectUnsentMutations(state).length;
+
 /** The counts cover all of the user's organisations. */
 export const selectSyncStatus = createSelector(
   [selectIsOnline, (state) => state.replica.lastSyncedAt, selectUnsentMutations],

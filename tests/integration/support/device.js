@@ -6,6 +6,7 @@ import { createStore } from "zustand/vanilla";
 import { createMemoryStorage, createMemoryTokenStorage } from "../../../dev/fake-api/memoryStorage";
 import { createAuth } from "../../../src/store/auth";
 import { SIGNED_IN_USER_KEY } from "../../../src/sync/storageKeys";
+import { createFakeNotifications } from "../../support/fakeNotifications";
 import { createMemoryFileStore } from "../../support/memoryFileStore";
 
 const sendWithFetch = getAdapter("fetch");
@@ -105,6 +106,7 @@ export async function createDevice(stack, account) {
           return network.subscribe(({ isConnected }) => listener(isConnected));
         },
       },
+      notifications: createFakeNotifications().service,
       appState: { subscribe: () => () => {} },
     };
   }
