@@ -1,5 +1,5 @@
 import { useSessionState } from "../store/hooks";
-import { selectIsCreationRefused } from "../store/selectors/taskDetail";
+import { selectIsCreationRefused } from "../store/selectors/syncQueue";
 import DeletedScreen from "./DeletedScreen";
 import Header from "./Header";
 import OrganisationGate from "./OrganisationGate";

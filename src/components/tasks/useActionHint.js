@@ -3,13 +3,13 @@ import { useSessionState } from "../../store/hooks";
 import { selectEvidenceCount, selectTaskEvidence } from "../../store/selectors/evidence";
 import { selectActor } from "../../store/selectors/organisations";
 import { selectIsOnline, selectIsWaiting } from "../../store/selectors/sync";
-import { selectRefusedTaskChanges } from "../../store/selectors/syncQueue";
+import { selectRefusedChanges } from "../../store/selectors/syncQueue";
 
 /** Returns what delays a submission of the task, in the user's words, or undefined. */
 function selectSubmissionDelay(state, taskId) {
   const uploadStates = selectTaskEvidence(state, taskId).map(({ uploadState }) => uploadState);
   if (uploadStates.includes("failed")) return "once you retry or remove the failed upload";
-  if (selectRefusedTaskChanges(state, taskId).length > 0) {
+  if (selectRefusedChanges(state, taskId).length > 0) {
     return "once you retry or discard the refused change";
   }
   const hasUnsentFiles = uploadStates.some((uploadState) => uploadState !== "done");

@@ -5,16 +5,16 @@ import RootCauseDialog from "../../components/audits/RootCauseDialog";
 import Callout from "../../components/Callout";
 import Header from "../../components/Header";
 import List from "../../components/List";
+import MissingRecordScreen from "../../components/MissingRecordScreen";
 import Screen from "../../components/Screen";
 import SectionHeader from "../../components/SectionHeader";
+import RefusedChanges from "../../components/sync/RefusedChanges";
 import CommentDialog from "../../components/tasks/CommentDialog";
 import DeleteTaskDialog from "../../components/tasks/DeleteTaskDialog";
 import EvidenceSection from "../../components/tasks/EvidenceSection";
 import HistoryEvent from "../../components/tasks/HistoryEvent";
 import LinkedRequirements from "../../components/tasks/LinkedRequirements";
-import MissingTaskScreen from "../../components/tasks/MissingTaskScreen";
 import OccurrenceLinks from "../../components/tasks/OccurrenceLinks";
-import RefusedTaskChanges from "../../components/tasks/RefusedTaskChanges";
 import RejectDialog from "../../components/tasks/RejectDialog";
 import ReviewsFinishedBar from "../../components/tasks/ReviewsFinishedBar";
 import TaskActionBar from "../../components/tasks/TaskActionBar";
@@ -40,7 +40,7 @@ export default function TaskDetail({ navigation, route }) {
   const reviewQueue = useReviewQueue(task, route.params);
   // A dialog keeps the task as it was when it opened; see RejectDialog.
   const [dialog, setDialog] = useState(null);
-  if (!task) return <MissingTaskScreen taskId={taskId} />;
+  if (!task) return <MissingRecordScreen title="Task" recordName="task" recordId={taskId} />;
 
   const openDialog = (Component, props) => setDialog({ Component, props: { task, ...props } });
   const canReadDetail = canReadTaskDetail(actor, task);
@@ -77,7 +77,7 @@ export default function TaskDetail({ navigation, route }) {
   const overview = (
     <View style={styles.overview}>
       <TaskSummary task={task} />
-      <RefusedTaskChanges taskId={taskId} />
+      <RefusedChanges recordId={taskId} />
       <TaskNotices task={task} />
       <LinkedRequirements requirementIds={task.requirementIds} />
       <OccurrenceLinks task={task} />

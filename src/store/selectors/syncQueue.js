@@ -35,8 +35,12 @@ export const selectQueueItems = createSelector(
   },
 );
 
-export const selectRefusedTaskChanges = createSelector(
-  [selectQueueItems, (state, taskId) => taskId],
-  (changes, taskId) =>
-    changes.filter(({ isRefused, scopeIds }) => isRefused && scopeIds.includes(taskId)),
+export const selectRefusedChanges = createSelector(
+  [selectQueueItems, (state, scopeId) => scopeId],
+  (changes, scopeId) =>
+    changes.filter(({ isRefused, scopeIds }) => isRefused && scopeIds.includes(scopeId)),
 );
+
+/** True when the record exists only in a mutation that the server refused. */
+export const selectIsCreationRefused = (state, recordId) =>
+  state.mutations.some((mutation) => isFailed(mutation) && mutation.createdIds.includes(recordId));

@@ -2,9 +2,13 @@ import { createSelector } from "reselect";
 
 import { filterRecords } from "../../domain/records";
 import { canReviewTask, isToDo } from "../../domain/tasks";
-import { isFailed } from "../../sync/mutationOrder";
 import { selectActiveMembers } from "./organisations";
-import { selectRecords, selectRequirementsById, selectStandardsById } from "./records";
+import {
+  selectRecords,
+  selectRequirementsById,
+  selectStandardsById,
+  selectTasksById,
+} from "./records";
 import {
   selectChaptersByStandardId,
   selectRequirementsByChapterId,
@@ -50,12 +54,13 @@ export const selectRequirementOptions = createSelector(
     ),
 );
 
+export const selectNextOccurrence = createSelector(
+  [selectTasksById, (state, taskId) => taskId],
+  (tasksById, taskId) => filterRecords(tasksById, (task) => task.previousTaskId === taskId)[0],
+);
+
 /** Whether any member may review the task's current submission, or else its next one. */
 export function selectHasReviewer(state, task) {
   const submittedTask = isToDo(task) ? { ...task, submittedBy: task.assigneeId } : task;
   return selectActiveMembers(state).some((member) => canReviewTask(member, submittedTask));
 }
-
-/** True when the task exists only in a mutation that the server refused. */
-export const selectIsCreationRefused = (state, taskId) =>
-  state.mutations.some((mutation) => isFailed(mutation) && mutation.createdIds.includes(taskId));
