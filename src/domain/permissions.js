@@ -15,6 +15,7 @@ const ROLES_BY_ACTION = {
   edit_audits: ["owner", "consultant"],
   record_audits: ["owner", "consultant", "auditor"],
   read_audit_detail: ["owner", "consultant", "auditor"],
+  read_reports: ["owner", "consultant", "auditor"],
 };
 
 export function hasPermission(role, action) {

@@ -23,6 +23,7 @@ class Action(StrEnum):
     EDIT_AUDITS = "edit_audits"
     RECORD_AUDITS = "record_audits"
     READ_AUDIT_DETAIL = "read_audit_detail"
+    READ_REPORTS = "read_reports"
 
 
 ALLOWED_ROLES: dict[Action, set[Role]] = {
@@ -40,6 +41,7 @@ ALLOWED_ROLES: dict[Action, set[Role]] = {
     Action.EDIT_AUDITS: {Role.OWNER, Role.CONSULTANT},
     Action.RECORD_AUDITS: {Role.OWNER, Role.CONSULTANT, Role.AUDITOR},
     Action.READ_AUDIT_DETAIL: {Role.OWNER, Role.CONSULTANT, Role.AUDITOR},
+    Action.READ_REPORTS: {Role.OWNER, Role.CONSULTANT, Role.AUDITOR},
 }
 
 
