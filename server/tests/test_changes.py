@@ -91,9 +91,7 @@ def test_invites_and_a_colleagues_history_and_evidence_follow_the_role(org, role
     "reassign_task",
     [
         lambda org, task, body: org.owner.patch(f"/tasks/{task['id']}", body),
-        lambda org, task, body: org.owner.post(
-            f"{org.path}/tasks/reassign", body | {"taskIds": [task["id"]]}
-        ),
+        lambda org, task, body: org.patch_tasks([task], **body),
     ],
 )
 def test_reassigning_moves_history_and_evidence_between_devices(org, reassign_task):

@@ -28,6 +28,8 @@ _links = (
         func.unnest(Task.requirement_ids).label("requirement_id"),
         or_(_is_rejected, _is_overdue).label("is_failing"),
         _is_accepted.label("is_accepted"),
+        # An unfinished occurrence of a recurring task does not hold back compliance.
+        and_(~_is_accepted, Task.previous_task_id.is_(None)).label("is_outstanding"),
     )
     .where(Task.org_id == any_(_org_ids))
     .subquery("links")
@@ -37,7 +39,8 @@ _linked_tasks = (
     select(
         _links.c.requirement_id,
         func.bool_or(_links.c.is_failing).label("any_failing"),
-        func.bool_and(_links.c.is_accepted).label("all_accepted"),
+        func.bool_or(_links.c.is_accepted).label("any_accepted"),
+        func.bool_or(_links.c.is_outstanding).label("any_outstanding"),
     )
     .group_by(_links.c.requirement_id)
     .subquery("linked_tasks")
@@ -62,7 +65,10 @@ _open_major_findings = (
 _status = case(
     (_requirements.c.id.in_(_open_major_findings), RequirementStatus.NON_COMPLIANT.value),
     (_linked_tasks.c.any_failing, RequirementStatus.NON_COMPLIANT.value),
-    (_linked_tasks.c.all_accepted, RequirementStatus.COMPLIANT.value),
+    (
+        and_(_linked_tasks.c.any_accepted, ~_linked_tasks.c.any_outstanding),
+        RequirementStatus.COMPLIANT.value,
+    ),
     (_linked_tasks.c.requirement_id.is_not(None), RequirementStatus.IN_PROGRESS.value),
     else_=RequirementStatus.NOT_STARTED.value,
 )

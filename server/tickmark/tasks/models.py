@@ -25,6 +25,14 @@ class Priority(StrEnum):
     HIGH = "high"
 
 
+class Recurrence(StrEnum):
+    WEEKLY = "weekly"
+    MONTHLY = "monthly"
+    QUARTERLY = "quarterly"
+    HALF_YEARLY = "half_yearly"
+    YEARLY = "yearly"
+
+
 class TaskEventType(StrEnum):
     CREATED = "created"
     TRANSITION = "transition"
@@ -53,6 +61,11 @@ class Task(SynchronisedRecord):
         ForeignKey("findings.id", ondelete="SET NULL", use_alter=True), index=True
     )
     root_cause: Mapped[str | None]
+    recurrence: Mapped[Recurrence | None]
+    # The date from which the series is counted. Null stands for due_date.
+    anchor_date: Mapped[date | None]
+    # No foreign key: a task stays an occurrence after the previous one is deleted.
+    previous_task_id: Mapped[UUID | None] = mapped_column(unique=True)
     created_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     created_at: Mapped[datetime] = mapped_column(default=get_now)
     updated_at: Mapped[datetime] = mapped_column(default=get_now, onupdate=get_now)

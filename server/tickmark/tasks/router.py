@@ -1,17 +1,19 @@
 from tickmark.organisations.access import OrganisationAccess, RecordAccess
 from tickmark.organisations.permissions import Action
-from tickmark.routing import PathId, create_router
+from tickmark.routing import MAX_BODY_BYTES_KEY, MEBIBYTE, PathId, create_router
 from tickmark.settings import AppSettings
 from tickmark.sync.records import get_record
-from tickmark.tasks import queries, service, transitions
+from tickmark.tasks import batches, queries, service, transitions
 from tickmark.tasks.models import Task
 from tickmark.tasks.schemas import (
+    BatchCreateCounts,
+    BatchUpdateCounts,
     CommentCreate,
-    ReassignmentCount,
+    TaskBatchCreate,
+    TaskBatchUpdate,
     TaskCreate,
     TaskDetail,
     TaskEventRecord,
-    TaskReassignment,
     TaskRecord,
     TaskTransition,
     TaskUpdate,
@@ -31,11 +33,21 @@ def create_task(access: OrganisationAccess, body: TaskCreate) -> TaskRecord:
     return TaskRecord.model_validate(service.create_task(access, body))
 
 
-@router.post("/orgs/{id}/tasks/reassign")
-def reassign_tasks(access: OrganisationAccess, body: TaskReassignment) -> ReassignmentCount:
-    """Deleted, submitted and accepted tasks are skipped."""
+@router.post(
+    "/orgs/{id}/tasks/batch", status_code=201, openapi_extra={MAX_BODY_BYTES_KEY: 10 * MEBIBYTE}
+)
+def create_tasks(access: OrganisationAccess, body: TaskBatchCreate) -> BatchCreateCounts:
+    """Create all of the tasks, or none."""
     access.require_permission(Action.EDIT_TASKS)
-    return ReassignmentCount(reassigned_count=service.reassign_tasks(access, body))
+    batches.create_tasks(access, body.tasks)
+    return BatchCreateCounts(created_count=len(body.tasks))
+
+
+@router.patch("/orgs/{id}/tasks/batch")
+def update_tasks(access: OrganisationAccess, body: TaskBatchUpdate) -> BatchUpdateCounts:
+    """Deleted and accepted tasks are skipped. With `assigneeId`, so are submitted ones."""
+    access.require_permission(Action.EDIT_TASKS)
+    return batches.update_tasks(access, body)
 
 
 @router.get("/tasks/{id}")

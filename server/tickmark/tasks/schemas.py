@@ -19,9 +19,10 @@ from tickmark.schemas import (
     limit_text,
     remove_duplicates,
 )
-from tickmark.tasks.models import Priority, TaskEventType, TaskStatus
+from tickmark.tasks.models import Priority, Recurrence, TaskEventType, TaskStatus
 
 MAX_LINKED_REQUIREMENT_COUNT = 50
+MAX_BATCH_SIZE = 2000
 
 TaskTitle = Annotated[str, limit_text(3, 120), NO_NUL]
 RequirementIds = Annotated[
@@ -37,6 +38,7 @@ class TaskCreate(CreateModel):
     due_date: CalendarDate
     priority: Priority = Priority.MEDIUM
     requirement_ids: RequirementIds = Field(default_factory=list)
+    recurrence: Recurrence | None = None
 
 
 class TaskUpdate(PatchModel):
@@ -47,6 +49,7 @@ class TaskUpdate(PatchModel):
     due_date: CalendarDate = OMITTED
     priority: Priority = OMITTED
     requirement_ids: RequirementIds = OMITTED
+    recurrence: Recurrence | None = None
 
 
 class TaskTransition(RequestModel):
@@ -62,14 +65,28 @@ class CommentCreate(RequestModel):
     comment: LongText
 
 
-class TaskReassignment(RequestModel):
-    task_ids: list[UUID] = Field(max_length=2000)
-    assignee_id: UUID
-    base_assignee_id: UUID | None = None
+class TaskBatchCreate(RequestModel):
+    tasks: list[TaskCreate] = Field(min_length=1, max_length=MAX_BATCH_SIZE)
 
 
-class ReassignmentCount(ResponseModel):
-    reassigned_count: int
+class BatchCreateCounts(ResponseModel):
+    created_count: int
+
+
+class TaskBatchTarget(PatchModel):
+    id: UUID
+    event_id: UUID = GENERATED_ID
+
+
+class TaskBatchUpdate(RequestModel):
+    tasks: list[TaskBatchTarget] = Field(min_length=1, max_length=MAX_BATCH_SIZE, exclude=True)
+    assignee_id: UUID = OMITTED
+    due_date: CalendarDate = OMITTED
+
+
+class BatchUpdateCounts(ResponseModel):
+    updated_count: int
+    skipped_count: int
 
 
 class TaskRecord(ResponseModel):
@@ -86,6 +103,8 @@ class TaskRecord(ResponseModel):
     submitted_by: UUID | None
     finding_id: UUID | None
     root_cause: str | None
+    recurrence: Recurrence | None
+    previous_task_id: UUID | None
     created_by: UUID
     created_at: datetime
     updated_at: datetime

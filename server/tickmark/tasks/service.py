@@ -1,8 +1,10 @@
+from collections.abc import Collection, Mapping, Sequence
 from datetime import date
 from pathlib import Path
-from uuid import UUID, uuid4
+from typing import Any
+from uuid import UUID
 
-from sqlalchemy import select, text
+from sqlalchemy import text
 
 from tickmark.activity.service import delete_record
 from tickmark.audits.task_rules import check_corrective_deletion, check_corrective_link
@@ -16,9 +18,7 @@ from tickmark.organisations.access import Access
 from tickmark.organisations.permissions import Action, is_allowed
 from tickmark.standards.models import Requirement
 from tickmark.sync.merge import merge_fields
-from tickmark.sync.models import ChangeLogEntry
 from tickmark.sync.records import (
-    get_record,
     insert_record,
     log_records_again,
     require_all_found,
@@ -28,7 +28,7 @@ from tickmark.sync.records import (
 )
 from tickmark.tasks.history import add_event, add_merge_events
 from tickmark.tasks.models import Task, TaskEvent, TaskEventType
-from tickmark.tasks.schemas import CommentCreate, TaskCreate, TaskReassignment, TaskUpdate
+from tickmark.tasks.schemas import CommentCreate, TaskCreate, TaskUpdate
 
 _UNLINK_STATEMENT = text("""
     UPDATE tasks
@@ -45,11 +45,17 @@ _UNLINK_STATEMENT = text("""
 """)
 
 
+def check_new_tasks(access: Access, bodies: Sequence[TaskCreate]) -> None:
+    new_ids = [new_id for body in bodies for new_id in (body.id, body.event_id)]
+    require_unused_ids(access.session, *new_ids)
+    check_assignees(access, {body.assignee_id for body in bodies})
+    requirement_ids = {linked_id for body in bodies for linked_id in body.requirement_ids}
+    require_records(access, Requirement, list(requirement_ids))
+    _check_due_date(access, min(body.due_date for body in bodies))
+
+
 def create_task(access: Access, body: TaskCreate) -> Task:
-    require_unused_ids(access.session, body.id, body.event_id)
-    _check_assignee(access, body.assignee_id)
-    require_records(access, Requirement, body.requirement_ids)
-    _check_due_date(access, body.due_date)
+    check_new_tasks(access, [body])
     task = Task(
         **body.model_dump(exclude={"event_id"}), org_id=access.org_id, created_by=access.user.id
     )
@@ -65,34 +71,28 @@ def update_task(access: Access, task: Task, body: TaskUpdate) -> None:
         if task.is_locked:
             message = f"task_id={task.id} has status={task.status}, which locks assignee_id"
             raise ApiError(ErrorCode.ASSIGNEE_LOCKED, message)
-        _check_assignee(access, body.assignee_id)
-        _log_details_again(access, [task.id])
+        check_assignees(access, [body.assignee_id])
+        log_details_again(access, [task.id])
     check_corrective_link(access, task, new_values.get("requirement_ids", task.requirement_ids))
     require_records(access, Requirement, new_values.get("requirement_ids", []))
-    add_merge_events(access, task, merge_fields(task, new_values, body.base_values), body.event_id)
+    merge_task_fields(access, task, new_values, body.base_values, body.event_id)
     access.session.flush()
 
 
-def reassign_tasks(access: Access, body: TaskReassignment) -> int:
-    """Skip tasks that are deleted, locked or already the assignee's, and count the rest."""
-    session = access.session
-    _check_assignee(access, body.assignee_id)
-    known_ids = select(ChangeLogEntry.record_id).where(
-        ChangeLogEntry.record_id == match_any(body.task_ids),
-        ChangeLogEntry.record_type == Task.__tablename__,
-        ChangeLogEntry.org_id == access.org_id,
-    )
-    require_all_found(Task, body.task_ids, session.scalars(known_ids))
-    query = select_records(access, Task).where(
-        Task.id == match_any(body.task_ids), Task.assignee_id != body.assignee_id
-    )
-    tasks = [task for task in session.scalars(query) if not task.is_locked]
-    _log_details_again(access, [task.id for task in tasks])
-    base_values = {"assigneeId": str(body.base_assignee_id)} if body.base_assignee_id else {}
-    for task in tasks:
-        result = merge_fields(task, {"assignee_id": body.assignee_id}, base_values)
-        add_merge_events(access, task, result, uuid4())
-    return len(tasks)
+def merge_task_fields(
+    access: Access,
+    task: Task,
+    new_values: Mapping[str, Any],
+    base_values: Mapping[str, Any],
+    event_id: UUID,
+) -> bool:
+    """Write `new_values` and their history. Return whether any field changed."""
+    old_schedule = (task.due_date, task.recurrence)
+    result = merge_fields(task, new_values, base_values)
+    if (task.due_date, task.recurrence) != old_schedule:
+        task.anchor_date = None
+    add_merge_events(access, task, result, event_id)
+    return bool(result.changes)
 
 
 def add_comment(access: Access, task: Task, body: CommentCreate) -> TaskEvent:
@@ -112,11 +112,14 @@ def unlink_deleted_requirements(access: Access) -> None:
     access.session.execute(_UNLINK_STATEMENT, {"org_id": access.org_id, "now": get_now()})
 
 
-def _check_assignee(access: Access, user_id: UUID) -> None:
-    member = get_record(access, Member, user_id)
-    if member.status != MemberStatus.ACTIVE or not is_allowed(member.role, Action.BE_ASSIGNEE):
-        message = f"assignee_id={user_id} has status={member.status} and role={member.role}"
-        raise ApiError(ErrorCode.INVALID_ASSIGNEE, message)
+def check_assignees(access: Access, user_ids: Collection[UUID]) -> None:
+    query = select_records(access, Member).where(Member.id == match_any(user_ids))
+    members = access.session.scalars(query).all()
+    require_all_found(Member, user_ids, (member.id for member in members))
+    for member in members:
+        if member.status != MemberStatus.ACTIVE or not is_allowed(member.role, Action.BE_ASSIGNEE):
+            message = f"assignee_id={member.id} has status={member.status} and role={member.role}"
+            raise ApiError(ErrorCode.INVALID_ASSIGNEE, message)
 
 
 def _check_due_date(access: Access, due_date: date) -> None:
@@ -127,7 +130,7 @@ def _check_due_date(access: Access, due_date: date) -> None:
         raise ApiError(ErrorCode.DUE_DATE_IN_PAST, f"due_date={due_date} is before {written_on}")
 
 
-def _log_details_again(access: Access, task_ids: list[UUID]) -> None:
+def log_details_again(access: Access, task_ids: list[UUID]) -> None:
     """Move history and evidence from the previous assignee's devices to the new one's."""
     for model in (TaskEvent, Evidence):
         log_records_again(access.session, model, model.task_id == match_any(task_ids))

@@ -10,6 +10,7 @@ from tickmark.sync.records import require_unused_ids
 from tickmark.tasks.history import add_event, add_merge_events
 from tickmark.tasks.models import Task, TaskEventType, TaskStatus
 from tickmark.tasks.queries import count_evidence
+from tickmark.tasks.recurrence import create_next_occurrence
 from tickmark.tasks.schemas import TaskTransition
 
 ASSIGNEE_STATUSES = {TaskStatus.IN_PROGRESS, TaskStatus.SUBMITTED}
@@ -46,6 +47,8 @@ def transition_task(access: Access, task: Task, body: TaskTransition) -> None:
         if body.root_cause:
             result = merge_fields(task, {"root_cause": body.root_cause}, {})
             add_merge_events(access, task, result, uuid4())
+    if body.to_status == TaskStatus.ACCEPTED:
+        create_next_occurrence(access, task)
     access.session.flush()
 
 
