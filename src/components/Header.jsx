@@ -15,7 +15,7 @@ const LEADING_BUTTONS = {
 /**
  * The gradient header, for Screen's `header`.
  * - `title`: a string, or an element that replaces the title.
- * - `leading`: "back", "close" or "none".
+ * - `leading`: "back", "close" or "none". `onLeadingPress` replaces going back.
  * - `actions`: `[{icon, label, onPress}]`, shown as icon buttons.
  * - `menuItems`: see OverflowMenu.
  * - `children`: content under the title row.
@@ -23,6 +23,7 @@ const LEADING_BUTTONS = {
 export default function Header({
   title,
   leading = "back",
+  onLeadingPress,
   actions = [],
   menuItems = [],
   children,
@@ -36,7 +37,7 @@ export default function Header({
           <IconButton
             {...leadingButton}
             color={colors.onNavy}
-            onPress={() => navigation.goBack()}
+            onPress={onLeadingPress ?? (() => navigation.goBack())}
           />
         )}
         <View style={styles.title}>

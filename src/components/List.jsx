@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import { useEffect, useRef } from "react";
 import { useContentPadding } from "./hooks/useContentPadding";
 import SyncRefreshControl from "./SyncRefreshControl";
 
@@ -7,12 +8,18 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 
 /**
  * A padded FlashList with pull to refresh, keyed by `item.id`. `hasFloatingButton` leaves room for
- * one at the end. Takes FlashList's props.
+ * one at the end. A new `scrollResetKey` returns to the top. Takes FlashList's props.
  */
-export default function List({ hasFloatingButton = false, ...listProps }) {
+export default function List({ hasFloatingButton = false, scrollResetKey, ...listProps }) {
   const padding = useContentPadding(hasFloatingButton);
+  const listRef = useRef(null);
+  useEffect(() => {
+    if (scrollResetKey) listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
   return (
     <FlashList
+      ref={listRef}
       keyExtractor={(item) => item.id}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

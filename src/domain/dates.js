@@ -12,6 +12,10 @@ export function getMsUntilMidnight(timestampMs, utcOffsetMinutes) {
   return millisecondsInDay - (localMs % millisecondsInDay);
 }
 
+export function addDaysToDate(date, dayCount) {
+  return getDateAtOffset(Date.parse(date) + dayCount * millisecondsInDay, 0);
+}
+
 /** Returns the signed number of days from one calendar date (YYYY-MM-DD) to another. */
 export function countDaysBetween(fromDate, toDate) {
   return (Date.parse(toDate) - Date.parse(fromDate)) / millisecondsInDay;

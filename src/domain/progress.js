@@ -1,4 +1,4 @@
-import { isOverdue, isToDo } from "./tasks";
+import { isOutstanding, isOverdue, isToDo } from "./tasks";
 
 const COUNT_FIELD_BY_STATUS = {
   compliant: "compliantCount",
@@ -7,6 +7,11 @@ const COUNT_FIELD_BY_STATUS = {
   not_started: "notStartedCount",
 };
 
+/** True when one of a requirement's `tasks` is accepted and none is outstanding. */
+export function isProved(tasks) {
+  return tasks.some((task) => task.status === "accepted") && !tasks.some(isOutstanding);
+}
+
 /** Computes a requirement's status from its tasks and findings. The first matching rule wins. */
 export function getRequirementStatus(tasks, today, hasOpenMajorFinding = false) {
   if (hasOpenMajorFinding) return "non_compliant";
@@ -14,7 +19,7 @@ export function getRequirementStatus(tasks, today, hasOpenMajorFinding = false) 
   if (tasks.some((task) => task.status === "rejected" || isOverdue(task, today))) {
     return "non_compliant";
   }
-  return tasks.every((task) => task.status === "accepted") ? "compliant" : "in_progress";
+  return isProved(tasks) ? "compliant" : "in_progress";
 }
 
 /** Rounds down, so 100 means complete. Returns null when nothing is applicable. */

@@ -1,9 +1,11 @@
+import { isProved } from "./progress";
 import { isOverdue, isToDo } from "./tasks";
 
 // In the order of getRequirementStatus's rules. The first reason that any task has wins.
 const PREDICATE_BY_REASON = {
   overdue: isOverdue,
   rejected: (task) => task.status === "rejected",
+  recurring: (task, _today, hasProof) => hasProof && task.status !== "accepted",
   unfinished: isToDo,
   awaiting_review: (task) => task.status === "submitted",
   accepted: (task) => task.status === "accepted",
@@ -18,8 +20,11 @@ export function getStatusReason(tasks, today, openMajorFindingCount = 0) {
   if (openMajorFindingCount > 0) {
     return { reason: "major_finding", findingCount: openMajorFindingCount, taskCount: 0 };
   }
+  const hasProof = isProved(tasks);
   for (const [reason, predicate] of Object.entries(PREDICATE_BY_REASON)) {
-    const dueDates = tasks.filter((task) => predicate(task, today)).map((task) => task.dueDate);
+    const dueDates = tasks
+      .filter((task) => predicate(task, today, hasProof))
+      .map((task) => task.dueDate);
     if (dueDates.length > 0) {
       return { reason, taskCount: dueDates.length, dueDate: dueDates.sort()[0] };
     }

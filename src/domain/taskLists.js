@@ -1,5 +1,7 @@
-import { countDaysBetween } from "./dates";
-import { isOverdue, isToDo, needsNewAssignee } from "./tasks";
+import { addDaysToDate } from "./dates";
+import { filterRecords } from "./records";
+import { createSearchTextGetter, filterByQuery } from "./search";
+import { compareByDueDate, isOverdue, isToDo, needsNewAssignee } from "./tasks";
 
 const DAYS_IN_WEEK = 7;
 
@@ -14,11 +16,58 @@ export const TASK_FILTERS = {
   unassigned: (task, { membersById }) => needsNewAssignee(task, membersById),
 };
 
-export const DUE_GROUPS = ["overdue", "today", "week", "later", "accepted"];
+const getTaskText = createSearchTextGetter(({ title, description }) => [title, description]);
+const getCodeText = createSearchTextGetter((requirement) => [requirement.code]);
 
-export function getDueGroup(task, today) {
-  if (task.status === "accepted") return "accepted";
-  if (isOverdue(task, today)) return "overdue";
-  if (task.dueDate === today) return "today";
-  return countDaysBetween(today, task.dueDate) < DAYS_IN_WEEK ? "week" : "later";
+/**
+ * Returns the `tasks` that meet `criteria`: a `query` for the title, the description and the linked
+ * codes, and an optional `assigneeId` and `standardId`.
+ */
+export function searchTasks(tasks, { query, assigneeId, standardId }, requirementsById) {
+  const isInStandard = (id) => requirementsById.get(id)?.standardId === standardId;
+  function getSearchText(task) {
+    let text = getTaskText(task);
+    for (const id of task.requirementIds) {
+      if (requirementsById.has(id)) text += ` ${getCodeText(requirementsById.get(id))}`;
+    }
+    return text;
+  }
+
+  let matches = tasks;
+  if (assigneeId) matches = matches.filter((task) => task.assigneeId === assigneeId);
+  if (standardId) matches = matches.filter((task) => task.requirementIds.some(isInStandard));
+  return filterByQuery(matches, query, getSearchText);
+}
+
+/** Returns an object with the array of each due group, in display order. */
+export function groupByDueDate(tasks, today) {
+  const nextWeekDate = addDaysToDate(today, DAYS_IN_WEEK);
+  const groups = { overdue: [], today: [], week: [], later: [], accepted: [] };
+  for (const task of tasks) {
+    if (task.status === "accepted") groups.accepted.push(task);
+    else if (task.dueDate < today) groups.overdue.push(task);
+    else if (task.dueDate === today) groups.today.push(task);
+    else groups[task.dueDate < nextWeekDate ? "week" : "later"].push(task);
+  }
+  return groups;
+}
+
+/**
+ * Returns the tasks of `tasksById`, sorted by due date. Only those that changed since `previous`,
+ * an earlier `{tasksById, sortedTasks}`, are sorted; they are then merged with the rest.
+ */
+export function sortTasksIncrementally(tasksById, previous) {
+  const changedTasks = filterRecords(tasksById, (task) => previous.tasksById.get(task.id) !== task);
+  changedTasks.sort(compareByDueDate);
+  const sortedTasks = [];
+  let index = 0;
+  for (const task of previous.sortedTasks) {
+    if (tasksById.get(task.id) !== task) continue;
+    while (index < changedTasks.length && compareByDueDate(changedTasks[index], task) < 0) {
+      sortedTasks.push(changedTasks[index]);
+      index += 1;
+    }
+    sortedTasks.push(task);
+  }
+  return sortedTasks.concat(changedTasks.slice(index));
 }

@@ -3,6 +3,7 @@ import { getPermissionError, hasPermission, isActiveWithPermission } from "./per
 // An `actor` is {userId, role}. A get…Error function returns the server's error code, or null.
 
 export const PRIORITIES = ["low", "med", "high"];
+export const RECURRENCES = ["weekly", "monthly", "quarterly", "half_yearly", "yearly"];
 
 const FROM_STATUSES_BY_TO_STATUS = {
   in_progress: ["open"],
@@ -23,6 +24,11 @@ export function isLocked(task) {
 /** True while the next step is the assignee's: open, in progress or rejected. */
 export function isToDo(task) {
   return !isLocked(task);
+}
+
+/** An unfinished occurrence of a recurring task is not outstanding: the last proof still holds. */
+export function isOutstanding(task) {
+  return task.status !== "accepted" && !task.previousTaskId;
 }
 
 export function needsNewAssignee(task, membersById) {
@@ -89,7 +95,9 @@ export function getEvidenceChangeError(actor, task) {
 
 export function compareByDueDate(first, second) {
   if (first.dueDate !== second.dueDate) return first.dueDate < second.dueDate ? -1 : 1;
-  const priorityDifference =
-    PRIORITIES.indexOf(second.priority) - PRIORITIES.indexOf(first.priority);
-  return priorityDifference || (first.id < second.id ? -1 : 1);
+  if (first.priority !== second.priority) {
+    return PRIORITIES.indexOf(second.priority) - PRIORITIES.indexOf(first.priority);
+  }
+  if (first.createdAt !== second.createdAt) return first.createdAt < second.createdAt ? -1 : 1;
+  return first.id < second.id ? -1 : 1;
 }

@@ -23,7 +23,15 @@ function getStatusAfterError(status, error) {
  * Sends the queue in two lanes, one for uploads and one for other requests, each with one request
  * in flight, so that a slow upload holds up only its own task.
  */
-export function createMutationSender({ store, api, queue, evidenceFiles, signal, onSettled }) {
+export function createMutationSender({
+  store,
+  api,
+  queue,
+  evidenceFiles,
+  signal,
+  onSettled,
+  addNotice,
+}) {
   async function sendMutation(mutation, requestSignal) {
     const definition = MUTATION_DEFINITIONS[mutation.type];
     const options = {
@@ -38,7 +46,9 @@ export function createMutationSender({ store, api, queue, evidenceFiles, signal,
       options.onProgress = (uploadProgress) => store.setState({ uploadProgress });
     }
     try {
-      await definition.send(api, mutation.payload, options);
+      const response = await definition.send(api, mutation.payload, options);
+      const notice = definition.getNotice?.(mutation.payload, response);
+      if (notice) addNotice(notice);
     } catch (error) {
       if (!(definition.isDeletion && error.code === "not_found")) throw error;
     }

@@ -13,7 +13,8 @@ const TODAY = "2027-01-10";
 test.each(ruleCases.requirementStatus)(
   "requirement status: $name",
   ({ tasks, findings = [], expected }) => {
-    const linkedTasks = tasks.map(({ status, dueInDays }) => ({
+    const linkedTasks = tasks.map(({ status, dueInDays, isOccurrence }) => ({
+      previousTaskId: isOccurrence ? "previous" : null,
       status,
       dueDate: format(addDays(parseISO(TODAY), dueInDays), "yyyy-MM-dd"),
     }));

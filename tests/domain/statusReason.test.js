@@ -5,6 +5,7 @@ const TODAY = "2027-01-10";
 const PAST_DATE = "2027-01-09";
 
 const createTask = (status, dueDate = TODAY) => ({ status, dueDate });
+const createOccurrence = (...values) => ({ ...createTask(...values), previousTaskId: "previous" });
 
 test.each([
   ["no_tasks", 0, []],
@@ -12,6 +13,8 @@ test.each([
   ["rejected", 1, [createTask("open"), createTask("rejected")]],
   ["unfinished", 2, [createTask("open"), createTask("in_progress"), createTask("submitted")]],
   ["awaiting_review", 1, [createTask("accepted"), createTask("submitted")]],
+  ["recurring", 1, [createTask("accepted"), createOccurrence("open")]],
+  ["unfinished", 1, [createOccurrence("open")]],
   ["accepted", 2, [createTask("accepted"), createTask("accepted", PAST_DATE)]],
 ])("gives reason=%s with taskCount=%i", (reason, taskCount, tasks) => {
   expect(getStatusReason(tasks, TODAY)).toMatchObject({ reason, taskCount });
@@ -32,11 +35,14 @@ test("agrees with getRequirementStatus for every pair of tasks", () => {
     rejected: "non_compliant",
     unfinished: "in_progress",
     awaiting_review: "in_progress",
+    recurring: "compliant",
     accepted: "compliant",
   };
   const tasks = ["open", "in_progress", "submitted", "accepted", "rejected"].flatMap((status) => [
     createTask(status),
     createTask(status, PAST_DATE),
+    createOccurrence(status),
+    createOccurrence(status, PAST_DATE),
   ]);
   const pairs = tasks.flatMap((first) => tasks.map((second) => [first, second]));
   expect(pairs.map((pair) => statusByReason[getStatusReason(pair, TODAY).reason])).toEqual(

@@ -78,6 +78,8 @@ export function generateRecords({ requirementCount, seed = 1 }) {
     status: pick(TASK_STATUSES),
     submissionEventId: null,
     submittedBy: null,
+    recurrence: null,
+    previousTaskId: null,
   }));
   addRecords("taskEvents", tasks.length * EVENTS_PER_TASK, (sequence) => ({
     taskId: tasks[sequence % tasks.length].id,

@@ -26,6 +26,11 @@ export function openTab(name) {
   return pressControl(Platform.select({ ios: "button", default: "tab" }), name);
 }
 
+export function longPressButton(name) {
+  const button = screen.getByRole("button", { name });
+  return runInteraction(() => fireEvent(button, "longPress"));
+}
+
 export function enterText(label, text) {
   const input = screen.getByLabelText(label);
   return runInteraction(() => fireEvent.changeText(input, text));

@@ -58,7 +58,10 @@ test.each(TYPES)("applying %s a second time changes nothing", (type) => {
 });
 
 test.each(
-  TYPES.filter((type) => !["createStandard", "createTrainingSession", "createTask"].includes(type)),
+  TYPES.filter(
+    (type) =>
+      !["createStandard", "createTrainingSession", "createTask", "createTasks"].includes(type),
+  ),
 )("%s does nothing when its target is gone", (type) => {
   expect(applyMutations(EMPTY_RECORDS, [findMutation(type).mutation])).toEqual(EMPTY_RECORDS);
 });

@@ -1,19 +1,18 @@
 import { FlashList } from "@shopify/flash-list";
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { View } from "react-native";
+import { createSearchTextGetter, filterByQuery } from "../../domain/search";
 import { styles } from "../../styles/components/forms/PickerList.styles";
 import AppText from "../AppText";
 import EmptyState from "../EmptyState";
 import SearchField from "../SearchField";
 import OptionRow from "./OptionRow";
 
-function filterOptions(options, query) {
-  const terms = query.toLowerCase().split(/\s+/);
-  return options.filter(({ code, label, description }) => {
-    const text = [code, label, description].join(" ").toLowerCase();
-    return terms.every((term) => text.includes(term));
-  });
-}
+const getSearchText = createSearchTextGetter((option) => [
+  option.code,
+  option.label,
+  option.description,
+]);
 
 /** The searchable list of a PickerField; see it for the props. */
 export default function PickerList({
@@ -26,7 +25,11 @@ export default function PickerList({
   onPressOption,
 }) {
   const [query, setQuery] = useState("");
-  const matchingOptions = useMemo(() => filterOptions(options, query), [options, query]);
+  const deferredQuery = useDeferredValue(query);
+  const matchingOptions = useMemo(
+    () => filterByQuery(options, deferredQuery, getSearchText),
+    [options, deferredQuery],
+  );
   const isFull = selectedValues.length >= maxCount;
 
   function renderOption({ item: option }) {

@@ -1,4 +1,4 @@
-import { formatPercent } from "../../lib/format";
+import { formatCount, formatPercent } from "../../lib/format";
 import AppText from "../AppText";
 import CardRow from "../CardRow";
 import Icon from "../Icon";
@@ -6,20 +6,23 @@ import WaitingMark from "../WaitingMark";
 import ChapterTitle from "./ChapterTitle";
 import { formatCompliance } from "./progressText";
 
-/** The heading of a chapter's card, which expands and collapses it. */
-export default function ChapterRow({ chapter, progress, isExpanded, onToggle }) {
+/** The heading of a chapter's card, which expands and collapses it. A search gives `matchCount`. */
+export default function ChapterRow({ chapter, progress, matchCount, isExpanded, onToggle }) {
   const name = `${chapter.code} ${chapter.title}`.trim();
+  const summary = matchCount
+    ? formatCount(matchCount, "match", "matches")
+    : formatCompliance(progress);
   return (
     <CardRow
       isFirst
       isLast={!isExpanded}
       isExpanded={isExpanded}
-      accessibilityLabel={`${name}, ${formatCompliance(progress)}`}
+      accessibilityLabel={`${name}, ${summary}`}
       onPress={onToggle}
     >
       <ChapterTitle
         chapter={chapter}
-        subtitle={progress.applicableCount > 0 && formatCompliance(progress)}
+        subtitle={(matchCount > 0 || progress.applicableCount > 0) && summary}
       >
         <WaitingMark recordId={chapter.id} />
         <AppText variant="row">{formatPercent(progress.percent)}</AppText>

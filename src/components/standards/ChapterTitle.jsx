@@ -7,10 +7,10 @@ import Chip from "../Chip";
 const MIN_TITLE_WIDTH = 100;
 
 /** A chapter's code and title over a `subtitle`, followed by `children`. */
-export default function ChapterTitle({ chapter, subtitle, children }) {
+export default function ChapterTitle({ chapter, subtitle, style, children }) {
   const { fontScale } = useWindowDimensions();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       <View style={styles.name}>
         {chapter.code ? <Chip label={chapter.code} tone="accent" /> : null}
         <View style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>

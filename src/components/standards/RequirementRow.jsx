@@ -9,13 +9,13 @@ import { selectRequirementSummary } from "../../store/selectors/requirements";
 import { styles } from "../../styles/components/standards/RequirementRow.styles";
 import { colors } from "../../styles/theme";
 import AppText from "../AppText";
-import CardRow from "../CardRow";
 import RequirementStatusChip from "../RequirementStatusChip";
+import SelectableRow from "../SelectableRow";
 import WaitingMark from "../WaitingMark";
 import { formatShortReason } from "./statusReasonText";
 
 /** Subscribes to its own summary, so a change to one task renders only the rows that it affects. */
-function RequirementRow({ requirement, isLast }) {
+function RequirementRow({ requirement, isLast, isSelected, onSelect }) {
   const navigation = useNavigation();
   const today = useSessionState(selectToday);
   const summary = useSessionState(
@@ -26,7 +26,10 @@ function RequirementRow({ requirement, isLast }) {
     : requirement.notApplicableReason;
 
   return (
-    <CardRow
+    <SelectableRow
+      recordId={requirement.id}
+      isSelected={isSelected}
+      onSelect={requirement.applicable ? onSelect : undefined}
       isLast={isLast}
       onPress={() => navigation.navigate("RequirementDetail", { requirementId: requirement.id })}
     >
@@ -48,7 +51,7 @@ function RequirementRow({ requirement, isLast }) {
         )}
         {summary.fileCount > 0 && ` · ${formatCount(summary.fileCount, "file")}`}
       </AppText>
-    </CardRow>
+    </SelectableRow>
   );
 }
 

@@ -5,9 +5,17 @@ import BottomBar from "../BottomBar";
 import Button from "../Button";
 import IconButton from "../IconButton";
 
-/** The two ways to add requirements to the standard with `standardId`. */
-export default function StandardActionBar({ standardId }) {
+/**
+ * The two ways to add requirements to the standard with `standardId`. With `onAssign`, assigning
+ * tasks is the main action.
+ */
+export default function StandardActionBar({ standardId, onAssign }) {
   const navigation = useNavigation();
+  const importProps = {
+    label: "Import requirements",
+    icon: "file-import-outline",
+    onPress: () => navigation.navigate("ImportRequirements", { standardId }),
+  };
   return (
     <BottomBar>
       <View style={styles.row}>
@@ -17,12 +25,19 @@ export default function StandardActionBar({ standardId }) {
           isOutlined
           onPress={() => navigation.navigate("RequirementForm", { standardId })}
         />
-        <Button
-          label="Import requirements"
-          icon="file-import-outline"
-          onPress={() => navigation.navigate("ImportRequirements", { standardId })}
-          style={styles.mainButton}
-        />
+        {onAssign ? (
+          <>
+            <IconButton {...importProps} isOutlined />
+            <Button
+              label="Assign tasks"
+              icon="account-check-outline"
+              onPress={onAssign}
+              style={styles.mainButton}
+            />
+          </>
+        ) : (
+          <Button {...importProps} style={styles.mainButton} />
+        )}
       </View>
     </BottomBar>
   );

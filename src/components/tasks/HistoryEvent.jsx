@@ -3,7 +3,7 @@ import { memo } from "react";
 import { View } from "react-native";
 import { formatInstant } from "../../lib/format";
 import { useSessionState } from "../../store/hooks";
-import { selectToday } from "../../store/selectors/records";
+import { selectTasksById, selectToday } from "../../store/selectors/records";
 import { selectDisplayName } from "../../store/selectors/tasks";
 import { styles } from "../../styles/components/tasks/HistoryEvent.styles";
 import AppText from "../AppText";
@@ -20,7 +20,10 @@ function HistoryEvent({ event }) {
   const { eventType, sequence, fileName, comment, changes, at, clientTime } = event;
   const today = useSessionState(selectToday);
   const authorName = useSessionState((state) => selectDisplayName(state, event.byUserId));
-  const { action, icon, tone } = getEventAppearance(event);
+  const isOccurrence = useSessionState((state) =>
+    Boolean(selectTasksById(state).get(event.taskId)?.previousTaskId),
+  );
+  const { action, icon, tone } = getEventAppearance(event, isOccurrence);
   const wasDelayed = Date.parse(at) - Date.parse(clientTime) > MAX_UNREPORTED_DELAY_MS;
 
   return (

@@ -1,13 +1,70 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { View } from "react-native";
 import { useSessionState } from "../../store/hooks";
-import { selectTasksByFilter } from "../../store/selectors/taskLists";
+import { selectStandardsById } from "../../store/selectors/records";
+import { selectDisplayName } from "../../store/selectors/tasks";
+import { styles } from "../../styles/components/tasks/TaskFilters.styles";
 import FilterChips from "../FilterChips";
+import ListToolbar from "../ListToolbar";
+import RemovableChip from "../RemovableChip";
+import TaskFilterDialog from "./TaskFilterDialog";
 import { FILTER_LABELS, TASK_VIEWS } from "./taskViews";
 
-/** The status filters of `view`, with their counts. */
-export default function TaskFilters({ view, filter, onChange }) {
-  const tasksByFilter = useSessionState((state) => selectTasksByFilter(state, view));
+/** The controls of `search`, from useTaskSearch, and the way into `selection`. */
+export default function TaskFilters({ search, selection }) {
+  const { view, filter, query, setQuery, criteria, tasksByFilter } = search;
+  const { assigneeId, standardId } = criteria;
+  const navigation = useNavigation();
+  const assigneeName = useSessionState((state) => selectDisplayName(state, assigneeId));
+  const standard = useSessionState((state) => selectStandardsById(state).get(standardId));
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const options = TASK_VIEWS[view].filters
     .map((value) => ({ value, label: FILTER_LABELS[value], count: tasksByFilter[value].length }))
     .filter(({ value, count }) => value !== "unassigned" || count > 0 || value === filter);
-  return <FilterChips label="Status" options={options} value={filter} onChange={onChange} />;
+
+  return (
+    <ListToolbar
+      value={query}
+      onChange={setQuery}
+      placeholder="Find a task"
+      selection={selection}
+      onOpenFilters={() => setIsDialogOpen(true)}
+    >
+      {options.length > 1 && (
+        <FilterChips
+          label="Status"
+          options={options}
+          value={filter}
+          onChange={(nextFilter) => navigation.setParams({ filter: nextFilter })}
+        />
+      )}
+      {assigneeId || standard ? (
+        <View style={styles.activeFilters}>
+          {assigneeId ? (
+            <RemovableChip
+              icon="account-outline"
+              label={assigneeName}
+              onRemove={() => navigation.setParams({ assigneeId: undefined })}
+            />
+          ) : null}
+          {standard && (
+            <RemovableChip
+              icon="book-open-variant-outline"
+              label={standard.code}
+              onRemove={() => navigation.setParams({ standardId: undefined })}
+            />
+          )}
+        </View>
+      ) : null}
+      {isDialogOpen && (
+        <TaskFilterDialog
+          criteria={criteria}
+          hasAssigneeFilter={view !== "mine"}
+          onApply={(values) => navigation.setParams(values)}
+          onDismiss={() => setIsDialogOpen(false)}
+        />
+      )}
+    </ListToolbar>
+  );
 }

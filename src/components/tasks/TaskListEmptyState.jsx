@@ -3,6 +3,7 @@ import { useSessionState } from "../../store/hooks";
 import { selectCan } from "../../store/selectors/organisations";
 import { selectTasksById } from "../../store/selectors/records";
 import EmptyState from "../EmptyState";
+import NoMatchState from "../NoMatchState";
 
 const NO_MATCH_MESSAGES = {
   overdue: "Nothing is overdue.",
@@ -12,8 +13,9 @@ const NO_MATCH_MESSAGES = {
   unassigned: "Every task has someone to do it.",
 };
 
-/** What the Tasks tab shows when `view` has no task that matches `filter`. */
-export default function TaskListEmptyState({ view, filter }) {
+/** What the Tasks tab shows when no task matches `search`, from useTaskSearch. */
+export default function TaskListEmptyState({ search }) {
+  const { view, filter, criteria, setQuery } = search;
   const navigation = useNavigation();
   const hasTasks = useSessionState((state) => selectTasksById(state).size > 0);
   const canEditTasks = useSessionState((state) => selectCan(state, "edit_tasks"));
@@ -31,6 +33,13 @@ export default function TaskListEmptyState({ view, filter }) {
         }
       />
     );
+  }
+  if (Object.values(criteria).some(Boolean)) {
+    const clearSearch = () => {
+      setQuery("");
+      navigation.setParams({ assigneeId: undefined, standardId: undefined });
+    };
+    return <NoMatchState title="No tasks match" onClear={clearSearch} />;
   }
   if (filter in NO_MATCH_MESSAGES) {
     return <EmptyState icon="filter-outline" tone="neutral" message={NO_MATCH_MESSAGES[filter]} />;

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { isOverdue } from "../../domain/tasks";
 import { formatDate, formatDueDate } from "../../lib/format";
-import { PRIORITY_LABELS } from "../../lib/labels";
+import { PRIORITY_LABELS, getRecurrenceLabel } from "../../lib/labels";
 import { useSessionState } from "../../store/hooks";
 import { selectToday } from "../../store/selectors/records";
 import { selectDisplayName } from "../../store/selectors/tasks";
@@ -29,6 +29,12 @@ export default function TaskSummary({ task }) {
         <TaskStatusChip status={task.status} />
         {isOverdue(task, today) && (
           <Chip tone="danger" label={formatDueDate(task.dueDate, today)} />
+        )}
+        {task.recurrence && (
+          <Chip
+            icon="repeat"
+            label={`Repeats ${getRecurrenceLabel(task.recurrence).toLowerCase()}`}
+          />
         )}
         <WaitingMark recordId={task.id} />
       </ChipRow>

@@ -14,8 +14,15 @@ const APPEARANCE_BY_EVENT_TYPE = {
   conflict: { action: "overwrote another edit", icon: "swap-horizontal", tone: "accent" },
 };
 
+const OCCURRENCE_APPEARANCE = {
+  action: "accepted the last one, so this task repeated",
+  icon: "repeat",
+  tone: "neutral",
+};
+
 /** Returns a history event's `icon`, its `tone`, and the `action` that follows its author's name. */
-export function getEventAppearance({ eventType, toStatus }) {
+export function getEventAppearance({ eventType, toStatus }, isOccurrence) {
+  if (eventType === "created" && isOccurrence) return OCCURRENCE_APPEARANCE;
   return eventType === "transition"
     ? APPEARANCE_BY_TO_STATUS[toStatus]
     : APPEARANCE_BY_EVENT_TYPE[eventType];

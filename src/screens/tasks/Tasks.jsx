@@ -1,14 +1,17 @@
-import { useEffect } from "react";
-import { View } from "react-native";
+import { useEffect, useMemo } from "react";
 import FloatingButton from "../../components/FloatingButton";
+import { useSelection } from "../../components/hooks/useSelection";
 import OrganisationGate from "../../components/OrganisationGate";
 import OrganisationHeader from "../../components/OrganisationHeader";
 import Screen from "../../components/Screen";
 import SectionHeader from "../../components/SectionHeader";
 import SegmentedControl from "../../components/SegmentedControl";
+import SelectionHeader from "../../components/SelectionHeader";
 import TaskFilters from "../../components/tasks/TaskFilters";
 import TaskList from "../../components/tasks/TaskList";
-import { TASK_VIEWS, getAllowedViews, resolveListParams } from "../../components/tasks/taskViews";
+import TaskSelectionBar from "../../components/tasks/TaskSelectionBar";
+import { TASK_VIEWS, getAllowedViews } from "../../components/tasks/taskViews";
+import { useTaskSearch } from "../../components/tasks/useTaskSearch";
 import { hasPermission } from "../../domain/permissions";
 import { useSessionState } from "../../store/hooks";
 import { selectRole } from "../../store/selectors/organisations";
@@ -16,14 +19,23 @@ import { selectTasksById } from "../../store/selectors/records";
 import { selectTasksToReview } from "../../store/selectors/tasks";
 import { styles } from "../../styles/screens/tasks/Tasks.styles";
 
-/** The route's `view` and `filter` are the screen's state, so other screens can link to a list. */
+/**
+ * The route's `view`, `filter`, `assigneeId` and `standardId` are the screen's state, so other
+ * screens can link to a list.
+ */
 export default function Tasks({ navigation, route }) {
   const role = useSessionState(selectRole);
   const reviewCount = useSessionState((state) => selectTasksToReview(state).length);
-  const hasTasks = useSessionState((state) => selectTasksById(state).size > 0);
-  const { view, filter } = resolveListParams(role, route.params);
+  const tasksById = useSessionState(selectTasksById);
+  const search = useTaskSearch(route.params);
+  const { view, filter, tasksByFilter } = search;
   const isMember = role === "member";
   const canEditTasks = hasPermission(role, "edit_tasks");
+  const selection = useSelection(canEditTasks);
+  const selectedTasks = useMemo(
+    () => Array.from(selection.selectedIds ?? [], (id) => tasksById.get(id)).filter(Boolean),
+    [selection, tasksById],
+  );
   const showView = (nextView) => navigation.setParams({ view: nextView, filter: undefined });
 
   // A Member reaches everyone's tasks only from the dashboard; their tab always means their own.
@@ -37,38 +49,38 @@ export default function Tasks({ navigation, route }) {
     const hasCount = value === "review" && reviewCount > 0;
     return { value, label: hasCount ? `${label} · ${reviewCount}` : label };
   });
-  const header = (
-    <OrganisationHeader>
-      {!isMember && <SegmentedControl options={viewOptions} value={view} onChange={showView} />}
-    </OrganisationHeader>
+  const viewControl = !isMember && (
+    <SegmentedControl options={viewOptions} value={view} onChange={showView} />
   );
+  const header = selection.isActive ? (
+    <SelectionHeader
+      selection={selection}
+      selectedCount={selectedTasks.length}
+      matchingIds={tasksByFilter[filter].map(({ id }) => id)}
+    >
+      {viewControl}
+    </SelectionHeader>
+  ) : (
+    <OrganisationHeader>{viewControl}</OrganisationHeader>
+  );
+  const footer = selection.isActive && (
+    <TaskSelectionBar tasks={selectedTasks} onDone={selection.stop} />
+  );
+  const hasFloatingButton = canEditTasks && !selection.isActive;
 
   return (
-    <Screen header={header}>
+    <Screen header={header} footer={footer}>
       <OrganisationGate>
-        {hasTasks && view !== "review" && (
-          <View style={styles.filters}>
-            {isMember && view === "all" && (
-              <SectionHeader
-                title="Everyone's tasks"
-                action={{ label: "Show only mine", onPress: () => showView("mine") }}
-              />
-            )}
-            <TaskFilters
-              view={view}
-              filter={filter}
-              onChange={(nextFilter) => navigation.setParams({ filter: nextFilter })}
-            />
-          </View>
+        {isMember && view === "all" && (
+          <SectionHeader
+            title="Everyone's tasks"
+            action={{ label: "Show only mine", onPress: () => showView("mine") }}
+            style={styles.heading}
+          />
         )}
-        {/* A new key starts each list at its top. */}
-        <TaskList
-          key={`${view}/${filter}`}
-          view={view}
-          filter={filter}
-          hasFloatingButton={canEditTasks}
-        />
-        {canEditTasks && (
+        {tasksById.size > 0 && <TaskFilters search={search} selection={selection} />}
+        <TaskList search={search} selection={selection} hasFloatingButton={hasFloatingButton} />
+        {hasFloatingButton && (
           <FloatingButton label="New task" onPress={() => navigation.navigate("TaskForm")} />
         )}
       </OrganisationGate>

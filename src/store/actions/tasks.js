@@ -1,8 +1,4 @@
-import { MAX_TASK_BATCH_SIZE } from "../../domain/limits";
-import { filterRecords } from "../../domain/records";
-import { isToDo } from "../../domain/tasks";
 import { AppError } from "../../lib/AppError";
-import { splitIntoBatches } from "../../lib/arrays";
 import { countEvidence } from "../../sync/mutations/evidence";
 import { selectRecords } from "../selectors/records";
 
@@ -43,19 +39,12 @@ export function createTaskActions({ services, engine, writer }) {
     return enqueueWithEvent("transitionTask", payload);
   }
 
-  /** Moves every task that `fromUserId` still has to do. */
-  async function reassignTasks(fromUserId, toUserId) {
-    const tasks = filterRecords(
-      getRecords().tasks,
-      (task) => task.assigneeId === fromUserId && isToDo(task),
-    );
-    for (const batch of splitIntoBatches(tasks, MAX_TASK_BATCH_SIZE)) {
-      await writer.enqueue("reassignTasks", {
-        taskIds: batch.map(({ id }) => id),
-        assigneeId: toUserId,
-        baseAssigneeId: fromUserId,
-      });
-    }
+  /** Adds `requirementId` to the links of the task `id`, or removes it. */
+  async function setTaskLink(id, requirementId, isLinked) {
+    const { requirementIds } = writer.getRecord("tasks", id);
+    if (requirementIds.includes(requirementId) === isLinked) return;
+    const otherIds = requirementIds.filter((linkedId) => linkedId !== requirementId);
+    await updateTask(id, { requirementIds: isLinked ? [...otherIds, requirementId] : otherIds });
   }
 
   return {
@@ -65,7 +54,7 @@ export function createTaskActions({ services, engine, writer }) {
     startTask,
     submitTask,
     reviewTask,
-    reassignTasks,
+    setTaskLink,
     addComment: (id, comment) => enqueueWithEvent("addComment", { id, comment }),
   };
 }

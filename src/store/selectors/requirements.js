@@ -2,6 +2,7 @@ import { createSelector } from "reselect";
 
 import { computeProgress } from "../../domain/progress";
 import { filterRecords } from "../../domain/records";
+import { searchSections } from "../../domain/requirementLists";
 import { getStatusReason } from "../../domain/statusReason";
 import { canReadTaskDetail, compareByDueDate } from "../../domain/tasks";
 import { EMPTY_ARRAY } from "../../lib/arrays";
@@ -31,6 +32,25 @@ export const selectChapterSections = createSelector(
       const progress = computeProgress(requirements, statusByRequirementId);
       return { chapter, requirements, progress };
     }),
+);
+
+/** The result of searchSections. `criteria` is `{query, filter}`, and must be a stable object. */
+export const selectRequirementSearch = createSelector(
+  [
+    (state, standardId) => selectChapterSections(state, standardId),
+    (state, standardId, criteria) => criteria,
+    selectStatusByRequirementId,
+    selectTasksByRequirementId,
+  ],
+  (sections, criteria, statusByRequirementId, tasksByRequirementId) =>
+    searchSections(sections, criteria, { statusByRequirementId, tasksByRequirementId }),
+);
+
+/** How many of the applicable `requirements` have no task. */
+export const selectCountWithoutTask = createSelector(
+  [selectTasksByRequirementId, (state, requirements) => requirements],
+  (tasksByRequirementId, requirements) =>
+    requirements.filter(({ id, applicable }) => applicable && !tasksByRequirementId.has(id)).length,
 );
 
 const selectUnsortedTasks = (state, requirementId) =>

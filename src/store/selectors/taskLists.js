@@ -1,39 +1,80 @@
-import { createSelector } from "reselect";
+import { createSelector, weakMapMemoize } from "reselect";
 
-import { groupByKeys } from "../../domain/records";
-import { DUE_GROUPS, TASK_FILTERS, getDueGroup } from "../../domain/taskLists";
-import { selectMembersById, selectToday } from "./records";
+import { filterRecords } from "../../domain/records";
+import { TASK_FILTERS, groupByDueDate, searchTasks } from "../../domain/taskLists";
+import { formatDate } from "../../lib/format";
+import { TASK_STATUS_LABELS } from "../../lib/labels";
+import {
+  selectMembersById,
+  selectRequirementsById,
+  selectStandardsById,
+  selectTasksById,
+  selectToday,
+} from "./records";
 import { selectAllTasks, selectMyTasks, selectTasksToReview } from "./tasks";
+
+// `view` is mine, review or all. `criteria` are those of searchTasks, and must be a stable object.
 
 const SELECTOR_BY_VIEW = { mine: selectMyTasks, review: selectTasksToReview, all: selectAllTasks };
 
-/** An object with the sorted tasks of `view` (mine, review or all) for each key of TASK_FILTERS. */
+/** An object with the sorted, matching tasks for each key of TASK_FILTERS. */
 export const selectTasksByFilter = createSelector(
-  [(state, view) => SELECTOR_BY_VIEW[view](state), selectToday, selectMembersById],
-  (tasks, today, membersById) => {
+  [
+    (state, view) => SELECTOR_BY_VIEW[view](state),
+    (state, view, criteria) => criteria,
+    selectRequirementsById,
+    selectToday,
+    selectMembersById,
+  ],
+  (tasks, criteria, requirementsById, today, membersById) => {
+    const matches = searchTasks(tasks, criteria, requirementsById);
     const context = { today, membersById };
     return Object.fromEntries(
       Object.entries(TASK_FILTERS).map(([filter, isMatch]) => [
         filter,
-        tasks.filter((task) => isMatch(task, context)),
+        matches.filter((task) => isMatch(task, context)),
       ]),
     );
   },
 );
 
-/** Flat list items: each due group's `{id, group}` heading, then its `{id, task, isFirst, isLast}`. */
+/** Flat list items for sorted `tasks`: each due group's `{id, group}` heading, then its tasks. */
 export const selectTaskListItems = createSelector(
-  [(state, view, filter) => selectTasksByFilter(state, view)[filter], selectToday],
-  (tasks, today) => {
-    const tasksByGroup = groupByKeys(tasks, (task) => [getDueGroup(task, today)]);
-    return DUE_GROUPS.filter((group) => tasksByGroup.has(group)).flatMap((group) => [
-      { id: group, group },
-      ...tasksByGroup.get(group).map((task, index, groupTasks) => ({
-        id: task.id,
-        task,
-        isFirst: index === 0,
-        isLast: index === groupTasks.length - 1,
-      })),
-    ]);
+  [(state, tasks) => tasks, selectToday],
+  (tasks, today) =>
+    Object.entries(groupByDueDate(tasks, today))
+      .filter(([, groupTasks]) => groupTasks.length > 0)
+      .flatMap(([group, groupTasks]) => [{ id: group, group }].concat(groupTasks)),
+);
+
+/** Everyone who has a task, former members included, by name. */
+export const selectAssignees = createSelector(
+  [selectTasksById, selectMembersById],
+  (tasksById, membersById) => {
+    const userIds = new Set(Array.from(tasksById.values(), (task) => task.assigneeId));
+    return filterRecords(membersById, ({ userId }) => userIds.has(userId)).sort((first, second) =>
+      first.displayName.localeCompare(second.displayName),
+    );
+  },
+);
+
+/** Every task as a picker option, with its status, due date and linked codes. */
+export const selectTaskOptions = createSelector(
+  [selectAllTasks, selectRequirementsById, selectStandardsById],
+  (tasks, requirementsById, standardsById) => {
+    const formatDueDate = weakMapMemoize((dueDate) => `Due ${formatDate(dueDate)}`);
+    function formatLink(id) {
+      const { standardId, code } = requirementsById.get(id);
+      return `${standardsById.get(standardId).code} ${code}`;
+    }
+    return tasks.map(({ id, title, status, dueDate, requirementIds }) => ({
+      value: id,
+      label: title,
+      description: [
+        TASK_STATUS_LABELS[status],
+        formatDueDate(dueDate),
+        ...requirementIds.filter((linkedId) => requirementsById.has(linkedId)).map(formatLink),
+      ].join(" · "),
+    }));
   },
 );

@@ -1,6 +1,7 @@
 import { createSelector } from "reselect";
 
 import { filterRecords } from "../../domain/records";
+import { sortTasksIncrementally } from "../../domain/taskLists";
 import { canReviewTask, compareByDueDate, isOverdue, isToDo } from "../../domain/tasks";
 import { selectActor } from "./organisations";
 import { selectMembersById, selectTasksById, selectToday, selectUserId } from "./records";
@@ -10,9 +11,12 @@ import { selectMembersById, selectTasksById, selectToday, selectUserId } from ".
 const listTasks = (tasksById, predicate) =>
   filterRecords(tasksById, predicate).sort(compareByDueDate);
 
-export const selectAllTasks = createSelector([selectTasksById], (tasksById) =>
-  listTasks(tasksById, () => true),
-);
+let lastSort = { tasksById: new Map(), sortedTasks: [] };
+
+export const selectAllTasks = createSelector([selectTasksById], (tasksById) => {
+  lastSort = { tasksById, sortedTasks: sortTasksIncrementally(tasksById, lastSort) };
+  return lastSort.sortedTasks;
+});
 
 export const selectMyTasks = createSelector([selectTasksById, selectUserId], (tasksById, userId) =>
   listTasks(tasksById, ({ assigneeId }) => assigneeId === userId),

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { colors, radii, sizes, spacing } from "../theme";
+import { colors, radii, sizes, spacing, tones } from "../theme";
 
 export const styles = StyleSheet.create({
   row: {
@@ -15,6 +15,7 @@ export const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
+  checked: { backgroundColor: tones.accent.background },
   pressed: { backgroundColor: colors.pressed },
   content: {
     justifyContent: "center",

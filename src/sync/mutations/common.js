@@ -3,6 +3,7 @@ import { formatInstant, formatLongDate } from "../../lib/format";
 import {
   CHECKLIST_RESULT_LABELS,
   FIELD_LABELS,
+  getRecurrenceLabel,
   PRIORITY_LABELS,
   SECTOR_LABELS,
   SEVERITY_LABELS,

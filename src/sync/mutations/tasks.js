@@ -1,4 +1,5 @@
 import { dropsCorrectiveLink, isCorrectiveTaskLocked } from "../../domain/audits";
+import { MAX_LINKED_REQUIREMENT_COUNT } from "../../domain/limits";
 import { getPermissionError, isActiveWithPermission } from "../../domain/permissions";
 import {
   canCommentOnTask,
@@ -7,7 +8,6 @@ import {
   isReviewStatus,
   isTransitionAllowed,
 } from "../../domain/tasks";
-import { formatCount } from "../../lib/format";
 import { createRecordGuard, describeChanges, getNotFoundError } from "./common";
 import { countEvidence } from "./evidence";
 import { addTaskEvent, getTargetTask } from "./taskEvents";
@@ -21,10 +21,11 @@ const ACTION_BY_TO_STATUS = {
 
 const getEditError = createRecordGuard("edit_tasks", "tasks");
 
-function getReferenceError(records, { assigneeId, requirementIds = [] }) {
+export function getReferenceError(records, { assigneeId, requirementIds = [] }) {
   if (assigneeId && !isActiveWithPermission(records.members.get(assigneeId), "be_assignee")) {
     return "invalid_assignee";
   }
+  if (requirementIds.length > MAX_LINKED_REQUIREMENT_COUNT) return "too_many_links";
   return getNotFoundError(records.requirements, requirementIds);
 }
 
@@ -65,7 +66,9 @@ export const taskMutations = {
     }),
     apply(draft, { eventId, ...values }, mutation) {
       draft.insert("tasks", {
+        recurrence: null,
         ...removeMissingLinks(draft, values),
+        previousTaskId: null,
         orgId: mutation.orgId,
         status: "open",
         submissionEventId: null,
@@ -134,23 +137,6 @@ export const taskMutations = {
     },
     send: (api, { id }, options) => api.tasks.delete(id, options),
     describe: () => ({ action: "Delete task" }),
-  },
-
-  reassignTasks: {
-    getError: (records, payload, { actor }) =>
-      getPermissionError(actor.role, "edit_tasks") ?? getReferenceError(records, payload),
-    getMetadata: (records, { taskIds, assigneeId }) => ({
-      subjectName: records.members.get(assigneeId).displayName,
-      scopeIds: taskIds,
-    }),
-    apply(draft, { taskIds, assigneeId }) {
-      for (const id of taskIds) {
-        const task = draft.records.tasks.get(id);
-        if (task && !isLocked(task)) draft.update("tasks", id, { assigneeId });
-      }
-    },
-    send: (api, payload, options) => api.tasks.reassign(options.orgId, payload, options),
-    describe: ({ taskIds }) => ({ action: `Reassign ${formatCount(taskIds.length, "task")} to` }),
   },
 
   transitionTask: {

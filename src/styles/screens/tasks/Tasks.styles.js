@@ -2,5 +2,5 @@ import { StyleSheet } from "react-native";
 import { spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
-  filters: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
+  heading: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -1,10 +1,20 @@
-import { canReviewTask, canWorkOnTask, isToDo, PRIORITIES } from "../../../../src/domain/tasks";
+import {
+  canReviewTask,
+  canWorkOnTask,
+  isToDo,
+  PRIORITIES,
+  RECURRENCES,
+} from "../../../../src/domain/tasks";
 import { selectAssignableMembers } from "../../../../src/store/selectors/organisations";
 
 const isOwnToDo = (task, { actor }) => canWorkOnTask(actor, task) && isToDo(task);
 const pickAssigneeId = ({ random, state }) => random.pick(selectAssignableMembers(state)).userId;
 const pickRequirementIds = ({ random, records }) =>
   [...records.requirements.keys()].filter(() => random.hasChance(30));
+
+const pickRecurrence = ({ random }) => (random.hasChance(50) ? random.pick(RECURRENCES) : null);
+const pickRecords = ({ random, records }, collection) =>
+  [...records[collection].values()].filter(() => random.hasChance(40));
 
 async function addEvidence({ actions, device, createText }, { id }) {
   await actions.addEvidence(id, await device.createPickedFile(createText()));
@@ -19,7 +29,37 @@ export const taskOperations = [
         assigneeId: pickAssigneeId(context),
         dueDate: "2099-01-01",
         requirementIds: pickRequirementIds(context),
+        recurrence: pickRecurrence(context),
       }),
+  },
+  {
+    weight: 2,
+    run: (context) =>
+      context.actions.createTasks(pickRecords(context, "requirements"), {
+        assigneeId: pickAssigneeId(context),
+        dueDate: "2099-01-31",
+        priority: "med",
+        recurrence: pickRecurrence(context),
+      }),
+  },
+  {
+    weight: 3,
+    run(context) {
+      const changes = context.random.pick([
+        { assigneeId: pickAssigneeId(context) },
+        { dueDate: context.random.pick(["2020-01-31", "2099-08-31"]) },
+      ]);
+      return context.actions.updateTasks(pickRecords(context, "tasks"), changes);
+    },
+  },
+  {
+    weight: 2,
+    collection: "tasks",
+    run({ actions, random, records }, { id, requirementIds }) {
+      const requirementId = random.pick([...records.requirements.keys()]);
+      const isLinked = requirementIds.includes(requirementId);
+      return requirementId && actions.setTaskLink(id, requirementId, !isLinked);
+    },
   },
   {
     weight: 10,
@@ -31,6 +71,7 @@ export const taskOperations = [
         { description: createText(), priority: random.pick(PRIORITIES) },
         { assigneeId: pickAssigneeId(context) },
         { requirementIds: pickRequirementIds(context) },
+        { recurrence: pickRecurrence(context) },
         { dueDate: random.pick(["2020-01-01", "2099-06-01"]) },
       ]);
       return actions.updateTask(id, values);

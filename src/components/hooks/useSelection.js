@@ -1,0 +1,43 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useMemo, useState } from "react";
+import { BackHandler } from "react-native";
+
+/**
+ * The selection mode of a list, which Android's back button leaves. `selectedIds` is a Set, or null
+ * outside the mode. `setSelected(ids, isSelected)` also enters the mode. Functions are stable.
+ */
+export function useSelection(isAllowed) {
+  const [storedIds, setStoredIds] = useState(null);
+  const selectedIds = isAllowed ? storedIds : null;
+  const isActive = selectedIds !== null;
+
+  const controls = useMemo(
+    () => ({
+      start: () => setStoredIds(new Set()),
+      stop: () => setStoredIds(null),
+      setSelected: (ids, isSelected) =>
+        setStoredIds((previousIds) => {
+          const nextIds = new Set(previousIds);
+          ids.forEach((id) => (isSelected ? nextIds.add(id) : nextIds.delete(id)));
+          return nextIds;
+        }),
+    }),
+    [],
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isActive) return undefined;
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        controls.stop();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isActive, controls]),
+  );
+
+  return useMemo(
+    () => ({ ...controls, isAllowed, isActive, selectedIds }),
+    [controls, isAllowed, isActive, selectedIds],
+  );
+}

@@ -1,0 +1,181 @@
+import { screen } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
+
+import { SAMPLE_CHAPTER } from "../../../dev/stack/sampleChapter";
+import { formatLongDate } from "../../../src/lib/format";
+import { enterText, longPressButton, pressButton, pressControl } from "../../support/interactions";
+import { applyChange } from "../../support/renderApp";
+import { seedStandard, seedTask, seedTeam } from "../../support/seed";
+import { getTexts } from "../../support/taskScreens";
+import { getServerRecords, markNotApplicable, openStandard, queryButton } from "./helpers";
+
+const SEARCH_LABEL = "Find a code or word";
+const STAFF_CHAPTER = {
+  code: "2",
+  title: "Staff",
+  requirements: [{ code: "2.1", text: "Staff are trained to read the fridge log." }],
+};
+const TODAY = new Date().toISOString().slice(0, 10);
+
+let team;
+let requirements;
+
+beforeEach(async () => {
+  team = await seedTeam();
+  ({ requirements } = await seedStandard(team, { chapters: [SAMPLE_CHAPTER, STAFF_CHAPTER] }));
+});
+
+const getCodes = () => getTexts(/^\d\.\d$/);
+const getServerTitles = () => getServerRecords(team, "tasks").map(({ title }) => title);
+
+async function openBatchForm() {
+  await pressButton("Create tasks");
+  await pressButton(/^Assignee/);
+  await pressControl("radio", /Priya Sharma/);
+  await pressButton(/^Due date/);
+  await pressButton(new RegExp(formatLongDate(TODAY)));
+}
+
+describe("search", () => {
+  test("finds a word across chapters, and counts the matches", async () => {
+    await openStandard(team, "member");
+    await enterText(SEARCH_LABEL, "FRIDGE");
+    expect(getCodes()).toEqual(["1.2", "2.1"]);
+    expect(screen.getByRole("radio", { name: "All 2" })).toBeChecked();
+  });
+
+  test("opens a collapsed chapter that has a match", async () => {
+    await openStandard(team);
+    await pressButton(/^2 Staff/);
+    await enterText(SEARCH_LABEL, "2.1");
+    expect(getCodes()).toEqual(["2.1"]);
+  });
+
+  test("filters the requirements that have no task yet", async () => {
+    await seedTask(team, { requirementIds: [requirements[0].id] });
+    await markNotApplicable(team, requirements[1]);
+    await openStandard(team);
+    await pressControl("radio", "No task yet 3");
+    expect(getCodes()).toEqual(["1.3", "1.4", "2.1"]);
+  });
+
+  test("offers a way out of no match", async () => {
+    await openStandard(team);
+    await pressControl("radio", "Compliant 0");
+    await enterText(SEARCH_LABEL, "zebra");
+    await pressButton("Clear search and filters");
+    expect(getCodes()).toHaveLength(5);
+  });
+});
+
+describe("selection", () => {
+  test("creates a task with the shared values for each applicable requirement of a chapter", async () => {
+    await markNotApplicable(team, requirements[3]);
+    await openStandard(team);
+    await pressButton("Assign tasks");
+    await pressControl("checkbox", /^1 Equipment/);
+    await openBatchForm();
+    await pressControl("radio", "High");
+    await pressControl("radio", "Quarterly");
+    await pressButton("Create");
+
+    expect(getServerRecords(team, "tasks")).toMatchObject(
+      requirements.slice(0, 3).map(({ id, code, text }) => ({
+        title: `${code}: ${text}`,
+        requirementIds: [id],
+        assigneeId: team.member.id,
+        dueDate: TODAY,
+        priority: "high",
+        recurrence: "quarterly",
+      })),
+    );
+  });
+
+  test("selects all that match", async () => {
+    await openStandard(team);
+    await enterText(SEARCH_LABEL, "fridge");
+    await pressButton("Select");
+    await pressButton("Select all 2");
+    await enterText(SEARCH_LABEL, "");
+    expect(screen.getByRole("checkbox", { name: /^1 Equipment/ })).toBePartiallyChecked();
+    expect(screen.getByRole("checkbox", { name: /^2 Staff/ })).toBeChecked();
+  });
+
+  test.each([
+    ["Skip", 5],
+    ["Add another", 6],
+  ])(
+    "with “%s” for a requirement that has a task, leaves %i tasks",
+    async (choice, expectedCount) => {
+      await seedTask(team, { requirementIds: [requirements[0].id] });
+      await openStandard(team);
+      await pressButton("Select");
+      await pressButton("Select all 5");
+      await openBatchForm();
+      await pressControl("radio", choice);
+      await pressButton("Create");
+      expect(getServerTitles()).toHaveLength(expectedCount);
+    },
+  );
+
+  test("goes on with the same due date until every requirement has a task", async () => {
+    await openStandard(team);
+    await longPressButton(/Staff are trained/);
+    await openBatchForm();
+    await pressButton("Create");
+    await pressControl("checkbox", /^1 Equipment/);
+    await pressButton("Create tasks");
+    await pressButton(/^Assignee/);
+    await pressControl("radio", /Arjun Rao/);
+    await pressButton("Create");
+
+    expect(getServerTitles()).toHaveLength(5);
+    expect(queryButton("Select")).toBeOnTheScreen();
+  });
+
+  test("ends on Android's back button, which leaves the screen open", async () => {
+    const addListener = jest.spyOn(BackHandler, "addEventListener");
+    await openStandard(team);
+    await pressButton("Select");
+    const [, handleBackPress] = addListener.mock.lastCall;
+    addListener.mockRestore();
+
+    await applyChange(() => expect(handleBackPress()).toBe(true));
+
+    expect(queryButton("Select")).toBeOnTheScreen();
+  });
+
+  test("is absent for an Auditor", async () => {
+    await openStandard(team, "auditor");
+    expect(queryButton(/^(Select|Assign tasks)$/)).toBeNull();
+  });
+});
+
+describe("links", () => {
+  async function toggleLink(taskTitle) {
+    await openStandard(team);
+    await pressButton(/Pipettes are calibrated/);
+    await pressButton("Link or unlink");
+    await pressControl("checkbox", new RegExp(taskTitle));
+    await pressButton("Save");
+  }
+
+  test("link a task of another standard", async () => {
+    const otherStandard = await seedStandard(team, { code: "ISO", title: "Laboratories" });
+    const otherId = otherStandard.requirements[0].id;
+    await seedTask(team, { title: "Shared policy", status: "accepted", requirementIds: [otherId] });
+    await toggleLink("Shared policy");
+    expect(getServerRecords(team, "tasks")[0].requirementIds).toEqual([
+      otherId,
+      requirements[0].id,
+    ]);
+    expect(screen.getByText("Its task is accepted.")).toBeOnTheScreen();
+  });
+
+  test("unlink a task and keep its other links", async () => {
+    const requirementIds = [requirements[0].id, requirements[1].id];
+    await seedTask(team, { title: "Shared policy", requirementIds });
+    await toggleLink("Shared policy");
+    expect(getServerRecords(team, "tasks")[0].requirementIds).toEqual([requirements[1].id]);
+  });
+});
