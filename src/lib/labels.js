@@ -7,9 +7,10 @@ export const ROLE_LABELS = {
 
 export const ROLE_DESCRIPTIONS = {
   owner: "Does everything, and manages members and the organisation.",
-  consultant: "Edits standards and tasks, and reviews evidence. Also for quality managers.",
+  consultant:
+    "Edits standards, tasks, audits and training, and reviews evidence. Also for quality managers.",
   auditor: "Sees everything, records audits, and accepts or rejects evidence.",
-  member: "Completes their own tasks and adds evidence.",
+  member: "Completes their own tasks, adds evidence and attends training.",
 };
 
 export const SECTOR_LABELS = {

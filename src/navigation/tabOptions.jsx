@@ -7,7 +7,14 @@ export const TAB_BAR_OPTIONS = {
   tabBarInactiveTintColor: colors.secondaryText,
   tabBarAllowFontScaling: false,
   tabBarLabelPosition: "below-icon",
-  tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: "700" },
+  tabBarLabelStyle: {
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: "700",
+    // With five tabs at 320 points, a label fits only by taking its tab's padding too.
+    marginHorizontal: -5,
+    maxWidth: "120%",
+  },
   tabBarBadgeStyle: { end: -8, fontSize: 11, fontWeight: "800" },
 };
 
