@@ -34,7 +34,7 @@ const CLOSED_AUDIT = {
       hour: 16,
       attendees: EVERYONE,
       agenda: "1. Findings\n2. Owners and due dates",
-      minutes: "Both findings were accepted. Joseph corrects the narcotics register this week.",
+      minutes: "Both findings were agreed. Joseph corrects the narcotics register this week.",
     },
   },
   conformingCodes: ["MOM.1.a", "MOM.1.b"],

@@ -1,6 +1,6 @@
-import { MAX_TASK_TITLE_LENGTH } from "./limits";
 import { hasPermission } from "./permissions";
 import { filterRecords } from "./records";
+import { createTaskTitle } from "./taskBatches";
 
 export const MEETING_TYPES = ["pre_audit", "internal", "opening", "closing"];
 export const SEVERITIES = ["observation", "minor", "major"];
@@ -69,11 +69,8 @@ export function countOpenMajorFindings(findingsById, tasksById) {
 
 /** Returns the values that the form for the corrective task of `finding` starts with. */
 export function getCorrectiveTaskValues({ requirementId, requirementCode, severity, description }) {
-  const title = `Correct ${requirementCode}: ${description.replace(/\s+/g, " ")}`;
-  // The cut must not leave half of a surrogate pair, which the server refuses.
-  const shortTitle = title.slice(0, MAX_TASK_TITLE_LENGTH - 1).replace(/[\ud800-\udbff]$/, "");
   return {
-    title: title.length > MAX_TASK_TITLE_LENGTH ? `${shortTitle}…` : title,
+    title: createTaskTitle({ code: `Correct ${requirementCode}`, text: description }),
     description,
     requirementIds: [requirementId],
     priority: PRIORITY_BY_SEVERITY[severity],

@@ -44,6 +44,12 @@ test("the hospital has tasks in every status", async () => {
   );
 });
 
+test("the hospital has audits in every status", async () => {
+  const [hospital] = await getAs(PEOPLE.owner, "/orgs");
+  const audits = await getAs(PEOPLE.owner, `/orgs/${hospital.id}/audits`);
+  expect(audits.map(({ status }) => status)).toEqual(["closed", "in_progress", "planned"]);
+});
+
 test("a second load changes nothing", async () => {
   const organisations = await getAs(PEOPLE.consultant, "/orgs");
   await loadDemoData(stack);

@@ -3,7 +3,6 @@ from uuid import UUID
 from sqlalchemy import select
 
 from tickmark.activity.service import create_record, update_record
-from tickmark.audits.findings import copy_wording
 from tickmark.audits.models import Audit, ChecklistResult
 from tickmark.audits.schemas import ChecklistUpdate
 from tickmark.errors import ApiError, ErrorCode
@@ -24,12 +23,14 @@ def upsert_result(
     if requirement.standard_id not in audit.standard_ids:
         message = f"standard_id={requirement.standard_id} is not in audit_id={audit.id}"
         raise ApiError(ErrorCode.OUT_OF_SCOPE, message)
-    new_values = body.get_new_values() | copy_wording(requirement)
+    new_values = body.get_new_values()
     keys = {"audit_id": audit.id, "requirement_id": requirement.id}
     if result := access.session.scalar(select(ChecklistResult).filter_by(**keys)):
+        result.copy_wording(requirement)
         update_record(access, result, new_values, body.base_values)
         return result
     result = ChecklistResult(id=derive_result_id(**keys), **keys, **new_values)
     require_unused_ids(access.session, result.id)
+    result.copy_wording(requirement)
     create_record(access, result)
     return result

@@ -1,4 +1,3 @@
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select
@@ -16,10 +15,6 @@ from tickmark.tasks.schemas import MAX_LINKED_REQUIREMENT_COUNT, TaskCreate
 from tickmark.tasks.service import create_task
 
 
-def copy_wording(requirement: Requirement) -> dict[str, Any]:
-    return {"requirement_code": requirement.code, "requirement_text": requirement.text}
-
-
 def get_editable_finding(access: Access, finding_id: UUID) -> Finding:
     finding = get_record(access, Finding, finding_id)
     get_editable_audit(access, finding.audit_id)
@@ -32,11 +27,11 @@ def create_finding(access: Access, audit: Audit, body: FindingCreate) -> Finding
     audit.last_finding_number += 1
     finding = Finding(
         **body.model_dump(),
-        **copy_wording(requirement),
         audit_id=audit.id,
         number=audit.last_finding_number,
         created_by=access.user.id,
     )
+    finding.copy_wording(requirement)
     create_record(access, finding)
     return finding
 
@@ -47,7 +42,7 @@ def update_finding(access: Access, finding: Finding, body: FindingUpdate) -> Non
         if finding.corrective_task_id:
             message = f"finding_id={finding.id} has a corrective task, which locks requirement_id"
             raise ApiError(ErrorCode.REQUIREMENT_LOCKED, message)
-        new_values |= copy_wording(get_record(access, Requirement, body.requirement_id))
+        finding.copy_wording(get_record(access, Requirement, body.requirement_id))
     update_record(access, finding, new_values, body.base_values)
 
 

@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tickmark.clock import get_now
+from tickmark.standards.models import Requirement
 from tickmark.sync.models import SynchronisedRecord
 
 
@@ -86,6 +87,10 @@ class RequirementAssessment(AuditPart):
     requirement_id: Mapped[UUID]
     requirement_code: Mapped[str]
     requirement_text: Mapped[str]
+
+    def copy_wording(self, requirement: Requirement) -> None:
+        self.requirement_code = requirement.code
+        self.requirement_text = requirement.text
 
 
 class Finding(RequirementAssessment):

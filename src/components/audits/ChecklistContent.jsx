@@ -48,14 +48,13 @@ export default function ChecklistContent({ audit }) {
   const [query, setQuery] = useState("");
   const [isExpandedById, setIsExpandedById] = useState({});
   const [noteItem, setNoteItem] = useState(null);
-  const searchText = useDeferredValue(query).trim().toLowerCase();
+  const searchText = useDeferredValue(query).trim();
 
-  const items = useMemo(() => {
-    const isFound = ({ code, text }) =>
-      !searchText || `${code} ${text}`.toLowerCase().includes(searchText);
-    const isMatch = (item) => filter.isMatch(item) && isFound(item);
-    return getChecklistItems(checklist, isMatch, isExpandedById);
-  }, [checklist, filter, searchText, isExpandedById]);
+  const items = useMemo(
+    () =>
+      getChecklistItems(checklist, { query: searchText, isMatch: filter.isMatch, isExpandedById }),
+    [checklist, filter, searchText, isExpandedById],
+  );
 
   function renderItem({ item: { id, type, ...content } }) {
     if (type === "standard") {

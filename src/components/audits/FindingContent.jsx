@@ -23,6 +23,8 @@ import WaitingMark from "../WaitingMark";
 import SeverityChip from "./SeverityChip";
 import TextSection from "./TextSection";
 
+const MAX_HEADLINE_LENGTH = 160;
+
 function formatMissingTask(audit, finding) {
   if (isClosed(audit)) return "None. The audit is closed, so one can't be added.";
   return finding.severity === "major"
@@ -32,7 +34,7 @@ function formatMissingTask(audit, finding) {
 
 /** A `finding` with its requirement, its corrective task and the root cause. */
 export default function FindingContent({ finding }) {
-  const { auditId, requirementId, requirementCode, severity } = finding;
+  const { auditId, requirementId, requirementCode, severity, description } = finding;
   const navigation = useNavigation();
   const today = useSessionState(selectToday);
   const audit = useSessionState((state) => selectAuditsById(state).get(auditId));
@@ -54,8 +56,8 @@ export default function FindingContent({ finding }) {
         )}
         <WaitingMark recordId={finding.id} />
       </ChipRow>
-      <AppText variant="section" selectable>
-        {finding.description}
+      <AppText variant={description.length > MAX_HEADLINE_LENGTH ? "body" : "section"} selectable>
+        {description}
       </AppText>
       <AppText variant="secondary">
         {`${audit.title} · Raised by ${authorName} on ${formatDate(finding.createdAt, today)}`}

@@ -26,8 +26,9 @@ export default function MeetingList({ auditId }) {
   const navigation = useNavigation();
   const today = useSessionState(selectToday);
   const meetings = useSessionState((state) => selectAuditMeetings(state, auditId));
-  const routeName = useCanRecord(auditId) ? "MeetingForm" : "MeetingDetail";
-  const nextMeeting = meetings.find(({ done }) => !done);
+  const canRecord = useCanRecord(auditId);
+  const routeName = canRecord ? "MeetingForm" : "MeetingDetail";
+  const nextMeeting = canRecord && meetings.find(({ done }) => !done);
 
   if (meetings.length === 0) {
     return (

@@ -1,9 +1,12 @@
+import { createSearchTextGetter, filterByQuery } from "../../domain/search";
 import { formatChecklistCounts } from "./auditText";
 
 // A longer list opens as a table of contents, unless one chapter holds all of it.
 const MAX_EXPANDED_ITEM_COUNT = 50;
 
 const FORMER_CHAPTER = { id: "former", code: "", title: "No longer in scope" };
+
+const getSearchText = createSearchTextGetter(({ code, text }) => [code, text]);
 
 /**
  * Returns a predicate on checklist items for `filter` ("all", "unchecked" or "gaps"). It judges by
@@ -17,15 +20,16 @@ export function createItemFilter(filter, results) {
 }
 
 /**
- * Flattens the items of `checklist` that pass `isMatch` into List items of type "standard",
- * "chapter" and "requirement". `isExpandedById` holds the chapters that the user toggled.
+ * Flattens the items of `checklist` that match `query` and `isMatch` into List items of type
+ * "standard", "chapter" and "requirement". `isExpandedById` holds the chapters that the user toggled.
  */
-export function getChecklistItems({ sections, formerItems }, isMatch, isExpandedById) {
+export function getChecklistItems({ sections, formerItems }, { query, isMatch, isExpandedById }) {
+  const findMatches = ({ items }) => filterByQuery(items.filter(isMatch), query, getSearchText);
   const groups = [
     ...sections.map((section) => ({ ...section, subtitle: formatChecklistCounts(section) })),
     { chapter: { ...FORMER_CHAPTER, items: formerItems }, subtitle: "Not counted" },
   ]
-    .map((group) => ({ ...group, matches: group.chapter.items.filter(isMatch) }))
+    .map((group) => ({ ...group, matches: findMatches(group.chapter) }))
     .filter(({ matches }) => matches.length > 0);
   const matchCount = groups.reduce((sum, { matches }) => sum + matches.length, 0);
   const isExpandedByDefault = matchCount <= MAX_EXPANDED_ITEM_COUNT || groups.length === 1;

@@ -1,3 +1,4 @@
+import MeetingActionBar from "../../components/audits/MeetingActionBar";
 import MeetingContent from "../../components/audits/MeetingContent";
 import Header from "../../components/Header";
 import HeaderSummary from "../../components/HeaderSummary";
@@ -23,6 +24,7 @@ export default function MeetingDetail({ route }) {
               />
             </Header>
           }
+          footer={<MeetingActionBar meeting={meeting} />}
         >
           <MeetingContent meeting={meeting} />
         </Screen>

@@ -1,3 +1,4 @@
+import { auditOperations } from "./audits";
 import { deviceOperations } from "./device";
 import { membershipOperations } from "./membership";
 import { standardOperations } from "./standards";
@@ -23,5 +24,6 @@ export const OPERATIONS = [
   ...membershipOperations,
   ...standardOperations,
   ...taskOperations,
+  ...auditOperations,
   ...trainingOperations,
 ];

@@ -101,7 +101,7 @@ export const taskOperations = [
     isTarget: isOwnToDo,
     async run(context, task) {
       await addEvidence(context, task);
-      await context.actions.submitTask(task.id);
+      await context.actions.submitTask(task.id, task.findingId ? context.createText() : undefined);
     },
   },
   {
