@@ -60,6 +60,11 @@ export function createFakeServices(api, overrides) {
     ...overrides,
   };
 
+  async function storeCredentials({ token, user }) {
+    await services.storage.setItem(SIGNED_IN_USER_KEY, JSON.stringify(user));
+    await services.tokenStorage.setToken(token);
+  }
+
   return {
     services,
     /** Every request but the event stream and downloads, as {method, path, config}. */
@@ -86,12 +91,10 @@ export function createFakeServices(api, overrides) {
 
     /** Stores a new session of `account`, so that the app starts signed in. */
     async storeSession({ email, password }) {
-      const { token, user } = await api.createRequester()("POST", "/auth/login", {
-        email,
-        password,
-      });
-      await services.storage.setItem(SIGNED_IN_USER_KEY, JSON.stringify(user));
-      await services.tokenStorage.setToken(token);
+      await storeCredentials(
+        await api.createRequester()("POST", "/auth/login", { email, password }),
+      );
     },
+    storeCredentials,
   };
 }
