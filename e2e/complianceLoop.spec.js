@@ -3,14 +3,7 @@ import { format } from "date-fns";
 import { createAccount, createUniqueEmail } from "../dev/stack/apiSetup";
 import { createPdfFile } from "../dev/stack/sampleFiles";
 import { formatLongDate } from "../src/lib/format";
-import {
-  chooseOption,
-  fillField,
-  getButton,
-  getProgressRing,
-  getRow,
-  getText,
-} from "./support/controls";
+import { chooseOption, fillField, getButton, getProgressRing, getRow } from "./support/controls";
 import { pickFiles } from "./support/device";
 import { expect, test } from "./support/fixtures";
 import * as flows from "./support/flows";
@@ -73,7 +66,9 @@ test("from sign-up to a live percentage, on 640 pasted requirements", async ({
     await flows.createCityLab(ownerPage);
     await flows.addCustomStandard(ownerPage);
     await flows.pasteRequirements(ownerPage, LINES);
-    await expect(getText(ownerPage, "0 of 640 compliant")).toBeVisible();
+    await expect(getButton(ownerPage, "General, 0 of 640 compliant")).toBeVisible();
+    // The list received its rows below another screen, and must still mount only the first ones.
+    await expect(getRow(ownerPage, "Procedure 320 ")).toHaveCount(0);
     await flows.goBack(ownerPage);
   });
 
@@ -100,7 +95,7 @@ test("from sign-up to a live percentage, on 640 pasted requirements", async ({
   });
 
   for (const page of [ownerPage, memberPage, consultantPage]) {
-    await expect(getText(page, "7 of 640 compliant")).toBeVisible();
+    await expect(getRow(page, "Quality manual")).toContainText("7 of 640 compliant");
     await expect(getProgressRing(page, 1)).toBeVisible();
   }
 });

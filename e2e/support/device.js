@@ -32,10 +32,3 @@ export async function denyCameraPermission(page) {
   await page.context().clearPermissions();
   await page.context().grantPermissions([LOOPBACK_PERMISSION]);
 }
-
-export async function signIn(page, { email, password }) {
-  await page.getByLabel("Email", { exact: true }).fill(email);
-  await page.getByLabel("Password", { exact: true }).fill(password);
-  await page.getByRole("button", { name: "Sign in", exact: true }).click();
-  await page.getByRole("heading", { name: "Organisations" }).waitFor();
-}

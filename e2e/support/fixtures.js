@@ -9,9 +9,9 @@ import {
 } from "../../dev/stack/apiSetup";
 import { SAMPLE_CHAPTER } from "../../dev/stack/sampleChapter";
 import { startTestStack } from "../../dev/stack/testStack";
-import { installApp, signIn } from "./device";
+import { installApp } from "./device";
 import { startFakeStack } from "./fakeStack";
-import { openCityLab } from "./flows";
+import { openCityLab, signIn } from "./flows";
 import { startStaticServer } from "./staticServer";
 
 const STACK_TIMEOUT_MS = 120_000;

@@ -9,6 +9,13 @@ export async function signUp(page, { displayName, email }) {
   await getButton(page, "Create account").click();
 }
 
+export async function signIn(page, { email, password }) {
+  await fillField(page, "Email", email);
+  await fillField(page, "Password", password);
+  await getButton(page, "Sign in").click();
+  await page.getByRole("heading", { name: "Organisations" }).waitFor();
+}
+
 export async function confirmEmail(page, stack, email) {
   await getButton(page, "Enter code").click();
   await fillField(page, "Code", await stack.mailReceiver.waitForCode(email));
