@@ -110,14 +110,14 @@ test("an upload whose response is lost is stored once, and the queue goes on", a
   const device = await openOfflineDevice(team.member);
   await device.actions.addEvidence(id, await device.createPickedFile("Certificate"));
   await device.actions.submitTask(id);
-  device.interceptRequest = async (send) => {
-    await send();
+  device.interceptRequest = async (send, { method }) => {
+    const response = await send();
+    if (method === "get") return response;
+    device.interceptRequest = (sendLater) => sendLater();
     throw new Error("The response was dropped");
   };
-  await reconnect(device);
-  device.interceptRequest = (send) => send();
 
-  await device.synchronise();
+  await reconnect(device);
 
   expect(await getServerTask(id)).toMatchObject({
     status: "submitted",

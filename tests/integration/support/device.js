@@ -5,6 +5,7 @@ import { createStore } from "zustand/vanilla";
 
 import { createMemoryStorage, createMemoryTokenStorage } from "../../../dev/fake-api/memoryStorage";
 import { createAuth } from "../../../src/store/auth";
+import { findSendableMutation } from "../../../src/sync/mutationOrder";
 import { SIGNED_IN_USER_KEY } from "../../../src/sync/storageKeys";
 import { createMemoryFileStore } from "../../support/memoryFileStore";
 
@@ -72,7 +73,7 @@ export async function createDevice(stack, account) {
 
   async function httpAdapter(config) {
     requireConnection();
-    return device.interceptRequest(() => sendWithFetch(config));
+    return device.interceptRequest(() => sendWithFetch(config), config);
   }
 
   async function fetchStream(url, { signal, ...init }) {
@@ -146,7 +147,7 @@ export async function createDevice(stack, account) {
     async synchronise() {
       do {
         await device.actions.syncNow();
-      } while (device.getState().mutations.some(isInTransit));
+      } while (hasSendableWork(device.getState()));
       await device.actions.syncNow();
     },
 
@@ -164,6 +165,9 @@ export async function createDevice(stack, account) {
   return device;
 }
 
-function isInTransit({ status }) {
-  return status.state === "sending";
+function hasSendableWork({ mutations }) {
+  return (
+    mutations.some(({ status }) => status.state === "sending") ||
+    [true, false].some((isUploadLane) => findSendableMutation(mutations, isUploadLane))
+  );
 }
