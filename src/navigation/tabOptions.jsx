@@ -11,6 +11,7 @@ export const TAB_BAR_OPTIONS = {
     fontSize: 12,
     lineHeight: 16,
     fontWeight: "700",
+    letterSpacing: -0.4,
     // With five tabs at 320 points, a label fits only by taking its tab's padding too.
     marginHorizontal: -5,
     maxWidth: "120%",

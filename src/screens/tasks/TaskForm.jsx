@@ -1,6 +1,6 @@
 import { useState } from "react";
-import Callout from "../../components/Callout";
 import DateField from "../../components/forms/DateField";
+import DeletedRecordCallout from "../../components/forms/DeletedRecordCallout";
 import FormScreen from "../../components/forms/FormScreen";
 import PickerField from "../../components/forms/PickerField";
 import TextField from "../../components/forms/TextField";
@@ -85,14 +85,7 @@ export default function TaskForm({ navigation, route }) {
       onSaved={leaveForm}
       fieldByErrorCode={FIELD_BY_ERROR_CODE}
     >
-      {taskId && !task ? (
-        <Callout
-          tone="danger"
-          icon="delete-off-outline"
-          title="This task was deleted"
-          message="Your changes can't be saved. Copy anything you need before you close."
-        />
-      ) : null}
+      {taskId && !task ? <DeletedRecordCallout recordName="task" /> : null}
       <TextField control={control} name="title" label="Title" placeholder="What needs doing?" />
       <TextField
         control={control}

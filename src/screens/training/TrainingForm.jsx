@@ -1,6 +1,6 @@
 import { useState } from "react";
-import Callout from "../../components/Callout";
 import DateTimeField from "../../components/forms/DateTimeField";
+import DeletedRecordCallout from "../../components/forms/DeletedRecordCallout";
 import FormScreen from "../../components/forms/FormScreen";
 import TextField from "../../components/forms/TextField";
 import { useSchemaForm } from "../../components/hooks/useSchemaForm";
@@ -46,14 +46,7 @@ export default function TrainingForm({ navigation, route }) {
       onSubmit={saveSession}
       onSaved={leaveForm}
     >
-      {sessionId && !session ? (
-        <Callout
-          tone="danger"
-          icon="delete-off-outline"
-          title="This session was deleted"
-          message="Your changes can't be saved. Copy anything you need before you close."
-        />
-      ) : null}
+      {sessionId && !session ? <DeletedRecordCallout recordName="session" /> : null}
       <TextField control={control} name="topic" label="Topic" placeholder="What is it about?" />
       <TextField
         control={control}
