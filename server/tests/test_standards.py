@@ -149,3 +149,19 @@ def test_a_deletion_unlinks_tasks_and_keeps_their_other_links(org, path_template
     records = device.pull()
     assert records["tasks"][task["id"]]["requirementIds"] == kept_ids
     assert set(records["requirements"]) == set(kept_ids)
+
+
+def test_a_standard_is_created_with_its_requirements(org):
+    chapter = {"id": generate_id(), "code": "4", "title": "Context"}
+    row = {"chapterId": chapter["id"], "code": "4.1", "text": "List the issues"}
+    standard = org.create_standard(chapters=[chapter], requirements=[row])
+    [requirement] = org.owner.read(f"/standards/{standard['id']}")["requirements"]
+    assert {name: requirement[name] for name in row} == row
+
+
+def test_a_new_standard_cannot_use_another_standards_chapter(org):
+    body = {"template": "custom", "code": "B", "title": "Other", "version": ""}
+    response = org.owner.post(
+        f"{org.path}/standards", body | {"requirements": org.build_import_rows(1)}
+    )
+    assert_error(response, 404, "not_found")

@@ -33,17 +33,18 @@ export function createChapterResolver(chapters, chosenChapterId) {
 }
 
 const LABEL_PREFIX_PATTERN = /^(chapter|section|clause|criterion|part) (?=\d)/i;
-const CODED_LABEL_PATTERN = /^([A-Z]{0,4}\d[\d.]{0,8}?|[A-Z]{1,5})([.:)]| [-–—:])? (.+)$/;
+const CODED_LABEL_PATTERN = /^([A-Z]{0,4}\d[\d.]{0,8}?|[A-Z]{1,5})([.:)]| [-–—:])? (.+)$/i;
+
+const toKey = (text) => text.toUpperCase();
 
 /** Splits "V2: Login" or "MOM Medication" into a code and a title, but not "5 moments of hygiene". */
 function parseChapterLabel(label, requirementCode) {
   const name = label.replace(LABEL_PREFIX_PATTERN, "");
-  const [, code, punctuation, title] = name.match(CODED_LABEL_PATTERN) ?? [];
-  const hasCode = code && (punctuation || hasCodePrefix(requirementCode.toUpperCase(), code));
+  const [, code = "", punctuation, title] = name.match(CODED_LABEL_PATTERN) ?? [];
+  const hasCode =
+    hasCodePrefix(toKey(requirementCode), toKey(code)) || (punctuation && code === toKey(code));
   return hasCode ? { code, title } : { code: "", title: label };
 }
-
-const toKey = (text) => text.toUpperCase();
 
 function findNamedChapter(chapters, { code, title }) {
   if (code === "") {
@@ -51,7 +52,7 @@ function findNamedChapter(chapters, { code, title }) {
       [chapter.title, chapter.code].map(toKey).includes(toKey(title)),
     );
   }
-  const sameCodeChapters = chapters.filter((chapter) => toKey(chapter.code) === code);
+  const sameCodeChapters = chapters.filter((chapter) => toKey(chapter.code) === toKey(code));
   return (
     sameCodeChapters.find((chapter) => toKey(chapter.title) === toKey(title)) ?? sameCodeChapters[0]
   );

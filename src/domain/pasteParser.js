@@ -6,6 +6,7 @@ const MARKDOWN_DIVIDER_CELL_PATTERN = /^\s*:?-+:?\s*$/;
 const MARKDOWN_CELL_SEPARATOR_PATTERN = /(?<!\\)\|/;
 const MARKDOWN_LINE_BREAK_PATTERN = /<br\s*\/?>/gi;
 const CODE_HEADER_PATTERN = /^(#|(\w+\.? ?)?\b(code|id|identifier|ref|reference|clause|no)\.?)$/i;
+const TEXT_HEADER_PATTERN = /^(\w+ )?(text|description|detail|question|element|requirement)s?$/i;
 
 export function exceedsImportSize(text) {
   return text.length > MAX_IMPORT_BYTES || new TextEncoder().encode(text).length > MAX_IMPORT_BYTES;
@@ -77,13 +78,14 @@ function getFieldProblemType({ code, text }) {
   return text.length > MAX_TEXT_LENGTH ? "text_too_long" : null;
 }
 
-function getProblemType(fields, { line, nextLine, isMarkdown, hasRows }) {
+function getProblemType(fields, { line, nextLine, isMarkdown }) {
   if (!fields) return isMarkdown ? "outside_table" : "missing_separator";
   if (isTableDivider(line)) return "table_divider";
   if (isTableDivider(nextLine)) return "table_header";
   const problemType = getFieldProblemType(fields);
   if (problemType) return problemType;
-  return !hasRows && CODE_HEADER_PATTERN.test(fields.code) ? "table_header" : null;
+  const isHeader = CODE_HEADER_PATTERN.test(fields.code) && TEXT_HEADER_PATTERN.test(fields.text);
+  return isHeader ? "table_header" : null;
 }
 
 const createRefusal = (errorCode) => ({ rows: [], problems: [], errorCode });
@@ -111,7 +113,7 @@ export function parsePastedList(text) {
     const rowNumber = index + 1;
     const fields = readFields(record, { codeIndex, textIndex, isInTable });
     const nextLine = records[index + 1]?.line;
-    const type = getProblemType(fields, { line, nextLine, isMarkdown, hasRows: rows.length > 0 });
+    const type = getProblemType(fields, { line, nextLine, isMarkdown });
     if (type) {
       problems.push({ rowNumber, type, code: fields?.code ?? null, line });
     } else {

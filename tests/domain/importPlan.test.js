@@ -128,3 +128,57 @@ describe("with a chosen chapter", () => {
     });
   });
 });
+
+describe("with a chapter named in each row", () => {
+  function planRows(rows, chosenChapterId) {
+    return planImport({
+      rows: rows.map(([code, chapter], index) => ({
+        rowNumber: index + 1,
+        code,
+        text: "T",
+        chapter,
+      })),
+      chapters: CHAPTERS,
+      requirements: [],
+      chosenChapterId,
+    });
+  }
+
+  test.each(["MOM", "medication", "MOM - Medicines", "Chapter 3 (MOM)", "Safe medication"])(
+    "%s names an existing chapter",
+    (label) => {
+      expect(planRows([["MOM.1", label]]).entries[0].chapter.id).toBe("medication");
+    },
+  );
+
+  test.each([
+    ["2.1", "V2: Login", "V2", "Login"],
+    ["4.1", "Clause 4 Context", "4", "Context"],
+    ["4.1.1", "4.1. Issues", "4.1", "Issues"],
+    ["a1.1", "a1 Pests", "a1", "Pests"],
+    ["1.1", "5 moments of hygiene", "", "5 moments of hygiene"],
+    ["1.1", "Waste - sharps", "", "Waste - sharps"],
+    ["MOM.1", "Pharmacy", "", "Pharmacy"],
+  ])("for code %s, %s is a new chapter", (requirementCode, label, code, title) => {
+    expect(planRows([[requirementCode, label]]).entries[0].chapter).toEqual({ code, title });
+  });
+
+  test("names that differ in letter case make one chapter", () => {
+    const plan = planRows([
+      ["1", "Safety"],
+      ["2", "Waste"],
+      ["3", "SAFETY"],
+    ]);
+    let idCount = 0;
+    const { chapters } = createImportBody(plan, () => (idCount += 1));
+    expect(chapters.map(({ title }) => title)).toEqual(["Safety", "Waste"]);
+  });
+
+  test("a row without one goes by its code", () => {
+    expect(planRows([["MOM.1", null]]).entries[0].chapter.id).toBe("medication");
+  });
+
+  test("a chosen chapter wins", () => {
+    expect(planRows([["MOM.1", "Safety"]], "care").entries[0].chapter.id).toBe("care");
+  });
+});

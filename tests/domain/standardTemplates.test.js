@@ -1,4 +1,4 @@
-import { getOutlines } from "../../src/domain/standardTemplates";
+import { getOutlines, getStarterRequirements } from "../../src/domain/standardTemplates";
 import { chapterSchema, standardSchema } from "../../src/domain/validation";
 
 describe.each(["NABH", "ISO", "CAP", "NAAC"])("template %s", (template) => {
@@ -16,4 +16,27 @@ describe.each(["NABH", "ISO", "CAP", "NAAC"])("template %s", (template) => {
 
 test("a custom standard has no outline", () => {
   expect(getOutlines("custom")).toEqual([]);
+});
+
+describe.each([
+  ["ISO", "ISO 9001", { 4: 4, 5: 3, 6: 3, 7: 5, 8: 7, 9: 3, 10: 3 }],
+  ["ISO", "ISO 15189", { 4: 3, 5: 6, 6: 8, 7: 8, 8: 9 }],
+  ["NAAC", "NAAC", { 1: 4, 2: 7, 3: 5, 4: 4, 5: 4, 6: 5, 7: 3 }],
+])("the starter checklist of %s %s", (template, code, countByChapterCode) => {
+  const outline = getOutlines(template).find((candidate) => candidate.code === code);
+  const requirements = getStarterRequirements(outline);
+
+  test("numbers the entries of each chapter of its outline from 1", () => {
+    const expectedCodes = outline.chapters.flatMap((chapter) =>
+      Array.from(
+        { length: countByChapterCode[chapter.code] },
+        (_, index) => `${chapter.code}.${index + 1}`,
+      ),
+    );
+    expect(requirements.map((requirement) => requirement.code)).toEqual(expectedCodes);
+  });
+
+  test("has one sentence for each entry", () => {
+    expect(requirements.filter(({ text }) => !/^Show [^.]+\.$/.test(text))).toEqual([]);
+  });
 });

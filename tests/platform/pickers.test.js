@@ -82,6 +82,15 @@ describe("pickDocuments", () => {
     expect(files[0].fileName).toBe("प्रमाण पत्र.pdf");
   });
 
+  test("can limit the choice to one document", async () => {
+    DocumentPicker.getDocumentAsync.mockResolvedValue(createResult({ name: "list.csv" }));
+    await pickers.pickDocuments(["*/*"], { isMultiple: false });
+    expect(DocumentPicker.getDocumentAsync).toHaveBeenLastCalledWith({
+      type: ["*/*"],
+      multiple: false,
+    });
+  });
+
   test("gives an untyped document the generic MIME type", async () => {
     DocumentPicker.getDocumentAsync.mockResolvedValue(createResult({ name: "scan" }));
     const { files } = await pickers.pickDocuments(["application/pdf"]);

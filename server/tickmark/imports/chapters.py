@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass, field
 
-from tickmark.imports.layout import is_code, is_parent_code, strip_code_label
+from tickmark.imports.layout import is_code, is_parent_code, pair_with_next_code, strip_code_label
 from tickmark.imports.table import Row
 
 MAX_HEADING_LENGTH = 120
@@ -39,8 +39,7 @@ def read_heading_rows(rows: list[Row], code_column: str, text_column: str) -> Ou
     outline = Outline()
     section_titles: list[str] = []
     parents: list[tuple[str, str]] = []
-    next_codes = [*(row.get_cell(code_column) for row in rows), ""][1:]
-    for row, next_code in zip(rows, next_codes, strict=True):
+    for row, next_code in pair_with_next_code(rows, code_column):
         code, text = row.get_cell(code_column), row.get_cell(text_column)
         first_cell = next(iter(row.cells.values()))
         if code:
@@ -62,6 +61,8 @@ def read_heading_rows(rows: list[Row], code_column: str, text_column: str) -> Ou
     return outline
 
 
-def covers_most_rows(outline: Outline) -> bool:
+def divides_most_rows(outline: Outline) -> bool:
+    """Tell whether the headings are worth proposing: a lone one may be a short requirement."""
     all_titles = outline.titles_by_row_number.values()
-    return sum(map(bool, all_titles)) > 0.75 * len(all_titles)
+    chapters = [titles[0] for titles in all_titles if titles]
+    return len(set(chapters)) > 1 and len(chapters) > 0.75 * len(all_titles)

@@ -1,12 +1,15 @@
 """Proposes the header row and the columns. The user corrects a wrong proposal."""
 
 import re
-from itertools import groupby, pairwise
+from collections.abc import Iterator
+from itertools import groupby
 
 from tickmark.imports.table import COLUMN_LETTERS, Row, list_columns
 
 HEADER_SEARCH_ROW_COUNT = 30
 MIN_PROSE_LENGTH = 20
+# The first columns of a gap report, whose counts and dates can look more like codes than its codes.
+EXPORTED_LABELS = {"A": "Chapter", "B": "Code", "C": "Requirement"}
 
 # At most two words, with a digit: "4.1", "AC-2(1)", "Standard A1".
 CODE_PATTERN = re.compile(r"(?=.*\d)[\w.()/:§#-]{1,24}( [\w.()/:-]{1,12})?")
@@ -42,6 +45,11 @@ def is_parent_code(parent: str, child: str) -> bool:
     return 0 < depth < len(child_segments) and child_segments[:depth] == parent_segments
 
 
+def pair_with_next_code(rows: list[Row], code_column: str) -> Iterator[tuple[Row, str]]:
+    next_codes = [*(row.get_cell(code_column) for row in rows[1:]), ""]
+    return zip(rows, next_codes, strict=False)
+
+
 def _list_values(rows: list[Row], column: str) -> list[str]:
     return [row.cells[column] for row in rows if column in row.cells]
 
@@ -51,7 +59,14 @@ def _find_labelled_column(header: Row | None, pattern: re.Pattern[str], columns:
     return next((column for column in columns if pattern.fullmatch(labels.get(column, ""))), "")
 
 
+def has_exported_header(rows: list[Row]) -> bool:
+    return bool(rows) and EXPORTED_LABELS.items() <= rows[0].cells.items()
+
+
 def detect_code_column(rows: list[Row]) -> str:
+    if has_exported_header(rows):
+        return "B"
+
     def score_column(column: str) -> float:
         # Whole numbers weigh less, so that a column of serial numbers loses to one of codes.
         codes = filter(is_code, set(_list_values(rows, column)))
@@ -69,8 +84,8 @@ def detect_header(rows: list[Row], code_column: str) -> Row | None:
     """Find the row of column labels: by a known label, or else directly above the first code."""
     unlabelled_header = None
     has_seen_code = False
-    for row, next_row in pairwise(rows[:HEADER_SEARCH_ROW_COUNT]):
-        label, next_code = row.get_cell(code_column), next_row.get_cell(code_column)
+    for row, next_code in pair_with_next_code(rows[:HEADER_SEARCH_ROW_COUNT], code_column):
+        label = row.get_cell(code_column)
         if is_code(label):
             has_seen_code = True
         elif label and len(row.cells) > 1 and not is_parent_code(label, next_code):
@@ -83,18 +98,22 @@ def detect_header(rows: list[Row], code_column: str) -> Row | None:
 
 
 def detect_text_column(rows: list[Row], header: Row | None, code_column: str) -> str:
-    """Prefer the first prose after the code, since guidance often follows it and is longer."""
-    columns = [column for column in list_columns(rows) if column != code_column]
-    values_by_column = {column: set(_list_values(rows, column)) for column in columns}
-    lengths = {column: sum(map(len, values)) for column, values in values_by_column.items()}
+    """Prefer a label, then the first prose after the code: guidance often follows and is longer."""
+    columns = list_columns([header, *rows] if header else rows)
+    texts_by_column = {
+        column: {value for value in _list_values(rows, column) if not is_code(value)}
+        for column in columns
+        if column != code_column
+    }
+    lengths = {column: sum(map(len, texts)) for column, texts in texts_by_column.items()}
     prose_columns = [
         column
-        for column, values in values_by_column.items()
-        if len(values) > len(rows) / 2 and lengths[column] >= MIN_PROSE_LENGTH * len(values)
+        for column, texts in texts_by_column.items()
+        if len(texts) > len(rows) / 2 and lengths[column] >= MIN_PROSE_LENGTH * len(texts)
     ]
     leading_columns = COLUMN_LETTERS[: COLUMN_LETTERS.index(code_column)]
     return (
-        _find_labelled_column(header, TEXT_HEADER_PATTERN, prose_columns)
+        _find_labelled_column(header, TEXT_HEADER_PATTERN, [*prose_columns, *texts_by_column])
         or next((column for column in prose_columns if column not in leading_columns), "")
         or max(lengths, key=lambda column: lengths[column], default="B")
     )

@@ -61,7 +61,7 @@ def _choose_chapters(
     if source not in ("", HEADINGS, SUBHEADINGS):
         return source, chapters.read_chapter_column(rows, source)
     outline = chapters.read_heading_rows(rows, code_column, text_column)
-    if source or chapters.covers_most_rows(outline):
+    if source or chapters.divides_most_rows(outline):
         return source or HEADINGS, outline
     return NO_CHAPTERS, chapters.Outline()
 

@@ -2,7 +2,7 @@
 
 import re
 import unicodedata
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from itertools import islice
 from string import ascii_uppercase
@@ -55,10 +55,12 @@ def _clean_text(text: str) -> str:
     return unicodedata.normalize("NFC", LINE_BREAK_PATTERN.sub("\n", text)).strip()
 
 
-def generate_rows(records: Iterable[Iterable[str]]) -> Iterator[Row]:
+def generate_rows(records: Iterable[Sequence[str]]) -> Iterator[Row]:
     """Number `records` as a spreadsheet does, and yield those that are not blank."""
     character_count = 0
     for number, record in enumerate(records, start=1):
+        if not any(record):
+            continue
         texts = zip(COLUMN_LETTERS, record, strict=False)
         cells = {column: cell for column, text in texts if text and (cell := _clean_text(text))}
         if cells:

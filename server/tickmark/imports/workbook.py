@@ -12,8 +12,9 @@ import openpyxl
 
 from tickmark.errors import ApiError, ErrorCode, build_validation_error
 from tickmark.imports.delimited import build_format_error
-from tickmark.imports.layout import count_requirement_rows
+from tickmark.imports.layout import count_requirement_rows, has_exported_header
 from tickmark.imports.table import (
+    COLUMN_LETTERS,
     MAX_UNPACKED_BYTES,
     Row,
     Table,
@@ -49,20 +50,22 @@ def _format_cell(cell: Any) -> str:
         case datetime() as value if value.time() == time.min:
             return value.date().isoformat()
         case value:
-            # Excel stores the CR of a CRLF in this escaped form.
-            return str(value).replace("_x000D_", "")
+            # Excel escapes the CR of a CRLF, and an underscore that would start an escape.
+            return str(value).replace("_x000D_", "").replace("_x005F_", "_")
 
 
 def _generate_sheet_rows(sheet: Any) -> Iterator[Row]:
     # Some programs declare a range smaller than the data, and openpyxl would stop at its end.
     sheet.reset_dimensions()
     records = sheet.iter_rows(max_row=EXCEL_MAX_ROW_NUMBER)
-    return generate_rows(map(_format_cell, record) for record in records)
+    column_count = len(COLUMN_LETTERS)
+    return generate_rows([*map(_format_cell, record[:column_count])] for record in records)
 
 
-def _score_sheet(sheet: Any) -> tuple[bool, int]:
+def _score_sheet(sheet: Any) -> tuple[bool, bool, int]:
     sample = list(islice(_generate_sheet_rows(sheet), SHEET_SAMPLE_ROW_COUNT))
-    return bool(sample) and sheet.sheet_state == "visible", count_requirement_rows(sample)
+    is_visible = bool(sample) and sheet.sheet_state == "visible"
+    return is_visible, has_exported_header(sample), count_requirement_rows(sample)
 
 
 def _check_archive(file: BinaryIO) -> None:
@@ -78,7 +81,9 @@ def _read_sheet(file: BinaryIO, sheet_name: str | None) -> Table:
     workbook = openpyxl.load_workbook(file, read_only=True, data_only=True, keep_links=False)
     with closing(workbook):
         sheets = {sheet.title: sheet for sheet in workbook.worksheets}
-        if sheet_name is None:
+        if sheet_name is None and len(sheets) == 1:
+            [sheet_name] = sheets
+        elif sheet_name is None:
             sheet_name = max(sheets, key=lambda name: _score_sheet(sheets[name]))
         elif sheet_name not in sheets:
             raise build_validation_error({"sheetName": "names no sheet of the workbook"})

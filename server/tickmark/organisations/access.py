@@ -5,6 +5,7 @@ Idempotency-Key. Writes within one organisation are therefore serial: rule check
 and revisions commit in order.
 """
 
+from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated
@@ -131,7 +132,7 @@ async def _get_request_context(
     return _RequestContext(request, session, auth_session_id, idempotency_key, client_time)
 
 
-RequestContext = Annotated[_RequestContext, Depends(_get_request_context)]
+_Context = Annotated[_RequestContext, Depends(_get_request_context)]
 
 
 def _authorise(context: _RequestContext, caller: Caller, org_id: UUID) -> Access:
@@ -148,7 +149,7 @@ def _authorise(context: _RequestContext, caller: Caller, org_id: UUID) -> Access
     return caller.with_membership(organisation, role)
 
 
-def _get_caller(context: RequestContext) -> Caller:
+def _get_caller(context: _Context) -> Caller:
     caller = context.authenticate()
     session, user_id, key = caller.session, caller.user.id, context.idempotency_key
     if key:
@@ -158,26 +159,31 @@ def _get_caller(context: RequestContext) -> Caller:
     return caller
 
 
-def _get_organisation_access(context: RequestContext, org_id: PathId) -> Access:
+def _get_organisation_access(context: _Context, org_id: PathId) -> Access:
     return _authorise(context, context.authenticate(), org_id)
 
 
-def _get_record_access(context: RequestContext, record_id: PathId) -> Access:
+def _get_record_access(context: _Context, record_id: PathId) -> Access:
     caller = context.authenticate()
     return _authorise(context, caller, get_record_org_id(caller.session, record_id))
 
 
-def authorise_copy(
-    context: RequestContext, record_id: UUID, target_org_id: UUID
-) -> tuple[Access, Access]:
-    """Return the caller's access to the record's organisation and to the target."""
+# Takes the target's id, and returns the access to the record's organisation and to the target.
+_AuthoriseCopy = Callable[[UUID], tuple[Access, Access]]
+
+
+def _get_copy_authoriser(context: _Context, record_id: PathId) -> _AuthoriseCopy:
     caller = context.authenticate()
     source_org_id = get_record_org_id(caller.session, record_id)
-    # In id order, so that two copies in opposite directions cannot deadlock.
-    for org_id in sorted({source_org_id, target_org_id}):
-        lock_organisation(caller.session, org_id)
-    membership = require_membership(caller.session, source_org_id, caller.user.id)
-    return caller.with_membership(*membership), _authorise(context, caller, target_org_id)
+
+    def authorise_copy(target_org_id: UUID) -> tuple[Access, Access]:
+        # In id order, so that two copies in opposite directions cannot deadlock.
+        for org_id in sorted({source_org_id, target_org_id}):
+            lock_organisation(caller.session, org_id)
+        membership = require_membership(caller.session, source_org_id, caller.user.id)
+        return caller.with_membership(*membership), _authorise(context, caller, target_org_id)
+
+    return authorise_copy
 
 
 # For a route that needs no membership.
@@ -186,3 +192,5 @@ CurrentCaller = Annotated[Caller, Depends(_get_caller)]
 OrganisationAccess = Annotated[Access, Depends(_get_organisation_access)]
 # For a route whose {id} is that of any other synchronised record.
 RecordAccess = Annotated[Access, Depends(_get_record_access)]
+# For a route that copies the record {id} to the organisation that its body names.
+CopyAuthoriser = Annotated[_AuthoriseCopy, Depends(_get_copy_authoriser)]

@@ -1,10 +1,5 @@
 from tickmark.activity.service import update_record
-from tickmark.organisations.access import (
-    OrganisationAccess,
-    RecordAccess,
-    RequestContext,
-    authorise_copy,
-)
+from tickmark.organisations.access import CopyAuthoriser, OrganisationAccess, RecordAccess
 from tickmark.organisations.permissions import Action
 from tickmark.routing import MAX_BODY_BYTES_KEY, MEBIBYTE, PathId, create_router
 from tickmark.standards import bulk_import, queries, service
@@ -73,10 +68,10 @@ def import_standard(
 
 @router.post("/standards/{id}/copy", status_code=201)
 def copy_standard(
-    context: RequestContext, standard_id: PathId, body: StandardCopy
+    authorise_copy: CopyAuthoriser, standard_id: PathId, body: StandardCopy
 ) -> StandardRecord:
     """Copy a standard that the caller can read to an organisation where they can edit standards."""
-    source, target = authorise_copy(context, standard_id, body.org_id)
+    source, target = authorise_copy(body.org_id)
     target.require_permission(Action.EDIT_STANDARDS)
     standard = get_record(source, Standard, standard_id)
     return StandardRecord.model_validate(service.copy_standard(source, target, standard, body.id))

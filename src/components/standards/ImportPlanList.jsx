@@ -102,7 +102,7 @@ export default function ImportPlanList({ plan, problems, summary }) {
               style={styles.toggle}
             >
               <AppText variant="secondary" style={styles.toggleLabel}>
-                {`${formatCount(item.count, "row")} of titles, headings or notes`}
+                {`Skipped: ${formatCount(item.count, "row")} of titles, headings or notes`}
               </AppText>
               <Icon name={isLayoutExpanded ? "chevron-up" : "chevron-down"} />
             </CardRow>

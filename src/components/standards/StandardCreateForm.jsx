@@ -15,7 +15,7 @@ const EMPTY_VALUES = { code: "", title: "", version: "" };
 /** The title says that a standard is a starter, so that nobody takes it for the official text. */
 function getDefaultValues({ outline, hasStarter }) {
   if (!outline) return EMPTY_VALUES;
-  return hasStarter ? { ...outline, title: `${outline.title} (starter checklist)` } : outline;
+  return hasStarter ? { ...outline, title: `Starter checklist: ${outline.title}` } : outline;
 }
 
 /** Adds a standard, and then opens it. */

@@ -12,6 +12,7 @@ import { styles } from "../../styles/components/standards/StandardHeader.styles"
 import { FIXED_AREA_MAX_FONT_SCALE, colors } from "../../styles/theme";
 import AppText from "../AppText";
 import Header from "../Header";
+import { useReportActions } from "../reports/useReportActions";
 import ComplianceBar from "./ComplianceBar";
 import DeleteDialog from "./DeleteDialog";
 import { formatCompliance } from "./progressText";
@@ -32,6 +33,9 @@ export default function StandardHeader({ standard, canEdit }) {
   const chapters = useSessionState((state) => selectStandardChapters(state, standardId));
   const requirements = useSessionState((state) => selectStandardRequirements(state, standardId));
   const [isDeleting, setIsDeleting] = useState(false);
+  const actions = useReportActions("Reports", () =>
+    navigation.navigate("StandardReports", { standardId }),
+  );
 
   const menuItems = [
     {
@@ -45,7 +49,7 @@ export default function StandardHeader({ standard, canEdit }) {
       onPress: () => navigation.navigate("StandardForm", { standardId }),
     },
     {
-      label: "Copy to another organisation",
+      label: "Copy standard",
       icon: "content-copy",
       onPress: () => navigation.navigate("CopyStandard", { standardId }),
     },
@@ -59,7 +63,7 @@ export default function StandardHeader({ standard, canEdit }) {
   const contents = `${formatCount(chapters.length, "chapter")} and ${formatCount(requirements.length, "requirement")}`;
 
   return (
-    <Header title={code} menuItems={canEdit ? menuItems : []}>
+    <Header title={code} actions={actions} menuItems={canEdit ? menuItems : []}>
       <View style={styles.figures}>
         <AppText
           variant="display"

@@ -24,7 +24,7 @@ const CHAPTER_SOURCES = [
 export function getColumnOptions({ columns }) {
   return columns.map(({ letter, header, sample }) => ({
     value: letter,
-    code: letter,
+    code: `Column ${letter}`,
     label: header || sample,
     description: header ? sample : undefined,
   }));

@@ -56,6 +56,30 @@ describe("adding", () => {
     ]);
   });
 
+  async function chooseStarter() {
+    const app = await openForm();
+    await pressControl("radio", "ISO");
+    await pressControl("checkbox", /A starter, not the official text/);
+    return app;
+  }
+
+  test("a starter checklist brings its requirements offline, and says so in the title", async () => {
+    const { device } = await chooseStarter();
+    await applyChange(() => device.setOffline(true));
+    await pressButton("Add standard");
+    expect(screen.getByText(/^Starter checklist: Quality management/)).toBeOnTheScreen();
+    await applyChange(() => device.setOffline(false));
+    expect(getServerRecords(team, "requirements")).toHaveLength(28);
+  });
+
+  test("choosing another template drops the starter checklist", async () => {
+    await chooseStarter();
+    await pressControl("radio", "NAAC");
+    await pressButton("Add standard");
+    expect(getServerRecords(team, "standards")[0].title).not.toContain("Starter");
+    expect(getServerRecords(team, "requirements")).toEqual([]);
+  });
+
   test("a template brings its chapters, with the edited version", async () => {
     await openForm();
     await pressControl("radio", "ISO");

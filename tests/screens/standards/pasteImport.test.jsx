@@ -60,6 +60,11 @@ describe("into an empty standard", () => {
     expect(screen.getByText(/^Row 7 has no \| or tab/)).toBeOnTheScreen();
   });
 
+  test("says that the extra columns of copied rows are left out", async () => {
+    await previewList("1.1\tKeep a log\tYes");
+    expect(screen.getByText(/the others are left out/)).toBeOnTheScreen();
+  });
+
   test("offers editing when no row is valid", async () => {
     await previewList("Prose");
     await pressButton("Edit the list");
