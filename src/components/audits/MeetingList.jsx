@@ -18,7 +18,8 @@ import { useCanRecord } from "./useCanRecord";
 function formatSchedule({ scheduledAt, attendeeIds, done }, today) {
   const unscheduledText = done ? "No date recorded" : "Not scheduled";
   const time = scheduledAt ? formatInstant(scheduledAt, today) : unscheduledText;
-  return attendeeIds.length > 0 ? `${time} · ${formatCount(attendeeIds.length, "attendee")}` : time;
+  const attendees = formatCount(attendeeIds.length, "attendee").replace(" ", "\u00a0");
+  return attendeeIds.length > 0 ? `${time} · ${attendees}` : time;
 }
 
 /** The meetings of the audit `auditId` that the user may read. */

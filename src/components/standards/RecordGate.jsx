@@ -1,13 +1,9 @@
 import { useSessionState } from "../../store/hooks";
 import { selectRecords } from "../../store/selectors/records";
-import DeletedScreen from "../DeletedScreen";
-import Header from "../Header";
-import OrganisationGate from "../OrganisationGate";
-import Screen from "../Screen";
+import MissingRecordScreen from "../MissingRecordScreen";
 
 const RECORD_NAMES = {
   audits: "audit",
-  auditMeetings: "meeting",
   findings: "finding",
   standards: "standard",
   chapters: "chapter",
@@ -16,16 +12,12 @@ const RECORD_NAMES = {
 
 /**
  * Renders the screen `children(record)` while `collection` has a record with `recordId`. Otherwise
- * it renders the first load or the deleted state, under `title`.
+ * it renders MissingRecordScreen, under `title`.
  */
 export default function RecordGate({ title, collection, recordId, children }) {
   const record = useSessionState((state) => selectRecords(state)[collection].get(recordId));
-  const isLoaded = useSessionState((state) => state.replica.isLoaded);
   if (record) return children(record);
-  if (isLoaded) return <DeletedScreen title={title} recordName={RECORD_NAMES[collection]} />;
   return (
-    <Screen header={<Header title={title} />}>
-      <OrganisationGate />
-    </Screen>
+    <MissingRecordScreen title={title} recordName={RECORD_NAMES[collection]} recordId={recordId} />
   );
 }

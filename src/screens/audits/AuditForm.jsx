@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import Callout from "../../components/Callout";
 import DateField from "../../components/forms/DateField";
+import DeletedRecordCallout from "../../components/forms/DeletedRecordCallout";
 import FormScreen from "../../components/forms/FormScreen";
 import PickerField from "../../components/forms/PickerField";
 import TextField from "../../components/forms/TextField";
@@ -67,6 +68,7 @@ export default function AuditForm({ navigation, route }) {
       onSaved={auditId ? undefined : (id) => navigation.replace("AuditDetail", { auditId: id })}
       fieldByErrorCode={FIELD_BY_ERROR_CODE}
     >
+      {auditId && !audit && <DeletedRecordCallout recordName="audit" />}
       {standards.length === 0 && (
         <Callout
           title="Add a standard first"

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import FindingRequirementField from "../../components/audits/FindingRequirementField";
 import ChoiceField from "../../components/forms/ChoiceField";
+import DeletedRecordCallout from "../../components/forms/DeletedRecordCallout";
 import FormScreen from "../../components/forms/FormScreen";
 import TextField from "../../components/forms/TextField";
 import { useSchemaForm } from "../../components/hooks/useSchemaForm";
@@ -43,6 +44,7 @@ export default function FindingForm({ route }) {
       onSubmit={saveFinding}
       fieldByErrorCode={{ requirement_locked: "requirementId" }}
     >
+      {findingId && !finding && <DeletedRecordCallout recordName="finding" />}
       <FindingRequirementField control={control} auditId={auditId} finding={finding} />
       <ChoiceField
         control={control}

@@ -2,6 +2,7 @@ import { useState } from "react";
 import AppText from "../../components/AppText";
 import ChoiceField from "../../components/forms/ChoiceField";
 import DateTimeField from "../../components/forms/DateTimeField";
+import DeletedRecordCallout from "../../components/forms/DeletedRecordCallout";
 import FormScreen from "../../components/forms/FormScreen";
 import PickerField from "../../components/forms/PickerField";
 import TextField from "../../components/forms/TextField";
@@ -64,6 +65,7 @@ export default function MeetingForm({ route }) {
       onSubmit={(values) => updateMeeting(meetingId, values, meeting)}
       fieldByErrorCode={{ audit_not_started: "done" }}
     >
+      {!audit && <DeletedRecordCallout recordName="audit" />}
       <ChoiceField
         control={control}
         name="done"

@@ -100,6 +100,20 @@ test("a Member reads only the meeting that they attend", async () => {
   expect(queryButton("Save meeting")).toBeNull();
 });
 
+test("an open meeting leaves the screen of a Member who no longer attends", async () => {
+  const setAttendees = ({ team, audit }, attendeeIds) =>
+    updateMeeting(team.owner, audit, "opening", { attendeeIds });
+  const app = await renderAudit({
+    role: "member",
+    prepare: (seeded) => setAttendees(seeded, [seeded.team.member.id]),
+  });
+  await pressButton(/Opening/);
+
+  await applyChange(() => setAttendees(app, []));
+
+  expect(screen.getByText("This meeting isn't available")).toBeOnTheScreen();
+});
+
 test("the bar says what closing needs", async () => {
   await renderAudit({
     prepare: ({ team, audit, requirementId }) =>
