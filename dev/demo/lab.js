@@ -131,7 +131,7 @@ const LAB = {
     {
       title: "Prepare the management review",
       codes: ["8.2"],
-      assignee: "labOwner",
+      assignee: "consultant",
       status: "open",
       dueInDays: 20,
     },

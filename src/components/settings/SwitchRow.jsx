@@ -1,17 +1,16 @@
-import { Switch, View } from "react-native";
+import { View } from "react-native";
+import { Switch } from "react-native-paper";
 import { styles } from "../../styles/components/settings/SwitchRow.styles";
-import { colors, tones } from "../../styles/theme";
+import { colors } from "../../styles/theme";
 import CardRow from "../CardRow";
 import IconTile from "../IconTile";
 import RowContent from "../RowContent";
-
-const TRACK_COLORS = { false: tones.neutral.graphic, true: colors.navy };
 
 /** A Settings row that is a switch as a whole. The other props are CardRow's. */
 export default function SwitchRow({ icon, title, subtitle, isOn, onChange, ...rowProps }) {
   const indicator = (
     <View aria-hidden style={styles.indicator}>
-      <Switch value={isOn} trackColor={TRACK_COLORS} thumbColor={colors.card} />
+      <Switch value={isOn} color={colors.navy} />
     </View>
   );
   return (
