@@ -1,0 +1,167 @@
+"""A standard's gap report: a summary sheet, and a list that the import can read back."""
+
+from io import BytesIO
+from typing import NamedTuple
+from uuid import UUID
+
+from openpyxl import Workbook
+from openpyxl.utils import get_column_letter
+from sqlalchemy import func, select
+
+from tickmark.evidence.models import Evidence
+from tickmark.imports.layout import EXPORTED_LABELS
+from tickmark.organisations.access import Access
+from tickmark.reports import formatting
+from tickmark.reports.context import ReportContext
+from tickmark.reports.outline import (
+    Compliance,
+    OutlineChapter,
+    OutlineItem,
+    compute_compliance,
+    list_requirement_ids,
+    load_outline,
+)
+from tickmark.reports.sheets import (
+    CellContent,
+    Sheet,
+    create_workbook,
+    shorten_text,
+)
+from tickmark.schemas import MAX_TITLE_LENGTH
+from tickmark.standards.models import Chapter, Standard
+from tickmark.tasks.models import Task, TaskStatus
+
+SUMMARY_HEADER_ROW_NUMBER = 6
+SUMMARY_LABELS = [
+    "Compliance",
+    "Applicable",
+    *(chip.label for chip in formatting.REQUIREMENT_CHIPS.values()),
+]
+SUMMARY_NOTES = (
+    "Compliance is compliant requirements out of applicable ones, rounded down.",
+    "Non-compliant: a task is rejected or overdue, or a major finding is open.",
+)
+WIDTH_BY_LIST_LABEL = dict(zip(EXPORTED_LABELS.values(), (26, 13, 50), strict=True)) | {
+    "Status": 16,
+    "Reason if not applicable": 28,
+    "Tasks": 60,
+    "Assignees": 24,
+    "Due dates": 18,
+    "Next due": 13,
+    "Evidence files": 16,
+}
+
+
+class LinkedTask(NamedTuple):
+    task: Task
+    evidence_count: int
+
+
+def _load_linked_tasks(access: Access, requirement_ids: list[UUID]) -> dict[UUID, list[LinkedTask]]:
+    rows = access.session.execute(
+        select(Task, func.count(Evidence.id))
+        .outerjoin(Evidence, Evidence.task_id == Task.id)
+        .where(Task.org_id == access.org_id)
+        .group_by(Task.id)
+        .order_by(Task.due_date, Task.created_at)
+    )
+    tasks_by_requirement_id: dict[UUID, list[LinkedTask]] = {key: [] for key in requirement_ids}
+    for task, evidence_count in rows:
+        for requirement_id in tasks_by_requirement_id.keys() & task.requirement_ids:
+            tasks_by_requirement_id[requirement_id].append(LinkedTask(task, evidence_count))
+    return tasks_by_requirement_id
+
+
+def _format_chapter(chapter: Chapter) -> str:
+    """The import splits "MOM: Medication" into a code and a title, up to MAX_TITLE_LENGTH."""
+    label = f"{chapter.code}: {chapter.title}" if chapter.code else chapter.title
+    return shorten_text(label, MAX_TITLE_LENGTH)
+
+
+def _build_summary_row(label: str, compliance: Compliance, style_prefix: str) -> list[CellContent]:
+    percent = compliance.percent
+    counts = [compliance.count_by_status[status] for status in formatting.REQUIREMENT_CHIPS]
+    return [
+        (label, f"{style_prefix}text"),
+        ("—" if percent is None else percent / 100, f"{style_prefix}percentage"),
+        *((count, f"{style_prefix}count") for count in [compliance.applicable_count, *counts]),
+    ]
+
+
+def _write_summary(
+    workbook: Workbook, context: ReportContext, standard: Standard, outline: list[OutlineChapter]
+) -> None:
+    widths = [56, *(16 for _ in SUMMARY_LABELS)]
+    sheet = Sheet(workbook, "Summary", widths, SUMMARY_HEADER_ROW_NUMBER)
+    total = compute_compliance(outline)
+    name_parts = [context.organisation_name, standard.code, standard.title, standard.version]
+    figures = f"{total.compliant_count:,} of {total.applicable_count:,} compliant"
+    created_at = formatting.format_instant(context.created_at, context.time_zone)
+    title_lines = [
+        (" · ".join(filter(None, name_parts)), "subtitle"),
+        (f"{formatting.format_percent(total.percent)} · {figures}", "subtitle"),
+        (f"Created by {context.author_name} on {created_at} ({context.time_zone})", "caption"),
+        ("", "caption"),
+    ]
+    sheet.append_line(("Gap report", "page_title"), height=28)
+    for line in title_lines:
+        sheet.append_line(line)
+    sheet.append_row([("Chapter", "header"), *((name, "count_header") for name in SUMMARY_LABELS)])
+    for section in outline:
+        label = _format_chapter(section.chapter)
+        sheet.append_row(_build_summary_row(label, compute_compliance([section]), ""))
+    sheet.append_row(_build_summary_row("All chapters", total, "total_"))
+    for note in ("", *SUMMARY_NOTES):
+        sheet.append_line((note, "caption"))
+
+
+def _join_lines(lines: list[str]) -> str:
+    """Number several lines, so that a task's title, assignee and date can be matched up."""
+    if len(lines) == 1:
+        return lines[0]
+    return "\n".join(f"({number}) {line}" for number, line in enumerate(lines, start=1))
+
+
+def _format_task(context: ReportContext, task: Task) -> str:
+    states = ", ".join(chip.label for chip in formatting.list_task_chips(task, context.today))
+    return f"{task.title} · {states.capitalize()}"
+
+
+def _build_list_row(
+    context: ReportContext, chapter: Chapter, item: OutlineItem, links: list[LinkedTask]
+) -> list[CellContent]:
+    tasks = [link.task for link in links]
+    chip = formatting.REQUIREMENT_CHIPS[item.status]
+    pending_dates = [task.due_date for task in tasks if task.status != TaskStatus.ACCEPTED]
+    return [
+        (_format_chapter(chapter), "text"),
+        (item.requirement.code, "code"),
+        (item.requirement.text, "text"),
+        (chip.label, f"{chip.tone}_tone"),
+        (item.requirement.not_applicable_reason, "text"),
+        (_join_lines([_format_task(context, task) for task in tasks]), "text"),
+        (_join_lines([context.get_name(task.assignee_id) for task in tasks]), "text"),
+        (_join_lines([formatting.format_date(task.due_date) for task in tasks]), "text"),
+        (min(pending_dates, default=None), "date"),
+        (sum(link.evidence_count for link in links), "count"),
+    ]
+
+
+def build_gap_report(access: Access, context: ReportContext, standard: Standard) -> bytes:
+    outline = load_outline(access, standard.id)
+    links = _load_linked_tasks(access, list_requirement_ids(outline))
+    workbook = create_workbook()
+    _write_summary(workbook, context, standard, outline)
+
+    sheet = Sheet(workbook, "Requirements", list(WIDTH_BY_LIST_LABEL.values()), 1)
+    last_column = get_column_letter(len(WIDTH_BY_LIST_LABEL))
+    sheet.worksheet.auto_filter.ref = f"A1:{last_column}{len(links) + 1}"
+    sheet.append_row([(label, "header") for label in WIDTH_BY_LIST_LABEL])
+    for section in outline:
+        for item in section.items:
+            row = _build_list_row(context, section.chapter, item, links[item.requirement.id])
+            sheet.append_row(row)
+
+    output = BytesIO()
+    workbook.save(output)
+    return output.getvalue()
