@@ -3,9 +3,10 @@ import { randomUUID } from "expo-crypto";
 
 import { appState } from "../../src/platform/appState";
 import { getTimeZone } from "../../src/platform/timeZone";
-import { createFileStore, readBlob } from "./fileStore";
+import { createFileStore, readBlob, saveBlob } from "./fileStore";
 import { createNotifications } from "./notifications";
 import { pickers } from "./pickers";
+import { createReportFiles } from "./reportFiles";
 import { createStorage } from "./storage";
 import { timePicker } from "./timePicker";
 import { tokenStorage } from "./tokenStorage";
@@ -21,11 +22,8 @@ const connectivity = {
   },
 };
 
-async function openFile({ uri, fileName, mimeType }) {
-  const link = document.createElement("a");
-  link.href = URL.createObjectURL(new Blob([await readBlob(uri)], { type: mimeType }));
-  link.download = fileName;
-  link.click();
+async function openFile(file) {
+  saveBlob(await readBlob(file.uri), file);
 }
 
 /** The same interface as `createDeviceServices`, over browser APIs. */
@@ -45,6 +43,7 @@ export function createBrowserServices({ apiBaseUrl }) {
     timePicker,
     queuedFiles: createFileStore("queued-files"),
     cachedFiles: createFileStore("cached-files"),
+    reportFiles: createReportFiles(),
     openFile,
     hideSplashScreen() {},
   };

@@ -5,7 +5,14 @@ export async function readBlob(uri) {
   return response.blob();
 }
 
-function isWithin(path, parentPath) {
+export function saveBlob(blob, { fileName, mimeType }) {
+  const link = document.createElement("a");
+  link.href = URL.createObjectURL(new Blob([blob], { type: mimeType }));
+  link.download = fileName;
+  link.click();
+}
+
+export function isWithin(path, parentPath) {
   return parentPath === "" || path === parentPath || path.startsWith(`${parentPath}/`);
 }
 

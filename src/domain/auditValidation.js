@@ -33,6 +33,8 @@ export const findingSchema = z.object({
 
 export const checklistNoteSchema = z.object({ note: createOptionalText(MAX_TEXT_LENGTH) });
 
+export const conclusionSchema = z.object({ conclusion: createOptionalText(MAX_TEXT_LENGTH) });
+
 export const rootCauseSchema = z.object({
   rootCause: createRequiredText("Say why this happened.", MAX_TEXT_LENGTH),
 });

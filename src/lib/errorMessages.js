@@ -71,6 +71,11 @@ export const MESSAGE_BY_ERROR_CODE = {
   empty_file: "This file is empty.",
   unsupported_file_type: "Only photos, PDFs and Word, Excel or PowerPoint files can be added.",
 
+  reports_unavailable: "This server can't make reports or archives.",
+  print_failed: "This phone couldn't make the PDF. Check that it has free space, and try again.",
+  share_failed: "The file couldn't be shared. Try again.",
+  download_failed: "The download stopped. Check your connection and free space, and try again.",
+
   not_present: "Only people marked present can give feedback.",
   feedback_already_given: "You've already given feedback on this session.",
 

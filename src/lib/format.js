@@ -78,7 +78,8 @@ export function formatSignedNumber(value) {
 export function formatFileSize(sizeBytes) {
   const kilobytes = Math.ceil(sizeBytes / 1024);
   if (kilobytes < 1024) return `${kilobytes} KB`;
-  return `${Number((kilobytes / 1024).toFixed(1))} MB`;
+  const megabytes = Number((kilobytes / 1024).toFixed(1));
+  return megabytes < 1024 ? `${megabytes} MB` : `${Number((megabytes / 1024).toFixed(2))} GB`;
 }
 
 /** The first characters of the first and last words. */

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import ConfirmEmail from "../screens/accounts/ConfirmEmail";
 import NameForm from "../screens/accounts/NameForm";
+import ActivityLog from "../screens/activity/ActivityLog";
 import AssignmentLoader from "../screens/assignments/AssignmentLoader";
 import Assignments from "../screens/assignments/Assignments";
 import AuditChecklist from "../screens/audits/AuditChecklist";
@@ -14,6 +15,7 @@ import InviteForm from "../screens/members/InviteForm";
 import Members from "../screens/members/Members";
 import OrganisationForm from "../screens/organisations/OrganisationForm";
 import Organisations from "../screens/organisations/Organisations";
+import StandardReports from "../screens/reports/StandardReports";
 import Settings from "../screens/settings/Settings";
 import ChapterForm from "../screens/standards/ChapterForm";
 import CopyStandard from "../screens/standards/CopyStandard";
@@ -48,6 +50,7 @@ export default function SignedInNavigator() {
             <>
               <Stack.Screen name="Tabs" component={TabNavigator} />
               <Stack.Screen name="Members" component={Members} />
+              <Stack.Screen name="ActivityLog" component={ActivityLog} />
               <Stack.Screen name="InviteForm" component={InviteForm} />
               <Stack.Screen name="StandardForm" component={StandardForm} />
               <Stack.Screen name="StandardDetail" component={StandardDetail} />
@@ -56,6 +59,7 @@ export default function SignedInNavigator() {
               <Stack.Screen name="RequirementForm" component={RequirementForm} />
               <Stack.Screen name="ImportRequirements" component={ImportRequirements} />
               <Stack.Screen name="CopyStandard" component={CopyStandard} />
+              <Stack.Screen name="StandardReports" component={StandardReports} />
               <Stack.Screen name="TaskForm" component={TaskForm} />
               <Stack.Screen name="TaskDetail" component={TaskDetail} />
               <Stack.Screen name="EvidenceViewer" component={EvidenceViewer} />

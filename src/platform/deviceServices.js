@@ -11,6 +11,7 @@ import { createFileStore } from "./fileStore";
 import { createNotifications } from "./notifications";
 import { openFile } from "./openFile";
 import { pickers } from "./pickers";
+import { createReportFiles } from "./reportFiles";
 import { timePicker } from "./timePicker";
 import { getTimeZone } from "./timeZone";
 import { tokenStorage } from "./tokenStorage";
@@ -38,6 +39,7 @@ export function createDeviceServices({ apiBaseUrl }) {
     // The system purges the cache directory under storage pressure, never the document directory.
     queuedFiles: createFileStore(new Directory(Paths.document, "queued-files")),
     cachedFiles: createFileStore(new Directory(Paths.cache, "cached-files")),
+    reportFiles: createReportFiles(new Directory(Paths.cache, "report-files")),
     openFile,
     hideSplashScreen: SplashScreen.hide,
   };

@@ -1,10 +1,12 @@
 import { createSyncEngine } from "../sync/engine";
+import { createActivityActions } from "./actions/activity";
 import { createAuditActions } from "./actions/audits";
 import { createEvidenceActions } from "./actions/evidence";
 import { createImportActions } from "./actions/imports";
 import { createMemberActions } from "./actions/members";
 import { createMutationWriter } from "./actions/mutationWriter";
 import { createOrganisationActions } from "./actions/organisations";
+import { createReportActions } from "./actions/reports";
 import { createSettingsActions } from "./actions/settings";
 import { createStandardActions } from "./actions/standards";
 import { createSyncActions } from "./actions/sync";
@@ -18,6 +20,7 @@ export function createSession({ services, token, userId, onUnauthenticated }) {
   const engine = createSyncEngine({ services, userId, getToken, onUnauthenticated });
   const context = { services, engine, writer: createMutationWriter(engine) };
   const { recoverCapturedPhotos, ...evidenceActions } = createEvidenceActions(context);
+  const { deleteReportFiles, ...reportActions } = createReportActions(context);
 
   return {
     userId,
@@ -27,10 +30,11 @@ export function createSession({ services, token, userId, onUnauthenticated }) {
     async start() {
       await engine.start();
       recoverCapturedPhotos();
+      deleteReportFiles();
     },
     stop: engine.stop,
-    clearCache: engine.clearCache,
-    eraseUser: engine.eraseUser,
+    clearCache: () => Promise.all([engine.clearCache(), deleteReportFiles()]),
+    eraseUser: () => Promise.all([engine.eraseUser(), deleteReportFiles()]),
     actions: {
       ...createSyncActions(context),
       ...createOrganisationActions(context),
@@ -41,8 +45,10 @@ export function createSession({ services, token, userId, onUnauthenticated }) {
       ...createTaskBatchActions(context),
       ...createAuditActions(context),
       ...createTrainingActions(context),
+      ...createActivityActions(context),
       ...createSettingsActions(context),
       ...evidenceActions,
+      ...reportActions,
     },
   };
 }

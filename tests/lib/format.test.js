@@ -53,6 +53,7 @@ test.each([
   [1, "1 KB"],
   [1_572_864, "1.5 MB"],
   [26_214_400, "25 MB"],
+  [2_415_919_104, "2.25 GB"],
 ])("%i bytes read %s", (sizeBytes, expected) => {
   expect(format.formatFileSize(sizeBytes)).toBe(expected);
 });

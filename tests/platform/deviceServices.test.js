@@ -86,13 +86,17 @@ test("unsubscribing from appState removes the native listener", () => {
   expect(AppState.addEventListener.mock.results[0].value.remove).toHaveBeenCalled();
 });
 
-test.each(["pickers", "queuedFiles", "tokenStorage", "connectivity", "notifications"])(
-  "the browser stand-in for %s has the same methods",
-  (serviceName) => {
-    const getMethodNames = (source) => Object.keys(source[serviceName]).sort();
-    expect(getMethodNames(createBrowserServices(SETTINGS))).toEqual(getMethodNames(services));
-  },
-);
+test.each([
+  "pickers",
+  "queuedFiles",
+  "reportFiles",
+  "tokenStorage",
+  "connectivity",
+  "notifications",
+])("the browser stand-in for %s has the same methods", (serviceName) => {
+  const getMethodNames = (source) => Object.keys(source[serviceName]).sort();
+  expect(getMethodNames(createBrowserServices(SETTINGS))).toEqual(getMethodNames(services));
+});
 
 test("the browser has a stand-in for every service", () => {
   expect(Object.keys(createBrowserServices(SETTINGS))).toEqual(Object.keys(services));

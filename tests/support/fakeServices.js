@@ -3,6 +3,7 @@ import { createMemoryStorage, createMemoryTokenStorage } from "../../dev/fake-ap
 import { createId } from "../../dev/stack/createId";
 import { SIGNED_IN_USER_KEY } from "../../src/sync/storageKeys";
 import { createFakeNotifications } from "./fakeNotifications";
+import { createFakeReportFiles } from "./fakeReportFiles";
 import { fakeTimePicker } from "./fakeTimePicker";
 import { createMemoryFileStore } from "./memoryFileStore";
 
@@ -55,6 +56,7 @@ export function createFakeServices(api, overrides) {
     timePicker: fakeTimePicker,
     queuedFiles: createMemoryFileStore(filesByUri, "documents"),
     cachedFiles: createMemoryFileStore(filesByUri, "cache"),
+    reportFiles: createFakeReportFiles(),
     openFile: jest.fn(async () => {}),
     hideSplashScreen() {},
     ...overrides,

@@ -15,6 +15,7 @@ import ChecklistCard from "./ChecklistCard";
 import ClosedAuditNotice from "./ClosedAuditNotice";
 import FindingRow from "./FindingRow";
 import MeetingList from "./MeetingList";
+import TextSection from "./TextSection";
 import { useCanRecord } from "./useCanRecord";
 
 /** The meetings, checklist progress and findings of `audit`, as one list. */
@@ -34,6 +35,7 @@ export default function AuditContent({ audit }) {
       <View style={styles.cards}>
         <RefusedChanges recordId={auditId} />
         {isClosed(audit) && <ClosedAuditNotice audit={audit} />}
+        {audit.conclusion ? <TextSection title="Conclusion" text={audit.conclusion} /> : null}
         <View style={styles.meetingsHeading}>
           <AppText role="heading" variant="section">
             {canReadDetail ? "Meetings" : "Your meetings"}

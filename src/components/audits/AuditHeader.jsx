@@ -8,6 +8,8 @@ import { selectCan } from "../../store/selectors/organisations";
 import ConfirmDialog from "../ConfirmDialog";
 import Header from "../Header";
 import HeaderSummary from "../HeaderSummary";
+import AuditReportDialog from "../reports/AuditReportDialog";
+import { useReportActions } from "../reports/useReportActions";
 import { useAuditFacts } from "./useAuditFacts";
 
 function formatDeletionMessage(audit, findings) {
@@ -26,6 +28,8 @@ export default function AuditHeader({ audit }) {
   const findings = useSessionState((state) => selectAuditFindings(state, audit.id));
   const facts = useAuditFacts(audit);
   const [isDeleting, setIsDeleting] = useState(false);
+  const [isReporting, setIsReporting] = useState(false);
+  const actions = useReportActions("Audit report", () => setIsReporting(true));
 
   const menuItems = [
     {
@@ -41,8 +45,9 @@ export default function AuditHeader({ audit }) {
     },
   ];
   return (
-    <Header title="Audit" menuItems={canEdit ? menuItems : []}>
+    <Header title="Audit" actions={actions} menuItems={canEdit ? menuItems : []}>
       <HeaderSummary title={audit.title} subtitle={facts} />
+      {isReporting && <AuditReportDialog audit={audit} onDismiss={() => setIsReporting(false)} />}
       {isDeleting && (
         <ConfirmDialog
           title="Delete this audit?"

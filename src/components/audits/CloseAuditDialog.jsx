@@ -1,25 +1,37 @@
 import { listFindingsWithoutTask } from "../../domain/audits";
+import { conclusionSchema } from "../../domain/auditValidation";
 import { formatCount } from "../../lib/format";
 import { useActions, useSessionState } from "../../store/hooks";
 import { selectAuditFindings } from "../../store/selectors/audits";
 import AppText from "../AppText";
 import Callout from "../Callout";
-import ConfirmDialog from "../ConfirmDialog";
+import FormDialog from "../forms/FormDialog";
+import TextField from "../forms/TextField";
+import { useSchemaForm } from "../hooks/useSchemaForm";
 import { formatFindingName } from "./auditText";
 
-/** Asks before closing `audit`, and lists its minor findings that have no corrective task. */
+/** Asks for the conclusion of `audit`, and lists its minor findings that have no corrective task. */
 export default function CloseAuditDialog({ audit, onDismiss }) {
   const { closeAudit } = useActions();
   const findings = useSessionState((state) => selectAuditFindings(state, audit.id));
   const minorFindings = listFindingsWithoutTask(findings, "minor");
+  const form = useSchemaForm(conclusionSchema, { conclusion: "" });
   return (
-    <ConfirmDialog
+    <FormDialog
       title="Close this audit?"
-      message={`“${audit.title}” becomes read-only for everyone, and can't be reopened or deleted. Its corrective tasks carry on.`}
-      confirmLabel="Close audit"
-      onConfirm={() => closeAudit(audit.id)}
+      form={form}
+      submitLabel="Close audit"
+      onSubmit={({ conclusion }) => closeAudit(audit.id, conclusion)}
       onDismiss={onDismiss}
     >
+      <AppText>{`“${audit.title}” becomes read-only for everyone, and can't be reopened or deleted. Its corrective tasks carry on.`}</AppText>
+      <TextField
+        control={form.control}
+        name="conclusion"
+        label="Conclusion"
+        hint="Printed in the audit report. It can't be added or changed later."
+        multiline
+      />
       {minorFindings.length > 0 && (
         <Callout
           icon="alert-circle-outline"
@@ -35,6 +47,6 @@ export default function CloseAuditDialog({ audit, onDismiss }) {
           {finding.description}
         </AppText>
       ))}
-    </ConfirmDialog>
+    </FormDialog>
   );
 }

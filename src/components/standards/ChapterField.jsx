@@ -3,14 +3,14 @@ import PickerField from "../forms/PickerField";
 /** The value of `chapterId` that leaves the choice of chapter to each requirement's code. */
 export const MATCH_BY_CODE = "";
 
-const MATCH_BY_CODE_OPTION = {
+export const MATCH_BY_CODE_OPTION = {
   value: MATCH_BY_CODE,
   label: "Match by code",
   description: "The chapter that the code starts with, or else General",
 };
 
 /** Picks one of `chapters` for the `chapterId` of a form's `control`. Renders nothing without any. */
-export default function ChapterField({ control, chapters, canMatchByCode = true }) {
+export default function ChapterField({ control, chapters, firstOption = MATCH_BY_CODE_OPTION }) {
   if (chapters.length === 0) return null;
   const options = chapters.map(({ id, code, title }) => ({
     value: id,
@@ -22,7 +22,7 @@ export default function ChapterField({ control, chapters, canMatchByCode = true 
       control={control}
       name="chapterId"
       label="Chapter"
-      options={canMatchByCode ? [MATCH_BY_CODE_OPTION, ...options] : options}
+      options={firstOption ? [firstOption, ...options] : options}
       searchPlaceholder="Find a chapter"
     />
   );

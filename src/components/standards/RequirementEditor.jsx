@@ -7,7 +7,7 @@ import FormScreen from "../forms/FormScreen";
 import TextField from "../forms/TextField";
 import { useSchemaForm } from "../hooks/useSchemaForm";
 import { useToasts } from "../hooks/useToasts";
-import ChapterField, { MATCH_BY_CODE } from "./ChapterField";
+import ChapterField, { MATCH_BY_CODE, MATCH_BY_CODE_OPTION } from "./ChapterField";
 import CodeTextField from "./CodeTextField";
 
 /** Edits `requirement`, or without one adds a requirement, by default to `chapterId`. */
@@ -44,7 +44,11 @@ export default function RequirementEditor({ title, standardId, chapterId, requir
         placeholder="What has to be in place?"
         multiline
       />
-      <ChapterField control={form.control} chapters={chapters} canMatchByCode={!original} />
+      <ChapterField
+        control={form.control}
+        chapters={chapters}
+        firstOption={original ? null : MATCH_BY_CODE_OPTION}
+      />
     </FormScreen>
   );
 }

@@ -3,6 +3,8 @@ import { useSessionState } from "../../store/hooks";
 import { selectToday } from "../../store/selectors/records";
 import Header from "../Header";
 import HeaderSummary from "../HeaderSummary";
+import TrainingRecordDialog from "../reports/TrainingRecordDialog";
+import { useReportActions } from "../reports/useReportActions";
 import DeleteSessionDialog from "./DeleteSessionDialog";
 import { formatSessionFacts } from "./sessionText";
 
@@ -10,6 +12,7 @@ import { formatSessionFacts } from "./sessionText";
 export default function SessionHeader({ session, canEdit, onOpenDialog }) {
   const navigation = useNavigation();
   const today = useSessionState(selectToday);
+  const actions = useReportActions("Training record", () => onOpenDialog(TrainingRecordDialog));
   const menuItems = [
     {
       label: "Edit session",
@@ -24,7 +27,7 @@ export default function SessionHeader({ session, canEdit, onOpenDialog }) {
     },
   ];
   return (
-    <Header title="Training" menuItems={canEdit ? menuItems : []}>
+    <Header title="Training" actions={actions} menuItems={canEdit ? menuItems : []}>
       <HeaderSummary title={session.topic} subtitle={formatSessionFacts(session, today)} />
     </Header>
   );

@@ -1,10 +1,12 @@
 import { create as createAxios } from "axios";
 
-import { AppError } from "../AppError";
+import { AppError, rethrowAs } from "../AppError";
 import { createIdleTimeout, ignoreFailure } from "../async";
 
 // A request times out on lack of progress, never on its duration, so slow transfers finish.
 const IDLE_TIMEOUT_MS = 30_000;
+
+const ATTACHMENT_NAME_PATTERN = /^attachment; filename\*=utf-8''(.+)$/;
 
 const isJson = (data) => typeof data === "object" && data !== null;
 
@@ -16,6 +18,16 @@ function createResponseError(status, data, retryAfter) {
   }
   if (status === 413) return new AppError("body_too_large", { status });
   return new AppError("network_error", { message: `status=${status} without an API response` });
+}
+
+function joinChunks(chunks) {
+  const bytes = new Uint8Array(chunks.reduce((total, { length }) => total + length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
 }
 
 /**
@@ -78,7 +90,7 @@ export function createHttpClient({ services, getToken, signal: clientSignal, onO
     });
   }
 
-  /** Calls `onChunk(Uint8Array)` for each part of the body, and resolves when the body ends. */
+  /** Calls `onChunk(Uint8Array)` for each part of the body, and then resolves with the response. */
   async function readStream(path, { signal, onChunk }) {
     const response = await services.fetch(`${services.apiBaseUrl}${path}`, {
       headers: getAuthHeaders(),
@@ -91,6 +103,7 @@ export function createHttpClient({ services, getToken, signal: clientSignal, onO
     for (let part = await reader.read(); !part.done; part = await reader.read()) {
       onChunk(part.value);
     }
+    return response;
   }
 
   /** Resolves with exactly `sizeBytes` bytes; any other length is not the requested file. */
@@ -113,6 +126,39 @@ export function createHttpClient({ services, getToken, signal: clientSignal, onO
     });
   }
 
+  /** Resolves with {fileName, bytes}. A captive portal's page is not an attachment. */
+  function downloadAttachment(path, { signal }) {
+    return runRequest(signal, async (timeout) => {
+      const chunks = [];
+      const { headers } = await readStream(path, {
+        signal: timeout.signal,
+        onChunk(chunk) {
+          timeout.restart();
+          chunks.push(chunk);
+        },
+      });
+      const match = headers.get("Content-Disposition")?.match(ATTACHMENT_NAME_PATTERN);
+      if (!match) throw new Error(`path=${path} answered without an attachment`);
+      return { fileName: decodeURIComponent(match[1]), bytes: joinChunks(chunks) };
+    });
+  }
+
+  /** For a body too large for memory: `download({url, headers, signal, onProgress})` stores it. */
+  function downloadToFile(path, { signal, download, onProgress }) {
+    return runRequest(signal, (timeout) => {
+      const transfer = download({
+        url: `${services.apiBaseUrl}${path}`,
+        headers: getAuthHeaders(),
+        signal: timeout.signal,
+        onProgress(receivedBytes) {
+          timeout.restart();
+          onProgress(receivedBytes);
+        },
+      });
+      return rethrowAs("download_failed", transfer);
+    });
+  }
+
   return {
     get: (url, params, options) => request("get", url, undefined, { ...options, params }),
     post: (url, data, options) => request("post", url, data, options),
@@ -121,5 +167,7 @@ export function createHttpClient({ services, getToken, signal: clientSignal, onO
     delete: (url, options) => request("delete", url, undefined, options),
     readStream,
     downloadBytes,
+    downloadAttachment,
+    downloadToFile,
   };
 }

@@ -32,6 +32,8 @@ import { createHttpClient } from "./httpClient";
 
 /** @typedef {(id: string, options?: RequestOptions) => Promise<null>} DeleteById */
 
+/** @typedef {(id: string, options: {signal}) => Promise<{fileName, bytes: Uint8Array}>} DownloadById */
+
 function createForm(fields) {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) {
@@ -83,7 +85,9 @@ export function createApi(settings) {
       /** @type {(orgId, cursor?: string, options?: RequestOptions) => Promise<Schemas["ChangePage"]>} */
       getChanges: (orgId, cursor, options) =>
         http.get(`/orgs/${orgId}/changes`, { cursor }, options),
-      /** @type {(orgId, options: {signal, onChunk: (chunk: Uint8Array) => void}) => Promise<void>} */
+      /** @type {(orgId: string, cursor?: string) => Promise<Schemas["ActivityPage"]>} */
+      getActivity: (orgId, cursor) => http.get(`/orgs/${orgId}/activity`, { cursor }),
+      /** @type {(orgId, options: {signal, onChunk: (chunk: Uint8Array) => void}) => Promise<Response>} */
       readEvents: (orgId, options) => http.readStream(`/orgs/${orgId}/events`, options),
     },
     members: {
@@ -187,8 +191,8 @@ export function createApi(settings) {
       update: (auditId, body, options) => http.patch(`/audits/${auditId}`, body, options),
       /** @type {DeleteById} */
       delete: (auditId, options) => http.delete(`/audits/${auditId}`, options),
-      /** @type {CallById<"AuditRecord">} */
-      close: (auditId, options) => http.post(`/audits/${auditId}/close`, undefined, options),
+      /** @type {SendById<"AuditClosure", "AuditRecord">} */
+      close: (auditId, body, options) => http.post(`/audits/${auditId}/close`, body, options),
       /** @type {SendById<"MeetingUpdate", "MeetingRecord">} */
       updateMeeting: (meetingId, body, options) =>
         http.patch(`/audit-meetings/${meetingId}`, body, options),
@@ -206,6 +210,26 @@ export function createApi(settings) {
       /** @type {SendById<"TaskCreate", "TaskRecord">} */
       createCorrectiveTask: (findingId, body, options) =>
         http.post(`/findings/${findingId}/corrective-task`, body, options),
+    },
+    reports: {
+      /** @type {DownloadById} */
+      getAuditReport: (auditId, options) =>
+        http.downloadAttachment(`/audits/${auditId}/report.html`, options),
+      /** @type {DownloadById} */
+      getTrainingRecord: (sessionId, options) =>
+        http.downloadAttachment(`/training-sessions/${sessionId}/report.html`, options),
+      /** @type {DownloadById} */
+      getGapReport: (standardId, options) =>
+        http.downloadAttachment(`/standards/${standardId}/gap-report.xlsx`, options),
+      /** @type {(scope: {standardId, chapterId?}, options?: RequestOptions) => Promise<Schemas["ArchiveSummary"]>} */
+      getArchiveSummary: ({ standardId, chapterId }, options) =>
+        http.get(`/standards/${standardId}/evidence-archive`, { chapterId }, options),
+      /** @type {(scope: {standardId, chapterId?}, options: {signal, download, onProgress}) => Promise<void>} */
+      downloadArchive({ standardId, chapterId }, options) {
+        const query = chapterId ? `?chapterId=${chapterId}` : "";
+        const path = `/standards/${standardId}/evidence-archive.zip${query}`;
+        return http.downloadToFile(path, options);
+      },
     },
     evidence: {
       /** @type {(taskId, fields, options?: RequestOptions) => Promise<Schemas["EvidenceRecord"]>} */
