@@ -100,6 +100,7 @@ export async function createDevice(stack, account) {
       tokenStorage,
       queuedFiles: process.guard(queuedFiles),
       cachedFiles: process.guard(cachedFiles),
+      reportFiles: createMemoryFileStore(filesByUri, "reports"),
       createId: randomUUID,
       connectivity: {
         subscribe(listener) {
