@@ -107,12 +107,22 @@ async function createDatabaseIfMissing(databaseUrl) {
   }
 }
 
+// DROP DATABASE (FORCE) fails for a role that may not end an autovacuum worker; a plain DROP stops it.
+async function dropDatabase(url, databaseName) {
+  await runMaintenanceQuery(
+    url,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = '${databaseName}' AND usename = current_user`,
+  );
+  await runMaintenanceQuery(url, `DROP DATABASE ${databaseName}`);
+}
+
 /** An empty database on the server of DATABASE_URL. */
 async function createTemporaryDatabase() {
   const databaseName = `tickmark_test_${randomBytes(6).toString("hex")}`;
   const url = replaceDatabaseName(getDatabaseUrl(), databaseName);
   await createDatabase(url);
-  return { url, drop: () => runMaintenanceQuery(url, `DROP DATABASE ${databaseName} (FORCE)`) };
+  return { url, drop: () => dropDatabase(url, databaseName) };
 }
 
 module.exports = {

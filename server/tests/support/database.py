@@ -6,11 +6,16 @@ from uuid import uuid4
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import NullPool, create_engine
+from sqlalchemy import ColumnElement, Engine, NullPool, create_engine, func, select
 
 from tickmark.database import build_engine_url
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
+
+
+def count_rows(engine: Engine, *conditions: ColumnElement[bool]) -> int:
+    with engine.connect() as connection:
+        return connection.execute(select(func.count()).where(*conditions)).scalar_one()
 
 
 def build_alembic_config(database_url: str) -> Config:
@@ -32,4 +37,9 @@ def create_temporary_database() -> Iterator[str]:
             command.upgrade(build_alembic_config(database_url), "head")
             yield database_url
         finally:
-            connection.exec_driver_sql(f"DROP DATABASE {name} WITH (FORCE)")
+            # WITH (FORCE) fails for a role that may not end an autovacuum worker.
+            connection.exec_driver_sql(
+                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+                f" WHERE datname = '{name}' AND usename = current_user"
+            )
+            connection.exec_driver_sql(f"DROP DATABASE {name}")
