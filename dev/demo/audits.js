@@ -10,6 +10,8 @@ const CLOSED_AUDIT = {
   startInDays: -24,
   dayCount: 2,
   isClosed: true,
+  conclusion:
+    "The areas audited follow their procedures in most respects. The corrective tasks must be accepted before the assessment, and the next audit should check that they have held.",
   meetings: {
     pre_audit: {
       day: -7,

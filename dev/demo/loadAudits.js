@@ -64,7 +64,7 @@ async function loadAudit(demoAudit, context) {
     const finding = await createFinding(leadAuditor, audit, { ...values, requirementId });
     if (task) await loadCorrectiveTask(finding, task, { accounts, leadAuditor });
   }
-  if (demoAudit.isClosed) await closeAudit(leadAuditor, audit);
+  if (demoAudit.isClosed) await closeAudit(leadAuditor, audit, demoAudit.conclusion);
 }
 
 /** `context` is {accounts, owner, orgId, standardIdByCode, requirementIdByCode}. */

@@ -189,7 +189,10 @@ export const MUTATION_ROUTES = {
   })),
   "PATCH /audits/:id": createPatchRoute("updateAudit", "audits"),
   "DELETE /audits/:id": createDeleteRoute("deleteAudit", "audits"),
-  "POST /audits/:id/close": createRoute("closeAudit", "audits", ({ params }) => params),
+  "POST /audits/:id/close": createRoute("closeAudit", "audits", ({ params, body }) => ({
+    id: params.id,
+    conclusion: body.conclusion ?? "",
+  })),
   "PATCH /audit-meetings/:id": createPatchRoute("updateMeeting", "auditMeetings"),
   "PUT /audits/:id/checklist/:requirementId": createRoute(
     "setChecklistResult",

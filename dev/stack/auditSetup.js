@@ -48,10 +48,10 @@ function createCorrectiveTask(account, finding, { dueInDays = 7, ...values }) {
 }
 
 /** Marks the opening and closing meetings done, and closes the audit. */
-async function closeAudit(account, audit) {
+async function closeAudit(account, audit, conclusion = "") {
   await updateMeeting(account, audit, "opening", { done: true });
   await updateMeeting(account, audit, "closing", { done: true });
-  return account.request("POST", `/audits/${audit.id}/close`);
+  return account.request("POST", `/audits/${audit.id}/close`, { conclusion });
 }
 
 module.exports = {

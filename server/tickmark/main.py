@@ -8,6 +8,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
 from tickmark.accounts.router import router as accounts_router
+from tickmark.activity.router import router as activity_router
 from tickmark.assignments.router import router as assignments_router
 from tickmark.audits.router import router as audits_router
 from tickmark.database import Database
@@ -21,6 +22,7 @@ from tickmark.mail.service import MAIL_CHANNEL
 from tickmark.members.router import router as members_router
 from tickmark.organisations.router import router as organisations_router
 from tickmark.progress.router import router as progress_router
+from tickmark.reports.router import router as reports_router
 from tickmark.settings import Settings
 from tickmark.standards.router import router as standards_router
 from tickmark.sync.idempotency import RepeatedRequestError, replay_response
@@ -43,6 +45,8 @@ ROUTERS = (
     evidence_router,
     audits_router,
     training_router,
+    reports_router,
+    activity_router,
     health_router,
 )
 

@@ -101,6 +101,7 @@ export const FIELD_LABELS = {
   endDate: "Last day",
   scheduledAt: "Date and time",
   attendeeIds: "Attendees",
+  conclusion: "Conclusion",
   agenda: "Agenda",
   minutes: "Minutes",
   done: "Done",

@@ -71,8 +71,8 @@ class AuditFixture:
             read_json(self.patch_meeting(meeting_type, done=True))
         return self
 
-    def post_close(self):
-        return self.owner.post(f"{self.path}/close")
+    def post_close(self, **fields):
+        return self.owner.post(f"{self.path}/close", fields)
 
-    def close(self):
-        return read_json(self.hold_meetings().post_close())
+    def close(self, **fields):
+        return read_json(self.hold_meetings().post_close(**fields))

@@ -101,6 +101,7 @@ ROUTE_CASES = [
     RouteCase("DELETE /orgs/{id}", OWNERS),
     RouteCase("GET /orgs/{id}/dashboard", ALL_ROLES),
     RouteCase("GET /orgs/{id}/changes", ALL_ROLES),
+    RouteCase("GET /orgs/{id}/activity", REVIEWERS),
     RouteCase("GET /orgs/{id}/members", ALL_ROLES),
     RouteCase("PATCH /orgs/{id}/members/{userId}", OWNERS, {"role": "consultant"}),
     RouteCase("DELETE /orgs/{id}/members/{userId}", OWNERS),
@@ -168,11 +169,14 @@ ROUTE_CASES = [
     RouteCase("GET /orgs/{id}/audits", ALL_ROLES),
     RouteCase("POST /orgs/{id}/audits", EDITORS, build_audit_body),
     RouteCase("GET /audits/{id}", ALL_ROLES),
-    RouteCase("PATCH /audits/{id}", EDITORS, build_audit_body),
+    RouteCase(
+        "PATCH /audits/{id}", EDITORS, lambda org, _: build_audit_body(org) | {"title": "Q2 audit"}
+    ),
     RouteCase("DELETE /audits/{id}", EDITORS),
     RouteCase(
         "POST /audits/{id}/close",
         EDITORS,
+        {"conclusion": "The system is effective"},
         create_record=lambda org: AuditFixture(org).hold_meetings().record,
     ),
     RouteCase(
@@ -196,6 +200,11 @@ ROUTE_CASES = [
         {"result": "gap", "note": "Log stops in March"},
         create_record=create_checklist_item,
     ),
+    RouteCase("GET /audits/{id}/report.html", REVIEWERS),
+    RouteCase("GET /training-sessions/{id}/report.html", REVIEWERS),
+    RouteCase("GET /standards/{id}/gap-report.xlsx", REVIEWERS),
+    RouteCase("GET /standards/{id}/evidence-archive", REVIEWERS),
+    RouteCase("GET /standards/{id}/evidence-archive.zip", REVIEWERS),
     RouteCase("GET /orgs/{id}/training-sessions", ALL_ROLES),
     RouteCase("POST /orgs/{id}/training-sessions", EDITORS, build_training_body),
     RouteCase("GET /training-sessions/{id}", ALL_ROLES),

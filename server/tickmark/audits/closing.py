@@ -1,5 +1,3 @@
-from typing import Any
-
 from sqlalchemy import func, select, update
 
 from tickmark.activity.service import update_record
@@ -21,16 +19,16 @@ from tickmark.organisations.permissions import Action
 from tickmark.standards.models import Chapter, Requirement, Standard
 
 
-def close_audit(access: Access, audit: Audit) -> None:
+def close_audit(access: Access, audit: Audit, conclusion: str) -> None:
     if audit.lead_auditor_id != access.user.id:
         access.require_permission(Action.EDIT_AUDITS)
     _check_closing_meeting(access, audit)
     _check_major_findings(access, audit)
     _copy_result_positions(access, audit)
-    audit.closed_scope = _copy_scope(access, audit)
+    audit.closed_scope = [item.model_dump(mode="json") for item in build_scope(access, audit)]
     audit.closed_by = access.user.id
     audit.closed_at = get_now()
-    update_record(access, audit, {"status": AuditStatus.CLOSED})
+    update_record(access, audit, {"status": AuditStatus.CLOSED, "conclusion": conclusion})
 
 
 def _check_closing_meeting(access: Access, audit: Audit) -> None:
@@ -51,7 +49,7 @@ def _check_major_findings(access: Access, audit: Audit) -> None:
         raise ApiError(ErrorCode.CORRECTIVE_TASK_REQUIRED, message)
 
 
-def _copy_scope(access: Access, audit: Audit) -> list[dict[str, Any]]:
+def build_scope(access: Access, audit: Audit) -> list[ScopeStandard]:
     """List the standards, each with those of its chapters that have applicable requirements."""
     standards = access.session.scalars(
         select(Standard).where(Standard.id == match_any(audit.standard_ids))
@@ -71,7 +69,7 @@ def _copy_scope(access: Access, audit: Audit) -> list[dict[str, Any]]:
     )
     for chapter in chapters:
         scope_by_id[chapter.standard_id].chapters.append(ScopeChapter.model_validate(chapter))
-    return [scope_by_id[standard_id].model_dump(mode="json") for standard_id in audit.standard_ids]
+    return [scope_by_id[standard_id] for standard_id in audit.standard_ids]
 
 
 def _copy_result_positions(access: Access, audit: Audit) -> None:

@@ -51,6 +51,7 @@ class Audit(SynchronisedRecord):
     closed_scope: Mapped[list[dict[str, Any]] | None] = mapped_column(JSONB(none_as_null=True))
     closed_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     closed_at: Mapped[datetime | None]
+    conclusion: Mapped[str] = mapped_column(default="")
     created_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     created_at: Mapped[datetime] = mapped_column(default=get_now)
 

@@ -7,6 +7,7 @@ from tickmark.activity.service import delete_record
 from tickmark.audits import checklist, closing, findings, queries, service
 from tickmark.audits.models import Audit, AuditMeeting
 from tickmark.audits.schemas import (
+    AuditClosure,
     AuditCreate,
     AuditDetail,
     AuditRecord,
@@ -62,11 +63,13 @@ def delete_audit(access: RecordAccess, audit_id: PathId) -> None:
 
 
 @router.post("/audits/{id}/close")
-def close_audit(access: RecordAccess, audit_id: PathId) -> AuditRecord:
+def close_audit(
+    access: RecordAccess, audit_id: PathId, body: AuditClosure | None = None
+) -> AuditRecord:
     """An Auditor may close only an audit that they lead."""
     access.require_permission(Action.RECORD_AUDITS)
     audit = service.get_editable_audit(access, audit_id)
-    closing.close_audit(access, audit)
+    closing.close_audit(access, audit, body.conclusion if body else "")
     return AuditRecord.model_validate(audit)
 
 

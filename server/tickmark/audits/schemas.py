@@ -14,6 +14,7 @@ from tickmark.schemas import (
     LongText,
     LongTextOrEmpty,
     PatchModel,
+    RequestModel,
     ResponseModel,
     Title,
     limit_text,
@@ -47,6 +48,10 @@ class AuditUpdate(PatchModel):
     lead_auditor_id: UUID = OMITTED
     start_date: CalendarDate = OMITTED
     end_date: CalendarDate = OMITTED
+
+
+class AuditClosure(RequestModel):
+    conclusion: LongTextOrEmpty = ""
 
 
 class MeetingUpdate(PatchModel):
@@ -101,6 +106,7 @@ class AuditRecord(ResponseModel):
     closed_scope: list[ScopeStandard] | None
     closed_by: UUID | None
     closed_at: datetime | None
+    conclusion: str
     created_by: UUID
     created_at: datetime
 

@@ -33,7 +33,7 @@ export function createAuditActions({ services, engine, writer }) {
       }),
     updateAudit: createUpdateAction("updateAudit", "audits"),
     deleteAudit: (id) => writer.enqueue("deleteAudit", { id }),
-    closeAudit: (id) => writer.enqueue("closeAudit", { id }),
+    closeAudit: (id, conclusion = "") => writer.enqueue("closeAudit", { id, conclusion }),
     updateMeeting: createUpdateAction("updateMeeting", "auditMeetings"),
     setChecklistResult,
     createFinding: (auditId, values) => enqueueCreation("createFinding", { ...values, auditId }),

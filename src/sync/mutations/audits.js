@@ -110,6 +110,7 @@ export const auditMutations = {
         closedScope: null,
         closedBy: null,
         closedAt: null,
+        conclusion: "",
         createdBy: userId,
         createdAt: clientTime,
       });
@@ -157,17 +158,18 @@ export const auditMutations = {
     getError: (records, payload, context) =>
       getRecordingError(records, payload, context) ?? getClosingError(records, payload, context),
     getMetadata: getAuditMetadata,
-    apply(draft, { id }, { userId, clientTime }) {
+    apply(draft, { id, conclusion }, { userId, clientTime }) {
       if (!isEditable(draft, "audits", id)) return;
       draft.update("audits", id, {
         status: "closed",
         closedScope: copyScope(draft, draft.records.audits.get(id)),
         closedBy: userId,
         closedAt: clientTime,
+        conclusion,
       });
     },
-    send: (api, { id }, options) => api.audits.close(id, options),
-    describe: () => ({ action: "Close audit" }),
+    send: (api, { id, conclusion }, options) => api.audits.close(id, { conclusion }, options),
+    describe: ({ conclusion }) => ({ action: "Close audit", details: [conclusion] }),
   },
 
   updateMeeting: {
