@@ -3,7 +3,7 @@
 import hashlib
 import logging
 import stat
-from collections.abc import Iterable, Iterator
+from collections.abc import Generator, Iterable, Iterator
 from datetime import datetime
 from functools import partial
 from io import RawIOBase
@@ -89,7 +89,7 @@ def _generate_index(plan: ArchivePlan, missing_entries: list[ArchiveEntry]) -> I
     return _encode_text(parts)
 
 
-def generate_archive(plan: ArchivePlan) -> Iterator[bytes]:
+def generate_archive(plan: ArchivePlan) -> Generator[bytes, None, None]:
     """The index comes after the files, so that it also names one that is deleted meanwhile."""
     writer = _ZipWriter(plan.context.time_zone)
     # The digests are those recorded at upload, so a file that changed in storage fails the check.

@@ -1,5 +1,6 @@
 """A standard's gap report: a summary sheet, and a list that the import can read back."""
 
+from collections.abc import Iterator
 from io import BytesIO
 from typing import NamedTuple
 from uuid import UUID
@@ -147,9 +148,12 @@ def _build_list_row(
     ]
 
 
-def build_gap_report(access: Access, context: ReportContext, standard: Standard) -> bytes:
-    outline = load_outline(access, standard.id)
-    links = _load_linked_tasks(access, list_requirement_ids(outline))
+def _generate_workbook(
+    context: ReportContext,
+    standard: Standard,
+    outline: list[OutlineChapter],
+    links: dict[UUID, list[LinkedTask]],
+) -> Iterator[bytes]:
     workbook = create_workbook()
     _write_summary(workbook, context, standard, outline)
 
@@ -164,4 +168,11 @@ def build_gap_report(access: Access, context: ReportContext, standard: Standard)
 
     output = BytesIO()
     workbook.save(output)
-    return output.getvalue()
+    yield output.getvalue()
+
+
+def load_gap_report(access: Access, context: ReportContext, standard: Standard) -> Iterator[bytes]:
+    """Query now, and write the workbook on iteration: that is slower, and needs no connection."""
+    outline = load_outline(access, standard.id)
+    links = _load_linked_tasks(access, list_requirement_ids(outline))
+    return _generate_workbook(context, standard, outline, links)

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from fastapi import Depends, Query, Response
 from fastapi.responses import HTMLResponse, StreamingResponse
+from starlette.background import BackgroundTask
 
 from tickmark.audits.models import Audit, AuditStatus
 from tickmark.evidence.file_types import MIME_TYPE_BY_ZIP_DIRECTORY
@@ -14,7 +15,7 @@ from tickmark.reports.archive_plan import ArchivePlan, plan_archive
 from tickmark.reports.audit_report import render_audit_report
 from tickmark.reports.context import ReportContext, load_context
 from tickmark.reports.file_names import build_download_name
-from tickmark.reports.gap_report import build_gap_report
+from tickmark.reports.gap_report import load_gap_report
 from tickmark.reports.schemas import ArchiveSummary
 from tickmark.reports.training_record import render_training_record
 from tickmark.routing import PathId, create_router
@@ -92,8 +93,8 @@ def get_gap_report(
 ) -> Response:
     standard = get_record(access, Standard, standard_id)
     file_name = build_download_name("Gap report", standard.code, context.today, ".xlsx")
-    content = build_gap_report(access, context, standard)
-    return Response(content, headers=_build_headers(file_name), media_type=XLSX_MIME_TYPE)
+    content = load_gap_report(access, context, standard)
+    return StreamingResponse(content, headers=_build_headers(file_name), media_type=XLSX_MIME_TYPE)
 
 
 @router.get("/standards/{id}/evidence-archive")
@@ -107,4 +108,7 @@ def download_archive(plan: RequestedArchive) -> Response:
     """Accepted evidence, index.html and SHA256SUMS. The length is not known in advance."""
     # The request's transaction ends when this function returns, before the first chunk is read.
     headers = _build_headers(plan.file_name) | {"X-Accel-Buffering": "no"}
-    return StreamingResponse(generate_archive(plan), headers=headers, media_type=ZIP_MIME_TYPE)
+    chunks = generate_archive(plan)
+    # After a cancelled download, the open file would otherwise wait for the garbage collector.
+    cleanup = BackgroundTask(chunks.close)
+    return StreamingResponse(chunks, headers=headers, media_type=ZIP_MIME_TYPE, background=cleanup)
