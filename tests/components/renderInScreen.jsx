@@ -3,16 +3,13 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { render, screen } from "@testing-library/react-native";
 import { Text } from "react-native";
 
+import { createFakeApi } from "../../dev/fake-api";
 import DialogHost from "../../src/components/DialogHost";
 import ToastHost from "../../src/components/ToastHost";
 import StoreProvider from "../../src/store/StoreProvider";
+import { createFakeServices } from "../support/fakeServices";
 
 const Stack = createNativeStackNavigator();
-
-const SIGNED_OUT_SERVICES = {
-  storage: { getItem: async () => null },
-  tokenStorage: { getToken: async () => null },
-};
 
 function PreviousScreen() {
   return <Text>Previous screen</Text>;
@@ -20,9 +17,10 @@ function PreviousScreen() {
 
 /** Renders `element`, signed out, as a screen on top of one that shows "Previous screen". */
 export async function renderInScreen(element) {
+  const { services } = createFakeServices(createFakeApi());
   render(
     <ToastHost>
-      <StoreProvider services={SIGNED_OUT_SERVICES}>
+      <StoreProvider services={services}>
         <NavigationContainer initialState={{ routes: [{ name: "Previous" }, { name: "Subject" }] }}>
           <DialogHost>
             <Stack.Navigator screenOptions={{ headerShown: false }}>

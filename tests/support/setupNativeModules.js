@@ -1,6 +1,7 @@
 import { format } from "node:util";
 
 import { configure } from "@testing-library/react-native";
+import { AccessibilityInfo, NativeModules } from "react-native";
 
 // The first render of a screen loads its modules lazily, which can exceed the 1 s default.
 configure({ asyncUtilTimeout: 10_000 });
@@ -28,6 +29,14 @@ jest.mock("expo-font", () => ({
   useFonts: () => [true, null],
 }));
 
+// Animation frames would set state after the test's act() scope has ended.
+beforeEach(() => {
+  // Under reduced motion, bars and rings reach their value without any frame.
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
+  // The preset ends a native animation on a timer, and tabs and their badges then set state.
+  NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(() => {});
+});
+
 function ignoreConsoleMessage(methodName, pattern) {
   const printMessage = console[methodName];
   console[methodName] = (...values) => {
@@ -40,5 +49,3 @@ function ignoreConsoleMessage(methodName, pattern) {
 // Emitted by react-native-toast-notifications, and by FlashList's own animation frame.
 ignoreConsoleMessage("warn", /^SafeAreaView has been deprecated/);
 ignoreConsoleMessage("error", /^An update to ForwardRef\(FlashList\) inside a test/);
-// Emitted by the timer that ends a tab transition.
-ignoreConsoleMessage("error", /^An update to BottomTabView inside a test/);
