@@ -2,6 +2,7 @@ import { useState } from "react";
 import { Menu } from "react-native-paper";
 import { styles } from "../styles/components/OverflowMenu.styles";
 import { colors, typography } from "../styles/theme";
+import { useBackButton } from "./hooks/useBackButton";
 import Icon from "./Icon";
 import IconButton from "./IconButton";
 
@@ -12,6 +13,9 @@ import IconButton from "./IconButton";
 export default function OverflowMenu({ items, label = "More options", color = colors.labelText }) {
   const [isOpen, setIsOpen] = useState(false);
   const visibleItems = items.filter(Boolean);
+  const closeMenu = () => setIsOpen(false);
+  // Paper's own handler does not consume the event, so the screen would close with the menu.
+  useBackButton(isOpen && visibleItems.length > 0, closeMenu);
   if (visibleItems.length === 0) return null;
 
   const button = (
@@ -25,7 +29,7 @@ export default function OverflowMenu({ items, label = "More options", color = co
       visible
       anchor={button}
       anchorPosition="bottom"
-      onDismiss={() => setIsOpen(false)}
+      onDismiss={closeMenu}
       contentStyle={styles.menu}
     >
       {visibleItems.map((item) => {
@@ -37,7 +41,7 @@ export default function OverflowMenu({ items, label = "More options", color = co
             titleStyle={[typography.body, { color: itemColor }]}
             leadingIcon={item.icon && (() => <Icon name={item.icon} color={itemColor} />)}
             onPress={() => {
-              setIsOpen(false);
+              closeMenu();
               item.onPress();
             }}
           />

@@ -1,6 +1,6 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useMemo, useState } from "react";
-import { BackHandler } from "react-native";
+import { useIsFocused } from "@react-navigation/native";
+import { useMemo, useState } from "react";
+import { useBackButton } from "./useBackButton";
 
 /**
  * The selection mode of a list, which Android's back button leaves. `selectedIds` is a Set, or null
@@ -25,16 +25,7 @@ export function useSelection(isAllowed) {
     [],
   );
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isActive) return undefined;
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        controls.stop();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isActive, controls]),
-  );
+  useBackButton(useIsFocused() && isActive, controls.stop);
 
   return useMemo(
     () => ({ ...controls, isAllowed, isActive, selectedIds }),
