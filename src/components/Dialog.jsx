@@ -1,10 +1,11 @@
 import { use, useEffect, useLayoutEffect } from "react";
-import { Keyboard, ScrollView, View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { styles } from "../styles/components/Dialog.styles";
 import { FIXED_AREA_MAX_FONT_SCALE, colors } from "../styles/theme";
 import AppText from "./AppText";
 import { OpenDialogCountContext } from "./DialogHost";
+import InputScrollView from "./InputScrollView";
 import KeyboardAvoider from "./KeyboardAvoider";
 
 /**
@@ -53,12 +54,7 @@ export default function Dialog({ title, onDismiss, footer, isFullHeight = false,
             {isFullHeight ? (
               <View style={styles.fill}>{children}</View>
             ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
+              <InputScrollView contentContainerStyle={styles.content}>{children}</InputScrollView>
             )}
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </View>

@@ -22,6 +22,7 @@ export default function List({ hasFloatingButton = false, scrollResetKey, ...lis
       ref={listRef}
       keyExtractor={(item) => item.id}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       refreshControl={<SyncRefreshControl />}
       contentContainerStyle={padding}

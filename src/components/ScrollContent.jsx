@@ -1,28 +1,25 @@
-import { ScrollView } from "react-native";
 import { spacing } from "../styles/theme";
 import { useContentPadding } from "./hooks/useContentPadding";
+import InputScrollView from "./InputScrollView";
 import SyncRefreshControl from "./SyncRefreshControl";
 
 /**
  * A padded scrolling body with `gap` between its children. `isRefreshable` adds pull to refresh;
- * `hasFloatingButton` leaves room for one at the end. `ref` is the ScrollView's.
+ * `hasFloatingButton` leaves room for one at the end.
  */
 export default function ScrollContent({
   isRefreshable = false,
   hasFloatingButton = false,
   gap = spacing.md,
-  ref,
   children,
 }) {
   const padding = useContentPadding(hasFloatingButton);
   return (
-    <ScrollView
-      ref={ref}
-      keyboardShouldPersistTaps="handled"
+    <InputScrollView
       refreshControl={isRefreshable ? <SyncRefreshControl /> : undefined}
       contentContainerStyle={[padding, { gap }]}
     >
       {children}
-    </ScrollView>
+    </InputScrollView>
   );
 }

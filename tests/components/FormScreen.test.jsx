@@ -1,11 +1,12 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { BackHandler } from "react-native";
+import { Keyboard, ScrollView, View } from "react-native";
 
 import FormScreen from "../../src/components/forms/FormScreen";
 import TextField from "../../src/components/forms/TextField";
 import { useSchemaForm } from "../../src/components/hooks/useSchemaForm";
 import { profileSchema } from "../../src/domain/validation";
 import { AppError } from "../../src/lib/AppError";
+import { mockBackButton } from "../support/backButton";
 import { enterText, pressButton } from "../support/interactions";
 import { renderInScreen } from "./renderInScreen";
 
@@ -101,13 +102,39 @@ test("leaves when the user confirms the discard", async () => {
 });
 
 test("asks before Android's back button discards input", async () => {
-  const pressHardwareBack = spyOnHardwareBack();
+  const pressBackButton = mockBackButton();
   await renderFilledForm();
-  await pressHardwareBack();
+  await pressBackButton();
   expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
 });
 
-function spyOnHardwareBack() {
-  const addEventListener = jest.spyOn(BackHandler, "addEventListener");
-  return () => act(async () => addEventListener.mock.lastCall[1]());
-}
+test("closes the keyboard when it submits", async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss").mockClear();
+  await renderFilledForm({ onSubmit: jest.fn() });
+  await pressButton("Save");
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+describe("when the keyboard leaves 300 points for the fields", () => {
+  /** Focuses an input at `top` in the content, and returns the offsets that the form scrolls to. */
+  async function focusInputAt({ top, height }) {
+    await renderInScreen(<NameForm />);
+    jest
+      .spyOn(View.prototype, "measureLayout")
+      .mockImplementationOnce((contentView, onSuccess) => onSuccess(0, top, 358, height));
+    const scrollTo = jest.spyOn(ScrollView.prototype, "scrollTo").mockClear();
+    fireEvent(screen.getByLabelText("Name"), "focus");
+    fireEvent(screen.UNSAFE_getByType(ScrollView), "layout", {
+      nativeEvent: { layout: { height: 300 } },
+    });
+    return scrollTo.mock.calls.map(([{ y }]) => y);
+  }
+
+  test("scrolls a covered input into view", async () => {
+    expect(await focusInputAt({ top: 500, height: 96 })).toEqual([312]);
+  });
+
+  test("does not scroll for a visible input", async () => {
+    expect(await focusInputAt({ top: 40, height: 96 })).toEqual([]);
+  });
+});

@@ -1,5 +1,5 @@
-import { screen } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
+import { act, screen } from "@testing-library/react-native";
+import { AccessibilityInfo, DeviceEventEmitter } from "react-native";
 
 import Button from "../../src/components/Button";
 import { useAsyncAction } from "../../src/components/hooks/useAsyncAction";
@@ -31,4 +31,12 @@ test("shows a failed action's error as a toast", async () => {
 test("marks the button busy while the action runs", async () => {
   await runAction(() => new Promise(() => {}));
   expect(screen.getByRole("button", { name: "Send" })).toBeBusy();
+});
+
+test("shows a toast at the top while the keyboard covers the bottom", async () => {
+  await renderInScreen(<ActionButton action={async () => {}} />);
+  act(() => DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates: { screenY: 500 } }));
+  await pressButton("Send");
+  await screen.findByText("Invite sent.");
+  expect(screen.UNSAFE_getByProps({ placement: "top", open: true })).toBeDefined();
 });

@@ -57,6 +57,7 @@ export default function PickerList({
           renderItem={renderOption}
           keyExtractor={(option) => option.value}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
           maintainVisibleContentPosition={{ disabled: true }}
           ListEmptyComponent={
             <EmptyState

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { Keyboard } from "react-native";
 import { getErrorMessage } from "../../lib/errorMessages";
 import { useAsyncAction } from "./useAsyncAction";
 
@@ -18,10 +19,16 @@ export function useFormSubmit(form, onSubmit, fieldByErrorCode = {}) {
     else setFormError(message);
   }
 
+  function submitValues(values) {
+    // A form that replaces this one would not measure a keyboard that is already open.
+    Keyboard.dismiss();
+    return onSubmit(values);
+  }
+
   const [run, isSubmitting] = useAsyncAction(
     () => {
       setFormError(null);
-      return form.handleSubmit((values) => onSubmit(values))();
+      return form.handleSubmit(submitValues)();
     },
     { onError: showError },
   );

@@ -1,4 +1,4 @@
-import { ScrollView, View } from "react-native";
+import { Keyboard, ScrollView, View } from "react-native";
 import WelcomePanel from "../../components/accounts/WelcomePanel";
 import AppText from "../../components/AppText";
 import Button from "../../components/Button";
@@ -23,8 +23,12 @@ export default function SignIn({ navigation }) {
   const { submit, isSubmitting, formError } = useFormSubmit(form, signInWithPassword, {
     invalid_credentials: "password",
   });
-  const navigateWithEmail = (routeName) =>
+
+  function navigateWithEmail(routeName) {
+    // The next screen would not measure a keyboard that is already open.
+    Keyboard.dismiss();
     navigation.navigate(routeName, { email: form.getValues("email") });
+  }
 
   return (
     <KeyboardAvoider>
