@@ -1,4 +1,3 @@
-import { Image } from "expo-image";
 import { useState } from "react";
 import { ActivityIndicator, Platform, ScrollView } from "react-native";
 import { styles } from "../../styles/components/tasks/EvidenceImage.styles";
@@ -6,6 +5,7 @@ import { colors } from "../../styles/theme";
 import EmptyState from "../EmptyState";
 import ErrorState from "../ErrorState";
 import ScrollContent from "../ScrollContent";
+import LocalImage from "./LocalImage";
 import { useEvidenceUri } from "./useEvidenceUri";
 
 const MAX_ZOOM_SCALE = 5;
@@ -42,10 +42,10 @@ export default function EvidenceImage({ evidence, fallbackAction }) {
       contentContainerStyle={styles.content}
     >
       {uri ? (
-        <Image
+        <LocalImage
           accessible
           accessibilityLabel={evidence.fileName}
-          source={{ uri }}
+          uri={uri}
           contentFit="contain"
           allowDownscaling={Platform.OS === "android"}
           onError={() => setUndecodableUri(uri)}

@@ -1,6 +1,6 @@
-import { Image } from "expo-image";
 import { View } from "react-native";
 import { styles } from "../../styles/components/tasks/EvidenceThumbnail.styles";
+import LocalImage from "./LocalImage";
 import { useEvidenceUri } from "./useEvidenceUri";
 
 /** The picture of an image `evidence`, drawn over `children`, which remain until it has loaded. */
@@ -9,7 +9,7 @@ export default function EvidenceThumbnail({ evidence, children }) {
   return (
     <View aria-hidden>
       {children}
-      {uri && <Image source={{ uri }} recyclingKey={evidence.id} style={styles.image} />}
+      {uri && <LocalImage uri={uri} recyclingKey={evidence.id} style={styles.image} />}
     </View>
   );
 }
