@@ -36,7 +36,7 @@ export default function ChecklistFindings({ auditId, requirementId, note, canRai
         icon={icon}
         text={`${formatFindingName(finding)} · ${SEVERITY_LABELS[finding.severity]}`}
         color={tones[tone].text}
-        onPress={() => navigation.push("FindingDetail", { findingId: finding.id })}
+        onPress={() => navigation.navigate("FindingDetail", { findingId: finding.id })}
       />
     );
   });

@@ -64,7 +64,7 @@ function ChecklistRow({ auditId, item, canMark, isLast, onEditNote }) {
         <ChecklistLink
           icon="paperclip"
           text={evidenceText}
-          onPress={() => navigation.push("RequirementDetail", { requirementId })}
+          onPress={() => navigation.navigate("RequirementDetail", { requirementId })}
         />
       )}
       {canMark && (

@@ -71,7 +71,7 @@ export default function FindingContent({ finding }) {
       )}
       <SectionHeader title="Requirement" detail={requirement ? undefined : "Since deleted"} />
       <Card
-        onPress={requirement && (() => navigation.push("RequirementDetail", { requirementId }))}
+        onPress={requirement && (() => navigation.navigate("RequirementDetail", { requirementId }))}
       >
         <RowContent title={requirementCode} hasChevron={requirement !== undefined}>
           <AppText>{finding.requirementText}</AppText>

@@ -21,7 +21,7 @@ export default function FindingHeader({ finding }) {
     canRecord && {
       label: "Edit finding",
       icon: "pencil-outline",
-      onPress: () => navigation.push("FindingForm", { auditId, findingId }),
+      onPress: () => navigation.navigate("FindingForm", { auditId, findingId }),
     },
     canDelete && {
       label: "Delete finding",

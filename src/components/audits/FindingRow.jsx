@@ -43,7 +43,7 @@ export default function FindingRow({ finding, isFirst, isLast, showsAudit = fals
     <CardRow isFirst={isFirst} isLast={isLast} style={styles.row}>
       <Pressable
         role="button"
-        onPress={() => navigation.push("FindingDetail", { findingId })}
+        onPress={() => navigation.navigate("FindingDetail", { findingId })}
         style={({ pressed }) => [styles.summary, pressed && mixins.pressed]}
       >
         <ChipRow>
@@ -60,7 +60,7 @@ export default function FindingRow({ finding, isFirst, isLast, showsAudit = fals
         <Button
           variant="secondary"
           label="Create corrective task"
-          onPress={() => navigation.push("TaskForm", { findingId })}
+          onPress={() => navigation.navigate("TaskForm", { findingId })}
         />
       )}
     </CardRow>

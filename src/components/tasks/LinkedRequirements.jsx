@@ -26,7 +26,7 @@ export default function LinkedRequirements({ requirementIds }) {
           key={id}
           isFirst={index === 0}
           isLast={index === rows.length - 1}
-          onPress={() => navigation.push("RequirementDetail", { requirementId: id })}
+          onPress={() => navigation.navigate("RequirementDetail", { requirementId: id })}
           style={styles.row}
         >
           <View style={styles.text}>

@@ -54,7 +54,7 @@ function TaskRow({
       onSelect={onSelect}
       isFirst={isFirst}
       isLast={isLast}
-      onPress={() => navigation.push("TaskDetail", { taskId: task.id, reviewScope })}
+      onPress={() => navigation.navigate("TaskDetail", { taskId: task.id, reviewScope })}
     >
       <View style={styles.heading}>
         <AppText variant="row" numberOfLines={3} style={styles.title}>

@@ -51,7 +51,7 @@ export default function SessionList({ sessions, renderChips, ...listProps }) {
       <CardRow
         isFirst={item.isFirst}
         isLast={item.isLast}
-        onPress={() => navigation.push("TrainingDetail", { sessionId: session.id })}
+        onPress={() => navigation.navigate("TrainingDetail", { sessionId: session.id })}
       >
         <RowContent
           leading={

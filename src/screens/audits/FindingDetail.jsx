@@ -17,7 +17,7 @@ export default function FindingDetail({ navigation, route }) {
     <BottomBar>
       <Button
         label="Create corrective task"
-        onPress={() => navigation.push("TaskForm", { findingId })}
+        onPress={() => navigation.navigate("TaskForm", { findingId })}
       />
     </BottomBar>
   );

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { pressButton, pressControl } from "../../support/interactions";
 import { applyChange, renderApp } from "../../support/renderApp";
@@ -42,6 +42,18 @@ test("shows a task's status, code, due text, priority and file count", async () 
   const row = screen.getByRole("button", { name: new RegExp(TASK_TITLE) });
   expect(row).toHaveTextContent(/In progress.*1\.1 \+1.*2 days overdue.*High/);
   expect(screen.getByLabelText("1 file")).toBeOnTheScreen();
+});
+
+test("opens a task once on a double tap", async () => {
+  await seedTask(team);
+  await renderTasks("member");
+  const row = screen.getByRole("button", { name: new RegExp(TASK_TITLE) });
+  await applyChange(() => {
+    fireEvent.press(row);
+    fireEvent.press(row);
+  });
+  await pressButton("Back");
+  expect(screen.getByRole("button", { name: "Filters" })).toBeOnTheScreen();
 });
 
 test("lists only the tasks of the chosen status", async () => {
