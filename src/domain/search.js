@@ -5,8 +5,12 @@
 export function createSearchTextGetter(getFields) {
   const textByItem = new WeakMap();
   return (item) => {
-    if (!textByItem.has(item)) textByItem.set(item, getFields(item).join(" ").toLowerCase());
-    return textByItem.get(item);
+    let text = textByItem.get(item);
+    if (text === undefined) {
+      text = getFields(item).join(" ").toLowerCase();
+      textByItem.set(item, text);
+    }
+    return text;
   };
 }
 

@@ -5,19 +5,37 @@ import { compareByDueDate, isOverdue, isToDo, needsNewAssignee } from "./tasks";
 
 const DAYS_IN_WEEK = 7;
 
-/** The predicate of each list filter. The second parameter is `{today, membersById}`. */
-export const TASK_FILTERS = {
-  any: () => true,
-  todo: isToDo,
-  overdue: (task, { today }) => isOverdue(task, today),
-  rejected: (task) => task.status === "rejected",
-  submitted: (task) => task.status === "submitted",
-  accepted: (task) => task.status === "accepted",
-  unassigned: (task, { membersById }) => needsNewAssignee(task, membersById),
-};
+/** Returns an object with the array of `tasks` that pass each list filter, built in one pass. */
+export function groupByFilter(tasks, today, membersById) {
+  const groups = {
+    todo: [],
+    overdue: [],
+    rejected: [],
+    submitted: [],
+    accepted: [],
+    unassigned: [],
+  };
+  for (const task of tasks) {
+    groups[task.status]?.push(task);
+    if (isOverdue(task, today)) groups.overdue.push(task);
+    if (!isToDo(task)) continue;
+    groups.todo.push(task);
+    if (needsNewAssignee(task, membersById)) groups.unassigned.push(task);
+  }
+  return { ...groups, any: tasks };
+}
 
-const getTaskText = createSearchTextGetter(({ title, description }) => [title, description]);
-const getCodeText = createSearchTextGetter((requirement) => [requirement.code]);
+const textGetterByRequirements = new WeakMap();
+
+/** A task's search text holds the codes of its requirements, so it lasts until those change. */
+function getTextGetter(requirementsById) {
+  if (!textGetterByRequirements.has(requirementsById)) {
+    const getCode = (id) => requirementsById.get(id)?.code;
+    const getFields = (task) => [task.title, task.description, ...task.requirementIds.map(getCode)];
+    textGetterByRequirements.set(requirementsById, createSearchTextGetter(getFields));
+  }
+  return textGetterByRequirements.get(requirementsById);
+}
 
 /**
  * Returns the `tasks` that meet `criteria`: a `query` for the title, the description and the linked
@@ -25,18 +43,10 @@ const getCodeText = createSearchTextGetter((requirement) => [requirement.code]);
  */
 export function searchTasks(tasks, { query, assigneeId, standardId }, requirementsById) {
   const isInStandard = (id) => requirementsById.get(id)?.standardId === standardId;
-  function getSearchText(task) {
-    let text = getTaskText(task);
-    for (const id of task.requirementIds) {
-      if (requirementsById.has(id)) text += ` ${getCodeText(requirementsById.get(id))}`;
-    }
-    return text;
-  }
-
   let matches = tasks;
   if (assigneeId) matches = matches.filter((task) => task.assigneeId === assigneeId);
   if (standardId) matches = matches.filter((task) => task.requirementIds.some(isInStandard));
-  return filterByQuery(matches, query, getSearchText);
+  return filterByQuery(matches, query, getTextGetter(requirementsById));
 }
 
 /** Returns an object with the array of each due group, in display order. */

@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 import { useSessionState } from "../../store/hooks";
 import { selectStandardsById } from "../../store/selectors/records";
 import { selectDisplayName } from "../../store/selectors/tasks";
 import { styles } from "../../styles/components/tasks/TaskFilters.styles";
+import { colors, mixins } from "../../styles/theme";
 import FilterChips from "../FilterChips";
+import Icon from "../Icon";
 import ListToolbar from "../ListToolbar";
 import RemovableChip from "../RemovableChip";
 import TaskFilterDialog from "./TaskFilterDialog";
@@ -24,21 +26,27 @@ export default function TaskFilters({ search, selection }) {
     .filter(({ value, count }) => value !== "unassigned" || count > 0 || value === filter);
 
   return (
-    <ListToolbar
-      value={query}
-      onChange={setQuery}
-      placeholder="Find a task"
-      selection={selection}
-      onOpenFilters={() => setIsDialogOpen(true)}
-    >
-      {options.length > 1 && (
-        <FilterChips
-          label="Status"
-          options={options}
-          value={filter}
-          onChange={(nextFilter) => navigation.setParams({ filter: nextFilter })}
-        />
-      )}
+    <ListToolbar value={query} onChange={setQuery} placeholder="Find a task" selection={selection}>
+      <View style={styles.statusRow}>
+        <Pressable
+          role="button"
+          aria-label="Filters"
+          onPress={() => setIsDialogOpen(true)}
+          style={({ pressed }) => [styles.filterButton, pressed && mixins.pressed]}
+        >
+          <Icon name="filter-variant" color={colors.text} />
+        </Pressable>
+        <View style={styles.statusChips}>
+          {options.length > 1 && (
+            <FilterChips
+              label="Status"
+              options={options}
+              value={filter}
+              onChange={(nextFilter) => navigation.setParams({ filter: nextFilter })}
+            />
+          )}
+        </View>
+      </View>
       {assigneeId || standard ? (
         <View style={styles.activeFilters}>
           {assigneeId ? (

@@ -24,12 +24,7 @@ export default function RequirementDetail({ navigation, route }) {
     <BottomBar>
       <ButtonRow>
         {hasTasks && (
-          <Button
-            variant="secondary"
-            label="Link or unlink"
-            icon="link-variant"
-            onPress={() => setIsLinking(true)}
-          />
+          <Button variant="secondary" label="Link or unlink" onPress={() => setIsLinking(true)} />
         )}
         <Button
           label="Add task"

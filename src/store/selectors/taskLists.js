@@ -1,7 +1,7 @@
 import { createSelector, weakMapMemoize } from "reselect";
 
 import { filterRecords } from "../../domain/records";
-import { TASK_FILTERS, groupByDueDate, searchTasks } from "../../domain/taskLists";
+import { groupByDueDate, groupByFilter, searchTasks } from "../../domain/taskLists";
 import { formatDate } from "../../lib/format";
 import { TASK_STATUS_LABELS } from "../../lib/labels";
 import {
@@ -17,7 +17,7 @@ import { selectAllTasks, selectMyTasks, selectTasksToReview } from "./tasks";
 
 const SELECTOR_BY_VIEW = { mine: selectMyTasks, review: selectTasksToReview, all: selectAllTasks };
 
-/** An object with the sorted, matching tasks for each key of TASK_FILTERS. */
+/** An object with the sorted, matching tasks for each filter of groupByFilter. */
 export const selectTasksByFilter = createSelector(
   [
     (state, view) => SELECTOR_BY_VIEW[view](state),
@@ -26,16 +26,8 @@ export const selectTasksByFilter = createSelector(
     selectToday,
     selectMembersById,
   ],
-  (tasks, criteria, requirementsById, today, membersById) => {
-    const matches = searchTasks(tasks, criteria, requirementsById);
-    const context = { today, membersById };
-    return Object.fromEntries(
-      Object.entries(TASK_FILTERS).map(([filter, isMatch]) => [
-        filter,
-        matches.filter((task) => isMatch(task, context)),
-      ]),
-    );
-  },
+  (tasks, criteria, requirementsById, today, membersById) =>
+    groupByFilter(searchTasks(tasks, criteria, requirementsById), today, membersById),
 );
 
 /** Flat list items for sorted `tasks`: each due group's `{id, group}` heading, then its tasks. */
@@ -44,7 +36,7 @@ export const selectTaskListItems = createSelector(
   (tasks, today) =>
     Object.entries(groupByDueDate(tasks, today))
       .filter(([, groupTasks]) => groupTasks.length > 0)
-      .flatMap(([group, groupTasks]) => [{ id: group, group }].concat(groupTasks)),
+      .reduce((items, [group, groupTasks]) => items.concat({ id: group, group }, groupTasks), []),
 );
 
 /** Everyone who has a task, former members included, by name. */

@@ -23,10 +23,13 @@ export const taskBatchMutations = {
       for (const task of tasks) taskMutations.createTask.apply(draft, task, mutation);
     },
     send: (api, payload, options) => api.tasks.createBatch(options.orgId, payload, options),
-    describe: ({ tasks }) => ({
-      action: `Create ${formatCount(tasks.length, "task")} for`,
-      details: [tasks[0].title, ...describeChanges({ dueDate: tasks[0].dueDate })],
-    }),
+    describe({ tasks }) {
+      const { title, dueDate, priority, recurrence } = tasks[0];
+      return {
+        action: `Create ${formatCount(tasks.length, "task")} for`,
+        details: [`First task: ${title}`, ...describeChanges({ dueDate, priority, recurrence })],
+      };
+    },
   },
 
   updateTasks: {

@@ -1,6 +1,16 @@
 import { StyleSheet } from "react-native";
-import { mixins, spacing } from "../../theme";
+import { mixins, radii, sizes, spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
-  activeFilters: { ...mixins.row, gap: spacing.sm, marginTop: -spacing.xs },
+  statusRow: { ...mixins.row, gap: spacing.sm, marginTop: spacing.xs },
+  filterButton: {
+    ...mixins.input,
+    ...mixins.centered,
+    width: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    borderRadius: radii.pill,
+  },
+  // The chips scroll to the screen's right edge, but not under the button.
+  statusChips: { flex: 1, overflow: "hidden", marginRight: -spacing.lg, paddingRight: spacing.lg },
+  activeFilters: { ...mixins.row, gap: spacing.sm },
 });
