@@ -19,7 +19,14 @@ function findUserByEmail(database, email) {
 }
 
 function createUser({ database, now }, values) {
-  const user = { id: createId(), displayName: "", emailVerified: false, createdAt: now, ...values };
+  const user = {
+    id: createId(),
+    displayName: "",
+    emailVerified: false,
+    digestEnabled: true,
+    createdAt: now,
+    ...values,
+  };
   database.usersById.set(user.id, user);
   return user;
 }
@@ -83,6 +90,7 @@ function changeEmail(database, user, email) {
 function updateUser({ database, user, body }) {
   if (body.email !== undefined) changeEmail(database, user, parseEmail(body));
   if (body.displayName !== undefined) Object.assign(user, parseBody(profileSchema, body));
+  user.digestEnabled = body.digestEnabled ?? user.digestEnabled;
   const { id, displayName, email } = user;
   for (const orgId of database.listOrgIds()) {
     database.commit(orgId, (draft) => draft.update("members", id, { displayName, email }));

@@ -1,4 +1,5 @@
 import { getDateAtOffset } from "../../src/domain/dates";
+import { createId } from "../stack/createId";
 import { findMember } from "./access";
 import { createDatabase } from "./database";
 import { ApiError } from "./errors";
@@ -48,6 +49,13 @@ export function createFakeApi({
     };
   }
 
+  /** Stands in for the server's daily job. A snapshot is {date, compliantCount, applicableCount}. */
+  function insertSnapshots(orgId, snapshots) {
+    database.commit(orgId, (draft) =>
+      snapshots.forEach((item) => draft.put("progressSnapshots", { id: createId(), ...item })),
+    );
+  }
+
   const getCode = (email) => database.codeByEmail.get(email.toLowerCase());
 
   return {
@@ -57,6 +65,7 @@ export function createFakeApi({
     mailbox: database.mailbox,
     mailReceiver: { waitForCode: async (email) => getCode(email) },
     getCode,
+    insertSnapshots,
     getRecords: database.getRecords,
     getReadableRecords: (orgId, userId) =>
       getReadableRecords(database.getRecords(orgId), findMember(database, orgId, userId)),

@@ -2,6 +2,7 @@ import { registerRootComponent } from "expo";
 import { File } from "expo-file-system";
 
 import { loadDemoData } from "../demo/loadDemoData";
+import { loadDemoTrend } from "../demo/trend";
 import { createFakeApi } from "../fake-api";
 import { createConnection, readBlobPart } from "../fake-api/connection";
 import { createMemoryStorage, createMemoryTokenStorage } from "../fake-api/memoryStorage";
@@ -21,7 +22,9 @@ const services = {
   tokenStorage: createMemoryTokenStorage(),
 };
 
-const demoDataPromise = loadDemoData(api).then(() => api.mailbox.setState({ messages: [] }));
+const demoDataPromise = loadDemoData(api)
+  .then(() => loadDemoTrend(api, api.insertSnapshots))
+  .then(() => api.mailbox.setState({ messages: [] }));
 
 registerRootComponent(function Root() {
   return (

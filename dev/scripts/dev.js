@@ -4,14 +4,21 @@ const fs = require("node:fs");
 const path = require("node:path");
 
 const { loadDemoData } = require("../demo/loadDemoData");
+const { loadDemoTrend } = require("../demo/trend");
 const { createServerEnvironment, migrateDatabase, startApiServer } = require("../stack/apiServer");
-const { createDatabaseIfMissing, getDatabaseName, getDatabaseUrl } = require("../stack/database");
+const {
+  createDatabaseIfMissing,
+  getDatabaseName,
+  getDatabaseUrl,
+  runQuery,
+} = require("../stack/database");
 const { loadEnvironmentFile } = require("../stack/environment");
 const { startMailReceiver } = require("../stack/mailReceiver");
 const { DATA_DIRECTORY } = require("../stack/paths");
 const { getConfiguredPort } = require("../stack/ports");
 const { spawnNodeTool } = require("../stack/processes");
 const { SetupError, runScript } = require("../stack/setupError");
+const { insertSnapshots } = require("../stack/snapshots");
 
 /** Persisted, so that sessions survive a restart. */
 function getSecretKey() {
@@ -62,7 +69,12 @@ async function startBackend({ apiPort, metroPort }) {
     console.log("Loading the demo data...");
     fs.writeFileSync(loadMarkerPath, "");
   }
-  await loadDemoData({ apiBaseUrl: apiServer.baseUrl, mailReceiver });
+  const stack = { apiBaseUrl: apiServer.baseUrl, mailReceiver };
+  await loadDemoData(stack);
+  if (isNewDatabase) {
+    const runDevQuery = (text, values) => runQuery(databaseUrl, text, values);
+    await loadDemoTrend(stack, (orgId, items) => insertSnapshots(runDevQuery, orgId, items));
+  }
   fs.rmSync(loadMarkerPath, { force: true });
   isDemoDataLoaded = true;
   return apiServer;

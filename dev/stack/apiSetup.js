@@ -145,6 +145,7 @@ module.exports = {
   createStandard,
   createTask,
   createUniqueEmail,
+  getRequester,
   inviteMember,
   submitTask,
   transitionTask,

@@ -15,6 +15,7 @@ from tests.support.organisation import OrganisationFixture
 from tests.support.server import run_server
 from tests.support.smtp import SmtpReceiver
 from tests.support.waiting import TIMEOUT_SECONDS
+from tickmark import jobs
 from tickmark.accounts import passwords
 from tickmark.accounts.authentication import create_auth_session, encode_token
 from tickmark.accounts.models import User
@@ -36,6 +37,14 @@ hypothesis.settings.load_profile("seeded")
 def _lower_bcrypt_cost():
     with pytest.MonkeyPatch.context() as monkeypatch:
         monkeypatch.setattr(passwords, "BCRYPT_ROUNDS", 4)
+        yield
+
+
+@pytest.fixture(scope="session", autouse=True)
+def _postpone_daily_jobs():
+    """Tests call these jobs themselves. A scheduled run would write to every test's data."""
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.setattr(jobs, "DAILY_JOB_INTERVAL_SECONDS", 100 * 365 * 24 * 3600)
         yield
 
 

@@ -3,10 +3,13 @@ import { useActions } from "../store/hooks";
 import { colors } from "../styles/theme";
 import { useAsyncAction } from "./hooks/useAsyncAction";
 
-/** A RefreshControl that synchronises the session. On Android the ScrollView passes it props. */
-export default function SyncRefreshControl(scrollViewProps) {
+/**
+ * A RefreshControl that awaits `onRefresh`, which by default synchronises the session. On Android
+ * the ScrollView passes it props.
+ */
+export default function SyncRefreshControl({ onRefresh, ...scrollViewProps }) {
   const { syncNow } = useActions();
-  const [refresh, isRefreshing] = useAsyncAction(syncNow);
+  const [refresh, isRefreshing] = useAsyncAction(onRefresh ?? syncNow);
   return (
     <RefreshControl
       {...scrollViewProps}

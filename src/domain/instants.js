@@ -1,5 +1,8 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
+
+const MAX_ONLINE_DELAY_MS = 5 * millisecondsInMinute;
 
 /** Returns the `date` (YYYY-MM-DD) and `time` (HH:mm) of an ISO instant in the device's zone. */
 export function splitInstant(instant) {
@@ -13,4 +16,9 @@ export function splitInstant(instant) {
  */
 export function joinInstant({ date, time }) {
   return parseISO(`${date}T${time}`).toISOString().replace(".000Z", "Z");
+}
+
+/** Whether a change reached the server (`at`) well after the user made it (`clientTime`). */
+export function wasDoneOffline({ at, clientTime }) {
+  return Date.parse(at) - Date.parse(clientTime) > MAX_ONLINE_DELAY_MS;
 }

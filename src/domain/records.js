@@ -17,6 +17,7 @@ export const COLLECTIONS = [
   "trainingSessions",
   "attendance",
   "feedback",
+  "progressSnapshots",
 ];
 
 export const EMPTY_RECORDS = Object.fromEntries(COLLECTIONS.map((name) => [name, new Map()]));

@@ -2,6 +2,7 @@ import { millisecondsInDay } from "date-fns/constants";
 
 import { loadDemoData } from "../../dev/demo/loadDemoData";
 import { DEMO_PASSWORD, PEOPLE } from "../../dev/demo/people";
+import { loadDemoTrend } from "../../dev/demo/trend";
 import { createFakeApi } from "../../dev/fake-api";
 import { createAccount, inviteMember, transitionTask } from "../../dev/stack/apiSetup";
 import { seedTask, seedTeam } from "../support/seed";
@@ -117,8 +118,10 @@ test("a Member cannot download a colleague's evidence", async () => {
 test("the demo data loads into the fake", async () => {
   const api = createFakeApi();
   await loadDemoData(api);
+  await loadDemoTrend(api, api.insertSnapshots);
   const credentials = { email: PEOPLE.consultant.email, password: DEMO_PASSWORD };
   const { token } = await api.createRequester()("POST", "/auth/login", credentials);
   const organisations = await api.createRequester(token)("GET", "/orgs");
   expect(organisations.map(({ name }) => name)).toEqual(["City Lab", "Riverside Hospital"]);
+  expect(api.getRecords(organisations[0].id).progressSnapshots.size).toBeGreaterThan(1);
 });

@@ -1,7 +1,9 @@
 import { HOSPITAL } from "../../dev/demo/hospital";
 import { loadDemoData } from "../../dev/demo/loadDemoData";
 import { DEMO_PASSWORD, PEOPLE } from "../../dev/demo/people";
+import { loadDemoTrend } from "../../dev/demo/trend";
 import { createRequester } from "../../dev/stack/apiSetup";
+import { insertSnapshots } from "../../dev/stack/snapshots";
 import { startTestStack } from "../../dev/stack/testStack";
 
 let stack;
@@ -48,6 +50,13 @@ test("the hospital has audits in every status", async () => {
   const [hospital] = await getAs(PEOPLE.owner, "/orgs");
   const audits = await getAs(PEOPLE.owner, `/orgs/${hospital.id}/audits`);
   expect(audits.map(({ status }) => status)).toEqual(["closed", "in_progress", "planned"]);
+});
+
+test("the demo's past snapshots reach a device", async () => {
+  await loadDemoTrend(stack, (orgId, items) => insertSnapshots(stack.runQuery, orgId, items));
+  const [hospital] = await getAs(PEOPLE.member, "/orgs");
+  const { records } = await getAs(PEOPLE.member, `/orgs/${hospital.id}/changes`);
+  expect(records.progressSnapshots.length).toBeGreaterThan(1);
 });
 
 test("a second load changes nothing", async () => {

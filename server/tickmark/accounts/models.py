@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, true
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tickmark.clock import get_now
@@ -18,6 +18,9 @@ class User(Base):
     display_name: Mapped[str] = mapped_column(default="")
     password_hash: Mapped[str | None]
     email_verified: Mapped[bool] = mapped_column(default=False)
+    digest_enabled: Mapped[bool] = mapped_column(default=True, server_default=true())
+    # When the daily email was last considered, whether or not there was anything to send.
+    digest_checked_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_now)
 
     @property

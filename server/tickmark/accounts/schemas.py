@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, StringConstraints
+from pydantic import AfterValidator, Field, StrictBool, StringConstraints
 
 from tickmark.accounts.passwords import MAX_PASSWORD_BYTES
 from tickmark.schemas import NO_NUL, OMITTED, Email, RequestModel, ResponseModel, limit_text
@@ -49,6 +49,7 @@ class PasswordChange(RequestModel):
 class UserUpdate(RequestModel):
     display_name: DisplayName = OMITTED
     email: Email = OMITTED
+    digest_enabled: StrictBool = OMITTED
 
 
 class UserRecord(ResponseModel):
@@ -57,6 +58,7 @@ class UserRecord(ResponseModel):
     display_name: str
     email_verified: bool
     has_password: bool
+    digest_enabled: bool
     created_at: datetime
 
 

@@ -139,4 +139,6 @@ def update_user(session: Session, settings: Settings, user: User, body: UserUpda
         user.email = body.email
     if body.display_name:
         user.display_name = body.display_name
+    if body.digest_enabled is not None:
+        user.digest_enabled = body.digest_enabled
     log_records_again(session, Member, Member.user_id == user.id)

@@ -16,13 +16,17 @@ class ActivityType(StrEnum):
     FIELDS_CHANGED = "fields_changed"
     CONFLICT = "conflict"
     IMPORTED = "imported"
+    BATCH_CREATED = "batch_created"
+    ACCEPTED = "accepted"
+    DECLINED = "declined"
     DELETED = "deleted"
 
 
 class Activity(Base):
-    """What happened outside a task's history.
+    """One entry of an organisation's activity log. Unlike a task's history, it outlives the record.
 
-    Append-only: a trigger refuses updates, except of record_label, which account deletion redacts.
+    Append-only: triggers refuse deletes while the organisation exists, and updates except of
+    record_label, which account deletion redacts.
     """
 
     __tablename__ = "activity"
@@ -33,8 +37,10 @@ class Activity(Base):
     activity_type: Mapped[ActivityType]
     record_type: Mapped[str]
     record_id: Mapped[UUID]
-    # Copied, because the record may be deleted.
+    # The labels are copied, because their records may be deleted.
     record_label: Mapped[str]
+    parent_label: Mapped[str | None]
+    label_by_id: Mapped[dict[str, str]] = mapped_column(JSONB, server_default="{}")
     changes: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
     by_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     at: Mapped[datetime] = mapped_column(default=get_now)

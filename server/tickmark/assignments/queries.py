@@ -35,7 +35,7 @@ def _build_membership_filter(
     )
 
 
-def _select_tasks(user_id: UUID) -> Select[Any]:
+def select_tasks_to_do(user_id: UUID) -> Select[Any]:
     return _TASK_QUERY.where(
         _build_membership_filter(Task, user_id, Action.BE_ASSIGNEE),
         Task.assignee_id == user_id,
@@ -43,7 +43,7 @@ def _select_tasks(user_id: UUID) -> Select[Any]:
     )
 
 
-def _select_reviews(user_id: UUID) -> Select[Any]:
+def select_reviews(user_id: UUID) -> Select[Any]:
     return (
         _TASK_QUERY.add_columns(User.display_name.label("assignee_name"))
         .join(User, User.id == Task.assignee_id)
@@ -101,8 +101,8 @@ def _select_training_sessions(user_id: UUID, now: datetime) -> Select[Any]:
 def list_assignments(caller: Caller) -> Assignments:
     session, user_id, now = caller.session, caller.user.id, get_now()
     return Assignments(
-        tasks=session.execute(_select_tasks(user_id)).all(),
-        reviews=session.execute(_select_reviews(user_id)).all(),
+        tasks=session.execute(select_tasks_to_do(user_id)).all(),
+        reviews=session.execute(select_reviews(user_id)).all(),
         meetings=session.execute(_select_meetings(user_id, now)).all(),
         training_sessions=session.execute(_select_training_sessions(user_id, now)).all(),
         server_time=now,

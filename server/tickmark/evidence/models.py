@@ -20,3 +20,6 @@ class Evidence(SynchronisedRecord):
     storage_key: Mapped[UUID]
     uploaded_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     uploaded_at: Mapped[datetime] = mapped_column(default=get_now)
+
+    def __str__(self) -> str:
+        return self.file_name

@@ -3,13 +3,14 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from tickmark.activity.service import create_record, delete_record
 from tickmark.errors import ApiError, ErrorCode
 from tickmark.evidence.models import Evidence
 from tickmark.evidence.storage import delete_files_after_commit
 from tickmark.evidence.uploads import Upload
 from tickmark.organisations.access import Access
 from tickmark.organisations.permissions import Action
-from tickmark.sync.records import get_record, insert_record, require_unused_ids
+from tickmark.sync.records import get_record, require_unused_ids
 from tickmark.tasks.history import add_event
 from tickmark.tasks.models import Task, TaskEventType
 from tickmark.tasks.queries import build_task_detail_filter, count_evidence
@@ -38,7 +39,6 @@ def add_evidence(access: Access, task: Task, upload: Upload) -> Evidence:
     require_unused_ids(access.session, form.id, form.event_id)
     evidence = Evidence(
         id=form.id,
-        org_id=access.org_id,
         task_id=task.id,
         file_name=form.file_name,
         mime_type=upload.mime_type,
@@ -47,7 +47,7 @@ def add_evidence(access: Access, task: Task, upload: Upload) -> Evidence:
         storage_key=upload.storage_key,
         uploaded_by=access.user.id,
     )
-    insert_record(access.session, evidence)
+    create_record(access, evidence)
     add_event(access, task, TaskEventType.EVIDENCE_ADDED, form.event_id, file_name=form.file_name)
     return evidence
 
@@ -59,7 +59,7 @@ def remove_evidence(
     _check_evidence_editable(access, task)
     require_unused_ids(access.session, event_id)
     delete_files_after_commit(access.session, storage_directory, Evidence.id == evidence.id)
-    access.session.delete(evidence)
+    delete_record(access, evidence)
     add_event(access, task, TaskEventType.EVIDENCE_REMOVED, event_id, file_name=evidence.file_name)
 
 

@@ -46,7 +46,8 @@ def _deliver_next_message(engine: Engine, settings: Settings) -> bool:
         message = session.scalar(
             select(OutboxMessage)
             .where(OutboxMessage.next_attempt_at <= now, OutboxMessage.expires_at > now)
-            .order_by(OutboxMessage.next_attempt_at)
+            # A sign-in code expires first, so it does not wait behind the morning's digests.
+            .order_by(OutboxMessage.expires_at)
             .limit(1)
             .with_for_update(skip_locked=True)
         )

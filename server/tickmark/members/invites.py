@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, false, select, true
 
 from tickmark.accounts.models import User
+from tickmark.activity.models import ActivityType
 from tickmark.activity.service import create_record, delete_record, update_record
 from tickmark.clock import get_now
 from tickmark.errors import ApiError, ErrorCode
@@ -72,14 +73,14 @@ def accept_invite(caller: Caller, invite_id: UUID) -> Access:
         message = f"invite_id={invite.id} expired at {invite.expires_at.isoformat()}"
         raise ApiError(ErrorCode.INVITE_EXPIRED, message)
     _require_non_member(access, invite.invited_email)
-    delete_record(access, invite)
+    delete_record(access, invite, ActivityType.ACCEPTED)
     add_member(access)
     return access
 
 
 def decline_invite(caller: Caller, invite_id: UUID) -> None:
     access, invite = _lock_received_invite(caller, invite_id)
-    delete_record(access, invite)
+    delete_record(access, invite, ActivityType.DECLINED)
 
 
 def _lock_received_invite(caller: Caller, invite_id: UUID) -> tuple[Access, Invite]:

@@ -25,6 +25,13 @@ class StandardProgress(ResponseModel):
     not_started_count: int
 
 
+class ProgressSnapshotRecord(ResponseModel):
+    id: UUID
+    date: date
+    compliant_count: int
+    applicable_count: int
+
+
 class NextAudit(ResponseModel):
     id: UUID
     title: str

@@ -9,7 +9,7 @@ from sqlalchemy import ARRAY, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from tickmark.activity.models import ActivityType
-from tickmark.activity.service import log_activities, log_activity
+from tickmark.activity.service import build_change, log_activities, log_activity
 from tickmark.errors import ApiError, ErrorCode
 from tickmark.organisations.access import Access
 from tickmark.schemas import CreateModel
@@ -27,7 +27,8 @@ from tickmark.sync.records import require_all_found, require_unused_ids
 
 def import_standard(access: Access, standard: Standard, body: StandardImport) -> ImportCounts:
     counts = upsert_contents(access, standard.id, body.chapters, body.requirements)
-    log_activity(access, ActivityType.IMPORTED, standard)
+    changes = [build_change(name, None, value) for name, value in counts if value]
+    log_activity(access, ActivityType.IMPORTED, standard, changes)
     return counts
 
 

@@ -29,7 +29,7 @@ class Standard(SynchronisedRecord):
     updated_at: Mapped[datetime] = mapped_column(default=get_now, onupdate=get_now)
 
     def __str__(self) -> str:
-        return f"{self.code} {self.title}"
+        return self.title if self.title.startswith(self.code) else f"{self.code} {self.title}"
 
 
 class Chapter(SynchronisedRecord):

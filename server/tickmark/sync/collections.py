@@ -17,6 +17,8 @@ from tickmark.members.schemas import InviteRecord, MemberRecord
 from tickmark.organisations.access import Access
 from tickmark.organisations.models import Organisation
 from tickmark.organisations.schemas import OrganisationRecord
+from tickmark.progress.models import ProgressSnapshot
+from tickmark.progress.schemas import ProgressSnapshotRecord
 from tickmark.schemas import ResponseModel
 from tickmark.standards.models import Chapter, Requirement, Standard
 from tickmark.standards.schemas import ChapterRecord, RequirementRecord, StandardRecord
@@ -57,5 +59,6 @@ COLLECTIONS = {
         Collection(AuditMeeting, MeetingRecord, build_meeting_filter),
         Collection(Finding, FindingRecord),
         Collection(ChecklistResult, ChecklistResultRecord, build_checklist_filter),
+        Collection(ProgressSnapshot, ProgressSnapshotRecord),
     )
 }

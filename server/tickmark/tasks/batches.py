@@ -6,6 +6,8 @@ from uuid import UUID
 
 from sqlalchemy import insert, or_, select
 
+from tickmark.activity.models import ActivityType
+from tickmark.activity.service import build_change, log_activity
 from tickmark.clock import get_now
 from tickmark.database import match_any
 from tickmark.organisations.access import Access
@@ -34,6 +36,10 @@ def create_tasks(access: Access, bodies: Sequence[TaskCreate]) -> None:
     event_rows = [{"id": body.event_id, "task_id": body.id} | event_values for body in bodies]
     _insert_rows(access, Task, task_rows)
     _insert_rows(access, TaskEvent, event_rows)
+    # One entry for the batch, which would otherwise fill many pages of the log.
+    first_task = access.session.get_one(Task, bodies[0].id)
+    changes = [build_change("task_count", None, len(bodies))]
+    log_activity(access, ActivityType.BATCH_CREATED, first_task, changes)
 
 
 def _insert_rows(

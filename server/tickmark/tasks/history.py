@@ -1,6 +1,7 @@
 from typing import Any
 from uuid import UUID, uuid4
 
+from tickmark.activity.service import log_merge
 from tickmark.organisations.access import Access
 from tickmark.sync.merge import MergeResult
 from tickmark.tasks.models import Task, TaskEvent, TaskEventType
@@ -23,6 +24,7 @@ def add_event(
 
 
 def add_merge_events(access: Access, task: Task, result: MergeResult, event_id: UUID) -> None:
+    log_merge(access, task, result)
     if result.changes:
         add_event(access, task, TaskEventType.FIELDS_CHANGED, event_id, changes=result.changes)
     if result.conflicts:

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import text
 
-from tickmark.activity.service import delete_record
+from tickmark.activity.service import create_record, delete_record
 from tickmark.audits.task_rules import check_corrective_deletion, check_corrective_link
 from tickmark.clock import get_local_date, get_now
 from tickmark.database import match_any
@@ -19,7 +19,6 @@ from tickmark.organisations.permissions import Action, is_allowed
 from tickmark.standards.models import Requirement
 from tickmark.sync.merge import merge_fields
 from tickmark.sync.records import (
-    insert_record,
     log_records_again,
     require_all_found,
     require_records,
@@ -56,10 +55,8 @@ def check_new_tasks(access: Access, bodies: Sequence[TaskCreate]) -> None:
 
 def create_task(access: Access, body: TaskCreate) -> Task:
     check_new_tasks(access, [body])
-    task = Task(
-        **body.model_dump(exclude={"event_id"}), org_id=access.org_id, created_by=access.user.id
-    )
-    insert_record(access.session, task)
+    task = Task(**body.model_dump(exclude={"event_id"}), created_by=access.user.id)
+    create_record(access, task)
     add_event(access, task, TaskEventType.CREATED, body.event_id)
     return task
 

@@ -2,6 +2,8 @@
 
 from uuid import uuid4
 
+from tickmark.activity.models import ActivityType
+from tickmark.activity.service import build_change, log_activity
 from tickmark.errors import ApiError, ErrorCode
 from tickmark.organisations.access import Access
 from tickmark.organisations.permissions import Action
@@ -40,6 +42,10 @@ def transition_task(access: Access, task: Task, body: TaskTransition) -> None:
         to_status=body.to_status,
         comment=body.comment or None,
     )
+    changes = [build_change("status", task.status, body.to_status)]
+    if body.comment:
+        changes.append(build_change("comment", None, body.comment))
+    log_activity(access, ActivityType.FIELDS_CHANGED, task, changes)
     task.status = body.to_status
     if body.to_status == TaskStatus.SUBMITTED:
         task.submission_event_id = body.event_id

@@ -4,13 +4,12 @@ from uuid import UUID
 
 from sqlalchemy import exists, select
 
-from tickmark.activity.models import ActivityType
-from tickmark.activity.service import create_record, log_activity, update_record
+from tickmark.activity.service import create_record, log_merge, update_record
 from tickmark.database import match_any
 from tickmark.errors import ApiError, ErrorCode
 from tickmark.members.models import Member
 from tickmark.organisations.access import Access
-from tickmark.sync.merge import merge_fields
+from tickmark.sync.merge import MergeResult, merge_fields
 from tickmark.sync.records import require_records, require_unused_ids
 from tickmark.training.models import Attendance, Feedback, TrainingSession
 from tickmark.training.schemas import FeedbackCreate, TrainingSessionCreate, TrainingSessionUpdate
@@ -48,10 +47,7 @@ def mark_attendance(
         field = {"field": f"attendance.{mark.user_id}"}
         changes += [change | field for change in result.changes]
         conflicts += [conflict | field for conflict in result.conflicts]
-    if changes:
-        log_activity(access, ActivityType.FIELDS_CHANGED, training, changes)
-    if conflicts:
-        log_activity(access, ActivityType.CONFLICT, training, conflicts)
+    log_merge(access, training, MergeResult(changes, conflicts))
     access.session.flush()
     return marks
 

@@ -1,10 +1,13 @@
 import { View, useWindowDimensions } from "react-native";
 import { formatCount } from "../../lib/format";
+import { useSessionState } from "../../store/hooks";
+import { selectTrend } from "../../store/selectors/trend";
 import { styles } from "../../styles/components/dashboard/ComplianceCard.styles";
 import AppText from "../AppText";
 import Card from "../Card";
 import ProgressRing from "../ProgressRing";
 import { formatCompliance } from "../standards/progressText";
+import Trend from "./Trend";
 
 const RING_SIZE = 104;
 // Scaled by the system font size, so that large text wraps under the ring.
@@ -19,15 +22,20 @@ function getCaption({ applicableCount, compliantCount, standards }) {
   return `${formatCount(remainingCount, "requirement")} to go${scope}.`;
 }
 
-/** The organisation's overall percentage, with its counts. */
+/** The organisation's overall percentage, with its counts and its trend. */
 export default function ComplianceCard({ dashboard }) {
   const { fontScale } = useWindowDimensions();
+  const trend = useSessionState(selectTrend);
   return (
     <Card style={styles.card}>
       <ProgressRing percent={dashboard.overallPercent} size={RING_SIZE} />
       <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText variant="section">{formatCompliance(dashboard)}</AppText>
-        <AppText variant="secondary">{getCaption(dashboard)}</AppText>
+        {trend ? (
+          <Trend trend={trend} />
+        ) : (
+          <AppText variant="secondary">{getCaption(dashboard)}</AppText>
+        )}
       </View>
     </Card>
   );

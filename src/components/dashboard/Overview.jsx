@@ -2,6 +2,7 @@ import { useSessionState } from "../../store/hooks";
 import { selectGuideSteps } from "../../store/selectors/dashboard";
 import ScrollContent from "../ScrollContent";
 import NoStandardsState from "../standards/NoStandardsState";
+import ActivityLogRow from "./ActivityLogRow";
 import ComplianceCard from "./ComplianceCard";
 import FirstPullCard from "./FirstPullCard";
 import FirstRunGuide from "./FirstRunGuide";
@@ -28,6 +29,7 @@ export default function Overview({ dashboard, onShowOverdue }) {
       {standards.length > 0 && <StandardBars standards={standards} />}
       {standards.length === 0 && !hasGuide && <NoStandardsState />}
       <UpcomingCard dashboard={dashboard} />
+      {hasWork && <ActivityLogRow />}
     </ScrollContent>
   );
 }

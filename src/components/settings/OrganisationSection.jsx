@@ -15,6 +15,7 @@ export default function OrganisationSection({ organisation }) {
   const navigation = useNavigation();
   const role = useSessionState(selectRole);
   const canManage = useSessionState((state) => selectCan(state, "manage_organisation"));
+  const canReadActivity = useSessionState((state) => selectCan(state, "read_reports"));
   const [openDialog, setOpenDialog] = useState(null);
   const closeDialog = () => setOpenDialog(null);
 
@@ -39,6 +40,14 @@ export default function OrganisationSection({ organisation }) {
           hasChevron
           onPress={() => navigation.navigate("Members")}
         />
+        {canReadActivity && (
+          <SettingsRow
+            icon="history"
+            title="Activity log"
+            hasChevron
+            onPress={() => navigation.navigate("ActivityLog")}
+          />
+        )}
         <SettingsRow
           isLast={!canManage}
           icon="exit-to-app"

@@ -1,6 +1,6 @@
-import { millisecondsInMinute } from "date-fns/constants";
 import { memo } from "react";
 import { View } from "react-native";
+import { wasDoneOffline } from "../../domain/instants";
 import { formatInstant } from "../../lib/format";
 import { useSessionState } from "../../store/hooks";
 import { selectTasksById, selectToday } from "../../store/selectors/records";
@@ -12,9 +12,6 @@ import { getEventAppearance } from "./eventAppearance";
 import FieldChange from "./FieldChange";
 import TaskFact from "./TaskFact";
 
-// An event that reached the server later than this also shows when the user acted.
-const MAX_UNREPORTED_DELAY_MS = 5 * millisecondsInMinute;
-
 /** One `event` of a task's history. A provisional one, with no `sequence` yet, is marked. */
 function HistoryEvent({ event }) {
   const { eventType, sequence, fileName, comment, changes, at, clientTime } = event;
@@ -24,7 +21,6 @@ function HistoryEvent({ event }) {
     Boolean(selectTasksById(state).get(event.taskId)?.previousTaskId),
   );
   const { action, icon, tone } = getEventAppearance(event, isOccurrence);
-  const wasDelayed = Date.parse(at) - Date.parse(clientTime) > MAX_UNREPORTED_DELAY_MS;
 
   return (
     <View style={styles.event}>
@@ -40,7 +36,7 @@ function HistoryEvent({ event }) {
         {sequence === null && (
           <TaskFact tone="warning" icon="cloud-upload-outline" text="Waiting to sync" />
         )}
-        {wasDelayed && (
+        {wasDoneOffline(event) && (
           <AppText variant="secondary">Done offline on {formatInstant(clientTime, today)}</AppText>
         )}
         {comment || changes.length > 0 ? (

@@ -3,6 +3,7 @@ import Header from "../../components/Header";
 import Screen from "../../components/Screen";
 import ScrollContent from "../../components/ScrollContent";
 import AccountSection from "../../components/settings/AccountSection";
+import DigestSection from "../../components/settings/DigestSection";
 import OrganisationSection from "../../components/settings/OrganisationSection";
 import ReminderSection from "../../components/settings/ReminderSection";
 import SecuritySection from "../../components/settings/SecuritySection";
@@ -21,6 +22,7 @@ export default function Settings() {
         <AccountSection />
         {organisation && <OrganisationSection organisation={organisation} />}
         <ReminderSection />
+        <DigestSection />
         <StorageSection />
         <SecuritySection />
         <AppText variant="secondary" style={styles.version}>

@@ -11,7 +11,8 @@ const REPEATED_TEXTS_QUERY = `
   WITH changes AS (
     SELECT changes FROM task_events WHERE org_id = $1 AND event_type = 'fields_changed'
     UNION ALL
-    SELECT changes FROM activity WHERE org_id = $1 AND activity_type = 'fields_changed'
+    SELECT changes FROM activity
+    WHERE org_id = $1 AND activity_type = 'fields_changed' AND record_type <> 'tasks'
   ), texts AS (
     SELECT jsonb_array_elements(changes) ->> 'new_value' AS text FROM changes
     UNION ALL

@@ -1,0 +1,43 @@
+import { memo } from "react";
+import { View } from "react-native";
+import { splitInstant, wasDoneOffline } from "../../domain/instants";
+import { formatInstant } from "../../lib/format";
+import { useSessionState } from "../../store/hooks";
+import { selectMembersById } from "../../store/selectors/records";
+import { styles } from "../../styles/components/activity/EntryRow.styles";
+import AppText from "../AppText";
+import CardRow from "../CardRow";
+import IconTile from "../IconTile";
+import { listEntryDetails } from "./detailText";
+import EntryDetails from "./EntryDetails";
+import { getEntrySentence } from "./entrySentences";
+
+/** One `entry` of the activity log. The other props are CardRow's. */
+function EntryRow({ entry, ...rowProps }) {
+  const membersById = useSessionState(selectMembersById);
+  const { action, icon, tone, statedFields = [] } = getEntrySentence(entry);
+  const getUserName = (userId) => membersById.get(userId)?.displayName || "Someone";
+  const details = listEntryDetails(entry, statedFields, getUserName);
+  const facts = [
+    splitInstant(entry.at).time,
+    entry.parentLabel,
+    wasDoneOffline(entry) && `Done offline on ${formatInstant(entry.clientTime)}`,
+  ];
+  return (
+    <CardRow {...rowProps}>
+      <View style={styles.entry}>
+        <IconTile icon={icon} tone={tone} size={32} isRound />
+        <View style={styles.body}>
+          <AppText>
+            <AppText variant="row">{entry.byUserName || "Someone"}</AppText>
+            {` ${action}`}
+          </AppText>
+          <AppText variant="secondary">{facts.filter(Boolean).join(" · ")}</AppText>
+          {details.length > 0 && <EntryDetails entry={entry} details={details} />}
+        </View>
+      </View>
+    </CardRow>
+  );
+}
+
+export default memo(EntryRow);

@@ -1,0 +1,138 @@
+// A sentence is {action, icon, tone, statedFields?}. `action` follows the author's name, and
+// `statedFields` are the fields whose change it states, so that the details leave them out.
+
+import { formatCount } from "../../lib/format";
+import { ROLE_LABELS } from "../../lib/labels";
+import { getEventAppearance } from "../tasks/eventAppearance";
+
+const CREATED = { icon: "plus", tone: "neutral" };
+const EDITED = { icon: "pencil-outline", tone: "neutral" };
+const DELETED = { icon: "trash-can-outline", tone: "danger" };
+const COMPLETED = { icon: "check", tone: "success" };
+const MEMBERSHIP = { icon: "account-outline", tone: "info" };
+
+const lowerInitial = (text) => text[0].toLowerCase() + text.slice(1);
+
+const SUBJECT_BY_RECORD_TYPE = {
+  organisations: (label) => `the organisation “${label}”`,
+  members: (label) => `the role of ${label || "a member"}`,
+  invites: (label) => `the invite for ${label}`,
+  standards: (label) => `the standard “${label}”`,
+  chapters: (label) => `the chapter “${label}”`,
+  requirements: (label) => `requirement ${label}`,
+  tasks: (label) => `the task “${label}”`,
+  evidence: (label) => `the evidence “${label}”`,
+  audits: (label) => `the audit “${label}”`,
+  audit_meetings: (label) => `the ${lowerInitial(label)}`,
+  findings: lowerInitial,
+  checklist_results: (label) => `the checklist result for ${label}`,
+  training_sessions: (label) => `the training “${label}”`,
+  feedback: (label) => `feedback on “${label}”`,
+};
+
+const CREATION_VERB_BY_RECORD_TYPE = {
+  organisations: "created",
+  tasks: "created",
+  audits: "planned",
+  training_sessions: "planned",
+  findings: "recorded",
+  checklist_results: "recorded",
+  feedback: "gave",
+};
+
+function describeJoining({ newValues }) {
+  return {
+    ...MEMBERSHIP,
+    action: `joined as ${ROLE_LABELS[newValues.role]}`,
+    statedFields: ["role"],
+  };
+}
+
+function describeCreation(context) {
+  const { recordType, recordLabel, subject, newValues } = context;
+  if (recordType === "members") return describeJoining(context);
+  if (recordType === "invites") {
+    const action = `invited ${recordLabel} as ${ROLE_LABELS[newValues.role]}`;
+    return { ...MEMBERSHIP, icon: "email-outline", action, statedFields: ["role"] };
+  }
+  const icon = recordType === "evidence" ? "paperclip" : CREATED.icon;
+  const verb = CREATION_VERB_BY_RECORD_TYPE[recordType] ?? "added";
+  return { ...CREATED, icon, action: `${verb} ${subject}` };
+}
+
+function describeBatch({ subject, newValues: { taskCount } }) {
+  const others = taskCount > 1 ? ` and ${formatCount(taskCount - 1, "other")}` : "";
+  return { ...CREATED, action: `created ${subject}${others}` };
+}
+
+function describeMemberChange({ recordId, recordLabel, byUserId, subject, newValues }) {
+  if (newValues.status === "active") return { ...MEMBERSHIP, action: "joined again" };
+  if (newValues.status !== "removed") return { ...MEMBERSHIP, action: `changed ${subject}` };
+  const action = recordId === byUserId ? "left" : `removed ${recordLabel || "a member"}`;
+  return { ...DELETED, icon: "account-remove-outline", action };
+}
+
+function describeStatusChange({ recordType, subject, newValues: { status } }) {
+  if (recordType === "audits" && status === "closed") {
+    return { ...COMPLETED, icon: "lock-outline", action: `closed ${subject}` };
+  }
+  // An audit's only other transition is to in_progress, which a task words the same way.
+  const appearance = getEventAppearance({ eventType: "transition", toStatus: status });
+  return { ...appearance, action: `${appearance.action} ${subject}` };
+}
+
+function describeChange(context) {
+  const { recordType, subject, newValues } = context;
+  const { status, applicable, done, severity, correctiveTaskId } = newValues;
+  if (recordType === "members") return describeMemberChange(context);
+  if (recordType === "invites") {
+    return { ...MEMBERSHIP, icon: "email-outline", action: `resent ${subject}` };
+  }
+  if (status) return describeStatusChange(context);
+  if (applicable !== undefined) {
+    const action = `marked ${subject} as ${applicable ? "applicable" : "not applicable"}`;
+    const icon = applicable ? "restore" : "minus-circle-outline";
+    return { icon, tone: "warning", action, statedFields: ["applicable"] };
+  }
+  if (done) return { ...COMPLETED, action: `marked ${subject} as done`, statedFields: ["done"] };
+  if (severity) {
+    return { icon: "alert-outline", tone: "warning", action: `changed the severity of ${subject}` };
+  }
+  if (correctiveTaskId) return { ...CREATED, action: `linked a corrective task to ${subject}` };
+  const isAttendance = Object.keys(newValues).some((field) => field.startsWith("attendance."));
+  return { ...EDITED, action: `${isAttendance ? "marked attendance for" : "edited"} ${subject}` };
+}
+
+const DESCRIBER_BY_ACTIVITY_TYPE = {
+  created: describeCreation,
+  batch_created: describeBatch,
+  fields_changed: describeChange,
+  conflict: ({ subject }) => {
+    const appearance = getEventAppearance({ eventType: "conflict" });
+    return { ...appearance, action: `${appearance.action} of ${subject}` };
+  },
+  imported: ({ subject }) => ({
+    ...CREATED,
+    icon: "tray-arrow-down",
+    action: `imported requirements into ${subject}`,
+  }),
+  accepted: ({ subject }) => ({
+    ...COMPLETED,
+    action: `accepted ${subject}`,
+    statedFields: ["role"],
+  }),
+  declined: ({ subject }) => ({ ...MEMBERSHIP, icon: "close", action: `declined ${subject}` }),
+  deleted: ({ recordType, subject }) => ({
+    ...DELETED,
+    action: `${recordType === "invites" ? "withdrew" : "deleted"} ${subject}`,
+  }),
+};
+
+/** Returns the sentence for an `entry` of GET /orgs/{id}/activity. */
+export function getEntrySentence(entry) {
+  return DESCRIBER_BY_ACTIVITY_TYPE[entry.activityType]({
+    ...entry,
+    subject: SUBJECT_BY_RECORD_TYPE[entry.recordType](entry.recordLabel),
+    newValues: Object.fromEntries(entry.changes.map(({ field, newValue }) => [field, newValue])),
+  });
+}
