@@ -187,8 +187,9 @@ def test_a_file_without_rows_is_refused(user, content):
     assert_error(post_preview(user, content), 422, "empty_file")
 
 
-def test_a_file_over_the_size_limit_is_refused(user):
-    assert_error(post_preview(user, b"x" * (MAX_FILE_BYTES + 1)), 413, "import_too_large")
+@pytest.mark.parametrize("size_bytes", [MAX_FILE_BYTES + 1, 2 * MAX_FILE_BYTES])
+def test_a_file_over_the_size_limit_is_refused(user, size_bytes):
+    assert_error(post_preview(user, b"x" * size_bytes), 413, "import_too_large")
 
 
 def test_a_workbook_over_the_unpacked_limit_is_refused(user):

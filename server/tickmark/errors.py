@@ -67,6 +67,7 @@ class ErrorCode(StrEnum):
     BODY_TOO_LARGE = "body_too_large", 413
     IMPORT_TOO_LARGE = "import_too_large", 413
     TOO_MANY_ROWS = "too_many_rows", 413
+    TOO_MANY_CELLS = "too_many_cells", 413
     UNSUPPORTED_FILE_TYPE = "unsupported_file_type", 415
     UNSUPPORTED_IMPORT_FORMAT = "unsupported_import_format", 415
     VALIDATION_FAILED = "validation_failed", 422

@@ -18,6 +18,8 @@ MEBIBYTE = 1_048_576
 DEFAULT_MAX_BODY_BYTES = MEBIBYTE
 # A route overrides the limit with `openapi_extra={MAX_BODY_BYTES_KEY: byte_count}`.
 MAX_BODY_BYTES_KEY = "x-max-body-bytes"
+# The error code past that limit, if not body_too_large.
+SIZE_ERROR_CODE_KEY = "x-size-error-code"
 # Covers multipart boundaries and the text fields.
 UPLOAD_MARGIN_BYTES = 65_536
 
@@ -25,10 +27,13 @@ PathId = Annotated[UUID, Path(alias="id")]
 FormT = TypeVar("FormT", bound=BaseModel)
 
 
-def describe_upload(form_model: type[BaseModel], max_file_bytes: int) -> dict[str, Any]:
+def describe_upload(
+    form_model: type[BaseModel], max_file_bytes: int, size_error_code: ErrorCode
+) -> dict[str, Any]:
     """Build the `openapi_extra` of a route that calls receive_form."""
     return {
         MAX_BODY_BYTES_KEY: max_file_bytes + UPLOAD_MARGIN_BYTES,
+        SIZE_ERROR_CODE_KEY: size_error_code,
         "requestBody": {
             "required": True,
             "content": {"multipart/form-data": {"schema": form_model.model_json_schema()}},
@@ -48,15 +53,13 @@ async def receive_form(request: Request, form_model: type[FormT]) -> AsyncIterat
         yield form
 
 
-def _limit_body(request: Request, max_body_bytes: int) -> Request:
+def _limit_body(request: Request, max_body_bytes: int, code: ErrorCode) -> Request:
     # Starlette's RequestBodyLimitMiddleware answers in plain text, without an error code.
     declared_bytes = int(request.headers.get("content-length", 0))
     received_bytes = 0
 
     def check_size(size_bytes: int) -> None:
         if size_bytes > max_body_bytes:
-            is_upload = request.headers.get("content-type", "").startswith("multipart/")
-            code = ErrorCode.FILE_TOO_LARGE if is_upload else ErrorCode.BODY_TOO_LARGE
             raise ApiError(code, f"the request body exceeds max_body_bytes={max_body_bytes}")
 
     async def receive_message() -> Message:
@@ -73,10 +76,12 @@ def _limit_body(request: Request, max_body_bytes: int) -> Request:
 class ApiRoute(APIRoute):
     def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
         call_endpoint = super().get_route_handler()
-        max_body_bytes = (self.openapi_extra or {}).get(MAX_BODY_BYTES_KEY, DEFAULT_MAX_BODY_BYTES)
+        options = self.openapi_extra or {}
+        max_body_bytes = options.get(MAX_BODY_BYTES_KEY, DEFAULT_MAX_BODY_BYTES)
+        size_error_code = options.get(SIZE_ERROR_CODE_KEY, ErrorCode.BODY_TOO_LARGE)
 
         async def handle_request(request: Request) -> Response:
-            response = await call_endpoint(_limit_body(request, max_body_bytes))
+            response = await call_endpoint(_limit_body(request, max_body_bytes, size_error_code))
             # The request's transaction is still open: it commits when this function returns.
             store_response(request, response)
             return response

@@ -31,6 +31,8 @@ export const MESSAGE_BY_ERROR_CODE = {
 
   import_too_large: `This list is over the ${formatFileSize(MAX_IMPORT_BYTES)} limit. Import it in parts.`,
   too_many_rows: `One import can have up to ${formatCount(MAX_IMPORT_ROW_COUNT, "requirement")}. Import this list in parts.`,
+  too_many_cells:
+    "This file has too many cells, counting empty ones. Copy just the list into a new workbook, save it as .xlsx, and choose that file.",
   unsupported_import_format:
     "Tickmark reads Excel (.xlsx), CSV and TSV files. Open this list in Excel or Google Sheets, save it as .xlsx, and choose that file.",
   protected_file:

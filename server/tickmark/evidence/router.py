@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 from fastapi import Query, Response
 from fastapi.responses import FileResponse
 
-from tickmark.errors import describe_errors
+from tickmark.errors import ErrorCode, describe_errors
 from tickmark.evidence import service
 from tickmark.evidence.models import Evidence
 from tickmark.evidence.schemas import EvidenceForm, EvidenceRecord
@@ -23,7 +23,7 @@ router = create_router("evidence")
     "/tasks/{id}/evidence",
     status_code=201,
     responses=describe_errors(415),
-    openapi_extra=describe_upload(EvidenceForm, MAX_FILE_BYTES),
+    openapi_extra=describe_upload(EvidenceForm, MAX_FILE_BYTES, ErrorCode.FILE_TOO_LARGE),
 )
 def add_evidence(upload: ReceivedUpload, access: RecordAccess, task_id: PathId) -> EvidenceRecord:
     evidence = service.add_evidence(access, get_record(access, Task, task_id), upload)

@@ -8,7 +8,13 @@ from collections.abc import Iterator
 import charset_normalizer
 
 from tickmark.errors import ApiError, ErrorCode
-from tickmark.imports.table import MAX_FILE_BYTES, Table, collect_rows, generate_rows
+from tickmark.imports.table import (
+    MAX_FILE_BYTES,
+    Table,
+    check_cell_count,
+    collect_rows,
+    generate_rows,
+)
 
 # What spreadsheets write. Among all code pages, a short Windows-1252 file is often misjudged.
 ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "cp1252"]
@@ -34,6 +40,9 @@ def _count_aligned_records(sample: str, delimiter: str) -> int:
 
 def _generate_records(text: str) -> Iterator[list[str]]:
     delimiter = max(DELIMITERS, key=lambda item: _count_aligned_records(text[:SAMPLE_LENGTH], item))
+    # Spreadsheets also export the formatted empty rows below a list.
+    text = text.rstrip(f"{delimiter}\r\n ")
+    check_cell_count(text.count(delimiter) + max(text.count("\n"), text.count("\r")))
     # Without `strict`, an unclosed quote would merge all later rows into one cell.
     reader = csv.reader(
         io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True

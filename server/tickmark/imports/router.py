@@ -3,7 +3,7 @@ from fastapi import Request
 
 from tickmark.accounts.authentication import AuthSessionId, authenticate
 from tickmark.database import AppDatabase
-from tickmark.errors import describe_errors
+from tickmark.errors import ErrorCode, describe_errors
 from tickmark.imports.schemas import ImportPreview, PreviewForm
 from tickmark.imports.service import preview_file
 from tickmark.imports.table import MAX_FILE_BYTES
@@ -18,7 +18,7 @@ PARSER_LIMITER = CapacityLimiter(2)
 @router.post(
     "/imports/preview",
     responses=describe_errors(415),
-    openapi_extra=describe_upload(PreviewForm, MAX_FILE_BYTES),
+    openapi_extra=describe_upload(PreviewForm, MAX_FILE_BYTES, ErrorCode.IMPORT_TOO_LARGE),
 )
 async def preview_import(
     request: Request, database: AppDatabase, auth_session_id: AuthSessionId

@@ -15,6 +15,8 @@ MAX_FILE_BYTES = 10 * MEBIBYTE
 MAX_UNPACKED_BYTES = 100 * MEBIBYTE
 # Titles and headings do not count as requirements, so a sheet may have more rows than an import.
 MAX_SHEET_ROW_COUNT = 2 * MAX_IMPORT_ROW_COUNT
+# Blank cells included. Bounds the parsers' time and memory, which the file size does not.
+MAX_CELL_COUNT = 1_000_000
 COLUMN_LETTERS = [prefix + letter for prefix in ("", "A") for letter in ascii_uppercase]
 
 # The zero-width joiners stay, because Indic scripts need them.
@@ -43,6 +45,12 @@ class Table:
 def check_size(name: str, size: int, max_size: int) -> None:
     if size > max_size:
         raise ApiError(ErrorCode.IMPORT_TOO_LARGE, f"{name}={size} exceeds the limit={max_size}")
+
+
+def check_cell_count(cell_count: int) -> None:
+    if cell_count > MAX_CELL_COUNT:
+        message = f"the file has more than max_cell_count={MAX_CELL_COUNT} cells or XML elements"
+        raise ApiError(ErrorCode.TOO_MANY_CELLS, message)
 
 
 def build_row_limit_error() -> ApiError:

@@ -5,12 +5,13 @@ import zipfile
 from collections.abc import Iterator
 from contextlib import closing
 from datetime import datetime, time
-from itertools import islice
+from tempfile import TemporaryFile
 from typing import Any, BinaryIO
 
 import openpyxl
 
 from tickmark.errors import ApiError, ErrorCode, build_validation_error
+from tickmark.imports.compaction import compact_workbook
 from tickmark.imports.delimited import build_format_error
 from tickmark.imports.layout import count_requirement_rows, has_exported_header
 from tickmark.imports.table import (
@@ -54,23 +55,22 @@ def _format_cell(cell: Any) -> str:
             return str(value).replace("_x000D_", "").replace("_x005F_", "_")
 
 
-def _generate_sheet_rows(sheet: Any) -> Iterator[Row]:
+def _generate_sheet_rows(sheet: Any, max_row_number: int) -> Iterator[Row]:
     # Some programs declare a range smaller than the data, and openpyxl would stop at its end.
     sheet.reset_dimensions()
-    records = sheet.iter_rows(max_row=EXCEL_MAX_ROW_NUMBER)
+    records = sheet.iter_rows(max_row=max_row_number)
     column_count = len(COLUMN_LETTERS)
     return generate_rows([*map(_format_cell, record[:column_count])] for record in records)
 
 
 def _score_sheet(sheet: Any) -> tuple[bool, bool, int]:
-    sample = list(islice(_generate_sheet_rows(sheet), SHEET_SAMPLE_ROW_COUNT))
+    sample = list(_generate_sheet_rows(sheet, SHEET_SAMPLE_ROW_COUNT))
     is_visible = bool(sample) and sheet.sheet_state == "visible"
     return is_visible, has_exported_header(sample), count_requirement_rows(sample)
 
 
-def _check_archive(file: BinaryIO) -> None:
-    with zipfile.ZipFile(file) as archive:
-        entries = archive.infolist()
+def _check_archive(archive: zipfile.ZipFile) -> None:
+    entries = archive.infolist()
     if not any(re.fullmatch(r"xl/workbook\d*\.xml", entry.filename) for entry in entries):
         raise build_format_error()
     # zipfile never yields more than an entry's declared size.
@@ -87,15 +87,17 @@ def _read_sheet(file: BinaryIO, sheet_name: str | None) -> Table:
             sheet_name = max(sheets, key=lambda name: _score_sheet(sheets[name]))
         elif sheet_name not in sheets:
             raise build_validation_error({"sheetName": "names no sheet of the workbook"})
-        rows = collect_rows(_generate_sheet_rows(sheets[sheet_name]))
+        rows = collect_rows(_generate_sheet_rows(sheets[sheet_name], EXCEL_MAX_ROW_NUMBER))
     return Table(rows, list(sheets), sheet_name)
 
 
 def read_workbook(file: BinaryIO, sheet_name: str | None) -> Table:
     """Read the sheet named `sheet_name`, or else the one with the most requirements."""
     try:
-        _check_archive(file)
-        return _read_sheet(file, sheet_name)
+        with zipfile.ZipFile(file) as archive, TemporaryFile() as compact_file:
+            _check_archive(archive)
+            compact_workbook(archive, compact_file)
+            return _read_sheet(compact_file, sheet_name)
     except ApiError:
         raise
     except Exception as error:
