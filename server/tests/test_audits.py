@@ -54,6 +54,10 @@ def test_the_closing_meeting_cannot_be_done_while_planned(audit):
     assert_error(audit.patch_meeting("closing", done=True), 409, "audit_not_started")
 
 
+def test_done_must_be_a_boolean(audit):
+    assert_invalid_field(audit.patch_meeting("opening", done="yes"), "done")
+
+
 def test_editing_the_minutes_keeps_the_time(audit):
     read_json(audit.patch_meeting("opening", scheduledAt="2030-01-07T09:00:00+05:30"))
 

@@ -90,6 +90,10 @@ def test_an_overwritten_field_is_logged_as_a_conflict(org, training):
     ]
 
 
+def test_an_instant_with_an_offset_is_answered_in_utc(org):
+    assert org.create_training(date="2030-02-01T10:00:00+05:30")["date"] == "2030-02-01T04:30:00Z"
+
+
 def test_a_current_base_instant_is_no_conflict(org, training):
     body = {"date": "2030-03-01T09:00:00Z", "baseValues": {"date": "2030-01-08T08:30:00Z"}}
     read_json(org.owner.patch(get_path(training), body))

@@ -1,6 +1,6 @@
 """Base classes and field types for request and response bodies."""
 
-from datetime import date, datetime
+from datetime import UTC, date, datetime
 from typing import Annotated, Any
 from uuid import UUID, uuid4
 
@@ -74,6 +74,11 @@ def _check_year(value: date | datetime) -> date | datetime:
     return value
 
 
+def _convert_to_utc(instant: datetime) -> datetime:
+    # A write's response and its log entry repeat the value without reading it back.
+    return instant.astimezone(UTC)
+
+
 def _normalise_email(email: str) -> str:
     # In a mail header, "=?" starts an RFC 2047 word, which can decode to other text.
     if "=?" in email:
@@ -98,4 +103,9 @@ LongText = Annotated[str, limit_text(1, MAX_TEXT_LENGTH), NO_NUL]
 LongTextOrEmpty = Annotated[str, limit_text(0, MAX_TEXT_LENGTH), NO_NUL]
 Email = Annotated[EmailStr, AfterValidator(_normalise_email)]
 CalendarDate = Annotated[date, BeforeValidator(_require_string), AfterValidator(_check_year)]
-Instant = Annotated[AwareDatetime, BeforeValidator(_require_string), AfterValidator(_check_year)]
+Instant = Annotated[
+    AwareDatetime,
+    BeforeValidator(_require_string),
+    AfterValidator(_check_year),
+    AfterValidator(_convert_to_utc),
+]

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, StrictBool
 
 from tickmark.audits.models import AuditStatus, ChecklistOutcome, MeetingType, Severity
 from tickmark.schemas import (
@@ -59,7 +59,7 @@ class MeetingUpdate(PatchModel):
     attendee_ids: AttendeeIds = OMITTED
     agenda: MeetingText = OMITTED
     minutes: MeetingText = OMITTED
-    done: bool = OMITTED
+    done: StrictBool = OMITTED
 
 
 class FindingCreate(CreateModel):
