@@ -39,6 +39,7 @@ export const pickers = {
   pickDocuments: (mimeTypes, { isMultiple = true } = {}) =>
     openFileInput(mimeTypes, isMultiple ? Infinity : 1),
   getPendingFiles: async () => [],
+  deletePickedFile: async (uri) => URL.revokeObjectURL(uri),
   async openSystemSettings() {
     window.alert("On a phone this opens Settings. Here, allow the camera in the site settings.");
   },

@@ -1,5 +1,5 @@
 import * as DocumentPicker from "expo-document-picker";
-import { File } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
 import { Linking } from "react-native";
 
@@ -63,6 +63,11 @@ export const pickers = {
   async getPendingFiles() {
     const result = await ImagePicker.getPendingResultAsync();
     return result?.assets?.map(toPickedFile) ?? [];
+  },
+
+  /** Deletes the copy that a picker made in the cache directory, and never the user's original. */
+  async deletePickedFile(uri) {
+    if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
   },
 
   openSystemSettings: () => Linking.openSettings(),

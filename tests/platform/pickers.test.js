@@ -117,3 +117,13 @@ test("openSystemSettings opens the app's page in Settings", async () => {
   await pickers.openSystemSettings();
   expect(Linking.openSettings).toHaveBeenCalled();
 });
+
+test.each([
+  ["cache", false],
+  ["document", true],
+])("deletePickedFile in the %s directory leaves exists=%s", async (directoryName, exists) => {
+  const file = new File(Paths[directoryName], "report.pdf");
+  file.write(new Uint8Array(5));
+  await pickers.deletePickedFile(file.uri);
+  expect(file.exists).toBe(exists);
+});

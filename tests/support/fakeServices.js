@@ -7,13 +7,14 @@ import { createFakeReportFiles } from "./fakeReportFiles";
 import { fakeTimePicker } from "./fakeTimePicker";
 import { createMemoryFileStore } from "./memoryFileStore";
 
-function createFakePickers() {
+function createFakePickers(filesByUri) {
   const createPicker = () => jest.fn(async () => ({ status: "cancelled", files: [] }));
   return {
     takePhoto: createPicker(),
     pickPhotos: createPicker(),
     pickDocuments: createPicker(),
     getPendingFiles: jest.fn(async () => []),
+    deletePickedFile: async (uri) => filesByUri.delete(uri),
     openSystemSettings: jest.fn(async () => {}),
   };
 }
@@ -52,7 +53,7 @@ export function createFakeServices(api, overrides) {
       },
     },
     notifications: notifications.service,
-    pickers: createFakePickers(),
+    pickers: createFakePickers(filesByUri),
     timePicker: fakeTimePicker,
     queuedFiles: createMemoryFileStore(filesByUri, "documents"),
     cachedFiles: createMemoryFileStore(filesByUri, "cache"),

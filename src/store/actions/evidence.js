@@ -57,6 +57,8 @@ export function createEvidenceActions({ services, engine, writer }) {
       await addEvidence(taskId, file).catch((error) =>
         refusals.push({ fileName: file.fileName, error }),
       );
+      // The picker's copy would outlive a sign-out or a loss of access.
+      await ignoreFailure(pickers.deletePickedFile(file.uri));
     }
     return refusals;
   }

@@ -18,6 +18,14 @@ describe("adding evidence", () => {
     expect(getServerFileNames(team)).toEqual(["photo.jpg"]);
   });
 
+  test("deletes the picker's copy of the file", async () => {
+    const { device } = await renderTaskDetail();
+    const file = device.createPickedFile();
+    device.services.pickers.takePhoto.mockResolvedValueOnce({ status: "picked", files: [file] });
+    await pressButton("Camera");
+    expect(device.readFile(file.uri)).toBeUndefined();
+  });
+
   test("queues a file offline and uploads it on reconnection", async () => {
     const { device } = await renderTaskDetail();
     await setOffline(device, true);
