@@ -7,7 +7,7 @@ import { useSchemaForm } from "../hooks/useSchemaForm";
 import CodeTextField from "./CodeTextField";
 
 /** Edits `chapter`, or without one adds a chapter to the standard with `standardId`. */
-export default function ChapterEditor({ title, standardId, chapter }) {
+export default function ChapterEditor({ title, notice, standardId, chapter }) {
   const { createChapter, updateChapter } = useActions();
   const [original] = useState(chapter);
   const form = useSchemaForm(chapterSchema, {
@@ -24,6 +24,7 @@ export default function ChapterEditor({ title, standardId, chapter }) {
       submitLabel={original ? "Save changes" : "Add chapter"}
       onSubmit={saveChapter}
     >
+      {notice}
       <CodeTextField
         control={form.control}
         hint="Optional. New requirements whose codes start with it go into this chapter."

@@ -11,7 +11,7 @@ import ChapterField, { MATCH_BY_CODE, MATCH_BY_CODE_OPTION } from "./ChapterFiel
 import CodeTextField from "./CodeTextField";
 
 /** Edits `requirement`, or without one adds a requirement, by default to `chapterId`. */
-export default function RequirementEditor({ title, standardId, chapterId, requirement }) {
+export default function RequirementEditor({ title, notice, standardId, chapterId, requirement }) {
   const { createChapter, createRequirement, updateRequirement } = useActions();
   const { showSuccess } = useToasts();
   const chapters = useSessionState((state) => selectStandardChapters(state, standardId));
@@ -36,6 +36,7 @@ export default function RequirementEditor({ title, standardId, chapterId, requir
       submitLabel={original ? "Save changes" : "Add requirement"}
       onSubmit={original ? saveChanges : addRequirement}
     >
+      {notice}
       <CodeTextField control={form.control} hint="As in the standard, such as 4.1 or MOM.3.a." />
       <TextField
         control={form.control}

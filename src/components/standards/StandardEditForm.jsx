@@ -5,7 +5,7 @@ import FormScreen from "../forms/FormScreen";
 import { useSchemaForm } from "../hooks/useSchemaForm";
 import StandardFields from "./StandardFields";
 
-export default function StandardEditForm({ standard }) {
+export default function StandardEditForm({ standard, notice }) {
   const { updateStandard } = useActions();
   const [original] = useState(standard);
   const { id, code, title, version } = original;
@@ -17,6 +17,7 @@ export default function StandardEditForm({ standard }) {
       submitLabel="Save changes"
       onSubmit={(values) => updateStandard(id, values, original)}
     >
+      {notice}
       <StandardFields control={form.control} />
     </FormScreen>
   );

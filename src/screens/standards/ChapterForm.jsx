@@ -5,12 +5,14 @@ export default function ChapterForm({ route }) {
   const { standardId, chapterId } = route.params;
   const title = chapterId ? "Edit chapter" : "New chapter";
   return chapterId ? (
-    <RecordGate title={title} collection="chapters" recordId={chapterId}>
-      {(chapter) => <ChapterEditor title={title} chapter={chapter} />}
+    <RecordGate isForm title={title} collection="chapters" recordId={chapterId}>
+      {(chapter, notice) => <ChapterEditor title={title} notice={notice} chapter={chapter} />}
     </RecordGate>
   ) : (
-    <RecordGate title={title} collection="standards" recordId={standardId}>
-      {() => <ChapterEditor title={title} standardId={standardId} />}
+    <RecordGate isForm title={title} collection="standards" recordId={standardId}>
+      {(standard, notice) => (
+        <ChapterEditor title={title} notice={notice} standardId={standard.id} />
+      )}
     </RecordGate>
   );
 }

@@ -5,14 +5,26 @@ export default function RequirementForm({ route }) {
   const { standardId, chapterId, requirementId } = route.params;
   const title = requirementId ? "Edit requirement" : "New requirement";
   return requirementId ? (
-    <RecordGate title={title} collection="requirements" recordId={requirementId}>
-      {(requirement) => (
-        <RequirementEditor title={title} standardId={standardId} requirement={requirement} />
+    <RecordGate isForm title={title} collection="requirements" recordId={requirementId}>
+      {(requirement, notice) => (
+        <RequirementEditor
+          title={title}
+          notice={notice}
+          standardId={standardId}
+          requirement={requirement}
+        />
       )}
     </RecordGate>
   ) : (
-    <RecordGate title={title} collection="standards" recordId={standardId}>
-      {() => <RequirementEditor title={title} standardId={standardId} chapterId={chapterId} />}
+    <RecordGate isForm title={title} collection="standards" recordId={standardId}>
+      {(standard, notice) => (
+        <RequirementEditor
+          title={title}
+          notice={notice}
+          standardId={standard.id}
+          chapterId={chapterId}
+        />
+      )}
     </RecordGate>
   );
 }

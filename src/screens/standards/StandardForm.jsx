@@ -6,8 +6,8 @@ export default function StandardForm({ route }) {
   const standardId = route.params?.standardId;
   if (!standardId) return <StandardCreateForm />;
   return (
-    <RecordGate title="Edit standard" collection="standards" recordId={standardId}>
-      {(standard) => <StandardEditForm standard={standard} />}
+    <RecordGate isForm title="Edit standard" collection="standards" recordId={standardId}>
+      {(standard, notice) => <StandardEditForm standard={standard} notice={notice} />}
     </RecordGate>
   );
 }

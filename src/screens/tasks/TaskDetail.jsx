@@ -38,9 +38,18 @@ export default function TaskDetail({ navigation, route }) {
   const history = useSessionState((state) => selectTaskHistory(state, taskId));
   const actor = useSessionState(selectActor);
   const reviewQueue = useReviewQueue(task, route.params);
-  // A dialog keeps the task as it was when it opened; see RejectDialog.
+  // A dialog keeps the task as it was when it opened, so typed text outlives a deletion.
   const [dialog, setDialog] = useState(null);
-  if (!task) return <MissingRecordScreen title="Task" recordName="task" recordId={taskId} />;
+  const renderWithDialog = (content) => (
+    <>
+      {content}
+      {dialog && <dialog.Component {...dialog.props} onDismiss={() => setDialog(null)} />}
+    </>
+  );
+  if (!task)
+    return renderWithDialog(
+      <MissingRecordScreen title="Task" recordName="task" recordId={taskId} />,
+    );
 
   const openDialog = (Component, props) => setDialog({ Component, props: { task, ...props } });
   const canReadDetail = canReadTaskDetail(actor, task);
@@ -98,14 +107,13 @@ export default function TaskDetail({ navigation, route }) {
     </View>
   );
 
-  return (
+  return renderWithDialog(
     <Screen header={header} footer={reviewQueue.isFinished ? <ReviewsFinishedBar /> : footer}>
       <List
         data={canReadDetail ? history : EMPTY_ARRAY}
         renderItem={renderEvent}
         ListHeaderComponent={overview}
       />
-      {dialog && <dialog.Component {...dialog.props} onDismiss={() => setDialog(null)} />}
-    </Screen>
+    </Screen>,
   );
 }

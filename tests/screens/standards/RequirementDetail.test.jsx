@@ -121,3 +121,12 @@ test("says so when someone else deletes its chapter", async () => {
   await applyChange(() => team.consultant.request("DELETE", `/chapters/${requirement.chapterId}`));
   expect(screen.getByText("This requirement was deleted")).toBeOnTheScreen();
 });
+
+test("keeps the text being edited when someone else deletes the requirement", async () => {
+  await openRequirement();
+  await chooseMenuItem("More options", "Edit requirement");
+  await enterText("Text", "Pipettes are calibrated monthly.");
+  await applyChange(() => team.consultant.request("DELETE", `/requirements/${requirement.id}`));
+  expect(screen.getByText("This requirement was deleted")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Text")).toHaveDisplayValue("Pipettes are calibrated monthly.");
+});

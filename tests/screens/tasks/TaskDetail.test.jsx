@@ -153,6 +153,14 @@ describe("deletion", () => {
     expect(screen.getByText("No tasks yet")).toBeOnTheScreen();
   });
 
+  test("by someone else keeps a comment that is being typed", async () => {
+    const { team, task } = await renderTaskDetail();
+    await pressButton("Add a comment");
+    await enterText("Comment", "The certificate arrives on Friday.");
+    await applyChange(() => team.owner.request("DELETE", `/tasks/${task.id}`));
+    expect(screen.getByLabelText("Comment")).toHaveDisplayValue(/arrives on Friday/);
+  });
+
   test("by someone else replaces the open screen", async () => {
     const { team, task } = await renderTaskDetail();
     await applyChange(() => team.owner.request("DELETE", `/tasks/${task.id}`));
