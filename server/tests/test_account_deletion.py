@@ -1,33 +1,20 @@
+from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from uuid import UUID
 
 import pytest
-from sqlalchemy import LargeBinary, Text, cast, func, or_, select
+from sqlalchemy import select, update
 
 from tests.support.api import PASSWORD, Device, assert_error, generate_id, get_outcome, read_json
-from tests.support.waiting import run_concurrently
+from tests.support.tables import count_blocked_transactions, list_tables_containing
+from tests.support.waiting import run_concurrently, wait_until
 from tickmark.accounts.codes import SENT_CODE_LIMIT
 from tickmark.accounts.models import User
-from tickmark.database import Base
 from tickmark.members.models import Member
 
 
 def delete_account(client):
     read_json(client.delete("/me"))
-
-
-def list_tables_containing(engine, text):
-    def convert_to_text(column):
-        is_binary = isinstance(column.type, LargeBinary)
-        return func.encode(column, "escape", type_=Text) if is_binary else cast(column, Text)
-
-    def contains_text(connection, table):
-        condition = or_(*(convert_to_text(column).contains(text) for column in table.columns))
-        return connection.scalar(select(func.count()).select_from(table).where(condition))
-
-    with engine.connect() as connection:
-        tables = Base.metadata.tables
-        return {name for name, table in tables.items() if contains_text(connection, table)}
 
 
 def test_the_token_and_the_password_stop_working(sign_up, anonymous):
@@ -111,6 +98,15 @@ def test_a_concurrent_creation_leaves_no_deleted_owner(create_user, engine):
     with engine.connect() as connection:
         membership_ids = connection.scalars(select(Member.org_id).filter_by(id=UUID(user.id))).all()
     assert deletion.is_success != bool(membership_ids)
+
+
+def test_a_rename_that_waits_for_the_deletion_is_unauthenticated(create_user, engine):
+    user = create_user()
+    with ThreadPoolExecutor(1) as executor, engine.begin() as connection:
+        connection.execute(update(User).filter_by(id=UUID(user.id)).values(email=None))
+        rename = executor.submit(user.patch, "/me", {"displayName": "Asha Menon"})
+        wait_until(lambda: count_blocked_transactions(connection) == 1)
+    assert_error(rename.result(), 401, "unauthenticated")
 
 
 def test_no_table_keeps_the_address(org, create_org, engine, smtp, monkeypatch):

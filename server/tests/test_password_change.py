@@ -37,6 +37,10 @@ def test_a_wrong_current_password_changes_nothing(sign_up, current_password):
     assert log_in(user, PASSWORD).status_code == 200
 
 
+def test_a_current_password_that_is_not_unicode_is_refused(sign_up):
+    assert_invalid_field(change_password(sign_up(), "abc\ud800"), "currentPassword")
+
+
 def test_an_account_without_a_password_sets_one(create_user):
     user = create_user()
     assert user.read("/me")["hasPassword"] is False

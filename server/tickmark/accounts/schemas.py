@@ -42,7 +42,10 @@ class Login(RequestModel):
 
 
 class PasswordChange(RequestModel):
-    current_password: str = Field("", description="Ignored for an account without a password.")
+    # Pydantic refuses lone surrogates, which UTF-8 cannot encode, only in a constrained string.
+    current_password: str = Field(
+        "", min_length=0, description="Ignored for an account without a password."
+    )
     new_password: NewPassword
 
 

@@ -132,6 +132,7 @@ def update_user(session: Session, settings: Settings, user: User, body: UserUpda
     lock_organisations(session, select(Member.org_id).where(Member.user_id == user.id))
     # Without this lock, a concurrent confirmation of the old address would confirm the new one.
     session.refresh(user, with_for_update={"key_share": True})
+    user.require_not_deleted()
     if body.email and body.email != user.get_email():
         if user.email_verified:
             raise build_validation_error({"email": "cannot change once email_verified=true"})
