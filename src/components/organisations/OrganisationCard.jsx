@@ -8,12 +8,13 @@ import { formatAuditCountdown } from "../audits/auditText";
 import Card from "../Card";
 import Chip from "../Chip";
 import ChipRow from "../ChipRow";
+import { useNowMs } from "../hooks/useNowMs";
 import Icon from "../Icon";
 import ProgressRing from "../ProgressRing";
 import RowContent from "../RowContent";
 
-function formatAuditChip({ nextAudit, utcOffsetMinutes }) {
-  const today = getDateAtOffset(Date.now(), utcOffsetMinutes);
+function formatAuditChip({ nextAudit, utcOffsetMinutes }, nowMs) {
+  const today = getDateAtOffset(nowMs, utcOffsetMinutes);
   // The list is cached, so its audit may have ended since.
   if (!nextAudit || nextAudit.endDate < today) return null;
   return `Audit ${formatAuditCountdown(nextAudit, today).toLowerCase()}`;
@@ -23,7 +24,7 @@ function formatAuditChip({ nextAudit, utcOffsetMinutes }) {
 export default function OrganisationCard({ organisation, isOpen, onPress }) {
   const { name, sector, role, overallPercent, overdueCount, awaitingReviewCount } = organisation;
   const reviewCount = hasPermission(role, "review_tasks") ? awaitingReviewCount : 0;
-  const auditLabel = formatAuditChip(organisation);
+  const auditLabel = formatAuditChip(organisation, useNowMs());
   return (
     <Card onPress={onPress} style={[styles.card, isOpen && styles.open]}>
       <RowContent
