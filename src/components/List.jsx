@@ -7,8 +7,9 @@ import SyncRefreshControl from "./SyncRefreshControl";
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 /**
- * A padded FlashList with pull to refresh, keyed by `item.id`. `hasFloatingButton` leaves room for
- * one at the end. A new `scrollResetKey` returns to the top. Takes FlashList's props.
+ * A padded FlashList with pull to refresh, keyed by `item.id` and recycled by `item.type`.
+ * `hasFloatingButton` leaves room for one at the end. A new `scrollResetKey` returns to the top.
+ * Takes FlashList's props.
  */
 export default function List({ hasFloatingButton = false, scrollResetKey, ...listProps }) {
   const padding = useContentPadding(hasFloatingButton);
@@ -21,6 +22,7 @@ export default function List({ hasFloatingButton = false, scrollResetKey, ...lis
     <FlashList
       ref={listRef}
       keyExtractor={(item) => item.id}
+      getItemType={(item) => item.type}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

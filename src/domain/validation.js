@@ -77,7 +77,6 @@ export const requirementSchema = z.object({
   text: createRequiredText("Enter what is required.", limits.MAX_TEXT_LENGTH),
 });
 
-// `text` is not trimmed, because leading blank lines count towards the row numbers.
 export const importChoicesSchema = z
   .object({
     sheetName: z.string().optional(),
@@ -94,6 +93,7 @@ export const standardCopySchema = z.object({
   orgId: z.string().min(1, "Choose an organisation."),
 });
 
+// `text` is not trimmed, because leading blank lines count towards the row numbers.
 export const pasteSchema = z.object({
   chapterId: z.string(),
   text: z.string().regex(/\S/, "Paste at least one requirement."),

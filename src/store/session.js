@@ -18,7 +18,7 @@ import { createTrainingActions } from "./actions/training";
 export function createSession({ services, token, userId, onUnauthenticated }) {
   const getToken = () => token;
   const engine = createSyncEngine({ services, userId, getToken, onUnauthenticated });
-  const context = { services, engine, writer: createMutationWriter(engine) };
+  const context = { services, engine, writer: createMutationWriter(engine, services) };
   const { recoverCapturedPhotos, ...evidenceActions } = createEvidenceActions(context);
   const { deleteReportFiles, ...reportActions } = createReportActions(context);
 

@@ -104,7 +104,7 @@ export default function ChecklistContent({ audit }) {
       <List
         data={items}
         renderItem={renderItem}
-        getItemType={(item) => item.type}
+
         ListHeaderComponent={controls}
         ListEmptyComponent={
           <EmptyState

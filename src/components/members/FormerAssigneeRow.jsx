@@ -1,6 +1,6 @@
 import { formatCount } from "../../lib/format";
 import { useSessionState } from "../../store/hooks";
-import { selectToDoCountByUserId } from "../../store/selectors/members";
+import { selectToDoCount } from "../../store/selectors/members";
 import { selectCan } from "../../store/selectors/organisations";
 import Button from "../Button";
 import IconTile from "../IconTile";
@@ -10,9 +10,7 @@ import ReassignDialog from "./ReassignDialog";
 /** A `member` who can no longer hold their unfinished tasks, with Reassign for those who may. */
 export default function FormerAssigneeRow({ member, onOpenDialog }) {
   const canEditTasks = useSessionState((state) => selectCan(state, "edit_tasks"));
-  const toDoCount = useSessionState(
-    (state) => selectToDoCountByUserId(state).get(member.userId) ?? 0,
-  );
+  const toDoCount = useSessionState((state) => selectToDoCount(state, member.userId));
   const reason = member.status === "removed" ? "no longer a member" : "now an Auditor";
   return (
     <RowContent

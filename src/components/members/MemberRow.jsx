@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { ROLE_LABELS } from "../../lib/labels";
 import { useAuthState, useSessionState } from "../../store/hooks";
-import { selectToDoCountByUserId } from "../../store/selectors/members";
+import { selectToDoCount } from "../../store/selectors/members";
 import { selectCan } from "../../store/selectors/organisations";
 import AppText from "../AppText";
 import Avatar from "../Avatar";
@@ -18,7 +18,7 @@ export default function MemberRow({ member, onOpenDialog }) {
   const isCurrentUser = useAuthState((state) => state.user.id === member.userId);
   const canManageMembers = useSessionState((state) => selectCan(state, "manage_members"));
   const canReassign = useSessionState(
-    (state) => selectCan(state, "edit_tasks") && selectToDoCountByUserId(state).has(member.userId),
+    (state) => selectCan(state, "edit_tasks") && selectToDoCount(state, member.userId) > 0,
   );
   const createItem = (label, icon, DialogComponent) => ({
     label,

@@ -1,14 +1,14 @@
 import { taskSchema } from "../../domain/validation";
 import { formatCount } from "../../lib/format";
-import { ROLE_LABELS } from "../../lib/labels";
 import { useActions, useSessionState } from "../../store/hooks";
-import { selectToDoCountByUserId } from "../../store/selectors/members";
+import { selectToDoCount } from "../../store/selectors/members";
 import { selectAssignableMembers } from "../../store/selectors/organisations";
 import AppText from "../AppText";
 import FormDialog from "../forms/FormDialog";
 import PickerField from "../forms/PickerField";
 import { useSchemaForm } from "../hooks/useSchemaForm";
 import { useToasts } from "../hooks/useToasts";
+import { createMemberOption } from "./memberOption";
 
 const reassignmentSchema = taskSchema.pick({ assigneeId: true });
 
@@ -17,18 +17,9 @@ export default function ReassignDialog({ member, onDismiss }) {
   const { reassignTasks } = useActions();
   const { showSuccess } = useToasts();
   const members = useSessionState(selectAssignableMembers);
-  const toDoCount = useSessionState(
-    (state) => selectToDoCountByUserId(state).get(member.userId) ?? 0,
-  );
+  const toDoCount = useSessionState((state) => selectToDoCount(state, member.userId));
   const form = useSchemaForm(reassignmentSchema, { assigneeId: "" });
-  const options = members
-    .filter(({ userId }) => userId !== member.userId)
-    .map(({ userId, displayName, role }) => ({
-      value: userId,
-      label: displayName,
-      description: ROLE_LABELS[role],
-      avatarName: displayName,
-    }));
+  const options = members.filter(({ userId }) => userId !== member.userId).map(createMemberOption);
 
   async function confirmReassignment({ assigneeId }) {
     await reassignTasks(member.userId, assigneeId);

@@ -1,15 +1,13 @@
 import { formatCount } from "../../lib/format";
 import { useActions, useSessionState } from "../../store/hooks";
-import { selectToDoCountByUserId } from "../../store/selectors/members";
+import { selectToDoCount } from "../../store/selectors/members";
 import Callout from "../Callout";
 import ConfirmDialog from "../ConfirmDialog";
 
 /** Removes `member` from the open organisation, after asking. */
 export default function RemoveMemberDialog({ member, onDismiss }) {
   const { removeMember } = useActions();
-  const toDoCount = useSessionState(
-    (state) => selectToDoCountByUserId(state).get(member.userId) ?? 0,
-  );
+  const toDoCount = useSessionState((state) => selectToDoCount(state, member.userId));
   return (
     <ConfirmDialog
       title={`Remove ${member.displayName}?`}

@@ -3,7 +3,7 @@ import { hasPermission, isLastOwner } from "../../domain/permissions";
 import { inviteSchema } from "../../domain/validation";
 import { formatCount } from "../../lib/format";
 import { useActions, useAuthState, useSessionState } from "../../store/hooks";
-import { selectToDoCountByUserId } from "../../store/selectors/members";
+import { selectToDoCount } from "../../store/selectors/members";
 import { selectActiveMembers } from "../../store/selectors/organisations";
 import FormDialog from "../forms/FormDialog";
 import { useSchemaForm } from "../hooks/useSchemaForm";
@@ -30,9 +30,7 @@ export default function RoleDialog({ member, onDismiss }) {
   const isOnlyOwner = useSessionState((state) =>
     isLastOwner(selectActiveMembers(state), member.userId),
   );
-  const toDoCount = useSessionState(
-    (state) => selectToDoCountByUserId(state).get(member.userId) ?? 0,
-  );
+  const toDoCount = useSessionState((state) => selectToDoCount(state, member.userId));
   const form = useSchemaForm(roleSchema, { role: member.role });
   const newRole = useWatch({ control: form.control, name: "role" });
   if (isOnlyOwner) return <LastOwnerDialog onDismiss={onDismiss} />;

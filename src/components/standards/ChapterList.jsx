@@ -136,7 +136,7 @@ export default function ChapterList({ search, selection, canEdit }) {
       <List
         data={items}
         renderItem={renderItem}
-        getItemType={(item) => item.type}
+
         scrollResetKey={criteria}
         ListHeaderComponent={isEmpty ? emptyState : null}
         ListEmptyComponent={

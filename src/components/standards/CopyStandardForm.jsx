@@ -8,7 +8,7 @@ import {
   selectStandardChapters,
   selectStandardRequirements,
 } from "../../store/selectors/requirements";
-import { selectSyncStatus } from "../../store/selectors/sync";
+import { selectIsOnline } from "../../store/selectors/sync";
 import Callout from "../Callout";
 import Card from "../Card";
 import FormScreen from "../forms/FormScreen";
@@ -26,7 +26,7 @@ export default function CopyStandardForm({ title, standard, organisations }) {
   const { showSuccess } = useToasts();
   const chapters = useSessionState((state) => selectStandardChapters(state, standard.id));
   const requirements = useSessionState((state) => selectStandardRequirements(state, standard.id));
-  const isOnline = useSessionState((state) => selectSyncStatus(state).isOnline);
+  const isOnline = useSessionState(selectIsOnline);
   // Constant while the form is open, so that trying again after a lost response makes one copy.
   const [attemptId] = useState(createId);
   const form = useSchemaForm(standardCopySchema, {

@@ -2,7 +2,7 @@ import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from "../../domain/limits";
 import { getErrorMessage } from "../../lib/errorMessages";
 import { formatCount, formatFileSize } from "../../lib/format";
 import { useSessionState } from "../../store/hooks";
-import { selectSyncStatus } from "../../store/selectors/sync";
+import { selectIsOnline } from "../../store/selectors/sync";
 import BottomBar from "../BottomBar";
 import Button from "../Button";
 import Callout from "../Callout";
@@ -19,7 +19,7 @@ const LIMITS_HINT = `Up to ${formatFileSize(MAX_IMPORT_BYTES)} and ${formatCount
 /** A file import before it has a preview: no file yet, reading, or refused. See FileFlow. */
 export default function FileChooser({ header, fileImport, hasPastedText }) {
   const { file, error, chooseFile, retry } = fileImport;
-  const isOnline = useSessionState((state) => selectSyncStatus(state).isOnline);
+  const isOnline = useSessionState(selectIsOnline);
   const isReading = file !== null && error === null;
 
   const footer = (

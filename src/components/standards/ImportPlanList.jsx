@@ -145,7 +145,7 @@ export default function ImportPlanList({ plan, problems, summary }) {
     <List
       data={items}
       renderItem={renderItem}
-      getItemType={(item) => item.type}
+
       ListHeaderComponent={
         <View style={styles.header}>
           {summary}

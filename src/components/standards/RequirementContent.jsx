@@ -11,6 +11,7 @@ import AppText from "../AppText";
 import FindingRow from "../audits/FindingRow";
 import Card from "../Card";
 import List from "../List";
+import { createCardItems } from "../listItems";
 import SectionHeader from "../SectionHeader";
 import EvidenceRow from "../tasks/EvidenceRow";
 import TaskRow from "../tasks/TaskRow";
@@ -20,16 +21,11 @@ import RequirementSummary from "./RequirementSummary";
 function getSectionItems({ title, type, records, emptyMessage }) {
   const heading = { id: title, type: "heading", title, count: records.length };
   if (records.length === 0) return [heading, { id: `${title}/empty`, type: "empty", emptyMessage }];
-  const rows = records.map((record, index) => ({
-    id: record.id,
-    type,
-    record,
-    position: { isFirst: index === 0, isLast: index === records.length - 1 },
-  }));
-  return [heading, ...rows];
+  return [heading, ...createCardItems(type, records)];
 }
 
 function renderItem({ item }) {
+  const position = { isFirst: item.isFirst, isLast: item.isLast };
   switch (item.type) {
     case "heading":
       return (
@@ -40,11 +36,11 @@ function renderItem({ item }) {
         />
       );
     case "task":
-      return <TaskRow task={item.record} showsRequirement={false} {...item.position} />;
+      return <TaskRow task={item.record} showsRequirement={false} {...position} />;
     case "finding":
-      return <FindingRow finding={item.record} showsAudit {...item.position} />;
+      return <FindingRow finding={item.record} showsAudit {...position} />;
     case "evidence":
-      return <EvidenceRow evidence={item.record} {...item.position} />;
+      return <EvidenceRow evidence={item.record} {...position} />;
     default:
       return (
         <Card>
@@ -89,7 +85,7 @@ export default function RequirementContent({ requirement }) {
     <List
       data={sections.flatMap(getSectionItems)}
       renderItem={renderItem}
-      getItemType={(item) => item.type}
+
       ListHeaderComponent={<RequirementSummary requirement={requirement} />}
     />
   );

@@ -5,6 +5,7 @@ import { selectAssignees } from "../../store/selectors/taskLists";
 import FormDialog from "../forms/FormDialog";
 import PickerField from "../forms/PickerField";
 import { createMemberOption } from "../members/memberOption";
+import { createStandardOption } from "../standards/standardOption";
 
 /** Edits the `assigneeId` and `standardId` of `criteria`, and passes them to `onApply`. */
 export default function TaskFilterDialog({ criteria, hasAssigneeFilter, onApply, onDismiss }) {
@@ -13,12 +14,6 @@ export default function TaskFilterDialog({ criteria, hasAssigneeFilter, onApply,
   const form = useForm({
     defaultValues: { assigneeId: criteria.assigneeId ?? "", standardId: criteria.standardId ?? "" },
   });
-  const standardOptions = standards.map(({ id, code, title }) => ({
-    value: id,
-    code,
-    label: title,
-  }));
-
   return (
     <FormDialog
       title="Filters"
@@ -41,7 +36,7 @@ export default function TaskFilterDialog({ criteria, hasAssigneeFilter, onApply,
         control={form.control}
         name="standardId"
         label="Standard"
-        options={[{ value: "", label: "Any standard" }, ...standardOptions]}
+        options={[{ value: "", label: "Any standard" }, ...standards.map(createStandardOption)]}
         searchPlaceholder="Find a standard"
       />
     </FormDialog>

@@ -9,7 +9,7 @@ import { getListRoutes } from "../assignments/assignmentTargets";
 import { useOpenAssignment } from "../assignments/useOpenAssignment";
 import { useDelayedFlag } from "../hooks/useDelayedFlag";
 
-// The next task's Accept appears under the finger, so a double tap would accept it unseen.
+// The next task's Accept appears at the same position, so a double tap would accept it unseen.
 const DOUBLE_TAP_GUARD_MS = 700;
 
 const SELECTOR_BY_SCOPE = { organisation: selectTasksToReview, all: selectAllReviews };

@@ -10,6 +10,7 @@ import CardRow from "../CardRow";
 import { useNowMs } from "../hooks/useNowMs";
 import IconTile from "../IconTile";
 import List from "../List";
+import { createCardItems } from "../listItems";
 import RowContent from "../RowContent";
 import RefusedChanges from "../sync/RefusedChanges";
 import AddParticipantDialog from "./AddParticipantDialog";
@@ -18,7 +19,6 @@ import EffectivenessCard from "./EffectivenessCard";
 import EffectivenessDialog from "./EffectivenessDialog";
 import FeedbackHeading from "./FeedbackHeading";
 import FeedbackRow from "./FeedbackRow";
-import { createCardItems, getItemType } from "./listItems";
 import ParticipantRow from "./ParticipantRow";
 
 const createEmptyItem = (message) => ({
@@ -110,12 +110,5 @@ export default function SessionContent({ session, canEdit, onOpenDialog }) {
       <AttendanceHeading sessionId={sessionId} canMark={canEdit} onOpenDialog={onOpenDialog} />
     </>
   );
-  return (
-    <List
-      data={items}
-      renderItem={renderItem}
-      getItemType={getItemType}
-      ListHeaderComponent={overview}
-    />
-  );
+  return <List data={items} renderItem={renderItem} ListHeaderComponent={overview} />;
 }

@@ -9,17 +9,11 @@ import CardRow from "../CardRow";
 import ChipRow from "../ChipRow";
 import { useNowMs } from "../hooks/useNowMs";
 import List from "../List";
+import { createSectionItems } from "../listItems";
 import RowContent from "../RowContent";
 import SectionHeader from "../SectionHeader";
 import WaitingMark from "../WaitingMark";
 import DateTile from "./DateTile";
-import { createCardItems, getItemType } from "./listItems";
-
-function createSectionItems(type, title, sessions) {
-  if (sessions.length === 0) return [];
-  const heading = { id: type, type: "heading", title, count: sessions.length };
-  return [heading, ...createCardItems(type, sessions)];
-}
 
 function createItems(sessions, nowMs) {
   const upcomingSessions = sessions.filter((session) => !hasEnded(session, nowMs));
@@ -70,5 +64,5 @@ export default function SessionList({ sessions, renderChips, ...listProps }) {
     );
   }
 
-  return <List data={items} renderItem={renderItem} getItemType={getItemType} {...listProps} />;
+  return <List data={items} renderItem={renderItem} {...listProps} />;
 }

@@ -1,6 +1,6 @@
 import ChecklistContent from "../../components/audits/ChecklistContent";
 import ChecklistHeader from "../../components/audits/ChecklistHeader";
-import RecordGate from "../../components/standards/RecordGate";
+import RecordGate from "../../components/RecordGate";
 import Screen from "../../components/Screen";
 
 const TITLE = "Checklist";

@@ -1,7 +1,7 @@
 import AuditContent from "../../components/audits/AuditContent";
 import AuditHeader from "../../components/audits/AuditHeader";
 import CloseAuditBar from "../../components/audits/CloseAuditBar";
-import RecordGate from "../../components/standards/RecordGate";
+import RecordGate from "../../components/RecordGate";
 import Screen from "../../components/Screen";
 import { canCloseAudit, isClosed } from "../../domain/audits";
 import { useSessionState } from "../../store/hooks";

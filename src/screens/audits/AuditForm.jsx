@@ -8,6 +8,7 @@ import PickerField from "../../components/forms/PickerField";
 import TextField from "../../components/forms/TextField";
 import { useSchemaForm } from "../../components/hooks/useSchemaForm";
 import { createMemberOption } from "../../components/members/memberOption";
+import { createStandardOption } from "../../components/standards/standardOption";
 import { auditSchema } from "../../domain/auditValidation";
 import { MAX_AUDITED_STANDARD_COUNT } from "../../domain/limits";
 import { hasPermission } from "../../domain/permissions";
@@ -20,8 +21,6 @@ const FIELD_BY_ERROR_CODE = {
   invalid_lead_auditor: "leadAuditorId",
   invalid_date_range: "endDate",
 };
-
-const createStandardOption = ({ id, code, title }) => ({ value: id, code, label: title });
 
 function getInitialValues(audit, standards) {
   return {

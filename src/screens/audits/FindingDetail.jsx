@@ -3,7 +3,7 @@ import FindingHeader from "../../components/audits/FindingHeader";
 import { useCanRecord } from "../../components/audits/useCanRecord";
 import BottomBar from "../../components/BottomBar";
 import Button from "../../components/Button";
-import RecordGate from "../../components/standards/RecordGate";
+import RecordGate from "../../components/RecordGate";
 import Screen from "../../components/Screen";
 import { useSessionState } from "../../store/hooks";
 import { selectFindingsById } from "../../store/selectors/audits";

@@ -6,6 +6,7 @@ import EmptyState from "../../components/EmptyState";
 import FloatingButton from "../../components/FloatingButton";
 import Header from "../../components/Header";
 import List from "../../components/List";
+import { createSectionItems } from "../../components/listItems";
 import FormerAssigneeRow from "../../components/members/FormerAssigneeRow";
 import MemberRow from "../../components/members/MemberRow";
 import SentInviteRow from "../../components/members/SentInviteRow";
@@ -21,18 +22,10 @@ import {
 } from "../../store/selectors/organisations";
 import { styles } from "../../styles/screens/members/Members.styles";
 
-/** Flattens a section into list items: its heading, then its rows. An empty one has no items. */
-function getSectionItems({ title, records, RowComponent, recordProp }) {
-  if (records.length === 0) return [];
-  const rows = records.map((record, index) => ({
-    id: `${title}/${record.id}`,
-    type: title,
-    RowComponent,
-    rowProps: { [recordProp]: record },
-    isFirst: index === 0,
-    isLast: index === records.length - 1,
-  }));
-  return [{ id: title, type: "heading", title, count: records.length }, ...rows];
+function renderRowContent({ type, record }, onOpenDialog) {
+  if (type === "invite") return <SentInviteRow invite={record} onOpenDialog={onOpenDialog} />;
+  const Row = type === "member" ? MemberRow : FormerAssigneeRow;
+  return <Row member={record} onOpenDialog={onOpenDialog} />;
 }
 
 export default function Members({ navigation }) {
@@ -45,20 +38,10 @@ export default function Members({ navigation }) {
   const [dialog, setDialog] = useState(null);
 
   const items = [
-    {
-      title: "Needs a new assignee",
-      records: formerAssignees,
-      RowComponent: FormerAssigneeRow,
-      recordProp: "member",
-    },
-    {
-      title: "Pending invites",
-      records: invites,
-      RowComponent: SentInviteRow,
-      recordProp: "invite",
-    },
-    { title: "People", records: members, RowComponent: MemberRow, recordProp: "member" },
-  ].flatMap(getSectionItems);
+    ...createSectionItems("formerAssignee", "Needs a new assignee", formerAssignees),
+    ...createSectionItems("invite", "Pending invites", invites),
+    ...createSectionItems("member", "People", members),
+  ];
 
   function renderItem({ item, index }) {
     if (item.type === "heading") {
@@ -72,10 +55,7 @@ export default function Members({ navigation }) {
     }
     return (
       <CardRow isFirst={item.isFirst} isLast={item.isLast}>
-        <item.RowComponent
-          {...item.rowProps}
-          onOpenDialog={(Component, props) => setDialog({ Component, props })}
-        />
+        {renderRowContent(item, (Component, props) => setDialog({ Component, props }))}
       </CardRow>
     );
   }
@@ -87,7 +67,7 @@ export default function Members({ navigation }) {
         <List
           data={items}
           renderItem={renderItem}
-          getItemType={(item) => item.type}
+
           hasFloatingButton={canManageMembers}
           ListHeaderComponent={
             canManageMembers && !isEmailVerified ? (

@@ -5,7 +5,7 @@ import GapReportCard from "../../components/reports/GapReportCard";
 import ReportNotices from "../../components/reports/ReportNotices";
 import Screen from "../../components/Screen";
 import ScrollContent from "../../components/ScrollContent";
-import RecordGate from "../../components/standards/RecordGate";
+import RecordGate from "../../components/RecordGate";
 import { useSessionState } from "../../store/hooks";
 import { selectUnsentStandardCount } from "../../store/selectors/reports";
 

@@ -1,5 +1,5 @@
 import ChapterEditor from "../../components/standards/ChapterEditor";
-import RecordGate from "../../components/standards/RecordGate";
+import RecordGate from "../../components/RecordGate";
 
 export default function ChapterForm({ route }) {
   const { standardId, chapterId } = route.params;

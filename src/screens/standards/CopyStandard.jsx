@@ -3,7 +3,7 @@ import Header from "../../components/Header";
 import Screen from "../../components/Screen";
 import ScrollContent from "../../components/ScrollContent";
 import CopyStandardForm from "../../components/standards/CopyStandardForm";
-import RecordGate from "../../components/standards/RecordGate";
+import RecordGate from "../../components/RecordGate";
 import { useSessionState } from "../../store/hooks";
 import { selectCopyTargets } from "../../store/selectors/organisations";
 

@@ -1,5 +1,5 @@
 import ImportFlow from "../../components/standards/ImportFlow";
-import RecordGate from "../../components/standards/RecordGate";
+import RecordGate from "../../components/RecordGate";
 
 const TITLE = "Import requirements";
 

@@ -3,7 +3,7 @@ import BottomBar from "../../components/BottomBar";
 import Button from "../../components/Button";
 import ButtonRow from "../../components/ButtonRow";
 import Screen from "../../components/Screen";
-import RecordGate from "../../components/standards/RecordGate";
+import RecordGate from "../../components/RecordGate";
 import RequirementContent from "../../components/standards/RequirementContent";
 import RequirementHeader from "../../components/standards/RequirementHeader";
 import TaskLinkDialog from "../../components/standards/TaskLinkDialog";

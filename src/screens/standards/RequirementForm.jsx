@@ -1,4 +1,4 @@
-import RecordGate from "../../components/standards/RecordGate";
+import RecordGate from "../../components/RecordGate";
 import RequirementEditor from "../../components/standards/RequirementEditor";
 
 export default function RequirementForm({ route }) {

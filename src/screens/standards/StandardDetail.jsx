@@ -3,7 +3,7 @@ import { useSelection } from "../../components/hooks/useSelection";
 import Screen from "../../components/Screen";
 import SelectionHeader from "../../components/SelectionHeader";
 import ChapterList from "../../components/standards/ChapterList";
-import RecordGate from "../../components/standards/RecordGate";
+import RecordGate from "../../components/RecordGate";
 import RequirementFilters from "../../components/standards/RequirementFilters";
 import RequirementSelectionBar from "../../components/standards/RequirementSelectionBar";
 import StandardActionBar from "../../components/standards/StandardActionBar";

@@ -1,4 +1,4 @@
-import RecordGate from "../../components/standards/RecordGate";
+import RecordGate from "../../components/RecordGate";
 import StandardCreateForm from "../../components/standards/StandardCreateForm";
 import StandardEditForm from "../../components/standards/StandardEditForm";
 

@@ -5,17 +5,7 @@ import { selectRecords } from "../selectors/records";
 const UNCHECKED = { result: null, note: "" };
 
 export function createAuditActions({ services, engine, writer }) {
-  async function enqueueCreation(type, payload) {
-    const id = services.createId();
-    await writer.enqueue(type, { ...payload, id });
-    return id;
-  }
-
-  /** Returns an action `(id, values, original?)`. See enqueueUpdate for `original`. */
-  function createUpdateAction(type, collection) {
-    return async (id, values, original = writer.getRecord(collection, id)) =>
-      writer.enqueueUpdate(type, { id }, values, original);
-  }
+  const { enqueueCreation, createUpdateAction } = writer;
 
   /** `values` has a `result`, a `note` or both. See enqueueUpdate for `original`. */
   function setChecklistResult(auditId, requirementId, values, original) {

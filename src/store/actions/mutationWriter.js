@@ -6,7 +6,7 @@ import { selectActor } from "../selectors/organisations";
 import { selectRecords } from "../selectors/records";
 
 /** The one path for a write that works offline: check the rule locally, then queue the mutation. */
-export function createMutationWriter({ store, queue, clock }) {
+export function createMutationWriter({ store, queue, clock }, services) {
   // Each check sees the effect of the previous write, so a double tap is refused, not repeated.
   const runSerially = createSerialRunner();
 
@@ -54,5 +54,18 @@ export function createMutationWriter({ store, queue, clock }) {
     if (Object.keys(changes).length > 0) await enqueue(type, { ...payload, changes, baseValues });
   }
 
-  return { check, enqueue, enqueueUpdate, getRecord };
+  /** Queues a mutation that creates a record, and resolves with that record's new id. */
+  async function enqueueCreation(type, values) {
+    const id = services.createId();
+    await enqueue(type, { ...values, id });
+    return id;
+  }
+
+  /** Returns an action `(id, values, original?)`. `original` defaults to the current record. */
+  function createUpdateAction(type, collection) {
+    return async (id, values, original = getRecord(collection, id)) =>
+      enqueueUpdate(type, { id }, values, original);
+  }
+
+  return { check, enqueue, enqueueCreation, enqueueUpdate, createUpdateAction, getRecord };
 }

@@ -3,21 +3,13 @@ import { AppError } from "../../lib/AppError";
 import { selectIsWaiting } from "../selectors/sync";
 
 export function createStandardActions({ services, engine, writer }) {
-  async function enqueueCreate(type, values) {
-    const id = services.createId();
-    await writer.enqueue(type, { ...values, id });
-    return id;
-  }
-
-  /** Returns an action (id, values, original?). See enqueueUpdate for `original`. */
-  const createUpdateAction = (type, collection) => async (id, values, original) =>
-    writer.enqueueUpdate(type, { id }, values, original ?? writer.getRecord(collection, id));
+  const { enqueueCreation, createUpdateAction } = writer;
 
   /** Each of `requirements` ({code, text}) goes to the one of `chapters` that prefixes its code. */
   function createStandard({ template, code, title, version, chapters = [], requirements = [] }) {
     const newChapters = chapters.map((chapter) => ({ ...chapter, id: services.createId() }));
     const resolveChapter = createChapterResolver(newChapters);
-    return enqueueCreate("createStandard", {
+    return enqueueCreation("createStandard", {
       template,
       code,
       title,
@@ -47,12 +39,12 @@ export function createStandardActions({ services, engine, writer }) {
     deleteStandard: (id) => writer.enqueue("deleteStandard", { id }),
 
     createChapter: (standardId, { code, title }) =>
-      enqueueCreate("createChapter", { standardId, code, title }),
+      enqueueCreation("createChapter", { standardId, code, title }),
     updateChapter: createUpdateAction("updateChapter", "chapters"),
     deleteChapter: (id) => writer.enqueue("deleteChapter", { id }),
 
     createRequirement: (chapterId, { code, text }) =>
-      enqueueCreate("createRequirement", { chapterId, code, text }),
+      enqueueCreation("createRequirement", { chapterId, code, text }),
     updateRequirement: createUpdateAction("updateRequirement", "requirements"),
     deleteRequirement: (id) => writer.enqueue("deleteRequirement", { id }),
 

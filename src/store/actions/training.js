@@ -5,18 +5,6 @@ import { selectPresenceByUserId } from "../selectors/training";
 export function createTrainingActions({ services, engine, writer }) {
   const getPresence = (sessionId) => selectPresenceByUserId(engine.store.getState(), sessionId);
 
-  async function createTrainingSession({ invitedIds = [], ...values }) {
-    const id = services.createId();
-    await writer.enqueue("createTrainingSession", { ...values, id, invitedIds });
-    return id;
-  }
-
-  /** See enqueueUpdate for `original`. */
-  async function updateTrainingSession(id, values, original) {
-    const baseRecord = original ?? writer.getRecord("trainingSessions", id);
-    await writer.enqueueUpdate("updateTrainingSession", { id }, values, baseRecord);
-  }
-
   /** `present` is true, false, or null to remove the mark. The person need not be invited. */
   async function markAttendance(sessionId, userId, present) {
     await writer.enqueue("markAttendance", {
@@ -41,8 +29,9 @@ export function createTrainingActions({ services, engine, writer }) {
   }
 
   return {
-    createTrainingSession,
-    updateTrainingSession,
+    createTrainingSession: ({ invitedIds = [], ...values }) =>
+      writer.enqueueCreation("createTrainingSession", { ...values, invitedIds }),
+    updateTrainingSession: writer.createUpdateAction("updateTrainingSession", "trainingSessions"),
     deleteTrainingSession: (id) => writer.enqueue("deleteTrainingSession", { id }),
     markAttendance,
     markAllPresent,

@@ -9,7 +9,7 @@ import { selectEvidenceById } from "./records";
 import { selectIsOnline } from "./sync";
 
 /** A Map of unsorted arrays. A task without evidence has no entry. */
-export const selectEvidenceByTaskId = createSelector([selectEvidenceById], (evidenceById) =>
+const selectEvidenceByTaskId = createSelector([selectEvidenceById], (evidenceById) =>
   groupByKeys(evidenceById.values(), ({ taskId }) => [taskId]),
 );
 

@@ -4,7 +4,7 @@ import { isToDo } from "../../domain/tasks";
 import { selectMembersById, selectTasksById } from "./records";
 
 /** A Map from user id to the number of that person's open, in-progress and rejected tasks. */
-export const selectToDoCountByUserId = createSelector([selectTasksById], (tasksById) => {
+const selectToDoCountByUserId = createSelector([selectTasksById], (tasksById) => {
   const countByUserId = new Map();
   for (const task of tasksById.values()) {
     if (isToDo(task))
@@ -12,6 +12,8 @@ export const selectToDoCountByUserId = createSelector([selectTasksById], (tasksB
   }
   return countByUserId;
 });
+
+export const selectToDoCount = (state, userId) => selectToDoCountByUserId(state).get(userId) ?? 0;
 
 /** Removed people and Auditors who still hold tasks that need a new assignee. */
 export const selectFormerAssignees = createSelector(

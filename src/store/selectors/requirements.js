@@ -24,7 +24,7 @@ export const selectStandardRequirements = createSelector(
 );
 
 /** A standard's `{chapter, requirements, progress}` sections, in display order. */
-export const selectChapterSections = createSelector(
+const selectChapterSections = createSelector(
   [selectStandardChapters, selectRequirementsByChapterId, selectStatusByRequirementId],
   (chapters, requirementsByChapterId, statusByRequirementId) =>
     chapters.map((chapter) => {

@@ -9,6 +9,8 @@ import {
   SEVERITY_LABELS,
 } from "../../lib/labels";
 
+export const getIds = (items) => items.map(({ id }) => id);
+
 export function getNotFoundError(recordsById, ids) {
   return ids.every((id) => recordsById.has(id)) ? null : "not_found";
 }

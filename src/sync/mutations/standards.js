@@ -2,10 +2,8 @@ import { getPermissionError } from "../../domain/permissions";
 import { formatCount } from "../../lib/format";
 import { removeStandardFromScopes } from "./audits";
 import { appendChapters } from "./chapters";
-import { createRecordGuard, describeChanges } from "./common";
+import { createRecordGuard, describeChanges, getIds } from "./common";
 import { appendRequirements, removeRequirements } from "./requirements";
-
-const getIds = (items) => items.map(({ id }) => id);
 
 function getStandardMetadata(records, { id }) {
   return { subjectName: records.standards.get(id).title, scopeIds: [id] };

@@ -2,10 +2,8 @@ import { getPermissionError } from "../../domain/permissions";
 import { diffValues } from "../../domain/records";
 import { isChangeableInBatch } from "../../domain/taskBatches";
 import { formatCount, formatLongDate } from "../../lib/format";
-import { describeChanges } from "./common";
+import { describeChanges, getIds } from "./common";
 import { getNewTaskError, getReferenceError, taskMutations } from "./tasks";
-
-const getIds = (tasks) => tasks.map(({ id }) => id);
 
 export const taskBatchMutations = {
   createTasks: {

@@ -9,4 +9,9 @@ export function createCardItems(type, records, getId = (record) => record.id) {
   }));
 }
 
-export const getItemType = (item) => item.type;
+/** Returns an item of type "heading" and then the card of `records`, or nothing without records. */
+export function createSectionItems(type, title, records) {
+  if (records.length === 0) return [];
+  const heading = { id: type, type: "heading", title, count: records.length };
+  return [heading, ...createCardItems(type, records)];
+}

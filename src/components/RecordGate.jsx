@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useSessionState } from "../../store/hooks";
-import { selectRecords } from "../../store/selectors/records";
-import DeletedRecordCallout from "../forms/DeletedRecordCallout";
-import MissingRecordScreen from "../MissingRecordScreen";
+import { useSessionState } from "../store/hooks";
+import { selectRecords } from "../store/selectors/records";
+import DeletedRecordCallout from "./forms/DeletedRecordCallout";
+import MissingRecordScreen from "./MissingRecordScreen";
 
 const RECORD_NAMES = {
   audits: "audit",
