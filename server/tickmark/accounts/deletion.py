@@ -9,10 +9,9 @@ from tickmark.accounts.service import replace_credentials
 from tickmark.activity.models import Activity
 from tickmark.errors import ApiError, ErrorCode
 from tickmark.mail.models import OutboxMessage
-from tickmark.members.models import Invite, Member, MemberStatus
-from tickmark.members.service import find_other_owner_id, remove_member
+from tickmark.members.models import Invite, Member
+from tickmark.members.service import find_other_owner_id, remove_member, select_memberships
 from tickmark.organisations.access import Caller, lock_organisations
-from tickmark.organisations.models import Organisation
 from tickmark.organisations.permissions import Role
 from tickmark.sync.models import StoredResponse
 from tickmark.sync.records import log_records_again
@@ -49,12 +48,7 @@ def _lock_affected_organisations(session: Session, user: User) -> None:
 
 
 def _leave_organisations(caller: Caller) -> None:
-    memberships = caller.session.execute(
-        select(Organisation, Member)
-        .join(Member, Member.org_id == Organisation.id)
-        .where(Member.user_id == caller.user.id, Member.status == MemberStatus.ACTIVE)
-        .order_by(func.lower(Organisation.name))
-    ).all()
+    memberships = caller.session.execute(select_memberships(caller.user.id)).all()
     organisation_names = [
         organisation.name
         for organisation, member in memberships

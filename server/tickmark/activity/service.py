@@ -3,13 +3,10 @@
 from collections.abc import Mapping, Sequence
 from typing import Any
 
-from pydantic.alias_generators import to_camel
-from pydantic_core import to_jsonable_python
-
 from tickmark.activity.labels import get_parent_reference, list_references, load_labels
 from tickmark.activity.models import Activity, ActivityType
 from tickmark.organisations.access import Access
-from tickmark.sync.merge import MergeResult, merge_fields
+from tickmark.sync.merge import MergeResult, build_change, merge_fields
 from tickmark.sync.models import SynchronisedRecord
 from tickmark.sync.records import insert_record
 
@@ -22,14 +19,6 @@ SUMMARY_ATTRIBUTES_BY_TABLE = {
     "findings": ("severity", "description"),
     "checklist_results": ("result", "note"),
 }
-
-
-def build_change(attribute: str, old_value: object, new_value: object) -> dict[str, Any]:
-    return {
-        "field": to_camel(attribute),
-        "old_value": to_jsonable_python(old_value),
-        "new_value": to_jsonable_python(new_value),
-    }
 
 
 def log_activities(

@@ -24,6 +24,10 @@ class MeetingType(StrEnum):
     OPENING = "opening"
     CLOSING = "closing"
 
+    @property
+    def label(self) -> str:
+        return f"{self.replace('_', '-').capitalize()} meeting"
+
 
 class Severity(StrEnum):
     OBSERVATION = "observation"
@@ -77,7 +81,7 @@ class AuditMeeting(AuditPart):
     done: Mapped[bool] = mapped_column(default=False)
 
     def __str__(self) -> str:
-        return f"{self.type.replace('_', '-').capitalize()} meeting"
+        return self.type.label
 
 
 class RequirementAssessment(AuditPart):

@@ -9,9 +9,9 @@ from tickmark.activity.service import create_record, update_record
 from tickmark.audits.models import Audit, AuditMeeting, AuditStatus, MeetingType
 from tickmark.audits.schemas import AuditCreate, AuditUpdate, MeetingUpdate
 from tickmark.errors import ApiError, ErrorCode
-from tickmark.members.models import Member, MemberStatus
+from tickmark.members.models import Member
 from tickmark.organisations.access import Access
-from tickmark.organisations.permissions import Action, is_allowed
+from tickmark.organisations.permissions import Action
 from tickmark.standards.models import Standard
 from tickmark.sync.records import get_record, require_records, require_unused_ids
 
@@ -77,7 +77,7 @@ def remove_standard_from_scopes(access: Access, standard_id: UUID) -> None:
 
 def _check_lead_auditor(access: Access, user_id: UUID) -> None:
     member = get_record(access, Member, user_id)
-    if member.status != MemberStatus.ACTIVE or not is_allowed(member.role, Action.RECORD_AUDITS):
+    if not member.has_permission(Action.RECORD_AUDITS):
         message = f"lead_auditor_id={user_id} has status={member.status} and role={member.role}"
         raise ApiError(ErrorCode.INVALID_LEAD_AUDITOR, message)
 

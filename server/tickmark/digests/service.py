@@ -15,6 +15,7 @@ from tickmark.clock import get_local_date, get_now
 from tickmark.digests.message import Digest, Section, render_body, render_subject
 from tickmark.mail.service import queue_mail
 from tickmark.members.models import Member, MemberStatus
+from tickmark.members.service import select_memberships
 from tickmark.organisations.models import Organisation
 from tickmark.tasks.models import Task, TaskEvent, TaskEventType, TaskStatus
 
@@ -100,11 +101,7 @@ def _get_section(task: Row[Any], today: date) -> Section | None:
 
 def _collect_digests(session: Session, user: User, now: datetime) -> list[Digest]:
     """Return one Digest per organisation that has something to report, sorted by name."""
-    organisations = session.scalars(
-        select(Organisation)
-        .join(Member, Member.org_id == Organisation.id)
-        .where(Member.user_id == user.id, Member.status == MemberStatus.ACTIVE)
-    )
+    organisations = session.scalars(select_memberships(user.id))
     digest_by_org_id = {
         item.id: Digest(item.name, get_local_date(now, item.time_zone), defaultdict(list))
         for item in organisations
@@ -119,5 +116,4 @@ def _collect_digests(session: Session, user: User, now: datetime) -> list[Digest
             digest.tasks_by_section[section].append(task)
     for task in session.execute(select_reviews(user.id).where(in_organisations)):
         digest_by_org_id[task.org_id].tasks_by_section[Section.AWAITING_REVIEW].append(task)
-    digests = [digest for digest in digest_by_org_id.values() if digest.tasks_by_section]
-    return sorted(digests, key=lambda digest: digest.organisation_name.casefold())
+    return [digest for digest in digest_by_org_id.values() if digest.tasks_by_section]

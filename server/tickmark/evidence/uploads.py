@@ -9,8 +9,7 @@ from fastapi import Depends, Request, UploadFile
 from fastapi.concurrency import run_in_threadpool
 from sqlalchemy.exc import DBAPIError
 
-from tickmark.accounts.authentication import AuthSessionId, authenticate
-from tickmark.database import AppDatabase
+from tickmark.accounts.authentication import VerifiedAuthSessionId
 from tickmark.errors import ApiError, ErrorCode
 from tickmark.evidence.file_types import detect_mime_type
 from tickmark.evidence.schemas import EvidenceForm
@@ -44,9 +43,8 @@ def _check_file(file: UploadFile) -> str:
 
 
 async def _receive_upload(
-    request: Request, database: AppDatabase, settings: AppSettings, auth_session_id: AuthSessionId
+    request: Request, settings: AppSettings, _auth_session_id: VerifiedAuthSessionId
 ) -> AsyncIterator[Upload]:
-    await database.run_transaction(lambda session: authenticate(session, auth_session_id))
     storage_key = uuid4()
     path = get_file_path(settings.storage_directory, storage_key)
     async with receive_form(request, EvidenceForm) as form:

@@ -1,8 +1,7 @@
 from anyio import CapacityLimiter, to_thread
 from fastapi import Request
 
-from tickmark.accounts.authentication import AuthSessionId, authenticate
-from tickmark.database import AppDatabase
+from tickmark.accounts.authentication import VerifiedAuthSessionId
 from tickmark.errors import ErrorCode, describe_errors
 from tickmark.imports.schemas import ImportPreview, PreviewForm
 from tickmark.imports.service import preview_file
@@ -21,9 +20,8 @@ PARSER_LIMITER = CapacityLimiter(2)
     openapi_extra=describe_upload(PreviewForm, MAX_FILE_BYTES, ErrorCode.IMPORT_TOO_LARGE),
 )
 async def preview_import(
-    request: Request, database: AppDatabase, auth_session_id: AuthSessionId
+    request: Request, _auth_session_id: VerifiedAuthSessionId
 ) -> ImportPreview:
     """Read requirements from an XLSX, CSV or TSV file, and store nothing."""
-    await database.run_transaction(lambda session: authenticate(session, auth_session_id))
     async with receive_form(request, PreviewForm) as form:
         return await to_thread.run_sync(preview_file, form, limiter=PARSER_LIMITER)

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, column_property, mapped_column, synonym
 
 from tickmark.accounts.models import User
 from tickmark.clock import get_now
-from tickmark.organisations.permissions import Role
+from tickmark.organisations.permissions import Action, Role, is_allowed
 from tickmark.sync.models import SynchronisedRecord
 
 
@@ -36,6 +36,9 @@ class Member(SynchronisedRecord):
     email: Mapped[str | None] = column_property(
         select(User.email).where(User.id == id).correlate_except(User).scalar_subquery()
     )
+
+    def has_permission(self, action: Action) -> bool:
+        return self.status == MemberStatus.ACTIVE and is_allowed(self.role, action)
 
     def __str__(self) -> str:
         return self.display_name

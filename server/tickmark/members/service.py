@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, func, select
 from sqlalchemy.orm import Session
 
 from tickmark.activity.service import create_record, update_record
@@ -10,8 +10,19 @@ from tickmark.errors import ApiError, ErrorCode
 from tickmark.members.models import Member, MemberStatus
 from tickmark.members.schemas import MemberUpdate
 from tickmark.organisations.access import Access
+from tickmark.organisations.models import Organisation
 from tickmark.organisations.permissions import Role
 from tickmark.sync.records import build_not_found_error, get_record, select_records
+
+
+def select_memberships(user_id: UUID) -> Select[tuple[Organisation, Member]]:
+    """Select the organisations in which the user is an active member, by name."""
+    return (
+        select(Organisation, Member)
+        .join(Member, Member.org_id == Organisation.id)
+        .where(Member.user_id == user_id, Member.status == MemberStatus.ACTIVE)
+        .order_by(func.lower(Organisation.name), Organisation.created_at)
+    )
 
 
 def list_members(access: Access) -> Sequence[Member]:

@@ -1,14 +1,11 @@
 from pathlib import Path
 
-from sqlalchemy import func, select
-
 from tickmark.activity.models import ActivityType
 from tickmark.activity.service import log_activity
 from tickmark.clock import get_utc_offset_minutes
 from tickmark.evidence.models import Evidence
 from tickmark.evidence.storage import delete_files_after_commit
-from tickmark.members.models import Member, MemberStatus
-from tickmark.members.service import add_member
+from tickmark.members.service import add_member, select_memberships
 from tickmark.organisations.access import Access, Caller
 from tickmark.organisations.models import Organisation
 from tickmark.organisations.permissions import Role
@@ -38,16 +35,11 @@ def summarise_organisation(access: Access) -> OrganisationSummary:
 
 
 def list_organisations(caller: Caller) -> list[OrganisationSummary]:
-    rows = caller.session.execute(
-        select(Organisation, Member.role)
-        .join(Member, Member.org_id == Organisation.id)
-        .where(Member.user_id == caller.user.id, Member.status == MemberStatus.ACTIVE)
-        .order_by(func.lower(Organisation.name), Organisation.created_at)
-    ).all()
+    rows = caller.session.execute(select_memberships(caller.user.id)).all()
     dashboards = compute_dashboards(caller.session, [organisation for organisation, _ in rows])
     return [
-        _build_summary(organisation, role, dashboards[organisation.id])
-        for organisation, role in rows
+        _build_summary(organisation, member.role, dashboards[organisation.id])
+        for organisation, member in rows
     ]
 
 

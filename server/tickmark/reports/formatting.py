@@ -4,7 +4,7 @@ from datetime import date, datetime
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
-from tickmark.audits.models import MeetingType, Severity
+from tickmark.audits.models import Severity
 from tickmark.organisations.permissions import Role
 from tickmark.progress.schemas import RequirementStatus
 from tickmark.tasks.models import Task, TaskStatus
@@ -59,12 +59,6 @@ PRESENCE_CHIPS = {
     True: Chip("Present", "success"),
     False: Chip("Absent", "danger"),
     None: Chip("Not marked", "neutral"),
-}
-MEETING_LABELS = {
-    MeetingType.PRE_AUDIT: "Pre-audit meeting",
-    MeetingType.INTERNAL: "Internal meeting",
-    MeetingType.OPENING: "Opening meeting",
-    MeetingType.CLOSING: "Closing meeting",
 }
 ROLE_LABELS = {role: role.capitalize() for role in Role}
 

@@ -9,7 +9,7 @@ from sqlalchemy import ARRAY, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from tickmark.activity.models import ActivityType
-from tickmark.activity.service import build_change, log_activities, log_activity
+from tickmark.activity.service import log_activities, log_activity
 from tickmark.errors import ApiError, ErrorCode
 from tickmark.organisations.access import Access
 from tickmark.schemas import CreateModel
@@ -21,7 +21,7 @@ from tickmark.standards.schemas import (
     ImportedRequirement,
     StandardImport,
 )
-from tickmark.sync.merge import compare_fields
+from tickmark.sync.merge import build_change, compare_fields
 from tickmark.sync.records import require_all_found, require_unused_ids
 
 

@@ -18,6 +18,14 @@ class MergeResult:
     conflicts: list[dict[str, Any]] = field(default_factory=list)
 
 
+def build_change(attribute: str, old_value: object, new_value: object) -> dict[str, Any]:
+    return {
+        "field": to_camel(attribute),
+        "old_value": to_jsonable_python(old_value),
+        "new_value": to_jsonable_python(new_value),
+    }
+
+
 def compare_fields(
     record: object, new_values: Mapping[str, Any], base_values: Mapping[str, Any]
 ) -> MergeResult:
@@ -27,11 +35,9 @@ def compare_fields(
         stored_value = getattr(record, attribute)
         if stored_value == value:
             continue
-        name = to_camel(attribute)
-        old_value = to_jsonable_python(stored_value)
-        change = {"field": name, "old_value": old_value, "new_value": to_jsonable_python(value)}
+        change = build_change(attribute, stored_value, value)
         result.changes.append(change)
-        if name in base_values and base_values[name] != old_value:
+        if base_values.get(change["field"], change["old_value"]) != change["old_value"]:
             result.conflicts.append(change)
     return result
 

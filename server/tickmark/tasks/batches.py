@@ -7,10 +7,11 @@ from uuid import UUID
 from sqlalchemy import insert, or_, select
 
 from tickmark.activity.models import ActivityType
-from tickmark.activity.service import build_change, log_activity
+from tickmark.activity.service import log_activity
 from tickmark.clock import get_now
 from tickmark.database import match_any
 from tickmark.organisations.access import Access
+from tickmark.sync.merge import build_change
 from tickmark.sync.models import ChangeLogEntry
 from tickmark.sync.records import build_not_found_error, require_unused_ids, select_records
 from tickmark.tasks.models import Task, TaskEvent, TaskEventType, TaskStatus

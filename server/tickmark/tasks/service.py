@@ -13,9 +13,9 @@ from tickmark.database import match_any
 from tickmark.errors import ApiError, ErrorCode
 from tickmark.evidence.models import Evidence
 from tickmark.evidence.storage import delete_files_after_commit
-from tickmark.members.models import Member, MemberStatus
+from tickmark.members.models import Member
 from tickmark.organisations.access import Access
-from tickmark.organisations.permissions import Action, is_allowed
+from tickmark.organisations.permissions import Action
 from tickmark.standards.models import Requirement
 from tickmark.sync.merge import merge_fields
 from tickmark.sync.records import (
@@ -114,7 +114,7 @@ def check_assignees(access: Access, user_ids: Collection[UUID]) -> None:
     members = access.session.scalars(query).all()
     require_all_found(Member, user_ids, (member.id for member in members))
     for member in members:
-        if member.status != MemberStatus.ACTIVE or not is_allowed(member.role, Action.BE_ASSIGNEE):
+        if not member.has_permission(Action.BE_ASSIGNEE):
             message = f"assignee_id={member.id} has status={member.status} and role={member.role}"
             raise ApiError(ErrorCode.INVALID_ASSIGNEE, message)
 

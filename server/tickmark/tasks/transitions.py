@@ -3,11 +3,11 @@
 from uuid import uuid4
 
 from tickmark.activity.models import ActivityType
-from tickmark.activity.service import build_change, log_activity
+from tickmark.activity.service import log_activity
 from tickmark.errors import ApiError, ErrorCode
 from tickmark.organisations.access import Access
 from tickmark.organisations.permissions import Action
-from tickmark.sync.merge import merge_fields
+from tickmark.sync.merge import build_change, merge_fields
 from tickmark.sync.records import require_unused_ids
 from tickmark.tasks.history import add_event, add_merge_events
 from tickmark.tasks.models import Task, TaskEventType, TaskStatus

@@ -54,7 +54,7 @@
 {% for meeting in audit.meetings %}
 <section class="card">
   <div class="heading">
-    <h3>{{ formatting.MEETING_LABELS[meeting.type] }}</h3>
+    <h3>{{ meeting.type.label }}</h3>
     <span class="secondary">{{ meeting.scheduled_at|instant if meeting.scheduled_at else "No date set" }}</span>
     <span class="end">{{ chip("Held", "success") if meeting.done else chip("Not held", "neutral") }}</span>
   </div>
