@@ -106,3 +106,16 @@ def test_the_root_cause_is_stored_and_serves_a_later_submission(org, started_tas
     read_json(org.auditor.transition(task, "rejected", comment="Unsigned"))
 
     assert read_json(org.member.transition(task, "submitted"))["rootCause"] == "No rota"
+
+
+def test_the_next_occurrence_of_a_corrective_task_is_an_ordinary_task(org, audit):
+    task = audit.create_corrective_task(audit.create_finding(), recurrence="monthly")
+    read_json(org.member.upload(task))
+    read_json(org.member.transition(task, "in_progress"))
+    submitted = read_json(org.member.transition(task, "submitted", rootCause="No rota"))
+    read_json(org.owner.transition(submitted, "accepted"))
+
+    occurrence = org.owner.read(f"{org.path}/tasks")[-1]
+    assert occurrence["previousTaskId"] == task["id"]
+    assert (occurrence["findingId"], occurrence["rootCause"]) == (None, None)
+    assert org.read_standard()["requirements"][0]["status"] == "compliant"
