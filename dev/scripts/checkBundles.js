@@ -26,7 +26,9 @@ async function checkBundles() {
   const outputDirectory = createOutputDirectory("bundles");
   try {
     // The Hermes compiler ships no binary for Linux on Arm.
-    await runExpoExport(["--no-bytecode", "--source-maps", "--output-dir", outputDirectory]);
+    await runExpoExport(["--no-bytecode", "--source-maps", "--output-dir", outputDirectory], {
+      API_BASE_URL: "https://api.example.com",
+    });
     const { fileMetadata } = JSON.parse(
       fs.readFileSync(path.join(outputDirectory, "metadata.json")),
     );

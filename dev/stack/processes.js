@@ -41,8 +41,8 @@ async function stopProcess(child) {
 }
 
 /** Runs `expo export`, which needs no network. */
-function runExpoExport(args) {
-  const env = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+function runExpoExport(args, buildEnv) {
+  const env = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...buildEnv };
   return waitForSuccess(spawnNodeTool(["expo", "export", ...args], { env }));
 }
 

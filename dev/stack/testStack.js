@@ -44,6 +44,7 @@ async function startTestStack({ corsOrigins = [] } = {}) {
 
     return {
       apiBaseUrl: apiServer.baseUrl,
+      env,
       mailReceiver,
       storageDirectory,
       runQuery: (text, values) => runQuery(database.url, text, values),

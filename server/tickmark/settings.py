@@ -14,9 +14,14 @@ class DatabaseSettings(BaseSettings):
     database_url: str
 
 
-class Settings(DatabaseSettings):
-    secret_key: SecretStr = Field(min_length=32)
+class StorageSettings(DatabaseSettings):
+    """The subset that the verification of evidence files needs."""
+
     storage_directory: Path
+
+
+class Settings(StorageSettings):
+    secret_key: SecretStr = Field(min_length=32)
     smtp_host: str
     smtp_port: int = 587
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
