@@ -8,6 +8,7 @@ from enum import StrEnum
 from typing import Annotated, Any, ClassVar, TypeVar
 from uuid import UUID
 
+import psycopg
 from anyio import CancelScope
 from fastapi import Depends, Request
 from fastapi.concurrency import run_in_threadpool
@@ -22,11 +23,13 @@ from sqlalchemy import (
     Uuid,
     any_,
     create_engine,
+    event,
     func,
     literal,
     make_url,
     select,
 )
+from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.orm import DeclarativeBase, Session
 
 from tickmark.errors import build_unavailable_error
@@ -79,6 +82,17 @@ def acquire_advisory_lock(session: Session, key: str) -> None:
     session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
 
 
+async def acquire_semaphore(
+    semaphore: asyncio.Semaphore, timeout_seconds: float, resource_name: str
+) -> None:
+    try:
+        async with asyncio.timeout(timeout_seconds):
+            await semaphore.acquire()
+    except TimeoutError:
+        message = f"no {resource_name} within timeout={timeout_seconds}s"
+        raise build_unavailable_error(message) from None
+
+
 def call_after_commit(session: Session, callback: Callable[[], None]) -> None:
     session.info.setdefault("after_commit", []).append(callback)
 
@@ -88,6 +102,13 @@ def _commit(session: Session) -> None:
         session.commit()
     for callback in session.info.get("after_commit", []):
         callback()
+
+
+def _hide_row_values(context: ExceptionContext) -> None:
+    """A constraint violation's DETAIL quotes the row, which may hold a code or a password hash."""
+    error = context.original_exception
+    if isinstance(error, psycopg.IntegrityError) and context.sqlalchemy_exception:
+        error.args = context.sqlalchemy_exception.args = (error.diag.message_primary,)
 
 
 class Database:
@@ -102,6 +123,7 @@ class Database:
                 "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             },
         )
+        event.listen(self.engine, "handle_error", _hide_row_values)
         self._snapshot_engine = self.engine.execution_options(isolation_level="REPEATABLE READ")
         # Requests wait here, not in the pool: a thread blocked on the pool could be the one
         # that a connection's holder needs in order to finish.
@@ -109,12 +131,7 @@ class Database:
 
     @asynccontextmanager
     async def open_transaction(self, *, use_snapshot: bool = False) -> AsyncIterator[Session]:
-        try:
-            async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
-                await self._semaphore.acquire()
-        except TimeoutError:
-            message = f"no database connection within timeout={POOL_TIMEOUT_SECONDS}s"
-            raise build_unavailable_error(message) from None
+        await acquire_semaphore(self._semaphore, POOL_TIMEOUT_SECONDS, "database connection")
         engine = self._snapshot_engine if use_snapshot else self.engine
         session = Session(engine, expire_on_commit=False)
         try:

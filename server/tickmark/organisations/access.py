@@ -5,7 +5,8 @@ Idempotency-Key. Writes within one organisation are therefore serial: rule check
 and revisions commit in order.
 """
 
-from collections.abc import Callable
+from collections.abc import AsyncIterator, Callable
+from contextlib import nullcontext
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated
@@ -17,11 +18,12 @@ from sqlalchemy.orm import Session
 
 from tickmark.accounts.authentication import AuthSessionId, authenticate
 from tickmark.accounts.models import User
-from tickmark.database import RequestSession, acquire_advisory_lock
+from tickmark.database import AppDatabase, RequestSession, acquire_advisory_lock
 from tickmark.errors import ApiError, ErrorCode
 from tickmark.members.models import Member, MemberStatus
 from tickmark.organisations.models import Organisation
 from tickmark.organisations.permissions import Action, Role, is_allowed
+from tickmark.organisations.write_queue import enter_write_queue
 from tickmark.routing import PathId
 from tickmark.schemas import Instant
 from tickmark.sync.idempotency import RepeatedRequestError, find_stored_response
@@ -159,13 +161,45 @@ def _get_caller(context: _Context) -> Caller:
     return caller
 
 
-def _get_organisation_access(context: _Context, org_id: PathId) -> Access:
+def _is_signed_write(request: Request, auth_session_id: UUID | None) -> bool:
+    return request.method != "GET" and auth_session_id is not None
+
+
+async def _queue_organisation_write(
+    request: Request, auth_session_id: AuthSessionId, org_id: PathId
+) -> AsyncIterator[UUID]:
+    is_queued = _is_signed_write(request, auth_session_id)
+    async with enter_write_queue(org_id) if is_queued else nullcontext():
+        yield org_id
+
+
+async def _queue_record_write(
+    request: Request, database: AppDatabase, auth_session_id: AuthSessionId, record_id: PathId
+) -> AsyncIterator[UUID | None]:
+    """Yield the record's organisation id, or None if the request is not queued."""
+    org_id = None
+    if _is_signed_write(request, auth_session_id):
+        org_id = await database.run_transaction(
+            lambda session: session.scalar(_RECORD_ORG_ID_QUERY, {"record_id": record_id})
+        )
+    async with enter_write_queue(org_id) if org_id else nullcontext():
+        yield org_id
+
+
+# In both, `org_id` precedes `context`, so that a write is queued before it takes a connection.
+def _get_organisation_access(
+    org_id: Annotated[UUID, Depends(_queue_organisation_write, scope="function")], context: _Context
+) -> Access:
     return _authorise(context, context.authenticate(), org_id)
 
 
-def _get_record_access(context: _Context, record_id: PathId) -> Access:
+def _get_record_access(
+    org_id: Annotated[UUID | None, Depends(_queue_record_write, scope="function")],
+    context: _Context,
+    record_id: PathId,
+) -> Access:
     caller = context.authenticate()
-    return _authorise(context, caller, get_record_org_id(caller.session, record_id))
+    return _authorise(context, caller, org_id or get_record_org_id(caller.session, record_id))
 
 
 # Takes the target's id, and returns the access to the record's organisation and to the target.
