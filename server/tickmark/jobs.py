@@ -14,6 +14,7 @@ from tickmark.accounts.models import AuthSession, EmailCode
 from tickmark.clock import get_now
 from tickmark.database import JOB_THREAD_COUNT
 from tickmark.digests.service import list_due_user_ids, queue_digest
+from tickmark.evidence.sweep import sweep_orphaned_files
 from tickmark.mail.models import OutboxMessage
 from tickmark.mail.service import deliver_due_mail
 from tickmark.progress.snapshots import list_due_org_ids, store_snapshot
@@ -24,6 +25,7 @@ logger = logging.getLogger(__name__)
 
 MAIL_RETRY_INTERVAL_SECONDS = 15
 PURGE_INTERVAL_SECONDS = 3600
+SWEEP_INTERVAL_SECONDS = 3600
 # A day begins at a different time in each organisation, so the daily jobs poll for what is due.
 DAILY_JOB_INTERVAL_SECONDS = 300
 
@@ -78,6 +80,12 @@ class Jobs:
         )
         self._scheduler.add_job(
             run_daily_jobs, "interval", args=[engine], seconds=DAILY_JOB_INTERVAL_SECONDS
+        )
+        self._scheduler.add_job(
+            sweep_orphaned_files,
+            "interval",
+            args=[engine, settings.storage_directory],
+            seconds=SWEEP_INTERVAL_SECONDS,
         )
 
     def start(self) -> None:
