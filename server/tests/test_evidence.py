@@ -125,7 +125,7 @@ def test_a_storage_failure_is_retryable_and_stores_nothing(org, task, list_new_f
         raise OSError("No space left on device")
 
     monkeypatch.setattr(storage.os, "fsync", raise_disk_full)
-    assert_error(org.member.upload(task), 503, "unavailable")
+    assert_error(org.member.upload(task), 503, "storage_unavailable")
     assert (org.read_task(task)["evidence"], list_new_files()) == ([], [])
 
 

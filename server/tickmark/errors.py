@@ -17,6 +17,8 @@ from tickmark.schemas import OMITTED, ResponseModel
 logger = logging.getLogger(__name__)
 
 UNAVAILABLE_RETRY_AFTER_SECONDS = 2
+# Each retry sends the whole file again, and a full disk needs an operator.
+STORAGE_RETRY_AFTER_SECONDS = 300
 MAX_REPORTED_FIELD_COUNT = 100
 
 
@@ -85,6 +87,7 @@ class ErrorCode(StrEnum):
     RATE_LIMITED = "rate_limited", 429
     INTERNAL_ERROR = "internal_error", 500
     UNAVAILABLE = "unavailable", 503
+    STORAGE_UNAVAILABLE = "storage_unavailable", 503
 
 
 class ErrorBody(ResponseModel):
@@ -123,6 +126,12 @@ def build_validation_error(fields: dict[str, str]) -> ApiError:
 def build_unavailable_error(message: str) -> ApiError:
     headers = {"Retry-After": str(UNAVAILABLE_RETRY_AFTER_SECONDS)}
     return ApiError(ErrorCode.UNAVAILABLE, message, headers=headers)
+
+
+def build_storage_error(directory_name: str) -> ApiError:
+    message = f"the {directory_name} directory is full or not writable"
+    headers = {"Retry-After": str(STORAGE_RETRY_AFTER_SECONDS)}
+    return ApiError(ErrorCode.STORAGE_UNAVAILABLE, message, headers=headers)
 
 
 def describe_errors(*status_codes: int) -> dict[int | str, dict[str, Any]]:

@@ -1,5 +1,6 @@
 """What every route shares: body limits, uploads, stored responses and documented errors."""
 
+import logging
 from collections.abc import AsyncIterator, Callable, Coroutine
 from contextlib import asynccontextmanager
 from typing import Annotated, Any, TypeVar
@@ -9,10 +10,13 @@ from fastapi import APIRouter, Path, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.routing import APIRoute
 from pydantic import BaseModel, ValidationError
+from starlette.datastructures import FormData
 from starlette.types import Message
 
-from tickmark.errors import ApiError, ErrorCode, describe_errors
+from tickmark.errors import ApiError, ErrorCode, build_storage_error, describe_errors
 from tickmark.sync.idempotency import store_response
+
+logger = logging.getLogger(__name__)
 
 MEBIBYTE = 1_048_576
 DEFAULT_MAX_BODY_BYTES = MEBIBYTE
@@ -41,16 +45,26 @@ def describe_upload(
     }
 
 
+def _validate_form(form_model: type[FormT], form_data: FormData) -> FormT:
+    try:
+        return form_model.model_validate(dict(form_data))
+    except ValidationError as error:
+        problems = [item | {"loc": ("body", *item["loc"])} for item in error.errors()]
+        raise RequestValidationError(problems) from error
+
+
 @asynccontextmanager
 async def receive_form(request: Request, form_model: type[FormT]) -> AsyncIterator[FormT]:
     """Read a form with one file. An UploadFile parameter would spool it before authentication."""
-    async with request.form(max_files=1, max_fields=len(form_model.model_fields)) as form_data:
-        try:
-            form = form_model.model_validate(dict(form_data))
-        except ValidationError as error:
-            problems = [item | {"loc": ("body", *item["loc"])} for item in error.errors()]
-            raise RequestValidationError(problems) from error
-        yield form
+    try:
+        form_data = await request.form(max_files=1, max_fields=len(form_model.model_fields))
+    except OSError as error:
+        logger.error("Spooling an upload to a temporary file failed: %s", error)
+        raise build_storage_error("temporary") from error
+    try:
+        yield _validate_form(form_model, form_data)
+    finally:
+        await form_data.close()
 
 
 def _limit_body(request: Request, max_body_bytes: int, code: ErrorCode) -> Request:

@@ -89,6 +89,7 @@ export const MESSAGE_BY_ERROR_CODE = {
   method_not_allowed: "This version of Tickmark is out of date. Update it and try again.",
   rate_limited: "Too many tries. Wait a while and try again.",
   unavailable: "The server is busy. Try again in a moment.",
+  storage_unavailable: "The server has no room for files right now. Tell your administrator.",
   internal_error: "Something went wrong on the server. Try again.",
 };
 
@@ -97,6 +98,13 @@ function formatRetryDelay(seconds) {
   return minutes < 60
     ? formatCount(minutes, "minute")
     : formatCount(Math.ceil(minutes / 60), "hour");
+}
+
+/** Returns why a queued change waits, if its last attempt's `errorCode` needs someone to act. */
+export function getDelayMessage(errorCode) {
+  return errorCode === "storage_unavailable"
+    ? "The server has no room for this file. It's safe on this phone and will upload later."
+    : undefined;
 }
 
 /** Returns the sentence that the user sees for an AppError, or for any other failure. */

@@ -16,7 +16,7 @@ function getStatusAfterError(status, error) {
   const serverErrorCount = status.serverErrorCount + (error.status === 500 ? 1 : 0);
   return isRefusal(error) || serverErrorCount >= MAX_SERVER_ERROR_COUNT
     ? { state: "failed", serverErrorCount, errorCode: error.code }
-    : { state: "queued", serverErrorCount, errorCode: null };
+    : { state: "queued", serverErrorCount, errorCode: error.code };
 }
 
 /**

@@ -106,6 +106,7 @@ describe("a failure that may pass", () => {
 
   test.each([
     ["the server is down for hours", createErrorResponse(503, "unavailable")],
+    ["the server's disk is full", createErrorResponse(503, "storage_unavailable")],
     ["a proxy answers 500", { status: 500, data: "<html>Error</html>", headers: {} }],
     ["a captive portal answers 200", { status: 200, data: "<html>Log in</html>", headers: {} }],
     ["a captive portal answers 403", { status: 403, data: "<html>Log in</html>", headers: {} }],

@@ -13,7 +13,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
 from tickmark.database import call_after_commit
-from tickmark.errors import build_unavailable_error
+from tickmark.errors import build_storage_error
 from tickmark.evidence.models import Evidence
 
 logger = logging.getLogger(__name__)
@@ -23,6 +23,15 @@ CHUNK_BYTES = 1_048_576
 
 def get_file_path(storage_directory: Path, storage_key: UUID) -> Path:
     return storage_directory / storage_key.hex[:2] / storage_key.hex
+
+
+def _sync_directory(directory: Path) -> None:
+    """A file's own fsync need not persist its directory entry."""
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
 
 
 async def write_file(path: Path, source: UploadFile) -> str:
@@ -37,9 +46,10 @@ async def write_file(path: Path, source: UploadFile) -> str:
                 await target.write(chunk)
             await target.flush()
             await run_in_threadpool(os.fsync, target.fileno())
+        await run_in_threadpool(_sync_directory, path.parent)
     except OSError as error:
         logger.error("Writing path=%s failed: %s", path, error)
-        raise build_unavailable_error("the storage directory is full or not writable") from error
+        raise build_storage_error("storage") from error
     return digest.hexdigest()
 
 

@@ -13,7 +13,12 @@ import ScrollContent from "../ScrollContent";
 import Skeleton from "../Skeleton";
 import ImportFileCard from "./ImportFileCard";
 
-const TRANSIENT_ERROR_CODES = ["network_error", "unavailable", "internal_error"];
+const TRANSIENT_ERROR_CODES = [
+  "network_error",
+  "unavailable",
+  "storage_unavailable",
+  "internal_error",
+];
 const LIMITS_HINT = `Up to ${formatFileSize(MAX_IMPORT_BYTES)} and ${formatCount(MAX_IMPORT_ROW_COUNT, "requirement")}`;
 
 /** A file import before it has a preview: no file yet, reading, or refused. See FileFlow. */

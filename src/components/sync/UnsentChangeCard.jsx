@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { getErrorMessage } from "../../lib/errorMessages";
+import { getDelayMessage, getErrorMessage } from "../../lib/errorMessages";
 import { formatInstant } from "../../lib/format";
 import { useActions, useSessionState } from "../../store/hooks";
 import { selectIsOnline } from "../../store/selectors/sync";
@@ -29,7 +29,8 @@ function getProgress({ isRefused, isBehindRefusal, state, errorCode }, isOnline)
   }
   if (!isOnline) return { chip: CHIPS.waiting, reason: "Will be sent when you're back online." };
   if (state === "sending") return { chip: CHIPS.sending };
-  return { chip: CHIPS.waiting, reason: "Will be sent as soon as the server can take it." };
+  const reason = getDelayMessage(errorCode) ?? "Will be sent as soon as the server can take it.";
+  return { chip: CHIPS.waiting, reason };
 }
 
 /** One `change` of selectQueueItems, with Retry and Discard. `organisationName` says where. */

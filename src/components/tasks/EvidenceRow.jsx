@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { ActivityIndicator, Pressable, View, useWindowDimensions } from "react-native";
-import { getErrorMessage } from "../../lib/errorMessages";
+import { getDelayMessage, getErrorMessage } from "../../lib/errorMessages";
 import { formatDate, formatFileSize } from "../../lib/format";
 import { useActions, useSessionState } from "../../store/hooks";
 import { selectToday } from "../../store/selectors/records";
@@ -28,7 +28,8 @@ const MIN_WIDTH_FOR_TRAILING_CHIP = 375;
 function getSubtitle({ uploadState, errorCode, sizeBytes, uploadedAt }, isOnline, today) {
   if (uploadState === "failed") return getErrorMessage({ code: errorCode });
   if (uploadState === "queued") {
-    return isOnline ? "Waiting to upload" : "Uploads when you're back online";
+    if (!isOnline) return "Uploads when you're back online";
+    return getDelayMessage(errorCode) ?? "Waiting to upload";
   }
   return `${formatFileSize(sizeBytes)} · ${formatDate(uploadedAt, today)}`;
 }

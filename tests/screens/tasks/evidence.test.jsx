@@ -35,6 +35,17 @@ describe("adding evidence", () => {
     expect(screen.getByLabelText("Uploaded")).toBeOnTheScreen();
   });
 
+  test("keeps a file queued and says why while the server has no room", async () => {
+    const { device } = await renderTaskDetail();
+    const data = { code: "storage_unavailable", message: "the storage directory is full" };
+    device.intercept(({ path }, send) =>
+      path.endsWith("/evidence") ? { status: 503, data, headers: {} } : send(),
+    );
+    await pickFiles(device, "Camera", {});
+    expect(screen.getByText("Queued")).toBeOnTheScreen();
+    expect(screen.getByText(/The server has no room for this file/)).toBeOnTheScreen();
+  });
+
   test("shows the progress of an upload", async () => {
     const { device } = await renderTaskDetail();
     device.intercept(({ path, config }, send) => {
