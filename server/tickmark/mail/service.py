@@ -57,7 +57,11 @@ def _deliver_next_message(engine: Engine, settings: Settings) -> bool:
             _send_message(message, settings)
         except (OSError, ValueError) as error:
             # ValueError covers a header that cannot be encoded; it must not block the outbox.
-            logger.warning("Delivery of message_id=%s failed: %r", message.id, error)
+            # Not repr(error): that of a UnicodeError holds the whole text, such as the password.
+            reason = error.reason if isinstance(error, UnicodeEncodeError) else error
+            logger.warning(
+                "Delivery of message_id=%s failed: %s: %s", message.id, type(error).__name__, reason
+            )
             delay = FIRST_RETRY_DELAY_SECONDS * 2**message.attempt_count
             message.next_attempt_at = now + timedelta(seconds=min(delay, MAX_RETRY_DELAY_SECONDS))
             message.attempt_count += 1
