@@ -1,24 +1,21 @@
 from functools import partial
-from threading import Thread
 from uuid import uuid4
 
 import httpx2
 import hypothesis
 import pytest
 from sqlalchemy import event
-from sqlalchemy.orm import Session
 
 from tests.support.api import PASSWORD, Client, generate_email, read_json
 from tests.support.audit import AuditFixture
 from tests.support.database import create_temporary_database
 from tests.support.organisation import OrganisationFixture
-from tests.support.server import run_server
+from tests.support.server import run_server, serve_in_thread
 from tests.support.smtp import SmtpReceiver
+from tests.support.users import insert_user
 from tests.support.waiting import TIMEOUT_SECONDS
 from tickmark import jobs
 from tickmark.accounts import passwords
-from tickmark.accounts.authentication import create_auth_session, encode_token
-from tickmark.accounts.models import User
 from tickmark.database import Database
 from tickmark.main import create_app
 from tickmark.settings import Settings
@@ -41,19 +38,18 @@ def _lower_bcrypt_cost():
 
 
 @pytest.fixture(scope="session", autouse=True)
-def _postpone_daily_jobs():
+def _postpone_jobs():
     """Tests call these jobs themselves. A scheduled run would write to every test's data."""
     with pytest.MonkeyPatch.context() as monkeypatch:
-        monkeypatch.setattr(jobs, "DAILY_JOB_INTERVAL_SECONDS", 100 * 365 * 24 * 3600)
+        for name in ("DAILY_JOB_INTERVAL_SECONDS", "SWEEP_INTERVAL_SECONDS"):
+            monkeypatch.setattr(jobs, name, 100 * 365 * 24 * 3600)
         yield
 
 
 @pytest.fixture(scope="session")
 def smtp():
-    with SmtpReceiver() as receiver:
-        Thread(target=receiver.serve_forever, daemon=True).start()
+    with serve_in_thread(SmtpReceiver()) as receiver:
         yield receiver
-        receiver.shutdown()
 
 
 @pytest.fixture(scope="session")
@@ -100,15 +96,7 @@ def anonymous(http):
 
 @pytest.fixture(scope="session")
 def create_user(http, engine, settings):
-    """Insert a signed-in user with a confirmed address, which is faster than signing up."""
-
-    def insert_user():
-        user = User(email=generate_email(), display_name="Asha Rao", email_verified=True)
-        with Session(engine) as session, session.begin():
-            token = encode_token(create_auth_session(session, user), settings)
-            return Client(http, {"token": token, "user": {"id": str(user.id), "email": user.email}})
-
-    return insert_user
+    return partial(insert_user, http, engine, settings)
 
 
 @pytest.fixture(scope="session")

@@ -1,20 +1,10 @@
-from contextlib import contextmanager
-
 import pytest
 from sqlalchemy import text
 
 from tests.support.api import assert_error, read_json
+from tests.support.streams import open_stream
 from tests.support.waiting import wait_until
 from tickmark.sync import router
-
-
-@contextmanager
-def open_stream(user, org):
-    """Yield the names of the events that follow the initial `changed`."""
-    with user.http.stream("GET", f"{org.path}/events", headers=user.headers) as response:
-        lines = response.iter_lines()
-        assert [next(lines), next(lines)] == ["event: changed", "data: {}"]
-        yield (line.removeprefix("event: ") for line in lines if line.startswith("event: "))
 
 
 @pytest.mark.parametrize("role", ["owner", "consultant", "auditor", "member"])
@@ -34,6 +24,11 @@ def test_an_idle_stream_pings_and_ignores_other_organisations(org, create_org, m
 
 def test_a_stranger_cannot_connect(org, create_user):
     assert_error(create_user().get(f"{org.path}/events"), 403, "not_a_member")
+
+
+def test_a_removed_member_cannot_connect(org):
+    org.remove_member(org.member)
+    assert_error(org.member.get(f"{org.path}/events"), 403, "not_a_member")
 
 
 @pytest.mark.parametrize(

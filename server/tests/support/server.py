@@ -8,6 +8,17 @@ from tests.support.waiting import wait_until
 
 
 @contextmanager
+def serve_in_thread(server):
+    """Run a socketserver server until the block ends."""
+    with server:
+        Thread(target=server.serve_forever, args=(0.05,), daemon=True).start()
+        try:
+            yield server
+        finally:
+            server.shutdown()
+
+
+@contextmanager
 def run_server(app):
     """Serve `app` on loopback and yield its URL. In this process, tests can patch its clock."""
     config = uvicorn.Config(app, log_config=None, access_log=False, timeout_keep_alive=600)
