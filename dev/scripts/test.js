@@ -17,7 +17,8 @@ const STEPS = {
   mypy: () => runPythonModule("mypy"),
   "api-types": () =>
     runNodeTool("openapi-typescript server/openapi.json --output src/lib/api/schema.d.ts --check"),
-  pytest: () => runPythonModule("pytest"),
+  // Each process runs an API server; three stay within PostgreSQL's default of 100 connections.
+  pytest: () => runPythonModule("pytest --numprocesses=auto --maxprocesses=3 --dist=loadfile"),
   jest: () => runNodeTool("jest"),
   integration: () => runNodeTool("jest --config jest.integration.config.js"),
   bundles: checkBundles,
