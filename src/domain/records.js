@@ -83,7 +83,7 @@ export function groupByKeys(items, getKeys) {
   return groups;
 }
 
-export function isSameValue(first, second) {
+function isSameValue(first, second) {
   return JSON.stringify(first) === JSON.stringify(second);
 }
 

@@ -1,7 +1,7 @@
 import { countDaysBetween } from "./dates";
 import { getPercent } from "./progress";
 
-export const TREND_DAY_COUNT = 30;
+const TREND_DAY_COUNT = 30;
 
 /**
  * Returns {points: [{daysAgo, percent}], change, dayCount}, oldest point first, or null with fewer

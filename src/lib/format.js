@@ -82,6 +82,11 @@ export function formatFileSize(sizeBytes) {
   return megabytes < 1024 ? `${megabytes} MB` : `${Number((megabytes / 1024).toFixed(2))} GB`;
 }
 
+/** "Los Angeles" for America/Los_Angeles. */
+export function formatTimeZone(timeZone) {
+  return timeZone.split("/").at(-1).replaceAll("_", " ");
+}
+
 /** The first characters of the first and last words. */
 export function getInitials(displayName) {
   const words = displayName.split(/\s+/).filter(Boolean);

@@ -112,9 +112,9 @@ export const FIELD_LABELS = {
   topic: "Topic",
   trainerName: "Trainer",
   date: "Date",
-  durationMin: "Minutes",
+  durationMin: "Duration",
   invitedIds: "Invited",
-  preTestPct: "Pre-test %",
-  postTestPct: "Post-test %",
+  preTestPct: "Pre-test",
+  postTestPct: "Post-test",
   effectivenessNote: "Note",
 };

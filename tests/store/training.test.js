@@ -46,7 +46,7 @@ test("a score of 0 is shown as 0 in the queue", async () => {
   await scenario.setOffline(true);
   await scenario.actions.updateTrainingSession(sessionId, { preTestPct: 0 });
 
-  expect(scenario.listChanges()[0].details).toEqual(["Pre-test %: 0"]);
+  expect(scenario.listChanges()[0].details).toEqual(["Pre-test: 0%"]);
 });
 
 test("a second feedback is refused while the first is still queued", async () => {

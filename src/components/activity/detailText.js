@@ -1,14 +1,11 @@
+import { formatFieldValue } from "../../lib/fieldValues";
 import { FIELD_LABELS, getPresenceLabel } from "../../lib/labels";
-import { formatFieldValue } from "../fieldValues";
 
 const ATTENDANCE_PREFIX = "attendance.";
 
 // A field without a label, such as an invite's expiry, is bookkeeping and is not shown.
 const LABEL_BY_FIELD = {
   ...FIELD_LABELS,
-  durationMin: "Duration",
-  preTestPct: "Pre-test",
-  postTestPct: "Post-test",
   template: "Template",
   role: "Role",
   ownerId: "Main owner",

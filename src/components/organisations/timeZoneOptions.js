@@ -1,3 +1,5 @@
+import { formatTimeZone } from "../../lib/format";
+
 // Hermes has no Intl.supportedValuesOf. Each value lists more search terms for its IANA name.
 const REGION_BY_TIME_ZONE = {
   "Africa/Accra": "Ghana",
@@ -62,10 +64,6 @@ const REGION_BY_TIME_ZONE = {
   "Pacific/Honolulu": "United States, Hawaii",
   UTC: "Coordinated Universal Time",
 };
-
-export function formatTimeZone(timeZone) {
-  return timeZone.split("/").at(-1).replaceAll("_", " ");
-}
 
 /** Returns picker options: the current zone, the device's, then the common zones by city. */
 export function getTimeZoneOptions(currentTimeZone, deviceTimeZone) {

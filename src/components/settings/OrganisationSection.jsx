@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
+import { formatTimeZone } from "../../lib/format";
 import { ROLE_LABELS, SECTOR_LABELS } from "../../lib/labels";
 import { useSessionState } from "../../store/hooks";
 import { selectCan, selectRole } from "../../store/selectors/organisations";
 import LeaveDialog from "../members/LeaveDialog";
 import DeleteOrganisationDialog from "../organisations/DeleteOrganisationDialog";
-import { formatTimeZone } from "../organisations/timeZoneOptions";
 import SectionHeader from "../SectionHeader";
 import SettingsRow from "./SettingsRow";
 

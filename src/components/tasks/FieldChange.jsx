@@ -1,11 +1,11 @@
 import { View } from "react-native";
+import { formatFieldValue } from "../../lib/fieldValues";
 import { FIELD_LABELS } from "../../lib/labels";
 import { useSessionState } from "../../store/hooks";
 import { selectRequirementsById } from "../../store/selectors/records";
 import { selectDisplayName } from "../../store/selectors/tasks";
 import { colors } from "../../styles/theme";
 import AppText from "../AppText";
-import { formatFieldValue } from "../fieldValues";
 
 function selectValueText(state, field, value) {
   return formatFieldValue(field, value, {

@@ -71,7 +71,7 @@ export default function ActivityLog() {
           <List
             data={items}
             renderItem={renderItem}
-            getItemType={(item) => item.type}
+
             refreshControl={<SyncRefreshControl onRefresh={reload} />}
             onEndReached={error ? undefined : loadNextPage}
             onEndReachedThreshold={1}

@@ -1,13 +1,6 @@
 import { getPermissionError } from "../../domain/permissions";
-import { formatInstant, formatLongDate } from "../../lib/format";
-import {
-  CHECKLIST_RESULT_LABELS,
-  FIELD_LABELS,
-  getRecurrenceLabel,
-  PRIORITY_LABELS,
-  SECTOR_LABELS,
-  SEVERITY_LABELS,
-} from "../../lib/labels";
+import { formatFieldValue } from "../../lib/fieldValues";
+import { FIELD_LABELS } from "../../lib/labels";
 
 export const getIds = (items) => items.map(({ id }) => id);
 
@@ -31,24 +24,14 @@ export function getNextOrder(recordsById, standardId) {
   return nextOrder;
 }
 
-function formatFieldValue(field, value) {
-  if (field.endsWith("Id") || field.endsWith("Ids")) return "changed";
-  if (field.endsWith("Date")) return formatLongDate(value);
-  if (field === "scheduledAt" && value) return formatInstant(value);
-  if (field === "severity") return SEVERITY_LABELS[value];
-  if (field === "result" && value) return CHECKLIST_RESULT_LABELS[value];
-  if (field === "date") return formatInstant(value);
-  if (field === "priority") return PRIORITY_LABELS[value];
-  if (field === "recurrence") return getRecurrenceLabel(value);
-  if (field === "sector") return SECTOR_LABELS[value];
-  if (typeof value === "boolean") return value ? "Yes" : "No";
-  if (typeof value === "number") return String(value);
-  return value || "cleared";
+/** A queued change may belong to an organisation that is not open, so its ids cannot be named. */
+function formatChange(field, value) {
+  return /Ids?$/.test(field) ? "changed" : formatFieldValue(field, value);
 }
 
 /** Returns one line per changed field, such as "Title: Fire drill". */
 export function describeChanges(changes) {
   return Object.entries(changes).map(
-    ([field, value]) => `${FIELD_LABELS[field]}: ${formatFieldValue(field, value)}`,
+    ([field, value]) => `${FIELD_LABELS[field]}: ${formatChange(field, value)}`,
   );
 }

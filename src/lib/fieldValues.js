@@ -1,4 +1,10 @@
-import { formatDuration, formatInstant, formatLongDate, formatPercent } from "../lib/format";
+import {
+  formatDuration,
+  formatInstant,
+  formatLongDate,
+  formatPercent,
+  formatTimeZone,
+} from "./format";
 import {
   CHECKLIST_RESULT_LABELS,
   PRIORITY_LABELS,
@@ -6,8 +12,7 @@ import {
   SECTOR_LABELS,
   SEVERITY_LABELS,
   getRecurrenceLabel,
-} from "../lib/labels";
-import { formatTimeZone } from "./organisations/timeZoneOptions";
+} from "./labels";
 
 const LABELS_BY_FIELD = {
   priority: PRIORITY_LABELS,
@@ -43,8 +48,9 @@ const RECORD_NOUN_BY_FIELD = {
 /**
  * Words the `value` that a change gave or took from `field`. `getUserName(id)` names a person;
  * `getRecordName(id)` names another record, or returns undefined for one that is not known.
+ * Only a field that holds ids needs them.
  */
-export function formatFieldValue(field, value, { getUserName, getRecordName }) {
+export function formatFieldValue(field, value, { getUserName, getRecordName } = {}) {
   if (field === "recurrence") return getRecurrenceLabel(value);
   if (value === null || value.length === 0) return "None";
   if (typeof value === "boolean") return value ? "Yes" : "No";
