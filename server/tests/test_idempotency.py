@@ -46,6 +46,14 @@ def test_leaving_can_be_repeated(org, headers):
     assert [leave().status_code for _ in range(2)] == [204, 204]
 
 
+def test_a_repeated_creation_does_not_restore_a_deleted_organisation(create_user, headers):
+    user = create_user()
+    create = partial(user.post, "/orgs", {"name": "City Lab", "sector": "lab"}, headers=headers)
+    read_json(user.delete(f"/orgs/{read_json(create())['id']}"))
+    read_json(create())
+    assert user.read("/orgs") == []
+
+
 def test_accepting_an_invite_can_be_repeated(org, create_user, headers):
     user = create_user()
     path = f"/invites/{org.create_invite(user.email)['id']}/accept"

@@ -3,6 +3,7 @@ from functools import partial
 import pytest
 
 from tests.support.api import assert_error, assert_invalid_field, generate_id, read_json
+from tests.support.tables import list_tables_containing
 
 
 def test_a_new_account_has_no_organisations(create_user):
@@ -57,6 +58,15 @@ def test_a_deleted_organisation_is_gone_for_its_members(org):
 
     assert org.member.read("/orgs") == []
     assert_error(org.member.get(f"{org.path}/changes"), 403, "not_a_member")
+
+
+def test_no_table_keeps_the_text_of_a_deleted_organisation(org, engine):
+    description = generate_id()
+    read_json(org.post_task({"Idempotency-Key": generate_id()}, description=description))
+    assert list_tables_containing(engine, description) == {"stored_responses", "tasks"}
+
+    read_json(org.owner.delete(org.path))
+    assert list_tables_containing(engine, description) == set()
 
 
 def test_an_existing_organisation_id_cannot_be_claimed(org, create_user):

@@ -141,7 +141,9 @@ def _authorise(context: _RequestContext, caller: Caller, org_id: UUID) -> Access
     session, user_id = caller.session, caller.user.id
     if context.request.method != "GET":
         lock_organisation(session, org_id)
-    stored = find_stored_response(context.request, session, user_id, context.idempotency_key)
+    stored = find_stored_response(
+        context.request, session, user_id, context.idempotency_key, org_id
+    )
     # An empty response reveals nothing, and its request may itself have ended the membership.
     if stored and not stored.body:
         raise RepeatedRequestError(stored)

@@ -24,7 +24,11 @@ async def replay_response(_request: Request, error: Exception) -> Response:
 
 
 def find_stored_response(
-    request: Request, session: Session, user_id: UUID, idempotency_key: str | None
+    request: Request,
+    session: Session,
+    user_id: UUID,
+    idempotency_key: str | None,
+    org_id: UUID | None = None,
 ) -> StoredResponse | None:
     """Return the key's stored response; if it has none, have this request's response stored.
 
@@ -36,7 +40,10 @@ def find_stored_response(
     stored = session.get(StoredResponse, (user_id, idempotency_key))
     if stored is None:
         pending = StoredResponse(
-            user_id=user_id, idempotency_key=idempotency_key, request_line=request_line
+            user_id=user_id,
+            idempotency_key=idempotency_key,
+            org_id=org_id,
+            request_line=request_line,
         )
         request.state.pending_response = (session, pending)
     elif stored.request_line != request_line:
@@ -49,4 +56,7 @@ def store_response(request: Request, response: Response) -> None:
         session, pending = request.state.pending_response
         pending.status_code = response.status_code
         pending.body = bytes(response.body)
+        if not pending.body:
+            # It must outlive the organisation, which this request may have deleted.
+            pending.org_id = None
         session.add(pending)

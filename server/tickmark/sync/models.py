@@ -43,6 +43,10 @@ class StoredResponse(Base):
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
     )
     idempotency_key: Mapped[str] = mapped_column(primary_key=True)
+    # The organisation whose records `body` holds, so that they are deleted with it.
+    org_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("organisations.id", ondelete="CASCADE"), index=True
+    )
     request_line: Mapped[str]
     status_code: Mapped[int]
     body: Mapped[bytes]
