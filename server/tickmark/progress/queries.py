@@ -1,155 +1,200 @@
 """Requirement status and its aggregates, as SQL.
 
-The statements take two parallel arrays: `org_ids`, and `local_dates` with today's date in each
-organisation. Status is never stored, because it changes at midnight without a write.
+The aggregates take two parallel arrays: `org_ids`, and `local_dates` with today's date in each
+organisation. They evaluate a lateral subquery per organisation, which keeps each hash table small
+and the date a constant. Status is never stored, because it changes at midnight without a write.
 """
 
-from sqlalchemy import ARRAY, Date, Uuid, and_, any_, bindparam, case, func, or_, select
-from sqlalchemy.sql.expression import Grouping
+from datetime import date, timedelta
+from enum import IntEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    ARRAY,
+    CTE,
+    ColumnElement,
+    Date,
+    Select,
+    Subquery,
+    Uuid,
+    bindparam,
+    case,
+    column,
+    func,
+    literal,
+    literal_column,
+    or_,
+    select,
+    true,
+)
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.sql.selectable import LateralFromClause
 
 from tickmark.audits.models import Audit, AuditStatus, Finding, Severity
-from tickmark.organisations.models import Organisation
 from tickmark.progress.schemas import RequirementStatus
 from tickmark.standards.models import Requirement, Standard
 from tickmark.tasks.models import Task, TaskStatus
+from tickmark.training.models import TrainingSession
 
-_org_ids = bindparam("org_ids", type_=ARRAY(Uuid))
-_local_dates = Grouping(bindparam("local_dates", type_=ARRAY(Date)))
+
+class _Effect(IntEnum):
+    """What a task means for its requirements. The highest effect of any task decides."""
+
+    # An unfinished occurrence of a recurring task does not hold back compliance.
+    NEUTRAL = 0
+    ACCEPTED = 1
+    OUTSTANDING = 2
+    FAILING = 3
+
+
+_organisations = (
+    func.unnest(
+        bindparam("org_ids", type_=ARRAY(Uuid)), bindparam("local_dates", type_=ARRAY(Date))
+    )
+    .table_valued(column("org_id", Uuid), column("today", Date))
+    .render_derived("local_dates")
+)
 
 _is_accepted = Task.status == TaskStatus.ACCEPTED
-_is_rejected = Task.status == TaskStatus.REJECTED
 _is_submitted = Task.status == TaskStatus.SUBMITTED
-_is_overdue = and_(
-    ~_is_accepted, Task.due_date < _local_dates[func.array_position(_org_ids, Task.org_id)]
-)
 
-_links = (
-    select(
-        func.unnest(Task.requirement_ids).label("requirement_id"),
-        or_(_is_rejected, _is_overdue).label("is_failing"),
-        _is_accepted.label("is_accepted"),
-        # An unfinished occurrence of a recurring task does not hold back compliance.
-        and_(~_is_accepted, Task.previous_task_id.is_(None)).label("is_outstanding"),
+
+def _select_statuses(org_id: ColumnElement[UUID], today: ColumnElement[date]) -> Subquery:
+    effect = case(
+        (_is_accepted, _Effect.ACCEPTED.value),
+        (or_(Task.status == TaskStatus.REJECTED, Task.due_date < today), _Effect.FAILING.value),
+        (Task.previous_task_id.is_(None), _Effect.OUTSTANDING.value),
+        else_=_Effect.NEUTRAL.value,
     )
-    .where(Task.org_id == any_(_org_ids))
-    .subquery("links")
-)
-
-_linked_tasks = (
-    select(
-        _links.c.requirement_id,
-        func.bool_or(_links.c.is_failing).label("any_failing"),
-        func.bool_or(_links.c.is_accepted).label("any_accepted"),
-        func.bool_or(_links.c.is_outstanding).label("any_outstanding"),
+    links = (
+        select(func.unnest(Task.requirement_ids).label("requirement_id"), effect.label("effect"))
+        .where(Task.org_id == org_id)
+        .correlate_except(Task)
+        .subquery("links")
     )
-    .group_by(_links.c.requirement_id)
-    .subquery("linked_tasks")
-)
-
-_requirements = (
-    select(Requirement.id, Requirement.standard_id, Requirement.applicable)
-    .where(Requirement.org_id == any_(_org_ids))
-    .subquery("scoped_requirements")
-)
-
-_open_major_findings = (
-    select(Finding.requirement_id)
-    .outerjoin(Task, Task.id == Finding.corrective_task_id)
-    .where(
-        Finding.org_id == any_(_org_ids),
-        Finding.severity == Severity.MAJOR,
-        _is_accepted.is_not(True),
+    effects = (
+        select(links.c.requirement_id, func.max(links.c.effect).label("effect"))
+        .group_by(links.c.requirement_id)
+        .subquery("effects")
     )
-)
-
-_status = case(
-    (_requirements.c.id.in_(_open_major_findings), RequirementStatus.NON_COMPLIANT.value),
-    (_linked_tasks.c.any_failing, RequirementStatus.NON_COMPLIANT.value),
-    (
-        and_(_linked_tasks.c.any_accepted, ~_linked_tasks.c.any_outstanding),
-        RequirementStatus.COMPLIANT.value,
-    ),
-    (_linked_tasks.c.requirement_id.is_not(None), RequirementStatus.IN_PROGRESS.value),
-    else_=RequirementStatus.NOT_STARTED.value,
-)
-
-# Every link has a requirement, so FULL JOIN gives the rows of a LEFT JOIN. It rules out a nested
-# loop, which is quadratic and which the planner picks after an import, while statistics are stale.
-_statuses = (
-    select(_requirements, _status.label("status"))
-    .join_from(
-        _requirements,
-        _linked_tasks,
-        _linked_tasks.c.requirement_id == _requirements.c.id,
-        full=True,
+    requirements = (
+        select(Requirement.id, Requirement.standard_id, Requirement.applicable)
+        .where(Requirement.org_id == org_id)
+        .correlate_except(Requirement)
+        .subquery("scoped_requirements")
     )
-    .cte("statuses")
-    .prefix_with("MATERIALIZED")
-)
-
-_status_counts = (
-    select(
-        _statuses.c.standard_id,
-        *(
-            func.count().filter(_statuses.c.status == status.value).label(status.value)
-            for status in RequirementStatus
-        ),
+    open_major_findings = (
+        select(Finding.requirement_id)
+        .outerjoin(Task, Task.id == Finding.corrective_task_id)
+        .where(
+            Finding.org_id == org_id, Finding.severity == Severity.MAJOR, _is_accepted.is_not(True)
+        )
+        .correlate_except(Finding, Task)
     )
-    .where(_statuses.c.applicable)
-    .group_by(_statuses.c.standard_id)
-    .cte("status_counts")
-    .prefix_with("MATERIALIZED")
-)
-
-_task_counts = (
-    select(
-        Task.org_id,
-        func.count().filter(~_is_submitted).label("open_count"),
-        func.count().filter(_is_overdue).label("overdue_count"),
-        func.count().filter(_is_submitted).label("awaiting_review_count"),
+    status = case(
+        (requirements.c.id.in_(open_major_findings), RequirementStatus.NON_COMPLIANT.value),
+        (effects.c.effect == _Effect.FAILING.value, RequirementStatus.NON_COMPLIANT.value),
+        (effects.c.effect == _Effect.ACCEPTED.value, RequirementStatus.COMPLIANT.value),
+        (effects.c.effect.is_not(None), RequirementStatus.IN_PROGRESS.value),
+        else_=RequirementStatus.NOT_STARTED.value,
     )
-    .where(Task.org_id == any_(_org_ids), ~_is_accepted)
-    .group_by(Task.org_id)
-    .cte("task_counts")
-    .prefix_with("MATERIALIZED")
-)
+    # Every link has a requirement, so FULL JOIN gives the rows of a LEFT JOIN. With OFFSET 0, which
+    # keeps outer filters from simplifying it, it rules out a nested loop: that is quadratic, and
+    # the planner picks it after an import, while statistics are stale.
+    return (
+        select(requirements, status.label("status"))
+        .join_from(requirements, effects, effects.c.requirement_id == requirements.c.id, full=True)
+        .offset(literal_column("0"))
+        .subquery("statuses")
+    )
 
-# One row per requirement of `standard_id`.
+
+_statuses = _select_statuses(bindparam("org_id", type_=Uuid), bindparam("today", type_=Date))
+
+# One row per requirement of `standard_id`. Takes one `org_id` and its date, `today`.
 REQUIREMENT_STATUS_QUERY = select(_statuses.c.id, _statuses.c.status).where(
     _statuses.c.standard_id == bindparam("standard_id")
 )
 
+
+def _select_status_counts() -> LateralFromClause:
+    statuses = _select_statuses(_organisations.c.org_id, _organisations.c.today)
+    return (
+        select(statuses.c.standard_id, statuses.c.status, func.count().label("requirement_count"))
+        .where(statuses.c.applicable)
+        .group_by(statuses.c.standard_id, statuses.c.status)
+        .lateral("organisation_status_counts")
+    )
+
+
+def _select_first_as_json(query: Select[Any]) -> ColumnElement[Any]:
+    row = query.correlate(_organisations).limit(literal_column("1")).subquery()
+    return select(func.to_jsonb(row.table_valued(), type_=JSONB)).scalar_subquery()
+
+
+_next_audit = _select_first_as_json(
+    select(Audit.id, Audit.title, Audit.start_date, Audit.end_date)
+    .where(
+        Audit.org_id == _organisations.c.org_id,
+        Audit.status != AuditStatus.CLOSED,
+        Audit.end_date >= _organisations.c.today,
+    )
+    .order_by(Audit.start_date, Audit.id)
+)
+
+_training_end = TrainingSession.date + literal(timedelta(minutes=1)) * TrainingSession.duration_min
+_next_training = _select_first_as_json(
+    select(TrainingSession.id, TrainingSession.topic, TrainingSession.date)
+    .where(TrainingSession.org_id == _organisations.c.org_id, _training_end > bindparam("now"))
+    .order_by(TrainingSession.date, TrainingSession.id)
+)
+
+
+def _select_overview() -> LateralFromClause:
+    return (
+        select(
+            func.count().filter(~_is_submitted).label("open_count"),
+            func.count().filter(Task.due_date < _organisations.c.today).label("overdue_count"),
+            func.count().filter(_is_submitted).label("awaiting_review_count"),
+            _next_audit.label("next_audit"),
+            _next_training.label("next_training"),
+        )
+        .where(Task.org_id == _organisations.c.org_id, ~_is_accepted)
+        .correlate_except(Task)
+        .lateral("organisation_overview")
+    )
+
+
+def _evaluate_per_organisation(subquery: LateralFromClause, name: str) -> CTE:
+    """MATERIALIZED, so that no join evaluates `subquery` again for each standard."""
+    query = select(_organisations.c.org_id, subquery).join_from(_organisations, subquery, true())
+    return query.cte(name).prefix_with("MATERIALIZED")
+
+
+_status_counts = _evaluate_per_organisation(_select_status_counts(), "status_counts")
+_overviews = _evaluate_per_organisation(_select_overview(), "overviews")
+
 # One row per standard, or one row with a null standard_id for an organisation without any.
+# Also takes the instant `now`.
 PROGRESS_QUERY = (
     select(
-        Organisation.id.label("org_id"),
+        _overviews,
         Standard.id.label("standard_id"),
         Standard.code,
         Standard.title,
         *(
-            func.coalesce(_status_counts.c[status.value], 0).label(f"{status}_count")
+            func.coalesce(
+                func.max(_status_counts.c.requirement_count).filter(
+                    _status_counts.c.status == status.value
+                ),
+                0,
+            ).label(f"{status}_count")
             for status in RequirementStatus
         ),
-        *(
-            func.coalesce(_task_counts.c[name], 0).label(name)
-            for name in ("open_count", "overdue_count", "awaiting_review_count")
-        ),
     )
-    .outerjoin_from(Organisation, Standard, Standard.org_id == Organisation.id)
+    .outerjoin_from(_overviews, Standard, Standard.org_id == _overviews.c.org_id)
     .outerjoin(_status_counts, _status_counts.c.standard_id == Standard.id)
-    .outerjoin(_task_counts, _task_counts.c.org_id == Organisation.id)
-    .where(Organisation.id == any_(_org_ids))
+    .group_by(*_overviews.c, Standard.id)
     .order_by(Standard.created_at)
-)
-
-# One row per organisation that has an audit which is neither closed nor past its end date.
-NEXT_AUDIT_QUERY = (
-    select(Audit.org_id, Audit.id, Audit.title, Audit.start_date, Audit.end_date)
-    .distinct(Audit.org_id)
-    .where(
-        Audit.org_id == any_(_org_ids),
-        Audit.status != AuditStatus.CLOSED,
-        Audit.end_date >= _local_dates[func.array_position(_org_ids, Audit.org_id)],
-    )
-    .order_by(Audit.org_id, Audit.start_date, Audit.id)
 )

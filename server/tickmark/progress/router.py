@@ -2,13 +2,10 @@ from tickmark.organisations.access import OrganisationAccess
 from tickmark.progress.schemas import Dashboard
 from tickmark.progress.service import compute_dashboard
 from tickmark.routing import create_router
-from tickmark.training.queries import find_next_training
 
 router = create_router("progress", error_status_codes=(401, 403, 422))
 
 
 @router.get("/orgs/{id}/dashboard")
 def get_dashboard(access: OrganisationAccess) -> Dashboard:
-    dashboard = compute_dashboard(access)
-    dashboard.next_training = find_next_training(access)
-    return dashboard
+    return compute_dashboard(access)

@@ -9,8 +9,8 @@ from sqlalchemy.orm import Session
 from tickmark.clock import get_local_date, get_now
 from tickmark.organisations.access import Access
 from tickmark.organisations.models import Organisation
-from tickmark.progress.queries import NEXT_AUDIT_QUERY, PROGRESS_QUERY, REQUIREMENT_STATUS_QUERY
-from tickmark.progress.schemas import Dashboard, NextAudit, RequirementStatus, StandardProgress
+from tickmark.progress.queries import PROGRESS_QUERY, REQUIREMENT_STATUS_QUERY
+from tickmark.progress.schemas import Dashboard, RequirementStatus, StandardProgress
 
 
 def compute_percent(compliant_count: int, applicable_count: int) -> int | None:
@@ -20,6 +20,7 @@ def compute_percent(compliant_count: int, applicable_count: int) -> int | None:
 def _build_parameters(organisations: Sequence[Organisation]) -> dict[str, Any]:
     now = get_now()
     return {
+        "now": now,
         "org_ids": [organisation.id for organisation in organisations],
         "local_dates": [
             get_local_date(now, organisation.time_zone) for organisation in organisations
@@ -51,6 +52,8 @@ def _build_dashboard(rows: list[Row[Any]]) -> Dashboard:
         open_count=rows[0].open_count,
         overdue_count=rows[0].overdue_count,
         awaiting_review_count=rows[0].awaiting_review_count,
+        next_audit=rows[0].next_audit,
+        next_training=rows[0].next_training,
         standards=standards,
     )
 
@@ -61,10 +64,7 @@ def compute_dashboards(
     rows_by_org_id = defaultdict(list)
     for row in session.execute(PROGRESS_QUERY, _build_parameters(organisations)):
         rows_by_org_id[row.org_id].append(row)
-    dashboards = {org_id: _build_dashboard(rows) for org_id, rows in rows_by_org_id.items()}
-    for row in session.execute(NEXT_AUDIT_QUERY, _build_parameters(organisations)):
-        dashboards[row.org_id].next_audit = NextAudit.model_validate(row)
-    return dashboards
+    return {org_id: _build_dashboard(rows) for org_id, rows in rows_by_org_id.items()}
 
 
 def compute_dashboard(access: Access) -> Dashboard:
@@ -72,5 +72,6 @@ def compute_dashboard(access: Access) -> Dashboard:
 
 
 def compute_requirement_statuses(access: Access, standard_id: UUID) -> dict[UUID, str]:
-    parameters = _build_parameters([access.organisation]) | {"standard_id": standard_id}
+    today = get_local_date(get_now(), access.organisation.time_zone)
+    parameters = {"org_id": access.org_id, "today": today, "standard_id": standard_id}
     return dict(access.session.execute(REQUIREMENT_STATUS_QUERY, parameters).tuples().all())

@@ -1,15 +1,13 @@
 from collections.abc import Sequence
-from datetime import timedelta
 from statistics import fmean
 
-from sqlalchemy import ColumnElement, literal, select, true
+from sqlalchemy import ColumnElement, select, true
 
-from tickmark.clock import get_now
 from tickmark.organisations.access import Access
 from tickmark.organisations.permissions import Action
 from tickmark.sync.records import select_records
 from tickmark.training.models import Attendance, Feedback, TrainingSession
-from tickmark.training.schemas import NextTraining, TrainingSessionDetail, TrainingSessionRecord
+from tickmark.training.schemas import TrainingSessionDetail, TrainingSessionRecord
 
 
 def build_feedback_filter(access: Access, model: type[Feedback]) -> ColumnElement[bool]:
@@ -22,18 +20,6 @@ def build_feedback_filter(access: Access, model: type[Feedback]) -> ColumnElemen
 def list_sessions(access: Access) -> Sequence[TrainingSession]:
     query = select_records(access, TrainingSession)
     return access.session.scalars(query.order_by(TrainingSession.date, TrainingSession.id)).all()
-
-
-def find_next_training(access: Access) -> NextTraining | None:
-    """Return the earliest session that has not ended."""
-    end = TrainingSession.date + literal(timedelta(minutes=1)) * TrainingSession.duration_min
-    training = access.session.scalar(
-        select_records(access, TrainingSession)
-        .where(end > get_now())
-        .order_by(TrainingSession.date, TrainingSession.id)
-        .limit(1)
-    )
-    return NextTraining.model_validate(training) if training else None
 
 
 def get_session_detail(access: Access, training: TrainingSession) -> TrainingSessionDetail:
