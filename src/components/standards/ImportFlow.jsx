@@ -14,7 +14,7 @@ const MODES = [
 ];
 
 /** Switches between a file and a pasted list. It holds the state of both, so a switch loses none. */
-export default function ImportFlow({ title, standardId, chapterId = MATCH_BY_CODE }) {
+export default function ImportFlow({ title, notice, standardId, chapterId = MATCH_BY_CODE }) {
   const [mode, setMode] = useState(chapterId === MATCH_BY_CODE ? "file" : "paste");
   const pasteForm = useSchemaForm(pasteSchema, { chapterId, text: "" });
   const fileImport = useFileImport();
@@ -25,6 +25,7 @@ export default function ImportFlow({ title, standardId, chapterId = MATCH_BY_COD
       <PasteFlow
         title={title}
         headerContent={modeControl}
+        notice={notice}
         standardId={standardId}
         form={pasteForm}
       />

@@ -21,7 +21,7 @@ function parseValues({ text, chapterId }) {
 }
 
 /** Takes a pasted list in `form`, whose schema is pasteSchema, and then previews it. */
-export default function PasteFlow({ title, headerContent, standardId, form }) {
+export default function PasteFlow({ title, headerContent, notice, standardId, form }) {
   const chapters = useSessionState((state) => selectStandardChapters(state, standardId));
   const [source, setSource] = useState(null);
 
@@ -56,6 +56,7 @@ export default function PasteFlow({ title, headerContent, standardId, form }) {
       onSaved={setSource}
       fieldByErrorCode={{ import_too_large: "text", too_many_rows: "text" }}
     >
+      {notice}
       <ChapterField control={form.control} chapters={chapters} />
       <TextField
         control={form.control}

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useActions } from "../../store/hooks";
 import { useAsyncAction } from "../hooks/useAsyncAction";
 
@@ -7,8 +7,14 @@ import { useAsyncAction } from "../hooks/useAsyncAction";
  * `chooseFile()` and `retry()` never reject. `changeChoices(choices)` does, and keeps the preview.
  */
 export function useFileImport() {
-  const { pickImportFile, previewImportFile } = useActions();
+  const { pickImportFile, previewImportFile, releaseImportFile } = useActions();
   const [state, setState] = useState({ file: null, preview: null, error: null });
+
+  // The picker's copy is read again for each changed choice, and deleted once it is not shown.
+  useEffect(() => {
+    const file = state.file;
+    return file ? () => releaseImportFile(file) : undefined;
+  }, [state.file, releaseImportFile]);
 
   async function readFile(file) {
     setState({ file, preview: null, error: null });

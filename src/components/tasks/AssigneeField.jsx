@@ -1,3 +1,4 @@
+import { useWatch } from "react-hook-form";
 import { isLocked, needsNewAssignee } from "../../domain/tasks";
 import { MESSAGE_BY_ERROR_CODE } from "../../lib/errorMessages";
 import { useSessionState } from "../../store/hooks";
@@ -16,9 +17,12 @@ function getHint(task, membersById) {
 export default function AssigneeField({ control, task }) {
   const assignableMembers = useSessionState(selectAssignableMembers);
   const membersById = useSessionState(selectMembersById);
-  const isDisabled = Boolean(task) && isLocked(task);
+  const selectedId = useWatch({ control, name: "assigneeId" });
+  const isTaskLocked = Boolean(task) && isLocked(task);
+  // If the task is submitted after someone else was picked, the user must be able to undo the pick.
+  const isDisabled = isTaskLocked && selectedId === task.assigneeId;
   // A locked task keeps its assignee, who may since have left.
-  const members = isDisabled ? [membersById.get(task.assigneeId)] : assignableMembers;
+  const members = isTaskLocked ? [membersById.get(task.assigneeId)] : assignableMembers;
   return (
     <PickerField
       control={control}

@@ -7,8 +7,10 @@ const TITLE = "Import requirements";
 export default function ImportRequirements({ route }) {
   const { standardId, chapterId } = route.params;
   return (
-    <RecordGate title={TITLE} collection="standards" recordId={standardId}>
-      {() => <ImportFlow title={TITLE} standardId={standardId} chapterId={chapterId} />}
+    <RecordGate isForm title={TITLE} collection="standards" recordId={standardId}>
+      {(standard, notice) => (
+        <ImportFlow title={TITLE} notice={notice} standardId={standard.id} chapterId={chapterId} />
+      )}
     </RecordGate>
   );
 }

@@ -29,5 +29,7 @@ export function createImportActions({ services, engine }) {
     }
   }
 
-  return { pickImportFile, previewImportFile };
+  const releaseImportFile = (file) => ignoreFailure(pickers.deletePickedFile(file.uri));
+
+  return { pickImportFile, previewImportFile, releaseImportFile };
 }

@@ -173,3 +173,12 @@ test("Retry reads the same file after reconnecting", async () => {
   await pressButton("Retry");
   expect(queryButton("Import 2 requirements")).toBeOnTheScreen();
 });
+
+test("the picker's copy of the file is deleted after the import", async () => {
+  const deletePickedFile = jest.spyOn(device.services.pickers, "deletePickedFile");
+  answerPreviews(PREVIEW);
+  await chooseFile();
+  expect(deletePickedFile).not.toHaveBeenCalled();
+  await pressButton("Import 2 requirements");
+  expect(deletePickedFile).toHaveBeenCalledTimes(1);
+});

@@ -142,3 +142,13 @@ describe("into a standard with requirements", () => {
     expect(queryButton("1 Equipment, 0 of 6 compliant")).toBeOnTheScreen();
   });
 });
+
+test("the pasted list stays on screen when its standard is deleted", async () => {
+  const standard = await seedStandard(team, { chapters: [] });
+  await openStandard(team);
+  await pressButton("Import requirements");
+  await pressButton("Paste");
+  await enterText("Requirements", createList(1));
+  await applyChange(() => team.consultant.request("DELETE", `/standards/${standard.id}`));
+  expect(screen.getByLabelText("Requirements")).toHaveDisplayValue(createList(1));
+});

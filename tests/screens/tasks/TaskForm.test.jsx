@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { submitTask } from "../../../dev/stack/apiSetup";
 import { formatLongDate } from "../../../src/lib/format";
 import { chooseMenuItem, enterText, pressButton, pressControl } from "../../support/interactions";
 import { applyChange, renderApp } from "../../support/renderApp";
@@ -131,6 +132,16 @@ describe("editing a task", () => {
 
   test("locks the assignee of a submitted task", async () => {
     await renderEditForm({ status: "submitted" });
+    expect(screen.getByRole("button", { name: "Assignee: Priya Sharma" })).toBeDisabled();
+  });
+
+  test("lets a new assignee be undone after the task is submitted", async () => {
+    const { team, task } = await renderEditForm();
+    await pressButton("Assignee: Priya Sharma");
+    await pressControl("radio", /Arjun Rao/);
+    await applyChange(() => submitTask(team.member, task));
+    await pressButton(/^Assignee/);
+    await pressControl("radio", /Priya Sharma/);
     expect(screen.getByRole("button", { name: "Assignee: Priya Sharma" })).toBeDisabled();
   });
 
