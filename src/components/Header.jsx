@@ -4,6 +4,7 @@ import { styles } from "../styles/components/Header.styles";
 import { FIXED_AREA_MAX_FONT_SCALE, colors } from "../styles/theme";
 import AppText from "./AppText";
 import GradientPanel from "./GradientPanel";
+import HeaderButton from "./HeaderButton";
 import IconButton from "./IconButton";
 import OverflowMenu from "./OverflowMenu";
 
@@ -16,7 +17,7 @@ const LEADING_BUTTONS = {
  * The gradient header, for Screen's `header`.
  * - `title`: a string, or an element that replaces the title.
  * - `leading`: "back", "close" or "none". `onLeadingPress` replaces going back.
- * - `actions`: `[{icon, label, onPress}]`, shown as icon buttons.
+ * - `actions`: `[{icon, label, onPress, text?}]`, shown as icon buttons unless they have `text`.
  * - `menuItems`: see OverflowMenu.
  * - `children`: content under the title row.
  */
@@ -55,9 +56,17 @@ export default function Header({
             title
           )}
         </View>
-        {actions.map((action) => (
-          <IconButton key={action.label} {...action} color={colors.onNavy} />
-        ))}
+        {actions.map((action) =>
+          action.text ? (
+            <HeaderButton
+              key={action.label}
+              {...action}
+              style={menuItems.length === 0 && styles.lastButton}
+            />
+          ) : (
+            <IconButton key={action.label} {...action} color={colors.onNavy} />
+          ),
+        )}
         <OverflowMenu items={menuItems} color={colors.onNavy} />
       </View>
       {children ? <View style={styles.content}>{children}</View> : null}

@@ -1,10 +1,9 @@
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { styles } from "../styles/components/SelectionHeader.styles";
-import { FIXED_AREA_MAX_FONT_SCALE, colors, mixins } from "../styles/theme";
+import { FIXED_AREA_MAX_FONT_SCALE, colors } from "../styles/theme";
 import AppText from "./AppText";
 import Header from "./Header";
-
-const TEXT_PROPS = { color: colors.onNavy, maxFontSizeMultiplier: FIXED_AREA_MAX_FONT_SCALE };
+import HeaderButton from "./HeaderButton";
 
 /**
  * Replaces a screen's header while `selection`, from useSelection, is active. `matchingIds` are the
@@ -15,24 +14,20 @@ export default function SelectionHeader({ selection, selectedCount, matchingIds,
   const title = (
     <View style={styles.row}>
       <AppText
-        {...TEXT_PROPS}
         role="heading"
         aria-live="polite"
         variant="section"
+        color={colors.onNavy}
+        maxFontSizeMultiplier={FIXED_AREA_MAX_FONT_SCALE}
         style={styles.count}
       >
         {`${selectedCount.toLocaleString("en")} selected`}
       </AppText>
       {(canSelectMore || selectedCount > 0) && (
-        <Pressable
-          role="button"
+        <HeaderButton
+          text={canSelectMore ? `Select all ${matchingIds.length.toLocaleString("en")}` : "Clear"}
           onPress={canSelectMore ? () => selection.setSelected(matchingIds, true) : selection.start}
-          style={({ pressed }) => [styles.button, pressed && mixins.pressed]}
-        >
-          <AppText {...TEXT_PROPS} variant="row">
-            {canSelectMore ? `Select all ${matchingIds.length.toLocaleString("en")}` : "Clear"}
-          </AppText>
-        </Pressable>
+        />
       )}
     </View>
   );

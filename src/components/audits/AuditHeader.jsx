@@ -13,7 +13,10 @@ import { useReportActions } from "../reports/useReportActions";
 import { useAuditFacts } from "./useAuditFacts";
 
 function formatDeletionMessage(audit, findings) {
-  const parts = `its meetings, checklist and ${formatCount(findings.length, "finding")}`;
+  const parts =
+    findings.length > 0
+      ? `its meetings, checklist and ${formatCount(findings.length, "finding")}`
+      : "its meetings and checklist";
   const taskNote = findings.some(({ correctiveTaskId }) => correctiveTaskId)
     ? " Its corrective tasks are kept."
     : "";
@@ -29,7 +32,9 @@ export default function AuditHeader({ audit }) {
   const facts = useAuditFacts(audit);
   const [isDeleting, setIsDeleting] = useState(false);
   const [isReporting, setIsReporting] = useState(false);
-  const actions = useReportActions("Audit report", () => setIsReporting(true));
+  const actions = useReportActions({ text: "Report", label: "Audit report" }, () =>
+    setIsReporting(true),
+  );
 
   const menuItems = [
     {

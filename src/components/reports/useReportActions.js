@@ -2,7 +2,7 @@ import { useSessionState } from "../../store/hooks";
 import { selectCan } from "../../store/selectors/organisations";
 
 /** Returns a Header's `actions`: one that opens a report, or none for a role without reports. */
-export function useReportActions(label, onPress) {
+export function useReportActions({ text, label }, onPress) {
   const canRead = useSessionState((state) => selectCan(state, "read_reports"));
-  return canRead ? [{ icon: "share-variant-outline", label, onPress }] : [];
+  return canRead ? [{ icon: "share-variant-outline", text, label, onPress }] : [];
 }

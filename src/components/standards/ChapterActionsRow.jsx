@@ -17,7 +17,7 @@ export default function ChapterActionsRow({ chapter, onDelete }) {
       onPress: () => openForm("ImportRequirements"),
     },
     { label: "Edit chapter", icon: "pencil-outline", onPress: () => openForm("ChapterForm") },
-    { label: "Delete chapter", icon: "delete-outline", isDestructive: true, onPress: onDelete },
+    { label: "Delete chapter", icon: "trash-can-outline", isDestructive: true, onPress: onDelete },
   ];
   return (
     <CardRow style={styles.row}>

@@ -32,7 +32,7 @@ export default function RequirementHeader({ title, requirement, canEdit }) {
     !applicable && { label: "Mark applicable", icon: "restore", onPress: markApplicable },
     {
       label: "Delete requirement",
-      icon: "delete-outline",
+      icon: "trash-can-outline",
       isDestructive: true,
       onPress: () => setOpenDialog("delete"),
     },

@@ -3,7 +3,6 @@ import { View } from "react-native";
 import { styles } from "../../styles/components/standards/StandardActionBar.styles";
 import BottomBar from "../BottomBar";
 import Button from "../Button";
-import IconButton from "../IconButton";
 
 /**
  * The two ways to add requirements to the standard with `standardId`. With `onAssign`, assigning
@@ -11,23 +10,24 @@ import IconButton from "../IconButton";
  */
 export default function StandardActionBar({ standardId, onAssign }) {
   const navigation = useNavigation();
-  const importProps = {
-    label: "Import requirements",
-    icon: "file-import-outline",
-    onPress: () => navigation.navigate("ImportRequirements", { standardId }),
-  };
+  const openImport = () => navigation.navigate("ImportRequirements", { standardId });
   return (
     <BottomBar>
       <View style={styles.row}>
-        <IconButton
-          icon="plus"
-          label="Add requirement"
-          isOutlined
+        <Button
+          variant="secondary"
+          label="Add"
+          accessibilityLabel="Add requirement"
           onPress={() => navigation.navigate("RequirementForm", { standardId })}
         />
         {onAssign ? (
           <>
-            <IconButton {...importProps} isOutlined />
+            <Button
+              variant="secondary"
+              label="Import"
+              accessibilityLabel="Import requirements"
+              onPress={openImport}
+            />
             <Button
               label="Assign tasks"
               icon="account-check-outline"
@@ -36,7 +36,12 @@ export default function StandardActionBar({ standardId, onAssign }) {
             />
           </>
         ) : (
-          <Button {...importProps} style={styles.mainButton} />
+          <Button
+            label="Import requirements"
+            icon="file-import-outline"
+            onPress={openImport}
+            style={styles.mainButton}
+          />
         )}
       </View>
     </BottomBar>

@@ -33,7 +33,7 @@ export default function StandardHeader({ standard, canEdit }) {
   const chapters = useSessionState((state) => selectStandardChapters(state, standardId));
   const requirements = useSessionState((state) => selectStandardRequirements(state, standardId));
   const [isDeleting, setIsDeleting] = useState(false);
-  const actions = useReportActions("Reports", () =>
+  const actions = useReportActions({ text: "Reports", label: "Reports" }, () =>
     navigation.navigate("StandardReports", { standardId }),
   );
 
@@ -55,7 +55,7 @@ export default function StandardHeader({ standard, canEdit }) {
     },
     {
       label: "Delete standard",
-      icon: "delete-outline",
+      icon: "trash-can-outline",
       isDestructive: true,
       onPress: () => setIsDeleting(true),
     },

@@ -12,7 +12,9 @@ import { formatSessionFacts } from "./sessionText";
 export default function SessionHeader({ session, canEdit, onOpenDialog }) {
   const navigation = useNavigation();
   const today = useSessionState(selectToday);
-  const actions = useReportActions("Training record", () => onOpenDialog(TrainingRecordDialog));
+  const actions = useReportActions({ text: "Share", label: "Share training record" }, () =>
+    onOpenDialog(TrainingRecordDialog),
+  );
   const menuItems = [
     {
       label: "Edit session",

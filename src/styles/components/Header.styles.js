@@ -10,5 +10,6 @@ export const styles = StyleSheet.create({
   },
   titleRowWithoutButton: { paddingLeft: spacing.lg },
   title: { flex: 1 },
+  lastButton: { marginRight: spacing.md },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -61,7 +61,7 @@ describe("the audit report", () => {
 describe("the training record", () => {
   test("is not offered to a Member", async () => {
     await renderTrainingDetail({ role: "member" });
-    expect(screen.queryByRole("button", { name: "Training record" })).toBeNull();
+    expect(screen.queryByRole("button", { name: "Share training record" })).toBeNull();
   });
 
   test("warns of a change that has not reached the server", async () => {
@@ -70,13 +70,13 @@ describe("the training record", () => {
       method === "PUT" ? Promise.reject(new Error()) : send(),
     );
     await pressControl("checkbox", "Priya Sharma: Present");
-    await pressButton("Training record");
+    await pressButton("Share training record");
     expect(screen.getByText("1 change hasn't synced yet")).toBeOnTheScreen();
   });
 
   test("explains that the fake API makes no reports", async () => {
     await renderTrainingDetail({ role: "auditor" });
-    await pressButton("Training record");
+    await pressButton("Share training record");
     await pressButton("Share PDF");
     expect(screen.getByText("This server can't make reports or archives.")).toBeOnTheScreen();
   });

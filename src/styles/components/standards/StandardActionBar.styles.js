@@ -2,6 +2,6 @@ import { StyleSheet } from "react-native";
 import { mixins, spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
-  row: { ...mixins.row, gap: spacing.sm },
-  mainButton: { flex: 1 },
+  row: { ...mixins.row, flexWrap: "wrap", gap: spacing.sm },
+  mainButton: { flexGrow: 1 },
 });
