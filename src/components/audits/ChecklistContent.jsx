@@ -1,14 +1,17 @@
+import { useNavigation } from "@react-navigation/native";
 import { useDeferredValue, useMemo, useState } from "react";
 import { View } from "react-native";
 import { isClosed } from "../../domain/audits";
 import { useSessionState } from "../../store/hooks";
 import { selectAuditResults, selectChecklist } from "../../store/selectors/audits";
+import { selectCan } from "../../store/selectors/organisations";
 import { styles } from "../../styles/components/audits/ChecklistContent.styles";
 import CardRow from "../CardRow";
 import EmptyState from "../EmptyState";
 import FilterChips from "../FilterChips";
 import Icon from "../Icon";
 import List from "../List";
+import NoMatchState from "../NoMatchState";
 import SearchField from "../SearchField";
 import SectionHeader from "../SectionHeader";
 import ChapterTitle from "../standards/ChapterTitle";
@@ -23,11 +26,11 @@ const EMPTY_STATES = {
   closed: { title: "Nothing was checked", message: "This audit closed with an empty checklist." },
   unchecked: { title: "All checked", message: "Every requirement in scope has a result." },
   gaps: { title: "No gaps", message: "Requirements marked as a gap appear here." },
-  search: { title: "No match", message: "Try another code or word." },
 };
 
-function getEmptyState(audit, filter, searchText) {
-  if (searchText) return EMPTY_STATES.search;
+const NO_FILTER = { value: "all", isMatch: createItemFilter("all", []) };
+
+function getEmptyState(audit, filter) {
   return EMPTY_STATES[filter === "all" && isClosed(audit) ? "closed" : filter];
 }
 
@@ -41,10 +44,12 @@ function getFilterOptions(audit, { requirementCount, checkedCount, gapCount }) {
 
 /** The searchable, collapsible chapters of the checklist of `audit`. */
 export default function ChecklistContent({ audit }) {
+  const navigation = useNavigation();
   const checklist = useSessionState((state) => selectChecklist(state, audit));
   const results = useSessionState((state) => selectAuditResults(state, audit));
   const canRecord = useCanRecord(audit.id);
-  const [filter, setFilter] = useState({ value: "all", isMatch: createItemFilter("all", []) });
+  const canEditStandards = useSessionState((state) => selectCan(state, "edit_standards"));
+  const [filter, setFilter] = useState(NO_FILTER);
   const [query, setQuery] = useState("");
   const [isExpandedById, setIsExpandedById] = useState({});
   const [noteItem, setNoteItem] = useState(null);
@@ -55,6 +60,11 @@ export default function ChecklistContent({ audit }) {
       getChecklistItems(checklist, { query: searchText, isMatch: filter.isMatch, isExpandedById }),
     [checklist, filter, searchText, isExpandedById],
   );
+
+  function clearSearch() {
+    setQuery("");
+    setFilter(NO_FILTER);
+  }
 
   function renderItem({ item: { id, type, ...content } }) {
     if (type === "standard") {
@@ -88,15 +98,28 @@ export default function ChecklistContent({ audit }) {
     );
   }
 
+  const isEmpty = checklist.requirementCount === 0 && checklist.formerItems.length === 0;
+  const [standardId] = audit.standardIds;
+  const addAction = isEmpty &&
+    canEditStandards &&
+    standardId &&
+    !isClosed(audit) && {
+      label: "Add requirements",
+      onPress: () => navigation.navigate("StandardDetail", { standardId }),
+    };
   const controls = (
     <View style={styles.controls}>
       <RefusedChanges recordId={audit.id} />
-      <SearchField value={query} onChange={setQuery} placeholder="Find a code or word" />
-      <FilterChips
-        options={getFilterOptions(audit, checklist)}
-        value={filter.value}
-        onChange={(value) => setFilter({ value, isMatch: createItemFilter(value, results) })}
-      />
+      {!isEmpty && (
+        <>
+          <SearchField value={query} onChange={setQuery} placeholder="Find a code or word" />
+          <FilterChips
+            options={getFilterOptions(audit, checklist)}
+            value={filter.value}
+            onChange={(value) => setFilter({ value, isMatch: createItemFilter(value, results) })}
+          />
+        </>
+      )}
     </View>
   );
   return (
@@ -104,13 +127,17 @@ export default function ChecklistContent({ audit }) {
       <List
         data={items}
         renderItem={renderItem}
-
         ListHeaderComponent={controls}
         ListEmptyComponent={
-          <EmptyState
-            icon="format-list-checks"
-            {...getEmptyState(audit, filter.value, searchText)}
-          />
+          searchText ? (
+            <NoMatchState title="No requirements match" onClear={clearSearch} />
+          ) : (
+            <EmptyState
+              icon="format-list-checks"
+              {...getEmptyState(audit, filter.value)}
+              action={addAction}
+            />
+          )
         }
       />
       {noteItem && (

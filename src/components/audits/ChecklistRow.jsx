@@ -80,7 +80,7 @@ function ChecklistRow({ auditId, item, canMark, isLast, onEditNote }) {
           ))}
           <IconButton
             isOutlined
-            icon={note ? "note-edit-outline" : "note-plus-outline"}
+            icon={note ? "comment-edit-outline" : "comment-plus-outline"}
             label={`${code}: ${note ? "Edit note" : "Add note"}`}
             color={colors.labelText}
             onPress={() => onEditNote({ ...item, note })}

@@ -15,6 +15,7 @@ export function formatFindingName({ number }) {
 
 /** "12 of 40 checked · 3 gaps". */
 export function formatChecklistCounts({ checkedCount, requirementCount, gapCount }) {
+  if (requirementCount === 0) return "No requirements";
   const checked = [checkedCount, requirementCount].map((count) => count.toLocaleString("en"));
   const gaps = gapCount > 0 ? ` · ${formatCount(gapCount, "gap")}` : "";
   return `${checked.join(" of ")} checked${gaps}`;

@@ -42,6 +42,12 @@ test("a gap offers a finding that starts with its note", async () => {
   ]);
 });
 
+test("an empty checklist leads an editor to the standard", async () => {
+  await renderChecklist({ role: "owner", chapters: [] });
+  await pressButton("Add requirements");
+  expect(screen.getByRole("button", { name: "Import requirements" })).toBeOnTheScreen();
+});
+
 test("a requirement shows its evidence", async () => {
   await renderChecklist({
     prepare: ({ team, requirementId }) =>

@@ -10,7 +10,7 @@ import { seedAudit } from "../../support/seedAudit";
 export async function renderAudit({ role = "auditor", prepare, ...auditOptions } = {}) {
   const team = await seedTeam();
   const audit = await seedAudit(team, auditOptions);
-  const seeded = { team, audit, requirementId: audit.requirements[0].id };
+  const seeded = { team, audit, requirementId: audit.requirements[0]?.id };
   await prepare?.(seeded);
   const app = await renderApp(team, { role });
   if (role !== "member") await openTab("Audits");
