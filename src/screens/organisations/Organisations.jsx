@@ -8,6 +8,7 @@ import EmptyState from "../../components/EmptyState";
 import ErrorState from "../../components/ErrorState";
 import FloatingButton from "../../components/FloatingButton";
 import Header from "../../components/Header";
+import { useAsyncAction } from "../../components/hooks/useAsyncAction";
 import List from "../../components/List";
 import OrganisationCard from "../../components/organisations/OrganisationCard";
 import ReceivedInviteCard from "../../components/organisations/ReceivedInviteCard";
@@ -22,6 +23,7 @@ export default function Organisations({ navigation }) {
   const openOrgId = useSessionState((state) => state.orgId);
   const { email, emailVerified } = useAuthState((state) => state.user);
   const { openOrganisation, refreshOrganisations } = useActions();
+  const [checkInvites, isCheckingInvites] = useAsyncAction(() => refreshOrganisations());
   const switchOrganisation = (orgId) =>
     orgId === openOrgId ? navigation.goBack() : openOrganisation(orgId);
 
@@ -37,6 +39,14 @@ export default function Organisations({ navigation }) {
         <EmptyState
           icon="office-building-outline"
           message="Create your first organisation or wait for an invite."
+          action={
+            emailVerified && {
+              variant: "secondary",
+              label: "Check for invites",
+              isBusy: isCheckingInvites,
+              onPress: checkInvites,
+            }
+          }
         />
       );
     return error ? (

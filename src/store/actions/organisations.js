@@ -51,6 +51,7 @@ export function createOrganisationActions({ services, engine, writer }) {
     const organisation = await api.invites.accept(inviteId);
     organisationList.put(organisation);
     organisationList.removeInvite(inviteId);
+    assignmentList.refresh();
     return organisation.id;
   }
 

@@ -34,6 +34,13 @@ describe("the list", () => {
     expect(screen.getByText(EMPTY_MESSAGE)).toBeOnTheScreen();
   });
 
+  test("finds an invite that arrived while the list was empty", async () => {
+    await renderNewcomer();
+    await inviteMember(team.owner, team.orgId, "new@example.com", "member");
+    await pressButton("Check for invites");
+    expect(screen.getByRole("button", { name: /^Accept invite/ })).toBeOnTheScreen();
+  });
+
   test("shows the percentage", async () => {
     const { requirements } = await seedStandard(team);
     await seedTask(team, { status: "accepted", requirementIds: [requirements[0].id] });
