@@ -22,10 +22,10 @@ export default function Overview({ dashboard, onShowOverdue }) {
     <ScrollContent isRefreshable>
       <FirstPullCard />
       <ComplianceCard dashboard={dashboard} />
-      <ReminderPrompt />
       {hasGuide && <FirstRunGuide steps={guideSteps} firstStandardId={standards[0]?.id} />}
       {hasWork && <TaskCountTiles counts={dashboard} onShowOverdue={onShowOverdue} />}
       <ReassignmentRow />
+      <ReminderPrompt />
       {standards.length > 0 && <StandardBars standards={standards} />}
       {standards.length === 0 && !hasGuide && <NoStandardsState />}
       <UpcomingCard dashboard={dashboard} />
