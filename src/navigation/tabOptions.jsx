@@ -8,10 +8,10 @@ export const TAB_BAR_OPTIONS = {
   tabBarAllowFontScaling: false,
   tabBarLabelPosition: "below-icon",
   tabBarLabelStyle: {
-    fontSize: 12,
+    fontSize: 11,
     lineHeight: 16,
     fontWeight: "700",
-    letterSpacing: -0.4,
+    letterSpacing: -0.2,
     // With five tabs at 320 points, a label fits only by taking its tab's padding too.
     marginHorizontal: -5,
     maxWidth: "120%",

@@ -18,7 +18,7 @@ export default function AssignmentRow({ assignment, ...rowProps }) {
         <AppText variant="row" numberOfLines={3} style={styles.title}>
           {title}
         </AppText>
-        <TaskStatusChip status={status} />
+        {kind === "tasks" && <TaskStatusChip status={status} />}
       </View>
       <ChipRow style={styles.facts}>
         {kind === "reviews" ? (

@@ -6,6 +6,7 @@ import { selectStandardsById } from "../../store/selectors/records";
 import { selectDisplayName } from "../../store/selectors/tasks";
 import { styles } from "../../styles/components/tasks/TaskFilters.styles";
 import { colors, mixins } from "../../styles/theme";
+import AppText from "../AppText";
 import FilterChips from "../FilterChips";
 import Icon from "../Icon";
 import ListToolbar from "../ListToolbar";
@@ -25,6 +26,8 @@ export default function TaskFilters({ search, selection }) {
     .map((value) => ({ value, label: FILTER_LABELS[value], count: tasksByFilter[value].length }))
     .filter(({ value, count }) => value !== "unassigned" || count > 0 || value === filter);
 
+  const hasStatusChips = options.length > 1;
+
   return (
     <ListToolbar value={query} onChange={setQuery} placeholder="Find a task" selection={selection}>
       <View style={styles.statusRow}>
@@ -35,9 +38,10 @@ export default function TaskFilters({ search, selection }) {
           style={({ pressed }) => [styles.filterButton, pressed && mixins.pressed]}
         >
           <Icon name="filter-variant" color={colors.text} />
+          {!hasStatusChips && <AppText variant="label">Filters</AppText>}
         </Pressable>
         <View style={styles.statusChips}>
-          {options.length > 1 && (
+          {hasStatusChips && (
             <FilterChips
               label="Status"
               options={options}

@@ -5,8 +5,11 @@ export const styles = StyleSheet.create({
   statusRow: { ...mixins.row, gap: spacing.sm, marginTop: spacing.xs },
   filterButton: {
     ...mixins.input,
-    ...mixins.centered,
-    width: sizes.touchTarget,
+    ...mixins.row,
+    justifyContent: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     borderRadius: radii.pill,
   },
