@@ -1,13 +1,13 @@
 """Reads the change log. The request's transaction is one snapshot."""
 
 import re
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, func, select, true
 
 from tickmark.clock import get_now, get_utc_offset_minutes
-from tickmark.database import match_any
 from tickmark.errors import ApiError, ErrorCode
 from tickmark.organisations.access import Access
 from tickmark.sync.collections import COLLECTIONS, Collection
@@ -15,6 +15,27 @@ from tickmark.sync.models import ChangeLogEntry
 from tickmark.sync.schemas import ChangePage
 
 PAGE_SIZE = 2000
+
+# Every device pulls after every write, and building a statement takes longer than running it.
+_in_organisation = ChangeLogEntry.org_id == bindparam("org_id")
+_is_after_revision = ChangeLogEntry.revision > bindparam("revision")
+_LATEST_REVISION_QUERY = select(func.max(ChangeLogEntry.revision)).where(_in_organisation)
+_REMAINING_COUNT_QUERY = select(func.count()).where(_in_organisation, _is_after_revision)
+_ENTRY_QUERY = (
+    select(ChangeLogEntry.record_type, ChangeLogEntry.record_id, ChangeLogEntry.revision)
+    .where(_in_organisation, _is_after_revision)
+    .order_by(ChangeLogEntry.revision)
+    .limit(bindparam("page_size"))
+)
+
+
+@cache
+def _build_record_query(collection: Collection) -> Select[Any]:
+    # Plain rows: building ORM instances takes longer than the rest of a first pull.
+    model = collection.model
+    return select(*(getattr(model, name) for name in collection.schema.model_fields)).where(
+        model.org_id == bindparam("org_id"), model.id == any_(bindparam("ids", type_=ARRAY(Uuid)))
+    )
 
 
 def _build_cursor_prefix(access: Access) -> str:
@@ -38,32 +59,26 @@ def _load_readable_records(
 ) -> list[dict[str, Any]]:
     if not ids:
         return []
-    # Plain rows: building ORM instances takes longer than the rest of a first pull.
-    model, names = collection.model, list(collection.schema.model_fields)
-    query = select(*(getattr(model, name) for name in names)).where(
-        model.org_id == access.org_id,
-        model.id == match_any(ids),
-        collection.build_read_filter(access, model),
-    )
-    return [dict(zip(names, row, strict=True)) for row in access.session.execute(query)]
+    query = _build_record_query(collection)
+    read_filter = collection.build_read_filter(access, collection.model)
+    # An unchanged statement keeps its memoised cache key.
+    if read_filter is not true():
+        query = query.where(read_filter)
+    rows = access.session.execute(query, {"org_id": access.org_id, "ids": ids})
+    names = list(collection.schema.model_fields)
+    return [dict(zip(names, row, strict=True)) for row in rows]
 
 
 def get_changes(access: Access, cursor: str) -> ChangePage:
     session = access.session
-    in_organisation = ChangeLogEntry.org_id == access.org_id
-    latest_revision = session.execute(
-        select(func.max(ChangeLogEntry.revision)).where(in_organisation)
-    ).scalar_one()
+    scope = {"org_id": access.org_id}
+    latest_revision = session.execute(_LATEST_REVISION_QUERY, scope).scalar_one()
     revision = _parse_cursor(access, cursor, latest_revision)
 
     changed_ids: dict[str, list[UUID]] = {name: [] for name in COLLECTIONS}
     if revision < latest_revision:
-        entries = session.execute(
-            select(ChangeLogEntry.record_type, ChangeLogEntry.record_id, ChangeLogEntry.revision)
-            .where(in_organisation, ChangeLogEntry.revision > revision)
-            .order_by(ChangeLogEntry.revision)
-            .limit(PAGE_SIZE)
-        ).all()
+        parameters = scope | {"revision": revision, "page_size": PAGE_SIZE}
+        entries = session.execute(_ENTRY_QUERY, parameters).all()
         for record_type, record_id, _ in entries:
             changed_ids[record_type].append(record_id)
         revision = entries[-1].revision
@@ -71,7 +86,7 @@ def get_changes(access: Access, cursor: str) -> ChangePage:
     remaining_count = 0
     if revision < latest_revision:
         remaining_count = session.execute(
-            select(func.count()).where(in_organisation, ChangeLogEntry.revision > revision)
+            _REMAINING_COUNT_QUERY, scope | {"revision": revision}
         ).scalar_one()
 
     records = {
