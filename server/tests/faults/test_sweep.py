@@ -49,7 +49,7 @@ def test_a_file_that_the_server_did_not_write_stays(engine, tmp_path, name):
 
 def test_a_sweep_with_the_wrong_database_is_undone(org, settings, engine, isolated_engine):
     evidence = read_json(org.member.upload(org.create_task()))
-    sweep_after(MIN_ORPHAN_AGE, isolated_engine, settings.storage_directory)
+    sweep_after(MIN_ORPHAN_AGE + MARGIN, isolated_engine, settings.storage_directory)
     assert org.member.get(evidence["blobUrl"]).status_code == 404
 
     sweep_orphaned_files(engine, settings.storage_directory)
