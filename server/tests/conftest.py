@@ -41,8 +41,8 @@ def _lower_bcrypt_cost():
 def _postpone_jobs():
     """Tests call these jobs themselves. A scheduled run would write to every test's data."""
     with pytest.MonkeyPatch.context() as monkeypatch:
-        for name in ("DAILY_JOB_INTERVAL_SECONDS", "SWEEP_INTERVAL_SECONDS"):
-            monkeypatch.setattr(jobs, name, 100 * 365 * 24 * 3600)
+        for job_name in ("DAILY_JOB", "PURGE", "SWEEP"):
+            monkeypatch.setattr(jobs, f"{job_name}_INTERVAL_SECONDS", 100 * 365 * 24 * 3600)
         yield
 
 
