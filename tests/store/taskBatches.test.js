@@ -152,3 +152,16 @@ test("a task cannot be linked to a 51st requirement", async () => {
     code: "too_many_links",
   });
 });
+
+test("linking an accepted recurring task also links its next occurrence", async () => {
+  const [requirement] = (await seedRequirements(1)).requirements;
+  const task = await seedTask(team, { status: "accepted", recurrence: "monthly" });
+  await startOffline();
+
+  await app.actions.setTaskLink(task.id, requirement.id, true);
+
+  expect(getTasks().map(({ requirementIds }) => requirementIds)).toEqual([
+    [requirement.id],
+    [requirement.id],
+  ]);
+});
