@@ -16,7 +16,7 @@ module.exports = defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   projects: [
-    { name: "server" },
+    { name: "server", testIgnore: "screenshots/**" },
     // The same checks on the fake API show that it behaves as the server does.
     { name: "fake-api", testDir: "e2e/acceptance", use: { isFakeApi: true } },
   ],

@@ -14,6 +14,8 @@ export async function installApp(context, appOrigin) {
   await context.route(`${appOrigin}/**`, async (route) =>
     route.fulfill({ response: await route.fetch() }),
   );
+  // With a running Metro server, saving a file would otherwise reload the page during a test.
+  await context.routeWebSocket(/\/(hot|message)/, () => {});
 }
 
 function toPlaywrightFile(file) {

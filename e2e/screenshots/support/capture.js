@@ -1,0 +1,60 @@
+import path from "node:path";
+
+import { test } from "@playwright/test";
+
+import { ROOT_DIRECTORY } from "../../../dev/stack/paths";
+
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "dist/screenshots");
+const REGULAR_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 320, height: 640 };
+const LARGE_TEXT_SCALE = 2;
+// A list measures its rows, and lays them out again, over several frames.
+const LAYOUT_DELAY_MS = 300;
+
+/** Runs in the page. Scales text but not icons, as a phone does, and returns the undo function. */
+function scaleText(scale) {
+  const originals = [...document.querySelectorAll("[dir=auto], [dir=auto] span, input, textarea")]
+    .map((element) => {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontFamily, fontSize, lineHeight };
+    })
+    .filter(({ fontFamily }) => !fontFamily.includes("material"));
+
+  const animations = originals.map(({ element, fontSize, lineHeight }) =>
+    // An animation overrides a style without touching the attributes that React owns.
+    element.animate(
+      {
+        fontSize: `${parseFloat(fontSize) * scale}px`,
+        lineHeight: lineHeight === "normal" ? lineHeight : `${parseFloat(lineHeight) * scale}px`,
+      },
+      { fill: "forwards" },
+    ),
+  );
+  return () => animations.forEach((animation) => animation.cancel());
+}
+
+async function saveScreenshot(page, fileName) {
+  const areaName = path.basename(test.info().file, ".spec.js");
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, areaName, fileName) });
+}
+
+/**
+ * Saves the page at 390 pt, at 320 pt and with doubled text, once `locator` is visible. The locator
+ * identifies the state, so a capture of the wrong state fails.
+ */
+export async function capture(locator, name) {
+  const page = locator.page();
+  await locator.first().scrollIntoViewIfNeeded();
+  await page.mouse.move(0, 0);
+  await saveScreenshot(page, `${name}-390.png`);
+
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await locator.first().scrollIntoViewIfNeeded();
+  await saveScreenshot(page, `${name}-320.png`);
+
+  await page.setViewportSize(REGULAR_VIEWPORT);
+  const restoreText = await page.evaluateHandle(scaleText, LARGE_TEXT_SCALE);
+  await saveScreenshot(page, `${name}-large-text.png`);
+  await restoreText.evaluate((restore) => restore());
+}
