@@ -7,7 +7,7 @@ const TODAY = "2027-01-10";
 /** Jest copies `process.env`, so another time zone needs another process. */
 function formatInTimeZone(timeZone, date) {
   const script = `
-    require("./dev/stack/registerBabel");
+    require("@babel/register");
     const { formatDate, formatLongDate } = require("./src/lib/format");
     console.log(JSON.stringify([formatDate("${date}", "${TODAY}"), formatLongDate("${date}")]));`;
   const env = { ...process.env, TZ: timeZone };
