@@ -1,4 +1,10 @@
-import { getOutlines, getStarterRequirements } from "../../src/domain/standardTemplates";
+import { MAX_TITLE_LENGTH } from "../../src/domain/limits";
+import {
+  findStarter,
+  getOutlines,
+  getStarterRequirements,
+  getStarterTitle,
+} from "../../src/domain/standardTemplates";
 import { chapterSchema, standardSchema } from "../../src/domain/validation";
 
 describe.each(["NABH", "ISO", "CAP", "NAAC"])("template %s", (template) => {
@@ -38,5 +44,36 @@ describe.each([
 
   test("has one sentence for each entry", () => {
     expect(requirements.filter(({ text }) => !/^Show [^.]+\.$/.test(text))).toEqual([]);
+  });
+});
+
+describe("findStarter", () => {
+  const STANDARD = { template: "ISO", code: "ISO 9001", title: "Quality management systems" };
+
+  test.each([{ code: "QMS" }, { title: "Our manual" }])("matches a standard with %j", (changes) => {
+    expect(findStarter({ ...STANDARD, ...changes }, []).outline.code).toBe("ISO 9001");
+  });
+
+  test.each([{ template: "custom" }, { code: "ISO 14001" }])("is null with %j", (changes) => {
+    expect(findStarter({ ...STANDARD, ...changes }, [])).toBeNull();
+  });
+
+  test("omits the codes that the standard has", () => {
+    expect(findStarter(STANDARD, [{ code: "4.1" }]).missingRequirements[0].code).toBe("4.2");
+  });
+
+  test("is null once the standard has as many requirements as the checklist", () => {
+    expect(findStarter(STANDARD, Array(28).fill({ code: "4.1.1" }))).toBeNull();
+  });
+});
+
+describe("getStarterTitle", () => {
+  test("adds its prefix once", () => {
+    expect(getStarterTitle(getStarterTitle("Manual"))).toBe("Starter checklist: Manual");
+  });
+
+  test("keeps a title that the prefix would make too long", () => {
+    const title = "x".repeat(MAX_TITLE_LENGTH);
+    expect(getStarterTitle(title)).toBe(title);
   });
 });

@@ -7,7 +7,7 @@ import { useSchemaForm } from "../hooks/useSchemaForm";
 import CodeTextField from "./CodeTextField";
 
 /** Edits `chapter`, or without one adds a chapter to the standard with `standardId`. */
-export default function ChapterEditor({ title, notice, standardId, chapter }) {
+export default function ChapterEditor({ title, blockedReason, standardId, chapter }) {
   const { createChapter, updateChapter } = useActions();
   const [original] = useState(chapter);
   const form = useSchemaForm(chapterSchema, {
@@ -21,10 +21,10 @@ export default function ChapterEditor({ title, notice, standardId, chapter }) {
     <FormScreen
       title={title}
       form={form}
+      blockedReason={blockedReason}
       submitLabel={original ? "Save changes" : "Add chapter"}
       onSubmit={saveChapter}
     >
-      {notice}
       <CodeTextField
         control={form.control}
         hint="Optional. New requirements whose codes start with it go into this chapter."

@@ -1,87 +1,68 @@
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 import { formatCount } from "../../lib/format";
-import { useActions } from "../../store/hooks";
+import { useActions, useSessionState } from "../../store/hooks";
+import { selectRefusedChanges } from "../../store/selectors/syncQueue";
 import { styles } from "../../styles/components/standards/ChapterList.styles";
 import AppText from "../AppText";
 import CardRow from "../CardRow";
-import EmptyState from "../EmptyState";
 import List from "../List";
 import NoMatchState from "../NoMatchState";
+import RefusedChanges from "../sync/RefusedChanges";
 import ChapterActionsRow from "./ChapterActionsRow";
+import { createChapterItems, hasCriteria } from "./chapterItems";
 import ChapterRow from "./ChapterRow";
 import ChapterSelectionRow from "./ChapterSelectionRow";
 import DeleteDialog from "./DeleteDialog";
 import RequirementRow from "./RequirementRow";
 
-// A longer standard opens as a table of contents, unless one chapter holds all of it.
-const MAX_EXPANDED_REQUIREMENT_COUNT = 50;
-
 const NO_TOGGLES = {};
 
-const isNarrowed = ({ query, filter }) => query !== "" || filter !== "any";
-
-/** Flattens `sections` into list items. `isExpandedById` holds the chapters that the user toggled. */
-function getItems(sections, criteria, isExpandedById, hasActions) {
-  const totalCount = sections.reduce((sum, { matches }) => sum + matches.length, 0);
-  const expandsAll = criteria.query !== "" || totalCount <= MAX_EXPANDED_REQUIREMENT_COUNT;
-
-  return sections.flatMap((section) => {
-    const { chapter, matches } = section;
-    const count = matches.length;
-    if (count === 0 && isNarrowed(criteria)) return [];
-    const isExpandedByDefault = count > 0 && (expandsAll || count === totalCount);
-    const isExpanded = isExpandedById[chapter.id] ?? isExpandedByDefault;
-    const heading = { id: chapter.id, type: "chapter", section, isExpanded };
-    if (!isExpanded) return [heading];
-
-    const actions = hasActions ? [{ id: `${chapter.id}/actions`, type: "actions", section }] : [];
-    const rows = matches.map((requirement, index) => ({
-      id: requirement.id,
-      type: "requirement",
-      requirement,
-      isLast: index === count - 1,
-    }));
-    return [heading].concat(
-      actions,
-      count > 0 ? rows : { id: `${chapter.id}/empty`, type: "empty" },
-    );
-  });
-}
-
-/** A standard's collapsible chapters, with the matches of `search`, from useRequirementSearch. */
-export default function ChapterList({ search, selection, canEdit }) {
+/**
+ * The collapsible chapters of the standard with `standardId`, with the matches of `search`, from
+ * useRequirementSearch. `emptyState` precedes the chapters of a standard without requirements.
+ */
+export default function ChapterList({
+  standardId,
+  search,
+  selection,
+  canEdit,
+  hasFloatingButton,
+  emptyState,
+}) {
   const { sections, criteria } = search;
   const { deleteChapter } = useActions();
   // Toggles last until the criteria change, so that a collapsed chapter hides no new match.
   const [toggles, setToggles] = useState(null);
   const isExpandedById = toggles?.criteria === criteria ? toggles.isExpandedById : NO_TOGGLES;
   const [deletingChapterId, setDeletingChapterId] = useState(null);
-  const hasActions = canEdit && !selection.isActive && !isNarrowed(criteria);
+  const hasActions = canEdit && !selection.isActive && !hasCriteria(criteria);
   const items = useMemo(
-    () => getItems(sections, criteria, isExpandedById, hasActions),
+    () => createChapterItems(sections, { criteria, isExpandedById, hasActions }),
     [sections, criteria, isExpandedById, hasActions],
   );
-  const isEmpty = sections.every(({ requirements }) => requirements.length === 0);
+  const hasRefusedChanges = useSessionState(
+    (state) => selectRefusedChanges(state, standardId).length > 0,
+  );
   const deletingSection = sections.find(({ chapter }) => chapter.id === deletingChapterId);
 
   function renderHeading({ id, section, isExpanded }) {
-    const onToggle = () =>
+    const toggleChapter = () =>
       setToggles({ criteria, isExpandedById: { ...isExpandedById, [id]: !isExpanded } });
     return selection.isActive ? (
       <ChapterSelectionRow
         section={section}
         selection={selection}
         isExpanded={isExpanded}
-        onToggle={onToggle}
+        onToggle={toggleChapter}
       />
     ) : (
       <ChapterRow
         chapter={section.chapter}
         progress={section.progress}
-        matchCount={isNarrowed(criteria) ? section.matches.length : undefined}
+        matchCount={hasCriteria(criteria) ? section.matches.length : undefined}
         isExpanded={isExpanded}
-        onToggle={onToggle}
+        onToggle={toggleChapter}
       />
     );
   }
@@ -120,27 +101,22 @@ export default function ChapterList({ search, selection, canEdit }) {
     }
   }
 
-  const emptyState = (
-    <EmptyState
-      icon="format-list-checks"
-      title="No requirements yet"
-      message={
-        canEdit
-          ? "Import a spreadsheet, paste a list, or add them one at a time."
-          : "They appear here once an Owner or a Consultant adds them."
-      }
-    />
+  const header = (
+    <View style={(emptyState || hasRefusedChanges) && styles.header}>
+      <RefusedChanges recordId={standardId} />
+      {emptyState}
+    </View>
   );
   return (
     <>
       <List
         data={items}
         renderItem={renderItem}
-
+        hasFloatingButton={hasFloatingButton}
         scrollResetKey={criteria}
-        ListHeaderComponent={isEmpty ? emptyState : null}
+        ListHeaderComponent={header}
         ListEmptyComponent={
-          isEmpty ? null : <NoMatchState title="No requirements match" onClear={clearSearch} />
+          emptyState ? null : <NoMatchState title="No requirements match" onClear={clearSearch} />
         }
       />
       {deletingSection && (

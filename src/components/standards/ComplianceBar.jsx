@@ -2,7 +2,7 @@ import StackedBar from "../StackedBar";
 import { REQUIREMENT_STATUS_APPEARANCE } from "../statusAppearance";
 import { getStatusCounts } from "./progressText";
 
-/** The applicable requirements of `progress` by status. The bare track is those not started. */
+/** The applicable requirements of `progress` by status. The unfilled part is not_started. */
 export default function ComplianceBar({ progress, isOnHeader }) {
   const segments = getStatusCounts(progress)
     .filter(({ status }) => status !== "not_started")

@@ -11,7 +11,7 @@ function formatTaskNote(taskCount) {
 
 /**
  * Asks before `onDelete` removes the standard, chapter or requirement called `name`. `subject` names
- * everything that goes; the tasks of `requirements` are counted as unlinked.
+ * every deleted record; the tasks of `requirements` are counted as unlinked.
  */
 export default function DeleteDialog({ name, subject, requirements, onDelete, onDismiss }) {
   const { showSuccess } = useToasts();

@@ -22,7 +22,7 @@ const TRANSIENT_ERROR_CODES = [
 const LIMITS_HINT = `Up to ${formatFileSize(MAX_IMPORT_BYTES)} and ${formatCount(MAX_IMPORT_ROW_COUNT, "requirement")}`;
 
 /** A file import before it has a preview: no file yet, reading, or refused. See FileFlow. */
-export default function FileChooser({ header, fileImport, hasPastedText }) {
+export default function FileChooser({ header, notice, fileImport, hasPastedText }) {
   const { file, error, chooseFile, retry } = fileImport;
   const isOnline = useSessionState(selectIsOnline);
   const isReading = file !== null && error === null;
@@ -40,6 +40,7 @@ export default function FileChooser({ header, fileImport, hasPastedText }) {
   return (
     <Screen header={header} footer={footer}>
       <ScrollContent>
+        {notice}
         {!file && !isOnline && (
           <Callout
             icon="cloud-off-outline"

@@ -10,7 +10,14 @@ import { describeChoices } from "./importChoices";
  * Takes a file and then previews it. `fileImport`: see useFileImport. With `hasPastedText`, leaving
  * asks first.
  */
-export default function FileFlow({ header, standardId, fileImport, hasPastedText }) {
+export default function FileFlow({
+  header,
+  notice,
+  standardId,
+  fileImport,
+  hasPastedText,
+  blockedReason,
+}) {
   const { file, preview, chooseFile, changeChoices } = fileImport;
   const [isChanging, setIsChanging] = useState(false);
   const source = useMemo(
@@ -18,7 +25,14 @@ export default function FileFlow({ header, standardId, fileImport, hasPastedText
     [preview],
   );
   if (!source) {
-    return <FileChooser header={header} fileImport={fileImport} hasPastedText={hasPastedText} />;
+    return (
+      <FileChooser
+        header={header}
+        notice={notice}
+        fileImport={fileImport}
+        hasPastedText={hasPastedText}
+      />
+    );
   }
 
   const openDialog = () => setIsChanging(true);
@@ -36,8 +50,16 @@ export default function FileFlow({ header, standardId, fileImport, hasPastedText
         header={header}
         standardId={standardId}
         source={source}
+        blockedReason={blockedReason}
         summary={
-          <ImportFileCard file={file} subtitle={describeChoices(preview)} trailing={changeButton} />
+          <>
+            {notice}
+            <ImportFileCard
+              file={file}
+              subtitle={describeChoices(preview)}
+              trailing={changeButton}
+            />
+          </>
         }
         editLabel="Change the columns"
         onEdit={openDialog}

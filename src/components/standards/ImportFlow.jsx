@@ -14,7 +14,12 @@ const MODES = [
 ];
 
 /** Switches between a file and a pasted list. It holds the state of both, so a switch loses none. */
-export default function ImportFlow({ title, notice, standardId, chapterId = MATCH_BY_CODE }) {
+export default function ImportFlow({
+  title,
+  blockedReason,
+  standardId,
+  chapterId = MATCH_BY_CODE,
+}) {
   const [mode, setMode] = useState(chapterId === MATCH_BY_CODE ? "file" : "paste");
   const pasteForm = useSchemaForm(pasteSchema, { chapterId, text: "" });
   const fileImport = useFileImport();
@@ -25,7 +30,7 @@ export default function ImportFlow({ title, notice, standardId, chapterId = MATC
       <PasteFlow
         title={title}
         headerContent={modeControl}
-        notice={notice}
+        blockedReason={blockedReason}
         standardId={standardId}
         form={pasteForm}
       />
@@ -38,8 +43,10 @@ export default function ImportFlow({ title, notice, standardId, chapterId = MATC
           {modeControl}
         </Header>
       }
+      blockedReason={blockedReason}
       standardId={standardId}
       fileImport={fileImport}
+      blockedReason={blockedReason}
       hasPastedText={pasteForm.getValues("text") !== ""}
     />
   );

@@ -18,7 +18,7 @@ import ImportProblemRow from "./ImportProblemRow";
 
 const COLLAPSED_PROBLEM_COUNT = 5;
 
-function getProblemItems(problems, isShowingAll) {
+function createProblemItems(problems, isShowingAll) {
   const visibleProblems = isShowingAll ? problems : problems.slice(0, COLLAPSED_PROBLEM_COUNT);
   const items = visibleProblems.map((problem, index) => ({
     id: `problem/${problem.rowNumber}`,
@@ -28,7 +28,7 @@ function getProblemItems(problems, isShowingAll) {
   return items.length < problems.length ? [...items, { id: "showAll", type: "showAll" }] : items;
 }
 
-function getLayoutItems(layoutRows, isExpanded) {
+function createLayoutItems(layoutRows, isExpanded) {
   if (layoutRows.length === 0) return [];
   const items = (isExpanded ? layoutRows : []).map((problem, index) => ({
     id: `layout/${problem.rowNumber}`,
@@ -38,7 +38,7 @@ function getLayoutItems(layoutRows, isExpanded) {
   return [{ id: "layoutToggle", type: "layoutToggle", count: layoutRows.length }, ...items];
 }
 
-function getEntryItems(entriesByChapter) {
+function createEntryItems(entriesByChapter) {
   const items = Array.from(entriesByChapter).flatMap(([chapter, entries]) => [
     { id: `chapter/${entries[0].rowNumber}`, type: "chapter", chapter, count: entries.length },
     ...entries.map((entry, index) => ({
@@ -54,25 +54,25 @@ function getEntryItems(entriesByChapter) {
 export default function ImportPlanList({ plan, problems, summary }) {
   const [isShowingAll, setIsShowingAll] = useState(false);
   const [isLayoutExpanded, setIsLayoutExpanded] = useState(false);
-  const doubtfulRows = useMemo(
+  const rowsToCheck = useMemo(
     () =>
       [...problems.filter((problem) => !isLayoutRow(problem)), ...plan.warnings].sort(
         (first, second) => first.rowNumber - second.rowNumber,
       ),
     [plan, problems],
   );
-  const problemCount = doubtfulRows.length;
+  const problemCount = rowsToCheck.length;
   const entriesByChapter = useMemo(
     () => groupByKeys(plan.entries, ({ chapter }) => [chapter]),
     [plan],
   );
   const items = useMemo(
     () => [
-      ...getProblemItems(doubtfulRows, isShowingAll),
-      ...getLayoutItems(problems.filter(isLayoutRow), isLayoutExpanded),
-      ...getEntryItems(entriesByChapter),
+      ...createProblemItems(rowsToCheck, isShowingAll),
+      ...createLayoutItems(problems.filter(isLayoutRow), isLayoutExpanded),
+      ...createEntryItems(entriesByChapter),
     ],
-    [doubtfulRows, problems, entriesByChapter, isShowingAll, isLayoutExpanded],
+    [rowsToCheck, problems, entriesByChapter, isShowingAll, isLayoutExpanded],
   );
 
   function renderItem({ item, index }) {
@@ -145,7 +145,6 @@ export default function ImportPlanList({ plan, problems, summary }) {
     <List
       data={items}
       renderItem={renderItem}
-
       ListHeaderComponent={
         <View style={styles.header}>
           {summary}

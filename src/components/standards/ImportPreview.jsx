@@ -13,6 +13,7 @@ import {
 import BottomBar from "../BottomBar";
 import Button from "../Button";
 import ErrorText from "../ErrorText";
+import BlockedFormNotice from "../forms/BlockedFormNotice";
 import DiscardGuard from "../forms/DiscardGuard";
 import { useAsyncAction } from "../hooks/useAsyncAction";
 import { useToasts } from "../hooks/useToasts";
@@ -37,6 +38,7 @@ function getHint({ entries, counts }, problems) {
  * - `editLabel` and `onEdit`: the action when there is nothing to import.
  * - `onBack`: runs in place of leaving the screen.
  * - `hasUnsavedInput`: asks before leaving the screen without importing.
+ * - `blockedReason`: see FormScreen.
  */
 export default function ImportPreview({
   header,
@@ -47,6 +49,7 @@ export default function ImportPreview({
   onEdit,
   onBack,
   hasUnsavedInput = false,
+  blockedReason,
 }) {
   const { rows, problems, chosenChapterId } = source;
   const navigation = useNavigation();
@@ -88,7 +91,11 @@ export default function ImportPreview({
     if (isImported) navigation.goBack();
   }, [isImported, navigation]);
 
-  const footer = (
+  const footer = blockedReason ? (
+    <BottomBar>
+      <BlockedFormNotice reason={blockedReason} onClose={() => navigation.goBack()} />
+    </BottomBar>
+  ) : (
     <BottomBar hint={getHint(plan, problems)}>
       <ErrorText message={error && getErrorMessage(error)} />
       {changeCount > 0 ? (

@@ -21,7 +21,7 @@ function parseValues({ text, chapterId }) {
 }
 
 /** Takes a pasted list in `form`, whose schema is pasteSchema, and then previews it. */
-export default function PasteFlow({ title, headerContent, notice, standardId, form }) {
+export default function PasteFlow({ title, headerContent, blockedReason, standardId, form }) {
   const chapters = useSessionState((state) => selectStandardChapters(state, standardId));
   const [source, setSource] = useState(null);
 
@@ -32,13 +32,17 @@ export default function PasteFlow({ title, headerContent, notice, standardId, fo
         header={<Header title="Check and import" />}
         standardId={standardId}
         source={source}
+        blockedReason={blockedReason}
         summary={
-          source.hasExtraColumns && (
-            <Callout
-              tone="info"
-              message="The first two columns are read as the code and the text, and the others are left out. To choose columns, import the file instead."
-            />
-          )
+          <>
+            {blockedReason}
+            {source.hasExtraColumns && (
+              <Callout
+                tone="info"
+                message="The first two columns are read as the code and the text, and the others are left out. To choose columns, import the file instead."
+              />
+            )}
+          </>
         }
         editLabel="Edit the list"
         onEdit={editList}
@@ -51,12 +55,12 @@ export default function PasteFlow({ title, headerContent, notice, standardId, fo
       title={title}
       headerContent={headerContent}
       form={form}
+      blockedReason={blockedReason}
       submitLabel="Preview"
       onSubmit={parseValues}
       onSaved={setSource}
       fieldByErrorCode={{ import_too_large: "text", too_many_rows: "text" }}
     >
-      {notice}
       <ChapterField control={form.control} chapters={chapters} />
       <TextField
         control={form.control}

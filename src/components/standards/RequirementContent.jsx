@@ -18,7 +18,7 @@ import TaskRow from "../tasks/TaskRow";
 import RequirementSummary from "./RequirementSummary";
 
 /** Returns a heading, then one item of `type` per record, or the `emptyMessage`. */
-function getSectionItems({ title, type, records, emptyMessage }) {
+function createSectionItems({ title, type, records, emptyMessage }) {
   const heading = { id: title, type: "heading", title, count: records.length };
   if (records.length === 0) return [heading, { id: `${title}/empty`, type: "empty", emptyMessage }];
   return [heading, ...createCardItems(type, records)];
@@ -83,9 +83,8 @@ export default function RequirementContent({ requirement }) {
   ].filter(Boolean);
   return (
     <List
-      data={sections.flatMap(getSectionItems)}
+      data={sections.flatMap(createSectionItems)}
       renderItem={renderItem}
-
       ListHeaderComponent={<RequirementSummary requirement={requirement} />}
     />
   );

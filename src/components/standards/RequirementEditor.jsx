@@ -11,7 +11,13 @@ import ChapterField, { MATCH_BY_CODE, MATCH_BY_CODE_OPTION } from "./ChapterFiel
 import CodeTextField from "./CodeTextField";
 
 /** Edits `requirement`, or without one adds a requirement, by default to `chapterId`. */
-export default function RequirementEditor({ title, notice, standardId, chapterId, requirement }) {
+export default function RequirementEditor({
+  title,
+  blockedReason,
+  standardId,
+  chapterId,
+  requirement,
+}) {
   const { createChapter, createRequirement, updateRequirement } = useActions();
   const { showSuccess } = useToasts();
   const chapters = useSessionState((state) => selectStandardChapters(state, standardId));
@@ -33,10 +39,10 @@ export default function RequirementEditor({ title, notice, standardId, chapterId
     <FormScreen
       title={title}
       form={form}
+      blockedReason={blockedReason}
       submitLabel={original ? "Save changes" : "Add requirement"}
       onSubmit={original ? saveChanges : addRequirement}
     >
-      {notice}
       <CodeTextField control={form.control} hint="As in the standard, such as 4.1 or MOM.3.a." />
       <TextField
         control={form.control}

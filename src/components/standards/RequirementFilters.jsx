@@ -13,7 +13,7 @@ const FILTERS = [
 ];
 const LABELS = { ...REQUIREMENT_STATUS_LABELS, any: "All", no_task: "No task yet" };
 
-/** The controls of `search`, from useRequirementSearch, and the way into `selection`. */
+/** The controls of `search`, from useRequirementSearch, and the button that starts `selection`. */
 export default function RequirementFilters({ search, selection }) {
   const { query, setQuery, setFilter, criteria, countByFilter } = search;
   const options = FILTERS.map((value) => ({

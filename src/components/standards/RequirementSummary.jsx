@@ -9,6 +9,7 @@ import AppText from "../AppText";
 import Callout from "../Callout";
 import ChipRow from "../ChipRow";
 import { REQUIREMENT_STATUS_APPEARANCE } from "../statusAppearance";
+import RefusedChanges from "../sync/RefusedChanges";
 import WaitingMark from "../WaitingMark";
 import { formatFullReason } from "./statusReasonText";
 
@@ -22,6 +23,7 @@ export default function RequirementSummary({ requirement }) {
   );
   return (
     <View style={styles.summary}>
+      <RefusedChanges recordId={standardId} />
       <View>
         <AppText variant="label">{`${standard.code} · ${chapter.title}`}</AppText>
         <ChipRow>

@@ -1,9 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { getStarterRequirements } from "../../domain/standardTemplates";
+import { getStarterRequirements, getStarterTitle } from "../../domain/standardTemplates";
 import { standardSchema } from "../../domain/validation";
 import { useActions } from "../../store/hooks";
 import FormScreen from "../forms/FormScreen";
+import { useBlockedReason } from "../hooks/useBlockedReason";
+import { useReplaceScreen } from "../hooks/useReplaceScreen";
 import { useSchemaForm } from "../hooks/useSchemaForm";
 import OutlinePreview from "./OutlinePreview";
 import StandardFields from "./StandardFields";
@@ -12,15 +13,15 @@ import TemplatePicker from "./TemplatePicker";
 
 const EMPTY_VALUES = { code: "", title: "", version: "" };
 
-/** The title says that a standard is a starter, so that nobody takes it for the official text. */
 function getDefaultValues({ outline, hasStarter }) {
   if (!outline) return EMPTY_VALUES;
-  return hasStarter ? { ...outline, title: `Starter checklist: ${outline.title}` } : outline;
+  return hasStarter ? { ...outline, title: getStarterTitle(outline.title) } : outline;
 }
 
 /** Adds a standard, and then opens it. */
 export default function StandardCreateForm() {
-  const navigation = useNavigation();
+  const replaceScreen = useReplaceScreen();
+  const blockedReason = useBlockedReason("edit_standards");
   const { createStandard } = useActions();
   const [selection, setSelection] = useState({ template: "custom", hasStarter: false });
   const { template, outline, hasStarter } = selection;
@@ -47,9 +48,10 @@ export default function StandardCreateForm() {
     <FormScreen
       title="New standard"
       form={form}
+      blockedReason={blockedReason}
       submitLabel="Add standard"
       onSubmit={submitStandard}
-      onSaved={(standardId) => navigation.replace("StandardDetail", { standardId })}
+      onSaved={(standardId) => replaceScreen("StandardDetail", { standardId })}
     >
       <TemplatePicker
         template={template}

@@ -5,7 +5,7 @@ import FormScreen from "../forms/FormScreen";
 import { useSchemaForm } from "../hooks/useSchemaForm";
 import StandardFields from "./StandardFields";
 
-export default function StandardEditForm({ standard, notice }) {
+export default function StandardEditForm({ standard, blockedReason }) {
   const { updateStandard } = useActions();
   const [original] = useState(standard);
   const { id, code, title, version } = original;
@@ -14,10 +14,10 @@ export default function StandardEditForm({ standard, notice }) {
     <FormScreen
       title="Edit standard"
       form={form}
+      blockedReason={blockedReason}
       submitLabel="Save changes"
       onSubmit={(values) => updateStandard(id, values, original)}
     >
-      {notice}
       <StandardFields control={form.control} />
     </FormScreen>
   );

@@ -24,8 +24,8 @@ const DETAIL_PROPS = {
   maxFontSizeMultiplier: FIXED_AREA_MAX_FONT_SCALE,
 };
 
-/** A standard's name and progress and, with `canEdit`, its menu. */
-export default function StandardHeader({ standard, canEdit }) {
+/** A standard's name and progress and, with `canEdit`, its menu, which may offer `onAddStarter`. */
+export default function StandardHeader({ standard, canEdit, onAddStarter }) {
   const { id: standardId, code, title, version } = standard;
   const navigation = useNavigation();
   const { deleteStandard } = useActions();
@@ -38,6 +38,21 @@ export default function StandardHeader({ standard, canEdit }) {
   );
 
   const menuItems = [
+    {
+      label: "Import requirements",
+      icon: "file-import-outline",
+      onPress: () => navigation.navigate("ImportRequirements", { standardId }),
+    },
+    onAddStarter && {
+      label: "Add starter checklist",
+      icon: "format-list-checks",
+      onPress: onAddStarter,
+    },
+    {
+      label: "Add requirement",
+      icon: "playlist-plus",
+      onPress: () => navigation.navigate("RequirementForm", { standardId }),
+    },
     {
       label: "Add chapter",
       icon: "folder-plus-outline",

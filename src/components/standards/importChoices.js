@@ -1,4 +1,4 @@
-// The words for the choices in the server's preview of a file.
+// Labels for the sheet and column choices in the server's preview of a file.
 
 const CHAPTER_SOURCES = [
   {

@@ -5,13 +5,25 @@ export default function ChapterForm({ route }) {
   const { standardId, chapterId } = route.params;
   const title = chapterId ? "Edit chapter" : "New chapter";
   return chapterId ? (
-    <RecordGate isForm title={title} collection="chapters" recordId={chapterId}>
-      {(chapter, notice) => <ChapterEditor title={title} notice={notice} chapter={chapter} />}
+    <RecordGate
+      formPermission="edit_standards"
+      title={title}
+      collection="chapters"
+      recordId={chapterId}
+    >
+      {(chapter, blockedReason) => (
+        <ChapterEditor title={title} blockedReason={blockedReason} chapter={chapter} />
+      )}
     </RecordGate>
   ) : (
-    <RecordGate isForm title={title} collection="standards" recordId={standardId}>
-      {(standard, notice) => (
-        <ChapterEditor title={title} notice={notice} standardId={standard.id} />
+    <RecordGate
+      formPermission="edit_standards"
+      title={title}
+      collection="standards"
+      recordId={standardId}
+    >
+      {(standard, blockedReason) => (
+        <ChapterEditor title={title} blockedReason={blockedReason} standardId={standard.id} />
       )}
     </RecordGate>
   );

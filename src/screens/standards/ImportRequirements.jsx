@@ -7,9 +7,19 @@ const TITLE = "Import requirements";
 export default function ImportRequirements({ route }) {
   const { standardId, chapterId } = route.params;
   return (
-    <RecordGate isForm title={TITLE} collection="standards" recordId={standardId}>
-      {(standard, notice) => (
-        <ImportFlow title={TITLE} notice={notice} standardId={standard.id} chapterId={chapterId} />
+    <RecordGate
+      formPermission="edit_standards"
+      title={TITLE}
+      collection="standards"
+      recordId={standardId}
+    >
+      {(standard, blockedReason) => (
+        <ImportFlow
+          title={TITLE}
+          blockedReason={blockedReason}
+          standardId={standard.id}
+          chapterId={chapterId}
+        />
       )}
     </RecordGate>
   );

@@ -5,22 +5,32 @@ export default function RequirementForm({ route }) {
   const { standardId, chapterId, requirementId } = route.params;
   const title = requirementId ? "Edit requirement" : "New requirement";
   return requirementId ? (
-    <RecordGate isForm title={title} collection="requirements" recordId={requirementId}>
-      {(requirement, notice) => (
+    <RecordGate
+      formPermission="edit_standards"
+      title={title}
+      collection="requirements"
+      recordId={requirementId}
+    >
+      {(requirement, blockedReason) => (
         <RequirementEditor
           title={title}
-          notice={notice}
+          blockedReason={blockedReason}
           standardId={standardId}
           requirement={requirement}
         />
       )}
     </RecordGate>
   ) : (
-    <RecordGate isForm title={title} collection="standards" recordId={standardId}>
-      {(standard, notice) => (
+    <RecordGate
+      formPermission="edit_standards"
+      title={title}
+      collection="standards"
+      recordId={standardId}
+    >
+      {(standard, blockedReason) => (
         <RequirementEditor
           title={title}
-          notice={notice}
+          blockedReason={blockedReason}
           standardId={standard.id}
           chapterId={chapterId}
         />

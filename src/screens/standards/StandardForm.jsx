@@ -6,8 +6,15 @@ export default function StandardForm({ route }) {
   const standardId = route.params?.standardId;
   if (!standardId) return <StandardCreateForm />;
   return (
-    <RecordGate isForm title="Edit standard" collection="standards" recordId={standardId}>
-      {(standard, notice) => <StandardEditForm standard={standard} notice={notice} />}
+    <RecordGate
+      formPermission="edit_standards"
+      title="Edit standard"
+      collection="standards"
+      recordId={standardId}
+    >
+      {(standard, blockedReason) => (
+        <StandardEditForm standard={standard} blockedReason={blockedReason} />
+      )}
     </RecordGate>
   );
 }

@@ -1,8 +1,9 @@
 import { useState } from "react";
 import DateTimeField from "../../components/forms/DateTimeField";
-import DeletedRecordCallout from "../../components/forms/DeletedRecordCallout";
 import FormScreen from "../../components/forms/FormScreen";
 import TextField from "../../components/forms/TextField";
+import { useBlockedReason } from "../../components/hooks/useBlockedReason";
+import { useReplaceScreen } from "../../components/hooks/useReplaceScreen";
 import { useSchemaForm } from "../../components/hooks/useSchemaForm";
 import InviteesField from "../../components/training/InviteesField";
 import { trainingSessionSchema } from "../../domain/trainingValidation";
@@ -25,8 +26,10 @@ function getInitialValues(session) {
 export default function TrainingForm({ navigation, route }) {
   const { sessionId } = route.params ?? {};
   const { createTrainingSession, updateTrainingSession } = useActions();
+  const replaceScreen = useReplaceScreen();
   const session = useSessionState((state) => selectTrainingSessionsById(state).get(sessionId));
   const [original] = useState(session);
+  const blockedReason = useBlockedReason("edit_training", sessionId && !session && "session");
   const form = useSchemaForm(trainingSessionSchema, getInitialValues(original));
   const { control } = form;
 
@@ -35,18 +38,18 @@ export default function TrainingForm({ navigation, route }) {
 
   function leaveForm(createdId) {
     if (sessionId) navigation.goBack();
-    else navigation.replace("TrainingDetail", { sessionId: createdId });
+    else replaceScreen("TrainingDetail", { sessionId: createdId });
   }
 
   return (
     <FormScreen
       title={sessionId ? "Edit session" : "New session"}
       form={form}
+      blockedReason={blockedReason}
       submitLabel={sessionId ? "Save changes" : "Create session"}
       onSubmit={saveSession}
       onSaved={leaveForm}
     >
-      {sessionId && !session ? <DeletedRecordCallout recordName="session" /> : null}
       <TextField control={control} name="topic" label="Topic" placeholder="What is it about?" />
       <TextField
         control={control}

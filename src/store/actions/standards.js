@@ -1,9 +1,17 @@
 import { createChapterResolver } from "../../domain/chapters";
+import { createImportBody, planImport } from "../../domain/importPlan";
+import { findStarter, getStarterTitle } from "../../domain/standardTemplates";
 import { AppError } from "../../lib/AppError";
+import { selectStandardChapters, selectStandardRequirements } from "../selectors/requirements";
 import { selectIsWaiting } from "../selectors/sync";
 
 export function createStandardActions({ services, engine, writer }) {
   const { enqueueCreation, createUpdateAction } = writer;
+  const updateStandard = createUpdateAction("updateStandard", "standards");
+
+  /** `chapters` are {id, code, title} and `requirements` are {id, chapterId, code, text}. */
+  const importRequirements = (standardId, { chapters, requirements }) =>
+    writer.enqueue("importRequirements", { id: standardId, chapters, requirements });
 
   /** Each of `requirements` ({code, text}) goes to the one of `chapters` that prefixes its code. */
   function createStandard({ template, code, title, version, chapters = [], requirements = [] }) {
@@ -23,6 +31,20 @@ export function createStandardActions({ services, engine, writer }) {
     });
   }
 
+  /** Adds the entries of the standard's starter checklist whose codes it lacks. */
+  async function addStarterChecklist(standardId) {
+    const state = engine.store.getState();
+    const standard = writer.getRecord("standards", standardId);
+    const requirements = selectStandardRequirements(state, standardId);
+    const starter = findStarter(standard, requirements);
+    if (!starter) return;
+    const chapters = selectStandardChapters(state, standardId);
+    const plan = planImport({ rows: starter.missingRequirements, chapters, requirements });
+    // The title comes first, so that a failed second write leaves no unlabelled starter text.
+    await updateStandard(standardId, { title: getStarterTitle(standard.title) });
+    await importRequirements(standardId, createImportBody(plan, services.createId));
+  }
+
   /** Needs a connection. Calls with the same `attemptId` and `orgId` make one copy. */
   async function copyStandard(standardId, orgId, attemptId) {
     // The server copies what it has, which would leave out the unsent changes.
@@ -35,7 +57,8 @@ export function createStandardActions({ services, engine, writer }) {
   return {
     createStandard,
     copyStandard,
-    updateStandard: createUpdateAction("updateStandard", "standards"),
+    addStarterChecklist,
+    updateStandard,
     deleteStandard: (id) => writer.enqueue("deleteStandard", { id }),
 
     createChapter: (standardId, { code, title }) =>
@@ -47,9 +70,6 @@ export function createStandardActions({ services, engine, writer }) {
       enqueueCreation("createRequirement", { chapterId, code, text }),
     updateRequirement: createUpdateAction("updateRequirement", "requirements"),
     deleteRequirement: (id) => writer.enqueue("deleteRequirement", { id }),
-
-    /** `chapters` are {id, code, title} and `requirements` are {id, chapterId, code, text}. */
-    importRequirements: (standardId, { chapters, requirements }) =>
-      writer.enqueue("importRequirements", { id: standardId, chapters, requirements }),
+    importRequirements,
   };
 }

@@ -5,7 +5,7 @@ import { createFakeServices } from "../../support/fakeServices";
 import { pressButton } from "../../support/interactions";
 import { applyChange, renderApp } from "../../support/renderApp";
 import { seedStandard, seedTask, seedTeam } from "../../support/seed";
-import { markNotApplicable, queryButton } from "../standards/helpers";
+import { markNotApplicable, queryButton } from "../../support/standardScreens";
 
 let team;
 

@@ -23,7 +23,7 @@ test("the gap report goes to the share sheet", async () => {
   expect(reportFiles.sharedFiles).toMatchObject([{ fileName: "Report é.xlsx" }]);
 });
 
-test("offline, the screen says that reports need a connection", async () => {
+test("offline, the reports are disabled with the reason", async () => {
   const { device } = await renderReports();
   await applyChange(() => device.setOffline(true));
   expect(screen.getByText("Reports need a connection")).toBeOnTheScreen();

@@ -5,7 +5,7 @@ import { enterText, openTab, pressButton, pressControl } from "../../support/int
 import { applyChange, renderApp } from "../../support/renderApp";
 import { serveReports } from "../../support/reportRoutes";
 import { seedStandard, seedTeam } from "../../support/seed";
-import { renderTrainingDetail } from "../training/helpers";
+import { renderTrainingDetail } from "../../support/trainingScreens";
 
 /** Renders an audit that is ready to be closed. */
 async function renderAudit() {
@@ -74,7 +74,7 @@ describe("the training record", () => {
     expect(screen.getByText("1 change hasn't synced yet")).toBeOnTheScreen();
   });
 
-  test("explains that the fake API makes no reports", async () => {
+  test("shows the error of a server without report routes", async () => {
     await renderTrainingDetail({ role: "auditor" });
     await pressButton("Share training record");
     await pressButton("Share PDF");

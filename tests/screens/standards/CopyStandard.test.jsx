@@ -4,7 +4,7 @@ import { addMember, createOrganisation } from "../../../dev/stack/apiSetup";
 import { chooseMenuItem, enterText, pressButton } from "../../support/interactions";
 import { applyChange } from "../../support/renderApp";
 import { seedStandard, seedTeam } from "../../support/seed";
-import { getServerRecords, openStandard } from "./helpers";
+import { getServerRecords, openStandard } from "../../support/standardScreens";
 
 let team;
 
@@ -33,7 +33,7 @@ describe("with another organisation", () => {
     ({ device } = await openStandard(team, "consultant"));
   });
 
-  test("copies the requirements and says where", async () => {
+  test("copies the requirements to the named organisation", async () => {
     await openCopyScreen();
     await pressButton("Copy standard");
     expect(screen.getByText("Copied QMS to Hill Clinic.")).toBeOnTheScreen();
@@ -45,7 +45,7 @@ describe("with another organisation", () => {
     ]);
   });
 
-  test("trying again after a lost response makes one copy", async () => {
+  test("a retry after a lost response creates one copy", async () => {
     await openCopyScreen();
     device.intercept(async (request, send) => {
       await send();
@@ -57,13 +57,13 @@ describe("with another organisation", () => {
     expect(getTargetRecords("standards")).toHaveLength(1);
   });
 
-  test("offline, it says that it needs a connection", async () => {
+  test("offline, shows that it needs a connection", async () => {
     await applyChange(() => device.setOffline(true));
     await openCopyScreen();
     expect(screen.getByText("Copying needs a connection")).toBeOnTheScreen();
   });
 
-  test("waits for unsent changes to the standard", async () => {
+  test("is refused while the standard has unsent changes", async () => {
     device.intercept((request, send) =>
       request.method === "PATCH" ? new Promise(() => {}) : send(),
     );

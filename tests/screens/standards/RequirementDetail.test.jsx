@@ -1,9 +1,14 @@
 import { screen } from "@testing-library/react-native";
 
-import { chooseMenuItem, enterText, pressButton } from "../../support/interactions";
+import { chooseMenuItem, enterText, pressButton, pressControl } from "../../support/interactions";
 import { applyChange } from "../../support/renderApp";
 import { createEvidenceFile, seedStandard, seedTask, seedTeam } from "../../support/seed";
-import { getServerRecords, markNotApplicable, openStandard, queryButton } from "./helpers";
+import {
+  getServerRecords,
+  markNotApplicable,
+  openStandard,
+  queryButton,
+} from "../../support/standardScreens";
 
 let team;
 let requirement;
@@ -17,8 +22,9 @@ const seedLinkedTask = (options) =>
   seedTask(team, { requirementIds: [requirement.id], ...options });
 
 async function openRequirement(role) {
-  await openStandard(team, role);
+  const app = await openStandard(team, role);
   await pressButton(/Pipettes/);
+  return app;
 }
 
 test.each([
@@ -107,16 +113,62 @@ test("editing shows the new text", async () => {
   expect(screen.getByText("पिपेट का अंशांकन हर वर्ष होता है।")).toBeOnTheScreen();
 });
 
-test("deleting returns to the standard and unlinks the task", async () => {
-  await seedLinkedTask();
-  await openRequirement();
-  await chooseMenuItem("More options", "Delete requirement");
-  await pressButton("Delete");
-  expect(queryButton("1 Equipment, 0 of 3 compliant")).toBeOnTheScreen();
-  expect(getServerRecords(team, "tasks")).toMatchObject([{ requirementIds: [] }]);
+test("shows a refused edit with Retry", async () => {
+  const { device } = await openRequirement();
+  device.setSwitches({ refusalStatus: 403 });
+  await chooseMenuItem("More options", "Edit requirement");
+  await enterText("Text", "Pipettes are calibrated monthly.");
+  await pressButton("Save changes");
+  expect(queryButton(/^Retry: Edit requirement/)).toBeOnTheScreen();
 });
 
-test("says so when someone else deletes its chapter", async () => {
+describe("deleting", () => {
+  beforeEach(async () => {
+    await seedLinkedTask();
+    await openRequirement();
+    await chooseMenuItem("More options", "Delete requirement");
+    await pressButton("Delete");
+  });
+
+  test("returns to the standard", () => {
+    expect(queryButton("1 Equipment, 0 of 3 compliant")).toBeOnTheScreen();
+  });
+
+  test("unlinks the task", () => {
+    expect(getServerRecords(team, "tasks")).toMatchObject([{ requirementIds: [] }]);
+  });
+});
+
+describe("the task link dialog", () => {
+  let otherId;
+
+  beforeEach(async () => {
+    [{ id: otherId }] = (
+      await seedStandard(team, { code: "ISO", title: "Laboratories" })
+    ).requirements;
+  });
+
+  async function toggleLink(requirementIds) {
+    await seedTask(team, { title: "Shared policy", requirementIds });
+    await openRequirement();
+    await pressButton("Link or unlink");
+    await pressControl("checkbox", /Shared policy/);
+    await pressButton("Save");
+    return getServerRecords(team, "tasks")[0];
+  }
+
+  test("links a task of another standard", async () => {
+    const task = await toggleLink([otherId]);
+    expect(task.requirementIds).toEqual([otherId, requirement.id]);
+  });
+
+  test("unlinks a task and keeps its other links", async () => {
+    const task = await toggleLink([requirement.id, otherId]);
+    expect(task.requirementIds).toEqual([otherId]);
+  });
+});
+
+test("shows the deleted state when another user deletes its chapter", async () => {
   await openRequirement();
   await applyChange(() => team.consultant.request("DELETE", `/chapters/${requirement.chapterId}`));
   expect(screen.getByText("This requirement was deleted")).toBeOnTheScreen();

@@ -4,7 +4,12 @@ import * as statusReasonText from "../../../src/components/standards/statusReaso
 import { chooseMenuItem, enterText, pressButton, pressControl } from "../../support/interactions";
 import { applyChange } from "../../support/renderApp";
 import { seedStandard, seedTask, seedTeam } from "../../support/seed";
-import { getServerRecords, markNotApplicable, openStandard, queryButton } from "./helpers";
+import {
+  getServerRecords,
+  markNotApplicable,
+  openStandard,
+  queryButton,
+} from "../../support/standardScreens";
 
 const CHAPTER_MENU = "Options for Equipment";
 
@@ -85,7 +90,7 @@ describe("a standard of four requirements", () => {
     expect(queryButton(/options|Add requirement|Import/i)).not.toBeOnTheScreen();
   });
 
-  test("says so when someone else deletes it", async () => {
+  test("shows the deleted state when another user deletes it", async () => {
     await openStandard(team);
     await applyChange(() => team.consultant.request("DELETE", `/standards/${standard.id}`));
     expect(screen.getByText("This standard was deleted")).toBeOnTheScreen();
@@ -117,8 +122,8 @@ describe("a standard of four requirements", () => {
   });
 
   test("adds a requirement to the chapter that its code starts with", async () => {
-    const { user } = await openStandard(team);
-    await user.press(screen.getByLabelText("Add requirement"));
+    await openStandard(team);
+    await chooseMenuItem("More options", "Add requirement");
     await submitRequirement("1.5");
     expect(queryButton("1 Equipment, 0 of 5 compliant")).toBeOnTheScreen();
   });
@@ -128,6 +133,14 @@ describe("a standard of four requirements", () => {
     await pressButton("Add requirement to Equipment");
     await submitRequirement("9.9");
     expect(queryButton("1 Equipment, 0 of 5 compliant")).toBeOnTheScreen();
+  });
+
+  test("shows a refused change with Retry", async () => {
+    const { device } = await openStandard(team);
+    device.setSwitches({ refusalStatus: 403 });
+    await pressButton("Add requirement to Equipment");
+    await submitRequirement("1.5");
+    expect(queryButton(/^Retry: Add requirement/)).toBeOnTheScreen();
   });
 
   test("marks a requirement that was added offline as waiting", async () => {
@@ -142,7 +155,7 @@ describe("a standard of four requirements", () => {
 test("a first requirement creates the General chapter", async () => {
   await seedStandard(team, { chapters: [] });
   await openStandard(team);
-  await pressButton("Add requirement");
+  await pressButton("Add one requirement");
   await submitRequirement("A.1");
   expect(queryButton("General, 0 of 1 compliant")).toBeOnTheScreen();
   expect(getServerRecords(team, "requirements")).toMatchObject([{ code: "A.1" }]);

@@ -4,7 +4,7 @@ import { MAX_IMPORT_BYTES } from "../../../src/domain/limits";
 import { enterText, pressButton, pressControl } from "../../support/interactions";
 import { applyChange } from "../../support/renderApp";
 import { seedStandard, seedTeam } from "../../support/seed";
-import { getServerRecords, openStandard, queryButton } from "./helpers";
+import { getServerRecords, openStandard, queryButton } from "../../support/standardScreens";
 
 const PREVIEW = {
   sheetNames: ["List", "Notes"],
@@ -38,7 +38,7 @@ beforeEach(async () => {
   await pressButton("Import requirements");
 });
 
-function answerPreviews(data, status = 200) {
+function stubPreviewResponse(data, status = 200) {
   device.intercept((request, send) =>
     request.path === "/imports/preview" ? { status, data, headers: {} } : send(),
   );
@@ -68,7 +68,7 @@ async function changeChoice(fieldName, optionName) {
 
 describe("with a preview", () => {
   beforeEach(async () => {
-    answerPreviews(PREVIEW);
+    stubPreviewResponse(PREVIEW);
     await chooseFile();
   });
 
@@ -78,7 +78,7 @@ describe("with a preview", () => {
     ).toBeOnTheScreen();
   });
 
-  test("names a doubtful row by its number", () => {
+  test("reports an invalid row by its number", () => {
     expect(screen.getByText(/^Row 3 has the code 1.2 but no text/)).toBeOnTheScreen();
   });
 
@@ -98,7 +98,7 @@ describe("with a preview", () => {
   });
 
   test("a changed column is sent with the others, and its preview is shown", async () => {
-    answerPreviews({ ...PREVIEW, textColumn: "D", rows: PREVIEW.rows.slice(1) });
+    stubPreviewResponse({ ...PREVIEW, textColumn: "D", rows: PREVIEW.rows.slice(1) });
     await changeChoice(/^Text:/, /Guidance/);
     expect(getSentChoices()).toEqual({
       sheetName: "List",
@@ -138,6 +138,12 @@ test("asks before discarding text that was pasted on the other tab", async () =>
   expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
 });
 
+test("shows the deleted notice when another user deletes the standard", async () => {
+  const [{ id }] = getServerRecords(team, "standards");
+  await applyChange(() => team.consultant.request("DELETE", `/standards/${id}`));
+  expect(screen.getByText(/This standard was deleted/)).toBeOnTheScreen();
+});
+
 test("a cancelled picker sends nothing", async () => {
   await pressButton("Choose a file");
   expect(listPreviewRequests()).toEqual([]);
@@ -150,17 +156,17 @@ test("a file over the limit is refused without an upload", async () => {
 });
 
 test("a refused file gets a message with its row and how to save it", async () => {
-  answerPreviews({ code: "unbalanced_quotes", message: "row_number=7", rowNumber: 7 }, 422);
+  stubPreviewResponse({ code: "unbalanced_quotes", message: "row_number=7", rowNumber: 7 }, 422);
   await chooseFile();
   expect(screen.getByText(/^Row 7: .* save it as \.xlsx/)).toBeOnTheScreen();
 });
 
-test("a server without file import points to Paste", async () => {
+test("a server without file import suggests Paste", async () => {
   await chooseFile();
   expect(screen.getByText("This server can't read files. Use Paste instead.")).toBeOnTheScreen();
 });
 
-test("offline, it says that a file needs a connection", async () => {
+test("offline, shows that a file needs a connection", async () => {
   await applyChange(() => device.setOffline(true));
   expect(screen.getByText("Reading a file needs a connection")).toBeOnTheScreen();
 });
@@ -168,7 +174,7 @@ test("offline, it says that a file needs a connection", async () => {
 test("Retry reads the same file after reconnecting", async () => {
   await applyChange(() => device.setOffline(true));
   await chooseFile();
-  answerPreviews(PREVIEW);
+  stubPreviewResponse(PREVIEW);
   await applyChange(() => device.setOffline(false));
   await pressButton("Retry");
   expect(queryButton("Import 2 requirements")).toBeOnTheScreen();
@@ -176,7 +182,7 @@ test("Retry reads the same file after reconnecting", async () => {
 
 test("the picker's copy of the file is deleted after the import", async () => {
   const deletePickedFile = jest.spyOn(device.services.pickers, "deletePickedFile");
-  answerPreviews(PREVIEW);
+  stubPreviewResponse(PREVIEW);
   await chooseFile();
   expect(deletePickedFile).not.toHaveBeenCalled();
   await pressButton("Import 2 requirements");

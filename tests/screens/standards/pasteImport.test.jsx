@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { chooseMenuItem, enterText, pressButton } from "../../support/interactions";
 import { applyChange } from "../../support/renderApp";
 import { seedStandard, seedTask, seedTeam } from "../../support/seed";
-import { getServerRecords, openStandard, queryButton } from "./helpers";
+import { getServerRecords, openStandard, queryButton } from "../../support/standardScreens";
 
 let team;
 
@@ -16,7 +16,7 @@ const createList = (rowCount) =>
 
 async function previewList(text) {
   const app = await openStandard(team);
-  await pressButton("Import requirements");
+  await chooseMenuItem("More options", "Import requirements");
   await pressButton("Paste");
   await enterText("Requirements", text);
   await pressButton("Preview");
@@ -60,7 +60,7 @@ describe("into an empty standard", () => {
     expect(screen.getByText(/^Row 7 has no \| or tab/)).toBeOnTheScreen();
   });
 
-  test("says that the extra columns of copied rows are left out", async () => {
+  test("reports that the extra columns of copied rows are ignored", async () => {
     await previewList("1.1\tKeep a log\tYes");
     expect(screen.getByText(/the others are left out/)).toBeOnTheScreen();
   });

@@ -1,10 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
-import { chooseMenuItem, pressButton } from "../../support/interactions";
+import { chooseMenuItem, openTab, pressButton } from "../../support/interactions";
+import { createFakeServices } from "../../support/fakeServices";
 import { renderApp } from "../../support/renderApp";
 import { seedTeam } from "../../support/seed";
 import { getTexts } from "../../support/taskScreens";
-import { renderTrainingTab, seedSession } from "./helpers";
+import { renderTrainingTab, seedSession } from "../../support/trainingScreens";
 
 const getButton = (name) => screen.getByRole("button", { name });
 
@@ -28,7 +29,7 @@ test("upcoming sessions come soonest first, then past ones latest first", async 
   ]);
 });
 
-test("a Member's empty list says who schedules, and offers no New session", async () => {
+test("a Member's empty list is read-only", async () => {
   await renderTrainingTab(team, "member");
 
   expect(screen.getByText(/once an Owner or a Consultant schedules/)).toBeOnTheScreen();
@@ -53,6 +54,22 @@ test("the dashboard's next training opens its session", async () => {
   await pressButton(/^Next training/);
 
   expect(screen.getByRole("heading", { name: "Attendance" })).toBeOnTheScreen();
+});
+
+test("Retry loads the sessions after a failed first pull", async () => {
+  await seedSession(team);
+  const device = createFakeServices(team.api);
+  await renderApp(team, { role: "member", device, orgId: null });
+  device.intercept(({ path }, send) =>
+    path.endsWith("/changes") ? Promise.reject(new Error("ECONNRESET")) : send(),
+  );
+  await pressButton(/City Lab/);
+  await openTab("Training");
+  device.intercept(null);
+
+  await pressButton("Retry");
+
+  expect(getButton(/Spill response/)).toBeOnTheScreen();
 });
 
 describe("training history", () => {

@@ -2,12 +2,11 @@ import { screen } from "@testing-library/react-native";
 
 import { chooseMenuItem, enterText, pressButton, pressControl } from "../../support/interactions";
 import { applyChange } from "../../support/renderApp";
-import { renderTrainingDetail } from "./helpers";
-
-const queryButton = (name) => screen.queryByRole("button", { name });
+import { queryButton } from "../../support/standardScreens";
+import { renderTrainingDetail } from "../../support/trainingScreens";
 
 describe("attendance", () => {
-  test("a mark shows at once while offline", async () => {
+  test("a mark shows immediately while offline", async () => {
     const { device } = await renderTrainingDetail();
     await applyChange(() => device.setOffline(true));
 
@@ -35,7 +34,7 @@ describe("attendance", () => {
     expect(screen.getByText("2 of 2 present")).toBeOnTheScreen();
   });
 
-  test("someone added at the door is marked present", async () => {
+  test("an uninvited member who is added is marked present", async () => {
     await renderTrainingDetail();
 
     await pressButton(/Add someone who came/);
@@ -145,7 +144,7 @@ test("a refused mark reverts and is shown with Retry", async () => {
   expect(queryButton(/^Retry/)).toBeOnTheScreen();
 });
 
-test("a session that someone else deletes says so", async () => {
+test("shows the deleted state when another user deletes the session", async () => {
   const { team, session } = await renderTrainingDetail({ role: "member" });
 
   await applyChange(() => team.owner.request("DELETE", `/training-sessions/${session.id}`));

@@ -6,7 +6,7 @@ import { formatLongDate } from "../../../src/lib/format";
 import { chooseMenuItem, enterText, pressButton } from "../../support/interactions";
 import { applyChange } from "../../support/renderApp";
 import { seedTeam } from "../../support/seed";
-import { renderTrainingDetail, renderTrainingTab } from "./helpers";
+import { renderTrainingDetail, renderTrainingTab } from "../../support/trainingScreens";
 
 async function chooseTime(time) {
   await pressButton(/^Time/);

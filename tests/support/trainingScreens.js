@@ -1,15 +1,11 @@
-import {
-  addFeedback,
-  createTrainingSession,
-  markAttendance,
-} from "../../../dev/stack/trainingSetup";
-import { openTab, pressButton } from "../../support/interactions";
-import { renderApp } from "../../support/renderApp";
-import { seedTeam } from "../../support/seed";
+import { addFeedback, createTrainingSession, markAttendance } from "../../dev/stack/trainingSetup";
+import { openTab, pressButton } from "./interactions";
+import { renderApp } from "./renderApp";
+import { seedTeam } from "./seed";
 
 /**
- * "Spill response", yesterday, with the Member and the Auditor invited. `ratings` and `presence` are keyed by
- * role; the marks of `presence` come after the feedback.
+ * "Spill response", yesterday, with the Member and the Auditor invited. `ratings` and `presence` are
+ * keyed by role; the marks of `presence` come after the feedback.
  */
 export async function seedSession(team, { presence = {}, ratings = {}, ...values } = {}) {
   const { owner, orgId, member, auditor } = team;

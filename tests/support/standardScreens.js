@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressButton } from "../../support/interactions";
-import { renderApp } from "../../support/renderApp";
+import { pressButton } from "./interactions";
+import { renderApp } from "./renderApp";
 
 export function getServerRecords(team, collection) {
   return Array.from(team.api.getRecords(team.orgId)[collection].values());
