@@ -7,6 +7,8 @@ import { ROOT_DIRECTORY } from "../../../dev/stack/paths";
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "dist/screenshots");
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 640 };
+// A4 at 96 dpi, without the margins of the reports.
+const PRINT_VIEWPORT = { width: 688, height: 1009 };
 const LARGE_TEXT_SCALE = 2;
 // A list measures its rows, and lays them out again, over several frames.
 const LAYOUT_DELAY_MS = 300;
@@ -33,10 +35,10 @@ function scaleText(scale) {
   return () => animations.forEach((animation) => animation.cancel());
 }
 
-async function saveScreenshot(page, fileName) {
+async function saveScreenshot(page, fileName, options) {
   const areaName = path.basename(test.info().file, ".spec.js");
   await page.waitForTimeout(LAYOUT_DELAY_MS);
-  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, areaName, fileName) });
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, areaName, fileName), ...options });
 }
 
 /**
@@ -57,4 +59,11 @@ export async function capture(locator, name) {
   const restoreText = await page.evaluateHandle(scaleText, LARGE_TEXT_SCALE);
   await saveScreenshot(page, `${name}-large-text.png`);
   await restoreText.evaluate((restore) => restore());
+}
+
+/** Saves the whole of a report's HTML with its print styles. */
+export async function capturePrintedPage(page, name) {
+  await page.emulateMedia({ media: "print" });
+  await page.setViewportSize(PRINT_VIEWPORT);
+  await saveScreenshot(page, `${name}.png`, { fullPage: true });
 }
