@@ -42,7 +42,7 @@ def test_the_next_date_is_the_first_scheduled_one(recurrence, anchor_date, delay
 
 @settings(max_examples=200)
 @given(recurrences, anchor_dates, delays)
-def test_a_late_acceptance_rejoins_the_punctual_series(recurrence, anchor_date, delay):
+def test_a_late_acceptance_gives_a_date_of_the_original_schedule(recurrence, anchor_date, delay):
     due_date = anchor_date
     while due_date <= anchor_date + delay:
         due_date = get_next_due_date(recurrence, anchor_date, due_date)
@@ -86,7 +86,7 @@ def february_occurrence(org):
         ("yearly", ["2104-02-29", "2105-02-28", "2106-02-28", "2107-02-28", "2108-02-29"]),
     ],
 )
-def test_a_series_accepted_on_time(org, recurrence, due_dates):
+def test_a_series_accepted_on_time_keeps_its_schedule(org, recurrence, due_dates):
     tasks = [org.create_task(recurrence=recurrence, dueDate=due_dates[0])]
     for _ in due_dates[1:]:
         tasks.append(complete_task(org, tasks[-1]))
@@ -105,7 +105,7 @@ def test_today_is_the_date_in_the_organisations_time_zone(create_org):
         assert complete_task(org, task)["dueDate"] == "2020-03-15"
 
 
-def test_an_occurrence_copies_the_fields_but_not_the_work(org):
+def test_an_occurrence_copies_the_fields_but_no_evidence_or_history(org):
     fields = {
         "title": "Renew the fire licence",
         "description": "Both buildings",
@@ -178,7 +178,7 @@ def test_the_series_continues_after_the_assignee_has_left(org):
     assert [item["assigneeId"] for item in list_occurrences(org, task)] == [org.member.id]
 
 
-def test_an_occurrence_stays_one_after_the_previous_task_is_deleted(org):
+def test_deleting_the_previous_task_of_an_occurrence_keeps_the_requirement_compliant(org):
     task = org.create_task(recurrence="weekly", requirementIds=org.import_requirements(1))
     complete_task(org, complete_task(org, task))
     second_task = list_occurrences(org, task)[0]
@@ -186,6 +186,66 @@ def test_an_occurrence_stays_one_after_the_previous_task_is_deleted(org):
     read_json(org.owner.delete(f"/tasks/{second_task['id']}"))
 
     assert org.read_standard()["requirements"][0]["status"] == "compliant"
+
+
+def test_a_new_link_extends_to_every_later_occurrence(org):
+    first_task = org.create_task(recurrence="weekly")
+    second_task = complete_task(org, first_task)
+    third_task = complete_task(org, second_task)
+    requirement_ids = org.import_requirements(1)
+
+    edit_task(org, first_task, requirementIds=requirement_ids)
+
+    links = [org.read_task(task)["requirementIds"] for task in (second_task, third_task)]
+    assert links == [requirement_ids] * 2
+
+
+def test_a_new_link_does_not_restore_one_that_the_next_occurrence_dropped(org):
+    dropped_id, own_id, new_id = org.import_requirements(3)
+    task = org.create_task(recurrence="weekly", requirementIds=[dropped_id])
+    occurrence = edit_task(org, complete_task(org, task), requirementIds=[own_id])
+
+    edit_task(org, task, requirementIds=[dropped_id, new_id])
+
+    assert org.read_task(occurrence)["requirementIds"] == [own_id, new_id]
+
+
+def test_a_removed_link_stays_on_the_next_occurrence(org):
+    task = org.create_task(recurrence="weekly", requirementIds=org.import_requirements(1))
+    occurrence = complete_task(org, task)
+
+    edit_task(org, task, requirementIds=[])
+
+    assert org.read_task(occurrence)["requirementIds"] == task["requirementIds"]
+
+
+def test_a_new_link_past_the_limit_of_the_next_occurrence_is_refused(org):
+    new_id, *linked_ids = org.import_requirements(51)
+    task = org.create_task(recurrence="weekly")
+    edit_task(org, complete_task(org, task), requirementIds=linked_ids)
+
+    response = org.owner.patch(f"/tasks/{task['id']}", {"requirementIds": [new_id]})
+
+    assert_invalid_field(response, "requirementIds")
+
+
+def test_a_recurrence_that_arrives_after_the_acceptance_starts_the_series(org):
+    task = org.create_submitted_task(dueDate="2101-01-31")
+    read_json(org.owner.transition(task, "accepted"))
+
+    edit_task(org, task, recurrence="monthly")
+
+    assert [item["dueDate"] for item in list_occurrences(org, task)] == ["2101-02-28"]
+
+
+def test_setting_the_recurrence_again_creates_no_second_occurrence(org):
+    task = org.create_task(recurrence="weekly")
+    occurrence = complete_task(org, task)
+
+    for recurrence in (None, "weekly"):
+        edit_task(org, task, recurrence=recurrence)
+
+    assert list_occurrences(org, task) == [occurrence]
 
 
 def test_an_unknown_recurrence_is_refused(org):

@@ -1,9 +1,11 @@
-"""The dates of a recurring task, and the creation of its next occurrence."""
+"""The dates and the occurrences of a recurring task."""
 
 from calendar import monthrange
 from datetime import date, timedelta
 from itertools import count
 from uuid import uuid4
+
+from sqlalchemy import select
 
 from tickmark.clock import get_local_date, get_now
 from tickmark.organisations.access import Access
@@ -35,6 +37,10 @@ def _add_periods(anchor_date: date, recurrence: Recurrence, period_count: int) -
     year_count, month_index = divmod(anchor_date.month - 1 + month_count, 12)
     year, month = anchor_date.year + year_count, month_index + 1
     return date(year, month, min(anchor_date.day, monthrange(year, month)[1]))
+
+
+def find_next_occurrence(access: Access, task: Task) -> Task | None:
+    return access.session.scalar(select(Task).where(Task.previous_task_id == task.id))
 
 
 def create_next_occurrence(access: Access, task: Task) -> None:

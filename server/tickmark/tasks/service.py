@@ -2,7 +2,7 @@ from collections.abc import Collection, Mapping, Sequence
 from datetime import date
 from pathlib import Path
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import text
 
@@ -10,12 +10,13 @@ from tickmark.activity.service import create_record, delete_record
 from tickmark.audits.task_rules import check_corrective_deletion, check_corrective_link
 from tickmark.clock import get_local_date, get_now
 from tickmark.database import match_any
-from tickmark.errors import ApiError, ErrorCode
+from tickmark.errors import ApiError, ErrorCode, build_validation_error
 from tickmark.evidence.models import Evidence
 from tickmark.evidence.storage import delete_files_after_commit
 from tickmark.members.models import Member
 from tickmark.organisations.access import Access
 from tickmark.organisations.permissions import Action
+from tickmark.schemas import remove_duplicates
 from tickmark.standards.models import Requirement
 from tickmark.sync.merge import merge_fields
 from tickmark.sync.records import (
@@ -26,8 +27,14 @@ from tickmark.sync.records import (
     select_records,
 )
 from tickmark.tasks.history import add_event, add_merge_events
-from tickmark.tasks.models import Task, TaskEvent, TaskEventType
-from tickmark.tasks.schemas import CommentCreate, TaskCreate, TaskUpdate
+from tickmark.tasks.models import Task, TaskEvent, TaskEventType, TaskStatus
+from tickmark.tasks.recurrence import create_next_occurrence, find_next_occurrence
+from tickmark.tasks.schemas import (
+    MAX_LINKED_REQUIREMENT_COUNT,
+    CommentCreate,
+    TaskCreate,
+    TaskUpdate,
+)
 
 _UNLINK_STATEMENT = text("""
     UPDATE tasks
@@ -72,8 +79,27 @@ def update_task(access: Access, task: Task, body: TaskUpdate) -> None:
         log_details_again(access, [task.id])
     check_corrective_link(access, task, new_values.get("requirement_ids", task.requirement_ids))
     require_records(access, Requirement, new_values.get("requirement_ids", []))
+    old_requirement_ids, old_recurrence = task.requirement_ids, task.recurrence
     merge_task_fields(access, task, new_values, body.base_values, body.event_id)
+    if task.status == TaskStatus.ACCEPTED:
+        added_ids = [item for item in task.requirement_ids if item not in old_requirement_ids]
+        _link_later_occurrences(access, task, added_ids)
+        # An offline edit that sets the recurrence can arrive after the acceptance.
+        if task.recurrence and not old_recurrence and not find_next_occurrence(access, task):
+            create_next_occurrence(access, task)
     access.session.flush()
+
+
+def _link_later_occurrences(access: Access, task: Task, requirement_ids: list[UUID]) -> None:
+    """A requirement linked only to an accepted occurrence would stay compliant after a lapse."""
+    previous_task = task
+    while requirement_ids and (occurrence := find_next_occurrence(access, previous_task)):
+        linked_ids = remove_duplicates([*occurrence.requirement_ids, *requirement_ids])
+        if len(linked_ids) > MAX_LINKED_REQUIREMENT_COUNT:
+            problem = f"exceeds {MAX_LINKED_REQUIREMENT_COUNT} items in task_id={occurrence.id}"
+            raise build_validation_error({"requirementIds": problem})
+        merge_task_fields(access, occurrence, {"requirement_ids": linked_ids}, {}, uuid4())
+        previous_task = occurrence
 
 
 def merge_task_fields(
@@ -122,9 +148,11 @@ def check_assignees(access: Access, user_ids: Collection[UUID]) -> None:
 def _check_due_date(access: Access, due_date: date) -> None:
     # A task written offline is judged by the day on which it was written.
     now = get_now()
-    written_on = get_local_date(min(access.client_time or now, now), access.organisation.time_zone)
-    if due_date < written_on:
-        raise ApiError(ErrorCode.DUE_DATE_IN_PAST, f"due_date={due_date} is before {written_on}")
+    written_at = min(access.client_time or now, now)
+    creation_date = get_local_date(written_at, access.organisation.time_zone)
+    if due_date < creation_date:
+        message = f"due_date={due_date} is before creation_date={creation_date}"
+        raise ApiError(ErrorCode.DUE_DATE_IN_PAST, message)
 
 
 def log_details_again(access: Access, task_ids: list[UUID]) -> None:
