@@ -7,14 +7,17 @@ export const isFailed = (mutation) => mutation.status.state === "failed";
 function createBlockerSet() {
   const scopeIds = new Set();
   const createdIds = new Set();
+  const usedIds = new Set();
   return {
     add(mutation) {
       mutation.scopeIds.forEach((id) => scopeIds.add(id));
       mutation.createdIds.forEach((id) => createdIds.add(id));
+      mutation.usedIds.forEach((id) => usedIds.add(id));
     },
-    blocks: (mutation) =>
+    isBlocking: (mutation) =>
       mutation.scopeIds.some((id) => scopeIds.has(id)) ||
-      mutation.usedIds.some((id) => createdIds.has(id)),
+      mutation.usedIds.some((id) => createdIds.has(id)) ||
+      (mutation.deletedIds ?? []).some((id) => usedIds.has(id)),
   };
 }
 
@@ -23,7 +26,7 @@ export function findSendableMutation(mutations, isUploadLane) {
   const blockers = createBlockerSet();
   for (const mutation of mutations.filter(isUnsent)) {
     const isCandidate = mutation.status.state === "queued" && isUpload(mutation) === isUploadLane;
-    if (isCandidate && !blockers.blocks(mutation)) return mutation;
+    if (isCandidate && !blockers.isBlocking(mutation)) return mutation;
     blockers.add(mutation);
   }
   return undefined;
@@ -45,7 +48,7 @@ export function findBlockedMutations(mutations, mutationId) {
 
   blockers.add(blocker);
   for (const mutation of laterMutations.filter(isUnsent)) {
-    if (!blockers.blocks(mutation)) continue;
+    if (!blockers.isBlocking(mutation)) continue;
     blockers.add(mutation);
     if (mutation.scopeIds.every(isMissing) || mutation.usedIds.some(isMissing)) {
       dependents.push(mutation);

@@ -35,6 +35,7 @@ export function createMutationWriter({ store, queue, clock }, services) {
         scopeIds: metadata.scopeIds,
         createdIds: metadata.createdIds ?? [],
         usedIds: metadata.usedIds ?? [],
+        deletedIds: metadata.deletedIds,
       });
     });
   }

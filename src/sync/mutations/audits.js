@@ -157,7 +157,11 @@ export const auditMutations = {
   closeAudit: {
     getError: (records, payload, context) =>
       getRecordingError(records, payload, context) ?? getClosingError(records, payload, context),
-    getMetadata: getAuditMetadata,
+    // Closing copies the standards in scope.
+    getMetadata: (records, { id }) => ({
+      ...getAuditMetadata(records, { id }),
+      usedIds: records.audits.get(id).standardIds,
+    }),
     apply(draft, { id, conclusion }, { userId, clientTime }) {
       if (!isEditable(draft, "audits", id)) return;
       draft.update("audits", id, {

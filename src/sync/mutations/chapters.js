@@ -1,5 +1,5 @@
 import { createRecordGuard, describeChanges, getNextOrder } from "./common";
-import { removeRequirements } from "./requirements";
+import { listRequirementIds, removeRequirements } from "./requirements";
 
 /** Adds those of `chapters` that do not exist yet to the end of the standard. */
 export function appendChapters(draft, standardId, chapters) {
@@ -43,7 +43,10 @@ export const chapterMutations = {
   deleteChapter: {
     isDeletion: true,
     getError: createRecordGuard("edit_standards", "chapters"),
-    getMetadata: getChapterMetadata,
+    getMetadata: (records, { id }) => ({
+      ...getChapterMetadata(records, { id }),
+      deletedIds: listRequirementIds(records, ({ chapterId }) => chapterId === id),
+    }),
     apply(draft, { id }) {
       removeRequirements(draft, ({ chapterId }) => chapterId === id);
       draft.remove("chapters", id);

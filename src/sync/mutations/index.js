@@ -18,8 +18,8 @@ import { trainingMutations } from "./training";
  * @property {(records, payload, context) => string | null} getError
  *   The error code that the server would answer. `context` is {actor, orgId, today}.
  * @property {(records, payload) => object} getMetadata
- *   `subjectName`, shown to the user; `scopeIds`, the tasks or standards whose mutations are sent
- *   in order; optional `createdIds` and `usedIds`, for ordering across scopes.
+ *   `subjectName`, shown to the user; `scopeIds`, the records whose mutations are sent in order;
+ *   optional `createdIds`, `usedIds` and `deletedIds`, which order mutations across scopes.
  * @property {(draft, payload, mutation) => void} apply
  *   The local effect. Does nothing if it is already applied or its target is gone.
  * @property {(api, payload, options) => Promise} send `options` are RequestOptions and `orgId`.

@@ -1,5 +1,14 @@
 import { filterRecords } from "../../domain/records";
-import { createRecordGuard, describeChanges, getNextOrder, getNotFoundError } from "./common";
+import {
+  createRecordGuard,
+  describeChanges,
+  getIds,
+  getNextOrder,
+  getNotFoundError,
+} from "./common";
+
+export const listRequirementIds = (records, predicate) =>
+  getIds(filterRecords(records.requirements, predicate));
 
 /** Adds those of `rows` that do not exist yet, and whose chapter does, to the end of the standard. */
 export function appendRequirements(draft, standardId, rows) {
@@ -85,7 +94,10 @@ export const requirementMutations = {
   deleteRequirement: {
     isDeletion: true,
     getError: getRequirementError,
-    getMetadata: getRequirementMetadata,
+    getMetadata: (records, { id }) => ({
+      ...getRequirementMetadata(records, { id }),
+      deletedIds: [id],
+    }),
     apply: (draft, { id }) => removeRequirements(draft, (requirement) => requirement.id === id),
     send: (api, { id }, options) => api.requirements.delete(id, options),
     describe: () => ({ action: "Delete requirement" }),

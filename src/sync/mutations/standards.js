@@ -3,7 +3,7 @@ import { formatCount } from "../../lib/format";
 import { removeStandardFromScopes } from "./audits";
 import { appendChapters } from "./chapters";
 import { createRecordGuard, describeChanges, getIds } from "./common";
-import { appendRequirements, removeRequirements } from "./requirements";
+import { appendRequirements, listRequirementIds, removeRequirements } from "./requirements";
 
 function getStandardMetadata(records, { id }) {
   return { subjectName: records.standards.get(id).title, scopeIds: [id] };
@@ -45,7 +45,10 @@ export const standardMutations = {
   deleteStandard: {
     isDeletion: true,
     getError: createRecordGuard("edit_standards", "standards"),
-    getMetadata: getStandardMetadata,
+    getMetadata: (records, { id }) => ({
+      ...getStandardMetadata(records, { id }),
+      deletedIds: [id, ...listRequirementIds(records, ({ standardId }) => standardId === id)],
+    }),
     apply(draft, { id }) {
       removeRequirements(draft, ({ standardId }) => standardId === id);
       draft.removeWhere("chapters", ({ standardId }) => standardId === id);
