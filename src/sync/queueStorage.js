@@ -52,7 +52,8 @@ export function createQueueStorage({ storage, userId }) {
       chunkCountById.set(id, header.chunkCount);
       const chunks = getChunkKeys(id).map((key) => valuesByKey.get(key));
       // iOS keeps a key whose write failed in its manifest, so a refused `add` can leave a header.
-      if (chunks.includes(undefined)) chunkCountById.delete(id);
+      // It also lists a key whose file is missing, and reads its value as null.
+      if (chunks.some((chunk) => !chunk)) chunkCountById.delete(id);
       else mutations.push({ ...JSON.parse(chunks.join("")), status: header.status });
     }
 

@@ -57,6 +57,17 @@ test.each([
   expect(await storage.getAllKeys()).toHaveLength(2);
 });
 
+test("a listed chunk without a value does not make the rest of the queue unreadable", async () => {
+  const queue = openQueue();
+  await queue.add(createMutation(0));
+  await queue.add(createMutation(1));
+  const keys = await storage.getAllKeys();
+  await storage.removeItem("queue/user/mutation-0/0");
+  jest.spyOn(storage, "getAllKeys").mockResolvedValue(keys);
+
+  expect(await openQueue().readAll()).toEqual([createMutation(1)]);
+});
+
 test("a queue in a newer format is refused and left as it is", async () => {
   await storage.setItem("queue/user/mutation-0", JSON.stringify({ formatVersion: 2 }));
 
