@@ -9,9 +9,13 @@ import { useSessionState } from "../store/hooks";
 import { selectRole } from "../store/selectors/organisations";
 import { selectTaskBadgeCount } from "../store/selectors/tasks";
 import { sizes } from "../styles/theme";
+import { createTabStack } from "./createTabStack";
 import { TAB_BAR_OPTIONS, getTabOptions } from "./tabOptions";
 
 const Tab = createBottomTabNavigator();
+const DashboardStack = createTabStack(Dashboard);
+const StandardsStack = createTabStack(Standards);
+const TrainingStack = createTabStack(Training);
 
 export default function TabNavigator() {
   const insets = useSafeAreaInsets();
@@ -23,17 +27,20 @@ export default function TabNavigator() {
     <Tab.Navigator screenOptions={{ ...TAB_BAR_OPTIONS, tabBarStyle }}>
       <Tab.Screen
         name="Dashboard"
-        component={Dashboard}
-        options={getTabOptions({
-          label: "Dashboard",
-          icon: "view-dashboard-outline",
-          activeIcon: "view-dashboard",
-        })}
+        component={DashboardStack}
+        options={{
+          ...getTabOptions({
+            label: "Dashboard",
+            icon: "view-dashboard-outline",
+            activeIcon: "view-dashboard",
+          }),
+          popToTopOnBlur: true,
+        }}
       />
       {!isMember && (
         <Tab.Screen
           name="Standards"
-          component={Standards}
+          component={StandardsStack}
           options={getTabOptions({
             label: "Standards",
             icon: "book-open-variant-outline",
@@ -41,7 +48,6 @@ export default function TabNavigator() {
           })}
         />
       )}
-
       <Tab.Screen
         name="Tasks"
         component={Tasks}
@@ -65,7 +71,7 @@ export default function TabNavigator() {
       )}
       <Tab.Screen
         name="Training"
-        component={Training}
+        component={TrainingStack}
         options={getTabOptions({ label: "Training", icon: "school-outline", activeIcon: "school" })}
       />
     </Tab.Navigator>

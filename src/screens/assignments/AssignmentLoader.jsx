@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import ErrorState from "../../components/ErrorState";
 import Header from "../../components/Header";
+import { useReplaceScreen } from "../../components/hooks/useReplaceScreen";
 import PullProgressCard from "../../components/PullProgressCard";
 import Screen from "../../components/Screen";
 import ScrollContent from "../../components/ScrollContent";
@@ -10,12 +11,13 @@ import { selectOrganisationsById } from "../../store/selectors/assignments";
 import { selectRecords } from "../../store/selectors/records";
 
 /**
- * Opens the organisation `orgId`, and gives way to `target.route` once its record is on the device
- * or a pull has shown that it is gone. It is the one route that outlives a change of organisation.
+ * Opens the organisation `orgId`, then replaces itself with `target.route` once its record is loaded
+ * or a pull has confirmed its deletion. It is the only route kept when the organisation changes.
  */
 export default function AssignmentLoader({ navigation, route }) {
   const { orgId, target, parentRoutes } = route.params;
   const { openOrganisation, pullOrganisation, syncNow } = useActions();
+  const replaceScreen = useReplaceScreen();
   const openOrgId = useSessionState((state) => state.orgId);
   const isMember = useSessionState((state) => selectOrganisationsById(state).has(orgId));
   const hasRecord = useSessionState((state) =>
@@ -33,13 +35,13 @@ export default function AssignmentLoader({ navigation, route }) {
   }, [openOrganisation, pullOrganisation, orgId]);
 
   const updateStack = useEffectEvent(() => {
-    const resetTo = (routes) => navigation.reset({ index: routes.length - 1, routes });
+    const resetStack = (routes) => navigation.reset({ index: routes.length - 1, routes });
     if (!isMember) {
-      resetTo([{ name: "Organisations" }]);
+      resetStack([{ name: "Organisations" }]);
     } else if (isOpen && !navigation.canGoBack()) {
-      resetTo([{ name: "Tabs" }, ...parentRoutes, isReady ? target.route : route]);
+      resetStack([{ name: "Tabs" }, ...parentRoutes, isReady ? target.route : route]);
     } else if (isReady) {
-      navigation.replace(target.route.name, target.route.params);
+      replaceScreen(target.route.name, target.route.params);
     }
   });
   useEffect(() => updateStack(), [isMember, isOpen, isReady]);
