@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useSessionState } from "../store/hooks";
 import { selectRecords } from "../store/selectors/records";
-import DeletedRecordCallout from "./forms/DeletedRecordCallout";
+import { useBlockedReason } from "./hooks/useBlockedReason";
 import MissingRecordScreen from "./MissingRecordScreen";
 
 const RECORD_NAMES = {
@@ -14,17 +14,16 @@ const RECORD_NAMES = {
 
 /**
  * Renders the screen `children(record)` while `collection` has a record with `recordId`. Otherwise
- * it renders MissingRecordScreen, under `title`. With `isForm`, a screen that is already open
- * outlives the record, so that typed text is kept: `children(record, notice)` then gets the record
- * as it was on opening, and a notice to show.
+ * it renders MissingRecordScreen, under `title`. `formPermission` marks a form, and is the action
+ * that saving requires. An open form outlives the record, so that typed text is kept:
+ * `children(record, blockedReason)` then gets the record as it was on opening.
  */
-export default function RecordGate({ title, collection, recordId, isForm = false, children }) {
+export default function RecordGate({ title, collection, recordId, formPermission, children }) {
   const record = useSessionState((state) => selectRecords(state)[collection].get(recordId));
   const [initialRecord] = useState(record);
   const recordName = RECORD_NAMES[collection];
-  if (record) return children(record);
-  if (isForm && initialRecord) {
-    return children(initialRecord, <DeletedRecordCallout recordName={recordName} />);
-  }
+  const blockedReason = useBlockedReason(formPermission, !record && recordName);
+  if (record) return children(record, blockedReason);
+  if (formPermission && initialRecord) return children(initialRecord, blockedReason);
   return <MissingRecordScreen title={title} recordName={recordName} recordId={recordId} />;
 }

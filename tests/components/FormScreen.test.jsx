@@ -115,6 +115,12 @@ test("closes the keyboard when it submits", async () => {
   expect(dismissKeyboard).toHaveBeenCalled();
 });
 
+test("replaces the submit button with the reason that blocks saving", async () => {
+  await renderFilledForm({ blockedReason: "This task was deleted" });
+  expect(screen.getByText("This task was deleted")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Save" })).toBeNull();
+});
+
 describe("when the keyboard leaves 300 points for the fields", () => {
   /** Focuses an input at `top` in the content, and returns the offsets that the form scrolls to. */
   async function focusInputAt({ top, height }) {

@@ -6,13 +6,15 @@ import Callout from "../Callout";
 import Dialog from "../Dialog";
 import ErrorText from "../ErrorText";
 import { useFormSubmit } from "../hooks/useFormSubmit";
+import BlockedFormNotice from "./BlockedFormNotice";
 import DiscardDialog from "./DiscardDialog";
 
 /**
  * A Dialog for a react-hook-form `form`, whose fields are `children`. Render it only while it is
  * open. It awaits `onSubmit(values)` and then calls `onDismiss`, and asks before discarding input
  * unless `shouldConfirmDiscard` is false. `fieldByErrorCode`: see useFormSubmit.
- * `warning` is a message that stays visible above the buttons.
+ * `warning` is a message that stays visible above the buttons. `blockedReason` replaces the
+ * buttons and keeps the input; see useBlockedReason.
  */
 export default function FormDialog({
   title,
@@ -24,6 +26,7 @@ export default function FormDialog({
   onDismiss,
   fieldByErrorCode,
   warning,
+  blockedReason,
   children,
 }) {
   const { isDirty } = useFormState({ control: form.control });
@@ -39,7 +42,9 @@ export default function FormDialog({
   const requestDismiss = () =>
     shouldConfirmDiscard && isDirty ? setIsConfirmingDiscard(true) : onDismiss();
 
-  const footer = (
+  const footer = blockedReason ? (
+    <BlockedFormNotice reason={blockedReason} onClose={onDismiss} />
+  ) : (
     <>
       {warning ? <Callout icon="alert-outline" message={warning} /> : null}
       <ErrorText message={formError} />

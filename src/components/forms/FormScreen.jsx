@@ -9,6 +9,7 @@ import Header from "../Header";
 import { useFormSubmit } from "../hooks/useFormSubmit";
 import Screen from "../Screen";
 import ScrollContent from "../ScrollContent";
+import BlockedFormBar from "./BlockedFormBar";
 import DiscardGuard from "./DiscardGuard";
 
 /**
@@ -16,6 +17,8 @@ import DiscardGuard from "./DiscardGuard";
  * - `onSubmit(values)` saves and must not navigate, since the discard guard is still active.
  * - `onSaved(result)` then runs with what `onSubmit` resolved to; by default it goes back.
  * - `fieldByErrorCode`: see useFormSubmit.
+ * - `blockedReason` replaces the submit button and keeps the input; see useBlockedReason.
+ * - `shouldConfirmDiscard`: false lets the user leave without a question.
  * - `leading` and `headerContent`: see Header. `hint`: see BottomBar.
  */
 export default function FormScreen({
@@ -25,6 +28,8 @@ export default function FormScreen({
   onSubmit,
   onSaved,
   fieldByErrorCode,
+  blockedReason,
+  shouldConfirmDiscard = true,
   leading = "close",
   headerContent,
   hint,
@@ -44,7 +49,9 @@ export default function FormScreen({
     if (saved) leaveScreen(saved.result);
   }, [saved]);
 
-  const footer = (
+  const footer = blockedReason ? (
+    <BlockedFormBar reason={blockedReason} />
+  ) : (
     <BottomBar hint={hint}>
       <ErrorText message={formError} />
       <Button label={submitLabel} isBusy={isSubmitting || saved !== null} onPress={submit} />
@@ -60,7 +67,7 @@ export default function FormScreen({
       footer={footer}
     >
       <ScrollContent gap={spacing.lg}>{children}</ScrollContent>
-      <DiscardGuard isActive={isDirty && !saved} />
+      <DiscardGuard isActive={shouldConfirmDiscard && isDirty && !saved} />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { organisationSchema } from "../../domain/validation";
 import { useActions, useServices } from "../../store/hooks";
 import FormScreen from "../forms/FormScreen";
 import PickerField from "../forms/PickerField";
+import { useBlockedReason } from "../hooks/useBlockedReason";
 import { useSchemaForm } from "../hooks/useSchemaForm";
 import OrganisationFields from "./OrganisationFields";
 import { getTimeZoneOptions } from "./timeZoneOptions";
@@ -14,12 +15,14 @@ export default function OrganisationEditForm({ organisation }) {
   const { name, sector, timeZone } = organisation;
   const [baseValues] = useState({ name, sector, timeZone });
   const [timeZoneOptions] = useState(() => getTimeZoneOptions(timeZone, getTimeZone()));
+  const blockedReason = useBlockedReason("manage_organisation");
   const form = useSchemaForm(organisationSchema, baseValues);
 
   return (
     <FormScreen
       title="Edit organisation"
       form={form}
+      blockedReason={blockedReason}
       submitLabel="Save changes"
       onSubmit={(values) => updateOrganisation(values, baseValues)}
     >

@@ -7,6 +7,7 @@ import BottomBar from "../BottomBar";
 import Button from "../Button";
 import Callout from "../Callout";
 import EmptyState from "../EmptyState";
+import BlockedFormBar from "../forms/BlockedFormBar";
 import DiscardGuard from "../forms/DiscardGuard";
 import Screen from "../Screen";
 import ScrollContent from "../ScrollContent";
@@ -22,12 +23,14 @@ const TRANSIENT_ERROR_CODES = [
 const LIMITS_HINT = `Up to ${formatFileSize(MAX_IMPORT_BYTES)} and ${formatCount(MAX_IMPORT_ROW_COUNT, "requirement")}`;
 
 /** A file import before it has a preview: no file yet, reading, or refused. See FileFlow. */
-export default function FileChooser({ header, notice, fileImport, hasPastedText }) {
+export default function FileChooser({ header, blockedReason, fileImport, hasPastedText }) {
   const { file, error, chooseFile, retry } = fileImport;
   const isOnline = useSessionState(selectIsOnline);
   const isReading = file !== null && error === null;
 
-  const footer = (
+  const footer = blockedReason ? (
+    <BlockedFormBar reason={blockedReason} />
+  ) : (
     <BottomBar hint={LIMITS_HINT}>
       <Button
         label={error ? "Choose another file" : "Choose a file"}
@@ -40,7 +43,6 @@ export default function FileChooser({ header, notice, fileImport, hasPastedText 
   return (
     <Screen header={header} footer={footer}>
       <ScrollContent>
-        {notice}
         {!file && !isOnline && (
           <Callout
             icon="cloud-off-outline"

@@ -10,14 +10,7 @@ import { describeChoices } from "./importChoices";
  * Takes a file and then previews it. `fileImport`: see useFileImport. With `hasPastedText`, leaving
  * asks first.
  */
-export default function FileFlow({
-  header,
-  notice,
-  standardId,
-  fileImport,
-  hasPastedText,
-  blockedReason,
-}) {
+export default function FileFlow({ header, standardId, fileImport, hasPastedText, blockedReason }) {
   const { file, preview, chooseFile, changeChoices } = fileImport;
   const [isChanging, setIsChanging] = useState(false);
   const source = useMemo(
@@ -28,7 +21,7 @@ export default function FileFlow({
     return (
       <FileChooser
         header={header}
-        notice={notice}
+        blockedReason={blockedReason}
         fileImport={fileImport}
         hasPastedText={hasPastedText}
       />
@@ -52,14 +45,7 @@ export default function FileFlow({
         source={source}
         blockedReason={blockedReason}
         summary={
-          <>
-            {notice}
-            <ImportFileCard
-              file={file}
-              subtitle={describeChoices(preview)}
-              trailing={changeButton}
-            />
-          </>
+          <ImportFileCard file={file} subtitle={describeChoices(preview)} trailing={changeButton} />
         }
         editLabel="Change the columns"
         onEdit={openDialog}

@@ -46,7 +46,6 @@ export default function ImportFlow({
       blockedReason={blockedReason}
       standardId={standardId}
       fileImport={fileImport}
-      blockedReason={blockedReason}
       hasPastedText={pasteForm.getValues("text") !== ""}
     />
   );

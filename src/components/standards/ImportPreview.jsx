@@ -13,7 +13,7 @@ import {
 import BottomBar from "../BottomBar";
 import Button from "../Button";
 import ErrorText from "../ErrorText";
-import BlockedFormNotice from "../forms/BlockedFormNotice";
+import BlockedFormBar from "../forms/BlockedFormBar";
 import DiscardGuard from "../forms/DiscardGuard";
 import { useAsyncAction } from "../hooks/useAsyncAction";
 import { useToasts } from "../hooks/useToasts";
@@ -92,9 +92,7 @@ export default function ImportPreview({
   }, [isImported, navigation]);
 
   const footer = blockedReason ? (
-    <BottomBar>
-      <BlockedFormNotice reason={blockedReason} onClose={() => navigation.goBack()} />
-    </BottomBar>
+    <BlockedFormBar reason={blockedReason} />
   ) : (
     <BottomBar hint={getHint(plan, problems)}>
       <ErrorText message={error && getErrorMessage(error)} />

@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
+import { useAuditBlockedReason } from "../../components/audits/useAuditBlockedReason";
 import Callout from "../../components/Callout";
 import DateField from "../../components/forms/DateField";
-import DeletedRecordCallout from "../../components/forms/DeletedRecordCallout";
 import FormScreen from "../../components/forms/FormScreen";
 import PickerField from "../../components/forms/PickerField";
 import TextField from "../../components/forms/TextField";
@@ -40,6 +40,7 @@ export default function AuditForm({ navigation, route }) {
   const standards = useSessionState(selectStandards);
   const members = useSessionState(selectActiveMembers);
   const [initialValues] = useState(() => getInitialValues(audit, standards));
+  const blockedReason = useAuditBlockedReason(auditId, "edit_audits");
   const form = useSchemaForm(auditSchema, initialValues);
   const { control, getValues, setValue } = form;
   const startDate = useWatch({ control, name: "startDate" });
@@ -50,7 +51,7 @@ export default function AuditForm({ navigation, route }) {
     if (getValues("endDate") < startDate) setValue("endDate", startDate, { shouldValidate: true });
   }, [startDate, getValues, setValue]);
 
-  // A standard that is deleted while the form is open leaves the picker, so it cannot be unticked.
+  // A standard that is deleted while the form is open leaves the picker, so it cannot be deselected.
   useEffect(() => {
     const isPresent = (id) => standards.some((standard) => standard.id === id);
     setValue("standardIds", getValues("standardIds").filter(isPresent));
@@ -60,6 +61,7 @@ export default function AuditForm({ navigation, route }) {
     <FormScreen
       title={auditId ? "Edit audit" : "New audit"}
       form={form}
+      blockedReason={blockedReason}
       submitLabel={auditId ? "Save changes" : "Plan audit"}
       onSubmit={(values) =>
         auditId ? updateAudit(auditId, values, initialValues) : createAudit(values)
@@ -67,7 +69,6 @@ export default function AuditForm({ navigation, route }) {
       onSaved={auditId ? undefined : (id) => navigation.replace("AuditDetail", { auditId: id })}
       fieldByErrorCode={FIELD_BY_ERROR_CODE}
     >
-      {auditId && !audit && <DeletedRecordCallout recordName="audit" />}
       {standards.length === 0 && (
         <Callout
           title="Add a standard first"

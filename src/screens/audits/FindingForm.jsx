@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import FindingRequirementField from "../../components/audits/FindingRequirementField";
+import { useAuditBlockedReason } from "../../components/audits/useAuditBlockedReason";
 import ChoiceField from "../../components/forms/ChoiceField";
-import DeletedRecordCallout from "../../components/forms/DeletedRecordCallout";
 import FormScreen from "../../components/forms/FormScreen";
 import TextField from "../../components/forms/TextField";
 import { useSchemaForm } from "../../components/hooks/useSchemaForm";
@@ -29,6 +29,11 @@ export default function FindingForm({ route }) {
   const { createFinding, updateFinding } = useActions();
   const finding = useSessionState((state) => selectFindingsById(state).get(findingId));
   const [initialValues] = useState(finding ?? { requirementId, severity: "", description });
+  const blockedReason = useAuditBlockedReason(
+    auditId,
+    "record_audits",
+    findingId && !finding && "finding",
+  );
   const form = useSchemaForm(findingSchema, initialValues);
   const { control } = form;
   const severity = useWatch({ control, name: "severity" });
@@ -40,11 +45,11 @@ export default function FindingForm({ route }) {
     <FormScreen
       title={findingId ? "Edit finding" : "New finding"}
       form={form}
+      blockedReason={blockedReason}
       submitLabel={findingId ? "Save changes" : "Add finding"}
       onSubmit={saveFinding}
       fieldByErrorCode={{ requirement_locked: "requirementId" }}
     >
-      {findingId && !finding && <DeletedRecordCallout recordName="finding" />}
       <FindingRequirementField control={control} auditId={auditId} finding={finding} />
       <ChoiceField
         control={control}

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import AppText from "../../components/AppText";
+import { useAuditBlockedReason } from "../../components/audits/useAuditBlockedReason";
 import ChoiceField from "../../components/forms/ChoiceField";
 import DateTimeField from "../../components/forms/DateTimeField";
-import DeletedRecordCallout from "../../components/forms/DeletedRecordCallout";
 import FormScreen from "../../components/forms/FormScreen";
 import PickerField from "../../components/forms/PickerField";
 import TextField from "../../components/forms/TextField";
@@ -39,11 +39,12 @@ function getStatusHint(audit, meeting) {
 export default function MeetingForm({ route }) {
   const { meetingId } = route.params;
   const { updateMeeting } = useActions();
-  // Kept as it was on opening, so that typed text outlives the audit's deletion.
+  // A snapshot from the first render, so that the form keeps its text if the audit is deleted.
   const [meeting] = useState(useSessionState((state) => selectMeetingsById(state).get(meetingId)));
   const audit = useSessionState((state) => selectAuditsById(state).get(meeting.auditId));
   const activeMembers = useSessionState(selectActiveMembers);
   const membersById = useSessionState(selectMembersById);
+  const blockedReason = useAuditBlockedReason(meeting.auditId, "record_audits");
   const form = useSchemaForm(meetingSchema, meeting);
   const { control } = form;
   const formerAttendees = meeting.attendeeIds
@@ -61,11 +62,11 @@ export default function MeetingForm({ route }) {
         )
       }
       form={form}
+      blockedReason={blockedReason}
       submitLabel="Save meeting"
       onSubmit={(values) => updateMeeting(meetingId, values, meeting)}
       fieldByErrorCode={{ audit_not_started: "done" }}
     >
-      {!audit && <DeletedRecordCallout recordName="audit" />}
       <ChoiceField
         control={control}
         name="done"

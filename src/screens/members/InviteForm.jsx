@@ -3,6 +3,7 @@ import EmptyState from "../../components/EmptyState";
 import EmailField from "../../components/forms/EmailField";
 import FormScreen from "../../components/forms/FormScreen";
 import Header from "../../components/Header";
+import { useBlockedReason } from "../../components/hooks/useBlockedReason";
 import { useSchemaForm } from "../../components/hooks/useSchemaForm";
 import { useToasts } from "../../components/hooks/useToasts";
 import RoleField from "../../components/members/RoleField";
@@ -18,6 +19,7 @@ export default function InviteForm({ route }) {
   const { inviteMember } = useActions();
   const { showSuccess } = useToasts();
   const navigation = useNavigation();
+  const blockedReason = useBlockedReason("manage_members");
   const form = useSchemaForm(inviteSchema, { email: "", role: route.params?.role ?? "member" });
 
   async function sendInvite(values) {
@@ -43,6 +45,7 @@ export default function InviteForm({ route }) {
     <FormScreen
       title={TITLE}
       form={form}
+      blockedReason={blockedReason}
       submitLabel="Send invite"
       onSubmit={sendInvite}
       fieldByErrorCode={{ already_member: "email", already_invited: "email" }}

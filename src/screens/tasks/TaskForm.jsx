@@ -1,6 +1,6 @@
 import { useState } from "react";
+import { useAuditBlockedReason } from "../../components/audits/useAuditBlockedReason";
 import DateField from "../../components/forms/DateField";
-import DeletedRecordCallout from "../../components/forms/DeletedRecordCallout";
 import FormScreen from "../../components/forms/FormScreen";
 import PickerField from "../../components/forms/PickerField";
 import TextField from "../../components/forms/TextField";
@@ -55,10 +55,16 @@ export default function TaskForm({ navigation, route }) {
     ...getInitialValues(task, requirementId),
     ...(finding && getCorrectiveTaskValues(finding)),
   }));
+  const deletedRecordName = (taskId && !task && "task") || (findingId && !finding && "finding");
+  const blockedReason = useAuditBlockedReason(
+    finding?.auditId,
+    findingId ? "record_audits" : "edit_tasks",
+    deletedRecordName,
+  );
   const form = useSchemaForm(taskId ? taskSchema : createTaskSchema(today), initialValues);
   const { control } = form;
 
-  // A requirement that is deleted while the form is open leaves the picker, so it cannot be unticked.
+  // A requirement that is deleted while the form is open leaves the picker, so it cannot be deselected.
   const dropDeletedLinks = (values) => ({
     ...values,
     requirementIds: values.requirementIds.filter((id) => requirementsById.has(id)),
@@ -80,12 +86,12 @@ export default function TaskForm({ navigation, route }) {
     <FormScreen
       title={taskId ? "Edit task" : newTaskTitle}
       form={form}
+      blockedReason={blockedReason}
       submitLabel={taskId ? "Save changes" : "Create task"}
       onSubmit={saveTask}
       onSaved={leaveForm}
       fieldByErrorCode={FIELD_BY_ERROR_CODE}
     >
-      {taskId && !task ? <DeletedRecordCallout recordName="task" /> : null}
       <TextField control={control} name="title" label="Title" placeholder="What needs doing?" />
       <TextField
         control={control}

@@ -1,0 +1,13 @@
+import { useNavigation } from "@react-navigation/native";
+import BottomBar from "../BottomBar";
+import BlockedFormNotice from "./BlockedFormNotice";
+
+/** The Screen `footer` of a form that can no longer be saved. `reason`: see useBlockedReason. */
+export default function BlockedFormBar({ reason }) {
+  const navigation = useNavigation();
+  return (
+    <BottomBar>
+      <BlockedFormNotice reason={reason} onClose={() => navigation.goBack()} />
+    </BottomBar>
+  );
+}
