@@ -5,6 +5,7 @@ import { styles } from "../styles/components/Dialog.styles";
 import { FIXED_AREA_MAX_FONT_SCALE, colors } from "../styles/theme";
 import AppText from "./AppText";
 import { OpenDialogCountContext } from "./DialogHost";
+import { useToasts } from "./hooks/useToasts";
 import InputScrollView from "./InputScrollView";
 import KeyboardAvoider from "./KeyboardAvoider";
 
@@ -18,6 +19,10 @@ export default function Dialog({ title, onDismiss, footer, isFullHeight = false,
   useLayoutEffect(() => {
     Keyboard.dismiss();
   }, []);
+
+  // Toasts are drawn above dialogs, and could cover the footer.
+  const { hideToasts } = useToasts();
+  useEffect(() => hideToasts(), [hideToasts]);
 
   const setOpenDialogCount = use(OpenDialogCountContext);
   useEffect(() => {

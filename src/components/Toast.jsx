@@ -1,24 +1,39 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, Pressable } from "react-native";
+import { useEffect, useState } from "react";
+import { Pressable, View } from "react-native";
 import { styles } from "../styles/components/Toast.styles";
 import { colors, tones } from "../styles/theme";
 import AppText from "./AppText";
+import { useAnnouncement } from "./hooks/useAnnouncement";
 import Icon from "./Icon";
 
 const ICONS = { success: "check-circle", danger: "alert-circle", normal: "information" };
 
-/** One toast. `type` is "success", "danger" or "normal"; a press calls `onDismiss`. */
-export default function Toast({ message, type = "normal", onDismiss }) {
+/**
+ * Draws the library's `toast`, which a press dismisses. While mounted at the bottom, it adds its
+ * height to the state of `setTotalHeight`.
+ */
+export default function Toast({ toast, setTotalHeight }) {
+  const { message, type, placement, onHide } = toast;
+  const [height, setHeight] = useState(0);
+  useAnnouncement(message);
+
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (placement !== "bottom") return undefined;
+    setTotalHeight((totalHeight) => totalHeight + height);
+    return () => setTotalHeight((totalHeight) => totalHeight - height);
+  }, [placement, height, setTotalHeight]);
 
   return (
-    <Pressable role="alert" onPress={onDismiss} style={styles.toast}>
-      <Icon name={ICONS[type]} size={20} color={tones[type]?.border ?? colors.accent} />
-      <AppText color={colors.onNavy} style={styles.message}>
-        {message}
-      </AppText>
-    </Pressable>
+    <View
+      style={[styles.frame, placement === "top" && styles.frameOverHeader]}
+      onLayout={({ nativeEvent }) => setHeight(Math.round(nativeEvent.layout.height))}
+    >
+      <Pressable role="alert" onPress={onHide} style={styles.toast}>
+        <Icon name={ICONS[type]} size={20} color={tones[type]?.border ?? colors.accent} />
+        <AppText color={colors.onNavy} style={styles.message}>
+          {message}
+        </AppText>
+      </Pressable>
+    </View>
   );
 }

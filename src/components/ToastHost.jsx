@@ -1,27 +1,38 @@
-import { useState } from "react";
+import { createContext, useEffect, useMemo, useState } from "react";
+import { AccessibilityInfo } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ToastProvider } from "react-native-toast-notifications";
 import { spacing } from "../styles/theme";
 import { useIsKeyboardOpen } from "./hooks/useIsKeyboardOpen";
-import { ToastClearanceContext } from "./hooks/useToastClearance";
 import Toast from "./Toast";
 
-/** Provides toasts to `children`; see useToasts. */
+/** Holds `toastsHeight`, and `setBottomOffset`, which sets their distance from the window's bottom. */
+export const ToastLayoutContext = createContext(null);
+
+/** Provides toasts to `children`; see useToasts and ToastSpacer. */
 export default function ToastHost({ children }) {
   const insets = useSafeAreaInsets();
-  const [clearance, setClearance] = useState(insets.bottom);
+  const [bottomOffset, setBottomOffset] = useState(insets.bottom);
+  const [bottomHeight, setBottomHeight] = useState(0);
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
   // On Android the library leaves a toast at the bottom behind the keyboard.
-  const placement = useIsKeyboardOpen() ? "top" : "bottom";
+  const isKeyboardOpen = useIsKeyboardOpen();
+  const toastsHeight = isKeyboardOpen ? 0 : bottomHeight;
+  const layout = useMemo(() => ({ toastsHeight, setBottomOffset }), [toastsHeight]);
+
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+  }, []);
+
   return (
     <ToastProvider
-      placement={placement}
-      offsetTop={insets.top + spacing.sm}
-      offsetBottom={clearance + spacing.sm}
-      renderToast={(toast) => (
-        <Toast message={toast.message} type={toast.type} onDismiss={toast.onHide} />
-      )}
+      placement={isKeyboardOpen ? "top" : "bottom"}
+      offsetTop={insets.top + spacing.xs}
+      offsetBottom={bottomOffset + spacing.sm}
+      animationDuration={isMotionReduced ? 0 : undefined}
+      renderToast={(toast) => <Toast toast={toast} setTotalHeight={setBottomHeight} />}
     >
-      <ToastClearanceContext value={setClearance}>{children}</ToastClearanceContext>
+      <ToastLayoutContext value={layout}>{children}</ToastLayoutContext>
     </ToastProvider>
   );
 }

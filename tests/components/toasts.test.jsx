@@ -1,8 +1,9 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, DeviceEventEmitter } from "react-native";
 
 import Button from "../../src/components/Button";
 import { useAsyncAction } from "../../src/components/hooks/useAsyncAction";
+import ToastSpacer from "../../src/components/ToastSpacer";
 import { AppError } from "../../src/lib/AppError";
 import { pressButton } from "../support/interactions";
 import { renderInScreen } from "./renderInScreen";
@@ -31,6 +32,20 @@ test("shows a failed action's error as a toast", async () => {
 test("marks the button busy while the action runs", async () => {
   await runAction(() => new Promise(() => {}));
   expect(screen.getByRole("button", { name: "Send" })).toBeBusy();
+});
+
+test("reserves a toast's height in the screen's layout", async () => {
+  await renderInScreen(
+    <>
+      <ActionButton action={async () => {}} />
+      <ToastSpacer footerHeight={72} />
+    </>,
+  );
+  await pressButton("Send");
+  fireEvent(await screen.findByText("Invite sent."), "layout", {
+    nativeEvent: { layout: { height: 56 } },
+  });
+  expect(screen.UNSAFE_getByType(ToastSpacer).findByType("View")).toHaveStyle({ height: 64 });
 });
 
 test("shows a toast at the top while the keyboard covers the bottom", async () => {
