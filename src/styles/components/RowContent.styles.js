@@ -3,5 +3,14 @@ import { mixins, spacing } from "../theme";
 
 export const styles = StyleSheet.create({
   row: { ...mixins.row, gap: spacing.md },
-  text: { flex: 1, gap: 2 },
+  wrappingParts: {
+    ...mixins.row,
+    flexWrap: "wrap",
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
+  },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });
