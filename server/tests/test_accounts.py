@@ -115,6 +115,12 @@ def test_sign_out_ends_only_that_session(sign_up, anonymous, http):
     assert second_device.get("/me").status_code == 200
 
 
+@pytest.mark.parametrize("route", ["changes", "dashboard", "events", "tasks"])
+def test_a_revoked_token_reads_nothing_of_its_organisation(org, route):
+    read_json(org.owner.post("/auth/logout"))
+    assert_error(org.owner.get(f"{org.path}/{route}"), 401, "unauthenticated")
+
+
 def test_a_token_expires(create_user):
     user = create_user()
     with time_machine.travel(timedelta(days=91)):

@@ -31,6 +31,37 @@ def test_a_pull_delivers_only_what_changed(org):
     assert changed == {"taskEvents": [event]}
 
 
+def test_a_pull_is_two_queries_and_one_per_changed_collection(org, count_queries):
+    device = Device(org.owner, org)
+    org.create_standard()
+    assert count_queries(device.pull_page) == 3
+
+
+def test_a_cursor_whose_record_has_changed_again_stays_valid(org):
+    path = f"/standards/{org.standard['id']}"
+    device = Device(org.owner, org)
+    read_json(org.owner.patch(path, {"title": "Safety"}))
+    assert device.pull()["standards"][org.standard["id"]]["title"] == "Safety"
+
+
+def test_a_cursor_one_revision_ahead_requires_a_resync(org):
+    prefix, _, revision = Device(org.owner, org).cursor.rpartition(".")
+    response = get_changes(org.owner, org, f"{prefix}.{int(revision) + 1}")
+    assert_error(response, 409, "resync_required")
+
+
+@pytest.mark.parametrize(("change_count", "remaining_count"), [(4, 0), (5, 1)])
+def test_a_full_page_has_more_only_if_a_change_remains(
+    org, monkeypatch, change_count, remaining_count
+):
+    monkeypatch.setattr(service, "PAGE_SIZE", 4)
+    org.create_requirement()
+    device = Device(org.owner, org)
+    org.import_requirements(change_count)
+    page = device.pull_page()
+    assert (page["hasMore"], page["remainingCount"]) == (remaining_count > 0, remaining_count)
+
+
 def test_pages_split_a_bulk_write_without_skipping_records(org, monkeypatch):
     monkeypatch.setattr(service, "PAGE_SIZE", 4)
     org.create_requirement()

@@ -97,6 +97,6 @@ def test_the_utc_offset_follows_daylight_saving_time(create_org):
     assert (winter_page["utcOffsetMinutes"], summer_page["utcOffsetMinutes"]) == (-480, -420)
 
 
-def test_the_dashboard_is_one_query_after_authentication_and_membership(org, count_queries):
+def test_the_dashboard_is_one_query_after_authorisation(org, count_queries):
     org.create_task(requirementIds=org.import_requirements(3))
-    assert count_queries(partial(org.owner.read, f"{org.path}/dashboard")) == 3
+    assert count_queries(partial(org.owner.read, f"{org.path}/dashboard")) == 2

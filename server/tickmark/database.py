@@ -4,7 +4,7 @@ import asyncio
 from collections.abc import AsyncIterator, Callable, Iterable
 from contextlib import asynccontextmanager
 from datetime import datetime
-from enum import StrEnum
+from enum import StrEnum, auto
 from typing import Annotated, Any, ClassVar, TypeVar
 from uuid import UUID
 
@@ -45,6 +45,14 @@ CONNECTION_OPTIONS = "-c lock_timeout=5s -c timezone=UTC -c jit=off"
 ResultT = TypeVar("ResultT")
 
 
+class Isolation(StrEnum):
+    READ_COMMITTED = auto()
+    # Every statement reads the same snapshot.
+    SNAPSHOT = auto()
+    # For a single SELECT, which then needs no round trips for BEGIN and COMMIT.
+    AUTOCOMMIT = auto()
+
+
 class Base(DeclarativeBase):
     metadata = MetaData(
         naming_convention={
@@ -82,15 +90,20 @@ def acquire_advisory_lock(session: Session, key: str) -> None:
     session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
 
 
-async def acquire_semaphore(
+@asynccontextmanager
+async def hold_semaphore(
     semaphore: asyncio.Semaphore, timeout_seconds: float, resource_name: str
-) -> None:
+) -> AsyncIterator[None]:
     try:
         async with asyncio.timeout(timeout_seconds):
             await semaphore.acquire()
     except TimeoutError:
         message = f"no {resource_name} within timeout={timeout_seconds}s"
         raise build_unavailable_error(message) from None
+    try:
+        yield
+    finally:
+        semaphore.release()
 
 
 def call_after_commit(session: Session, callback: Callable[[], None]) -> None:
@@ -124,31 +137,47 @@ class Database:
             },
         )
         event.listen(self.engine, "handle_error", _hide_row_values)
-        self._snapshot_engine = self.engine.execution_options(isolation_level="REPEATABLE READ")
+        self._engine_by_isolation = {
+            Isolation.READ_COMMITTED: self.engine,
+            Isolation.SNAPSHOT: self.engine.execution_options(isolation_level="REPEATABLE READ"),
+            Isolation.AUTOCOMMIT: self.engine.execution_options(isolation_level="AUTOCOMMIT"),
+        }
         # Requests wait here, not in the pool: a thread blocked on the pool could be the one
         # that a connection's holder needs in order to finish.
         self._semaphore = asyncio.Semaphore(POOL_SIZE)
 
     @asynccontextmanager
-    async def open_transaction(self, *, use_snapshot: bool = False) -> AsyncIterator[Session]:
-        await acquire_semaphore(self._semaphore, POOL_TIMEOUT_SECONDS, "database connection")
-        engine = self._snapshot_engine if use_snapshot else self.engine
-        session = Session(engine, expire_on_commit=False)
-        try:
-            yield session
-            await run_in_threadpool(_commit, session)
-        except BaseException:
-            # Shielded, so that a cancelled request also returns its connection.
-            with CancelScope(shield=True):
-                await run_in_threadpool(session.close)
-            raise
-        finally:
-            self._semaphore.release()
+    async def _reserve_session(self, isolation: Isolation) -> AsyncIterator[Session]:
+        async with hold_semaphore(self._semaphore, POOL_TIMEOUT_SECONDS, "database connection"):
+            yield Session(self._engine_by_isolation[isolation], expire_on_commit=False)
 
-    async def run_transaction(self, operation: Callable[[Session], ResultT]) -> ResultT:
-        """For routes that must not hold a connection for the whole request."""
-        async with self.open_transaction() as session:
-            return await run_in_threadpool(operation, session)
+    @asynccontextmanager
+    async def open_transaction(self, isolation: Isolation) -> AsyncIterator[Session]:
+        async with self._reserve_session(isolation) as session:
+            try:
+                yield session
+                await run_in_threadpool(_commit, session)
+            except BaseException:
+                # Shielded, so that a cancelled request also returns its connection.
+                with CancelScope(shield=True):
+                    await run_in_threadpool(session.close)
+                raise
+
+    async def run_transaction(
+        self,
+        operation: Callable[[Session], ResultT],
+        isolation: Isolation = Isolation.READ_COMMITTED,
+    ) -> ResultT:
+        """Run `operation` and commit in one thread-pool call, which alone holds a connection."""
+
+        def run_and_commit(session: Session) -> ResultT:
+            with session:
+                result = operation(session)
+                _commit(session)
+            return result
+
+        async with self._reserve_session(isolation) as session:
+            return await run_in_threadpool(run_and_commit, session)
 
 
 async def get_database(request: Request) -> Database:
@@ -161,7 +190,8 @@ AppDatabase = Annotated[Database, Depends(get_database)]
 
 async def open_request_transaction(request: Request) -> AsyncIterator[Session]:
     database = await get_database(request)
-    async with database.open_transaction(use_snapshot=request.method == "GET") as session:
+    isolation = Isolation.SNAPSHOT if request.method == "GET" else Isolation.READ_COMMITTED
+    async with database.open_transaction(isolation) as session:
         yield session
 
 

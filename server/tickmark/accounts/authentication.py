@@ -7,16 +7,26 @@ from uuid import UUID
 import jwt
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.orm import Session
 
 from tickmark.accounts.models import AuthSession, User
 from tickmark.clock import get_now
-from tickmark.database import AppDatabase, RequestSession
+from tickmark.database import AppDatabase, Database, Isolation
 from tickmark.errors import ApiError, ErrorCode
 from tickmark.settings import Settings, get_settings
 
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
+
+# Joins users to the unexpired session `auth_session_id`. Also takes the instant `now`.
+IS_SIGNED_IN = and_(
+    AuthSession.user_id == User.id,
+    AuthSession.id == bindparam("auth_session_id"),
+    AuthSession.expires_at > bindparam("now"),
+)
+# Built once, because nearly every request runs it.
+_USER_QUERY = select(User).join(AuthSession, IS_SIGNED_IN)
 
 
 def create_auth_session(session: Session, user: User) -> AuthSession:
@@ -51,22 +61,29 @@ async def decode_token(
 AuthSessionId = Annotated[UUID | None, Depends(decode_token)]
 
 
-def authenticate(session: RequestSession, auth_session_id: AuthSessionId) -> AuthSession:
-    auth_session = session.get(AuthSession, auth_session_id) if auth_session_id else None
-    if auth_session is None or auth_session.expires_at <= get_now():
+def authenticate(session: Session, auth_session_id: UUID | None) -> User:
+    parameters = {"auth_session_id": auth_session_id, "now": get_now()}
+    user: User | None = session.scalar(_USER_QUERY, parameters) if auth_session_id else None
+    if user is None:
         raise ApiError(
             ErrorCode.UNAUTHENTICATED,
             "the Bearer token is missing, invalid, expired or revoked",
             headers={"WWW-Authenticate": "Bearer"},
         )
-    return auth_session
+    return user
 
 
-CurrentAuthSession = Annotated[AuthSession, Depends(authenticate)]
+async def load_user(database: Database, auth_session_id: UUID | None) -> User:
+    """Authenticate outside the request's transaction."""
+    return await database.run_transaction(
+        lambda session: authenticate(session, auth_session_id), Isolation.AUTOCOMMIT
+    )
 
 
 async def verify_auth_session_id(database: AppDatabase, auth_session_id: AuthSessionId) -> UUID:
-    return await database.run_transaction(lambda session: authenticate(session, auth_session_id).id)
+    await load_user(database, auth_session_id)
+    assert auth_session_id is not None
+    return auth_session_id
 
 
 # For a route that must not hold a database connection for the whole request.

@@ -1,9 +1,9 @@
 from tickmark.accounts import codes, deletion, service
 from tickmark.accounts.authentication import (
     AuthSessionId,
-    CurrentAuthSession,
     VerifiedAuthSessionId,
     encode_token,
+    load_user,
 )
 from tickmark.accounts.models import AuthSession
 from tickmark.accounts.passwords import hash_password, verify_password
@@ -119,13 +119,13 @@ async def change_password(
 
 
 @router.post("/auth/logout", status_code=204)
-def log_out(session: RequestSession, auth_session: CurrentAuthSession) -> None:
-    session.delete(auth_session)
+def log_out(session: RequestSession, auth_session_id: AuthSessionId) -> None:
+    service.log_out(session, auth_session_id)
 
 
 @router.get("/me")
-async def get_user(auth_session: CurrentAuthSession) -> UserRecord:
-    return UserRecord.model_validate(auth_session.user)
+async def get_user(database: AppDatabase, auth_session_id: AuthSessionId) -> UserRecord:
+    return UserRecord.model_validate(await load_user(database, auth_session_id))
 
 
 @router.patch("/me")

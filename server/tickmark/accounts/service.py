@@ -64,19 +64,24 @@ def complete_login(session: Session, attempt: LoginAttempt) -> AuthSession | Non
     return create_auth_session(session, user) if user else None
 
 
-def begin_password_change(session: Session, auth_session_id: UUID | None) -> LoginAttempt:
-    return begin_login(session, authenticate(session, auth_session_id).user.get_email())
+def log_out(session: Session, auth_session_id: UUID | None) -> None:
+    authenticate(session, auth_session_id)
+    session.execute(delete(AuthSession).where(AuthSession.id == auth_session_id))
+
+
+def begin_password_change(session: Session, auth_session_id: UUID) -> LoginAttempt:
+    return begin_login(session, authenticate(session, auth_session_id).get_email())
 
 
 def complete_password_change(
-    session: Session, attempt: LoginAttempt, auth_session_id: UUID | None, password_hash: str
+    session: Session, attempt: LoginAttempt, auth_session_id: UUID, password_hash: str
 ) -> User | None:
     user = _confirm_attempt(session, attempt)
     # The session may have been revoked while the password was being hashed.
-    auth_session = authenticate(session, auth_session_id)
-    if user is None or user.id != auth_session.user_id:
+    signed_in_user = authenticate(session, auth_session_id)
+    if user is None or user.id != signed_in_user.id:
         return None
-    replace_credentials(session, user, password_hash, kept_session_id=auth_session.id)
+    replace_credentials(session, user, password_hash, kept_session_id=auth_session_id)
     return user
 
 

@@ -16,9 +16,17 @@ from fastapi import Depends, Header, Request
 from sqlalchemy import SelectBase, bindparam, select
 from sqlalchemy.orm import Session
 
-from tickmark.accounts.authentication import AuthSessionId, authenticate
-from tickmark.accounts.models import User
-from tickmark.database import AppDatabase, RequestSession, acquire_advisory_lock
+from tickmark.accounts.authentication import IS_SIGNED_IN, AuthSessionId, authenticate
+from tickmark.accounts.models import AuthSession, User
+from tickmark.clock import get_now
+from tickmark.database import (
+    AppDatabase,
+    Database,
+    Isolation,
+    RequestSession,
+    ResultT,
+    acquire_advisory_lock,
+)
 from tickmark.errors import ApiError, ErrorCode
 from tickmark.members.models import Member, MemberStatus
 from tickmark.organisations.models import Organisation
@@ -38,6 +46,13 @@ _MEMBERSHIP_QUERY = (
         Member.user_id == bindparam("user_id"),
         Member.status == MemberStatus.ACTIVE,
     )
+)
+_READER_QUERY = (
+    select(User, Organisation, Member.role)
+    .join_from(User, AuthSession, IS_SIGNED_IN)
+    .join(Member, Member.user_id == User.id)
+    .join(Organisation, Organisation.id == Member.org_id)
+    .where(Organisation.id == bindparam("org_id"), Member.status == MemberStatus.ACTIVE)
 )
 _LOCK_QUERY = (
     select(Organisation.id)
@@ -93,12 +108,38 @@ def lock_organisations(session: Session, org_ids: SelectBase) -> None:
     )
 
 
+def _build_not_a_member_error(org_id: UUID, user_id: UUID) -> ApiError:
+    message = f"user_id={user_id} has no active membership of org_id={org_id}"
+    return ApiError(ErrorCode.NOT_A_MEMBER, message, org_id=org_id)
+
+
 def require_membership(session: Session, org_id: UUID, user_id: UUID) -> tuple[Organisation, Role]:
     row = session.execute(_MEMBERSHIP_QUERY, {"org_id": org_id, "user_id": user_id}).first()
     if row is None:
-        message = f"user_id={user_id} has no active membership of org_id={org_id}"
-        raise ApiError(ErrorCode.NOT_A_MEMBER, message, org_id=org_id)
+        raise _build_not_a_member_error(org_id, user_id)
     return row.Organisation, row.role
+
+
+def authorise_read(session: Session, auth_session_id: UUID | None, org_id: UUID) -> Access:
+    """A read takes no lock, so one statement can check both the session and the membership."""
+    parameters = {"auth_session_id": auth_session_id, "now": get_now(), "org_id": org_id}
+    row = session.execute(_READER_QUERY, parameters).first() if auth_session_id else None
+    if row is None:
+        raise _build_not_a_member_error(org_id, authenticate(session, auth_session_id).id)
+    return Access(session, row.User, None, row.Organisation, row.role)
+
+
+async def run_read(
+    database: Database,
+    auth_session_id: UUID | None,
+    org_id: UUID,
+    operation: Callable[[Access], ResultT],
+) -> ResultT:
+    """Authorise and read in one thread-pool call, where OrganisationAccess takes four."""
+    return await database.run_transaction(
+        lambda session: operation(authorise_read(session, auth_session_id, org_id)),
+        Isolation.SNAPSHOT,
+    )
 
 
 def get_record_org_id(session: Session, record_id: UUID) -> UUID:
@@ -118,7 +159,7 @@ class _RequestContext:
     client_time: datetime | None
 
     def authenticate(self) -> Caller:
-        user = authenticate(self.session, self.auth_session_id).user
+        user = authenticate(self.session, self.auth_session_id)
         return Caller(self.session, user, self.client_time)
 
 
@@ -182,7 +223,8 @@ async def _queue_record_write(
     org_id = None
     if _is_signed_write(request, auth_session_id):
         org_id = await database.run_transaction(
-            lambda session: session.scalar(_RECORD_ORG_ID_QUERY, {"record_id": record_id})
+            lambda session: session.scalar(_RECORD_ORG_ID_QUERY, {"record_id": record_id}),
+            Isolation.AUTOCOMMIT,
         )
     async with enter_write_queue(org_id) if org_id else nullcontext():
         yield org_id
@@ -192,6 +234,8 @@ async def _queue_record_write(
 def _get_organisation_access(
     org_id: Annotated[UUID, Depends(_queue_organisation_write, scope="function")], context: _Context
 ) -> Access:
+    if context.request.method == "GET":
+        return authorise_read(context.session, context.auth_session_id, org_id)
     return _authorise(context, context.authenticate(), org_id)
 
 

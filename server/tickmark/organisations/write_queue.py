@@ -5,12 +5,11 @@ take the whole pool. The row lock still decides the order, also between processe
 """
 
 import asyncio
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import AbstractAsyncContextManager
 from uuid import UUID
 from weakref import WeakValueDictionary
 
-from tickmark.database import acquire_semaphore
+from tickmark.database import hold_semaphore
 
 # One holds the row lock while the next authenticates.
 MAX_ACTIVE_WRITER_COUNT = 2
@@ -20,11 +19,6 @@ QUEUE_TIMEOUT_SECONDS = 10
 _semaphore_by_org_id: WeakValueDictionary[UUID, asyncio.Semaphore] = WeakValueDictionary()
 
 
-@asynccontextmanager
-async def enter_write_queue(org_id: UUID) -> AsyncIterator[None]:
+def enter_write_queue(org_id: UUID) -> AbstractAsyncContextManager[None]:
     semaphore = _semaphore_by_org_id.setdefault(org_id, asyncio.Semaphore(MAX_ACTIVE_WRITER_COUNT))
-    await acquire_semaphore(semaphore, QUEUE_TIMEOUT_SECONDS, f"write access to org_id={org_id}")
-    try:
-        yield
-    finally:
-        semaphore.release()
+    return hold_semaphore(semaphore, QUEUE_TIMEOUT_SECONDS, f"write access to org_id={org_id}")

@@ -1,12 +1,11 @@
-from uuid import UUID
+from functools import partial
 
 from fastapi import Request, Response
-from sqlalchemy.orm import Session
 from sse_starlette import EventSourceResponse, ServerSentEvent
 
-from tickmark.accounts.authentication import AuthSessionId, authenticate
+from tickmark.accounts.authentication import AuthSessionId
 from tickmark.database import AppDatabase
-from tickmark.organisations.access import OrganisationAccess, require_membership
+from tickmark.organisations.access import run_read
 from tickmark.routing import PathId, create_router
 from tickmark.sync import service
 from tickmark.sync.schemas import ChangePage
@@ -19,9 +18,13 @@ router = create_router("sync", error_status_codes=(401, 403, 409, 422))
 
 
 @router.get("/orgs/{id}/changes")
-def get_changes(access: OrganisationAccess, cursor: str = "") -> ChangePage:
+async def get_changes(
+    database: AppDatabase, auth_session_id: AuthSessionId, org_id: PathId, cursor: str = ""
+) -> ChangePage:
     """Return the records changed after `cursor`. Deleted or unreadable ones are in deletedIds."""
-    return service.get_changes(access, cursor)
+    return await run_read(
+        database, auth_session_id, org_id, lambda access: service.get_changes(access, cursor)
+    )
 
 
 @router.get(
@@ -33,16 +36,13 @@ async def stream_events(
     request: Request, database: AppDatabase, auth_session_id: AuthSessionId, org_id: PathId
 ) -> Response:
     """Send `changed` on connecting and after each commit, and `ping` every 15 seconds."""
-
-    def authorise(session: Session) -> UUID:
-        user_id = authenticate(session, auth_session_id).user_id
-        require_membership(session, org_id, user_id)
-        return user_id
-
-    user_id = await database.run_transaction(authorise)
+    check_access = partial(
+        run_read, database, auth_session_id, org_id, lambda access: access.user.id
+    )
+    user_id = await check_access()
     streams: StreamRegistry = request.app.state.streams
     return EventSourceResponse(
-        streams.generate_events(org_id, user_id, lambda: database.run_transaction(authorise)),
+        streams.generate_events(org_id, user_id, check_access),
         ping=PING_INTERVAL_SECONDS,
         ping_message_factory=lambda: ServerSentEvent(event="ping", data="{}"),
         send_timeout=SEND_TIMEOUT_SECONDS,

@@ -5,7 +5,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, func, select, true
+from sqlalchemy import ARRAY, Row, Select, Uuid, any_, bindparam, func, select, true
 
 from tickmark.clock import get_now, get_utc_offset_minutes
 from tickmark.errors import ApiError, ErrorCode
@@ -18,14 +18,14 @@ PAGE_SIZE = 2000
 
 # Every device pulls after every write, and building a statement takes longer than running it.
 _in_organisation = ChangeLogEntry.org_id == bindparam("org_id")
-_is_after_revision = ChangeLogEntry.revision > bindparam("revision")
-_LATEST_REVISION_QUERY = select(func.max(ChangeLogEntry.revision)).where(_in_organisation)
-_REMAINING_COUNT_QUERY = select(func.count()).where(_in_organisation, _is_after_revision)
+_REMAINING_COUNT_QUERY = select(func.count()).where(
+    _in_organisation, ChangeLogEntry.revision > bindparam("revision")
+)
 _ENTRY_QUERY = (
     select(ChangeLogEntry.record_type, ChangeLogEntry.record_id, ChangeLogEntry.revision)
-    .where(_in_organisation, _is_after_revision)
+    .where(_in_organisation, ChangeLogEntry.revision >= bindparam("revision"))
     .order_by(ChangeLogEntry.revision)
-    .limit(bindparam("page_size"))
+    .limit(bindparam("row_count"))
 )
 
 
@@ -42,16 +42,37 @@ def _build_cursor_prefix(access: Access) -> str:
     return f"{access.organisation.sync_epoch.hex}.{access.role}."
 
 
-def _parse_cursor(access: Access, cursor: str, latest_revision: int) -> int:
+def _build_resync_error() -> ApiError:
+    return ApiError(
+        ErrorCode.RESYNC_REQUIRED,
+        "cursor is malformed, ahead of the change log, or for another role or sync epoch",
+    )
+
+
+def _parse_cursor(access: Access, cursor: str) -> int:
     if not cursor:
         return 0
     match = re.fullmatch(re.escape(_build_cursor_prefix(access)) + "([0-9]{1,18})", cursor)
-    if match is None or int(match[1]) > latest_revision:
-        raise ApiError(
-            ErrorCode.RESYNC_REQUIRED,
-            "cursor is malformed, ahead of the change log, or for another role or sync epoch",
-        )
+    if match is None:
+        raise _build_resync_error()
     return int(match[1])
+
+
+def _read_entries(access: Access, revision: int) -> tuple[list[Row[Any]], int]:
+    """Return the page of entries after `revision`, and the number of entries after that page."""
+    scope = {"org_id": access.org_id}
+    # A log without any entry at or after `revision` is behind the cursor. The two extra rows are
+    # the entry at `revision` and the first one of the next page.
+    parameters = scope | {"revision": revision, "row_count": PAGE_SIZE + 2}
+    rows = access.session.execute(_ENTRY_QUERY, parameters).all()
+    if not rows:
+        raise _build_resync_error()
+    entries = [row for row in rows if row.revision > revision]
+    if len(entries) <= PAGE_SIZE:
+        return entries, 0
+    page = entries[:PAGE_SIZE]
+    result = access.session.execute(_REMAINING_COUNT_QUERY, scope | {"revision": page[-1].revision})
+    return page, result.scalar_one()
 
 
 def _load_readable_records(
@@ -70,25 +91,11 @@ def _load_readable_records(
 
 
 def get_changes(access: Access, cursor: str) -> ChangePage:
-    session = access.session
-    scope = {"org_id": access.org_id}
-    latest_revision = session.execute(_LATEST_REVISION_QUERY, scope).scalar_one()
-    revision = _parse_cursor(access, cursor, latest_revision)
-
+    revision = _parse_cursor(access, cursor)
+    entries, remaining_count = _read_entries(access, revision)
     changed_ids: dict[str, list[UUID]] = {name: [] for name in COLLECTIONS}
-    if revision < latest_revision:
-        parameters = scope | {"revision": revision, "page_size": PAGE_SIZE}
-        entries = session.execute(_ENTRY_QUERY, parameters).all()
-        for record_type, record_id, _ in entries:
-            changed_ids[record_type].append(record_id)
-        revision = entries[-1].revision
-
-    remaining_count = 0
-    if revision < latest_revision:
-        remaining_count = session.execute(
-            _REMAINING_COUNT_QUERY, scope | {"revision": revision}
-        ).scalar_one()
-
+    for record_type, record_id, _ in entries:
+        changed_ids[record_type].append(record_id)
     records = {
         name: _load_readable_records(access, COLLECTIONS[name], ids)
         for name, ids in changed_ids.items()
@@ -99,7 +106,7 @@ def get_changes(access: Access, cursor: str) -> ChangePage:
             name: set(ids).difference(record["id"] for record in records[name])
             for name, ids in changed_ids.items()
         },
-        cursor=f"{_build_cursor_prefix(access)}{revision}",
+        cursor=f"{_build_cursor_prefix(access)}{entries[-1].revision if entries else revision}",
         has_more=remaining_count > 0,
         remaining_count=remaining_count,
         server_time=get_now(),
