@@ -58,9 +58,8 @@ export default function ChapterList({
       />
     ) : (
       <ChapterRow
-        chapter={section.chapter}
-        progress={section.progress}
-        matchCount={hasCriteria(criteria) ? section.matches.length : undefined}
+        section={section}
+        isFiltered={hasCriteria(criteria)}
         isExpanded={isExpanded}
         onToggle={toggleChapter}
       />

@@ -7,6 +7,7 @@ import { colors, mixins } from "../../styles/theme";
 import CardRow from "../CardRow";
 import CheckboxIcon from "../CheckboxIcon";
 import IconButton from "../IconButton";
+import { formatChapterName } from "./chapterText";
 import ChapterTitle from "./ChapterTitle";
 
 function formatSubtitle(totalCount, selectedCount, countWithoutTask) {
@@ -24,7 +25,7 @@ export default function ChapterSelectionRow({ section, selection, isExpanded, on
   const ids = getAssignableIds(matches);
   const selectedCount = ids.filter((id) => selection.selectedIds.has(id)).length;
   const isChecked = selectedCount > 0 && (selectedCount === ids.length || "mixed");
-  const name = `${chapter.code} ${chapter.title}`.trim();
+  const name = formatChapterName(chapter);
   const subtitle = formatSubtitle(ids.length, selectedCount, countWithoutTask);
 
   return (

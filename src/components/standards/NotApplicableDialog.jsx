@@ -1,26 +1,21 @@
-import { useState } from "react";
 import { notApplicableSchema } from "../../domain/validation";
-import { useActions } from "../../store/hooks";
 import FormDialog from "../forms/FormDialog";
 import TextField from "../forms/TextField";
 import { useSchemaForm } from "../hooks/useSchemaForm";
 
-/** Marks `requirement` as not applicable, or edits the reason of one that already is. */
-export default function NotApplicableDialog({ requirement, onDismiss }) {
-  const { updateRequirement } = useActions();
-  const [original] = useState(requirement);
-  const form = useSchemaForm(notApplicableSchema, {
-    notApplicableReason: original.notApplicableReason ?? "",
-  });
+/**
+ * Asks for the reason to mark requirements as not applicable, or edits `initialReason`. `onSubmit`
+ * gets the values for updateRequirement. Takes FormDialog's props.
+ */
+export default function NotApplicableDialog({ initialReason, onSubmit, ...dialogProps }) {
+  const form = useSchemaForm(notApplicableSchema, { notApplicableReason: initialReason ?? "" });
   return (
     <FormDialog
-      title={original.applicable ? "Mark as not applicable" : "Edit the reason"}
+      title={initialReason ? "Edit the reason" : "Mark as not applicable"}
       form={form}
       submitLabel="Save"
-      onSubmit={(values) =>
-        updateRequirement(original.id, { ...values, applicable: false }, original)
-      }
-      onDismiss={onDismiss}
+      onSubmit={(values) => onSubmit({ ...values, applicable: false })}
+      {...dialogProps}
     >
       <TextField
         control={form.control}

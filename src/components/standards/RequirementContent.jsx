@@ -78,7 +78,7 @@ export default function RequirementContent({ requirement }) {
   };
   const sections = [
     findings.length > 0 && { title: "Findings", type: "finding", records: findings },
-    taskSection,
+    (requirement.applicable || tasks.length > 0) && taskSection,
     tasks.length > 0 && evidenceSection,
   ].filter(Boolean);
   return (

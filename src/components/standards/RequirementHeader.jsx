@@ -2,21 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useActions } from "../../store/hooks";
 import Header from "../Header";
-import { useAsyncAction } from "../hooks/useAsyncAction";
 import DeleteDialog from "./DeleteDialog";
-import NotApplicableDialog from "./NotApplicableDialog";
 
 /** The header of a requirement's screen and, with `canEdit`, its menu. */
-export default function RequirementHeader({ title, requirement, canEdit }) {
+export default function RequirementHeader({ title, requirement, canEdit, onMarkNotApplicable }) {
   const { id: requirementId, standardId, code, applicable } = requirement;
   const navigation = useNavigation();
-  const { updateRequirement, deleteRequirement } = useActions();
-  const [openDialog, setOpenDialog] = useState(null);
-  const closeDialog = () => setOpenDialog(null);
-  const [markApplicable] = useAsyncAction(
-    () => updateRequirement(requirementId, { applicable: true }),
-    { successMessage: `${code} counts towards compliance again.` },
-  );
+  const { deleteRequirement } = useActions();
+  const [isDeleting, setIsDeleting] = useState(false);
 
   const menuItems = [
     {
@@ -24,26 +17,22 @@ export default function RequirementHeader({ title, requirement, canEdit }) {
       icon: "pencil-outline",
       onPress: () => navigation.navigate("RequirementForm", { standardId, requirementId }),
     },
-    {
-      label: applicable ? "Mark not applicable" : "Edit reason",
-      icon: applicable ? "minus-circle-outline" : "comment-edit-outline",
-      onPress: () => setOpenDialog("notApplicable"),
+    applicable && {
+      label: "Mark not applicable",
+      icon: "minus-circle-outline",
+      onPress: onMarkNotApplicable,
     },
-    !applicable && { label: "Mark applicable", icon: "restore", onPress: markApplicable },
     {
       label: "Delete requirement",
       icon: "trash-can-outline",
       isDestructive: true,
-      onPress: () => setOpenDialog("delete"),
+      onPress: () => setIsDeleting(true),
     },
   ];
   return (
     <>
       <Header title={title} menuItems={canEdit ? menuItems : []} />
-      {openDialog === "notApplicable" && (
-        <NotApplicableDialog requirement={requirement} onDismiss={closeDialog} />
-      )}
-      {openDialog === "delete" && (
+      {isDeleting && (
         <DeleteDialog
           name={code}
           subject="the requirement"
@@ -52,7 +41,7 @@ export default function RequirementHeader({ title, requirement, canEdit }) {
             await deleteRequirement(requirementId);
             navigation.goBack();
           }}
-          onDismiss={closeDialog}
+          onDismiss={() => setIsDeleting(false)}
         />
       )}
     </>

@@ -3,13 +3,19 @@ import { useSessionState } from "../../store/hooks";
 import { selectTasksByRequirementId } from "../../store/selectors/progress";
 import BottomBar from "../BottomBar";
 import Button from "../Button";
+import ButtonRow from "../ButtonRow";
+import { useToasts } from "../hooks/useToasts";
 import BatchCreateDialog from "../tasks/BatchCreateDialog";
+import BulkNotApplicableDialog from "./BulkNotApplicableDialog";
 
 const INITIAL_VALUES = { dueDate: "", priority: "med", recurrence: null };
+// Each requirement is one queued mutation and one request.
+const MAX_NOT_APPLICABLE_COUNT = 200;
 
 /**
- * Creates tasks for `selectedRequirements`. Until the standard's `countWithoutTask` reaches 0,
- * `selection` stays active, and the next batch starts from the values of the last.
+ * Creates tasks for `selectedRequirements`, or marks them as not applicable. After creating tasks,
+ * `selection` stays active until the standard's `countWithoutTask` reaches 0, and the next batch
+ * starts from the values of the last.
  */
 export default function RequirementSelectionBar({
   selection,
@@ -17,7 +23,9 @@ export default function RequirementSelectionBar({
   countWithoutTask,
 }) {
   const tasksByRequirementId = useSessionState(selectTasksByRequirementId);
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const { showNotice } = useToasts();
+  const [dialogName, setDialogName] = useState(null);
+  const closeDialog = () => setDialogName(null);
   const [lastValues, setLastValues] = useState(INITIAL_VALUES);
   const unlinkedRequirements = selectedRequirements.filter(
     ({ id }) => !tasksByRequirementId.has(id),
@@ -30,25 +38,36 @@ export default function RequirementSelectionBar({
     else selection.stop();
   }
 
+  function openReasonDialog() {
+    if (selectedRequirements.length <= MAX_NOT_APPLICABLE_COUNT) setDialogName("notApplicable");
+    else showNotice(`Mark up to ${MAX_NOT_APPLICABLE_COUNT} as not applicable at a time.`);
+  }
+
   return (
-    <BottomBar
-      hint={
-        isEmpty ? "Choose requirements or whole chapters." : "Each requirement gets its own task."
-      }
-    >
-      <Button
-        label="Create tasks"
-        icon="plus"
-        isDisabled={isEmpty}
-        onPress={() => setIsDialogOpen(true)}
-      />
-      {isDialogOpen && (
+    <BottomBar hint={isEmpty && "Choose requirements or whole chapters."}>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label="Not applicable"
+          isDisabled={isEmpty}
+          onPress={openReasonDialog}
+        />
+        <Button label="Create tasks" isDisabled={isEmpty} onPress={() => setDialogName("tasks")} />
+      </ButtonRow>
+      {dialogName === "notApplicable" && (
+        <BulkNotApplicableDialog
+          requirements={selectedRequirements}
+          onSaved={selection.stop}
+          onDismiss={closeDialog}
+        />
+      )}
+      {dialogName === "tasks" && (
         <BatchCreateDialog
           requirements={selectedRequirements}
           unlinkedRequirements={unlinkedRequirements}
           initialValues={lastValues}
           onSaved={continueSelection}
-          onDismiss={() => setIsDialogOpen(false)}
+          onDismiss={closeDialog}
         />
       )}
     </BottomBar>

@@ -5,6 +5,7 @@ import { styles } from "../../styles/components/training/EffectivenessDialog.sty
 import FormDialog from "../forms/FormDialog";
 import TextField from "../forms/TextField";
 import { useSchemaForm } from "../hooks/useSchemaForm";
+import { useSessionBlockedReason } from "./useSessionBlockedReason";
 
 const SCORE_FIELDS = [
   { name: "preTestPct", label: "Pre-test %" },
@@ -14,6 +15,7 @@ const SCORE_FIELDS = [
 /** Edits the test results of `session`, which is the record as it was when the dialog opened. */
 export default function EffectivenessDialog({ session, onDismiss }) {
   const { updateTrainingSession } = useActions();
+  const blockedReason = useSessionBlockedReason(session.id, "edit_training");
   const form = useSchemaForm(effectivenessSchema, {
     preTestPct: String(session.preTestPct ?? ""),
     postTestPct: String(session.postTestPct ?? ""),
@@ -24,6 +26,7 @@ export default function EffectivenessDialog({ session, onDismiss }) {
       title="Test results"
       form={form}
       submitLabel="Save"
+      blockedReason={blockedReason}
       onSubmit={(values) => updateTrainingSession(session.id, values, session)}
       onDismiss={onDismiss}
     >

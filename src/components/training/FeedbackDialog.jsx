@@ -4,15 +4,18 @@ import FormDialog from "../forms/FormDialog";
 import TextField from "../forms/TextField";
 import { useSchemaForm } from "../hooks/useSchemaForm";
 import RatingField from "./RatingField";
+import { useSessionBlockedReason } from "./useSessionBlockedReason";
 
 export default function FeedbackDialog({ session, onDismiss }) {
   const { addFeedback } = useActions();
+  const blockedReason = useSessionBlockedReason(session.id);
   const form = useSchemaForm(feedbackSchema, { rating: null, comment: "" });
   return (
     <FormDialog
       title="Your feedback"
       form={form}
       submitLabel="Send"
+      blockedReason={blockedReason}
       onSubmit={(values) => addFeedback(session.id, values)}
       onDismiss={onDismiss}
     >

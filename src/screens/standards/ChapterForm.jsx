@@ -1,29 +1,24 @@
-import ChapterEditor from "../../components/standards/ChapterEditor";
 import RecordGate from "../../components/RecordGate";
+import ChapterEditor from "../../components/standards/ChapterEditor";
 
+/** Edits the chapter `chapterId`, or adds one to the standard `standardId`. */
 export default function ChapterForm({ route }) {
   const { standardId, chapterId } = route.params;
   const title = chapterId ? "Edit chapter" : "New chapter";
-  return chapterId ? (
+  return (
     <RecordGate
       formPermission="edit_standards"
       title={title}
-      collection="chapters"
-      recordId={chapterId}
+      collection={chapterId ? "chapters" : "standards"}
+      recordId={chapterId ?? standardId}
     >
-      {(chapter, blockedReason) => (
-        <ChapterEditor title={title} blockedReason={blockedReason} chapter={chapter} />
-      )}
-    </RecordGate>
-  ) : (
-    <RecordGate
-      formPermission="edit_standards"
-      title={title}
-      collection="standards"
-      recordId={standardId}
-    >
-      {(standard, blockedReason) => (
-        <ChapterEditor title={title} blockedReason={blockedReason} standardId={standard.id} />
+      {(record, blockedReason) => (
+        <ChapterEditor
+          title={title}
+          blockedReason={blockedReason}
+          standardId={standardId}
+          chapter={chapterId && record}
+        />
       )}
     </RecordGate>
   );

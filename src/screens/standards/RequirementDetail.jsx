@@ -1,52 +1,59 @@
 import { useState } from "react";
-import BottomBar from "../../components/BottomBar";
-import Button from "../../components/Button";
-import ButtonRow from "../../components/ButtonRow";
-import Screen from "../../components/Screen";
+import { useBlockedReason } from "../../components/hooks/useBlockedReason";
 import RecordGate from "../../components/RecordGate";
+import Screen from "../../components/Screen";
+import NotApplicableDialog from "../../components/standards/NotApplicableDialog";
+import RequirementActionBar from "../../components/standards/RequirementActionBar";
 import RequirementContent from "../../components/standards/RequirementContent";
 import RequirementHeader from "../../components/standards/RequirementHeader";
-import TaskLinkDialog from "../../components/standards/TaskLinkDialog";
-import { useSessionState } from "../../store/hooks";
+import { useActions, useSessionState } from "../../store/hooks";
 import { selectCan } from "../../store/selectors/organisations";
-import { selectTasksById } from "../../store/selectors/records";
+import { selectRequirementsById } from "../../store/selectors/records";
 
 const TITLE = "Requirement";
 
-export default function RequirementDetail({ navigation, route }) {
+export default function RequirementDetail({ route }) {
   const { requirementId } = route.params;
+  const { updateRequirement } = useActions();
   const canEdit = useSessionState((state) => selectCan(state, "edit_standards"));
-  const canAddTask = useSessionState((state) => selectCan(state, "edit_tasks"));
-  const hasTasks = useSessionState((state) => selectTasksById(state).size > 0);
-  const [isLinking, setIsLinking] = useState(false);
+  const isDeleted = useSessionState((state) => !selectRequirementsById(state).has(requirementId));
+  const blockedReason = useBlockedReason("edit_standards", isDeleted && "requirement");
+  // The record as it was when the dialog opened, so that a typed reason outlives a deletion.
+  const [original, setOriginal] = useState(null);
 
-  const footer = canAddTask && (
-    <BottomBar>
-      <ButtonRow>
-        {hasTasks && (
-          <Button variant="secondary" label="Link or unlink" onPress={() => setIsLinking(true)} />
-        )}
-        <Button
-          label="Add task"
-          icon="plus"
-          onPress={() => navigation.navigate("TaskForm", { requirementId })}
-        />
-      </ButtonRow>
-    </BottomBar>
-  );
+  function renderScreen(requirement) {
+    const openReasonDialog = () => setOriginal(requirement);
+    const header = (
+      <RequirementHeader
+        title={TITLE}
+        requirement={requirement}
+        canEdit={canEdit}
+        onMarkNotApplicable={openReasonDialog}
+      />
+    );
+    const footer = canEdit && (
+      <RequirementActionBar requirement={requirement} onEditReason={openReasonDialog} />
+    );
+    return (
+      <Screen header={header} footer={footer}>
+        <RequirementContent requirement={requirement} />
+      </Screen>
+    );
+  }
+
   return (
-    <RecordGate title={TITLE} collection="requirements" recordId={requirementId}>
-      {(requirement) => (
-        <Screen
-          header={<RequirementHeader title={TITLE} requirement={requirement} canEdit={canEdit} />}
-          footer={footer}
-        >
-          <RequirementContent requirement={requirement} />
-          {isLinking && (
-            <TaskLinkDialog requirementId={requirementId} onDismiss={() => setIsLinking(false)} />
-          )}
-        </Screen>
+    <>
+      <RecordGate title={TITLE} collection="requirements" recordId={requirementId}>
+        {renderScreen}
+      </RecordGate>
+      {original && (
+        <NotApplicableDialog
+          initialReason={original.notApplicableReason}
+          blockedReason={blockedReason}
+          onSubmit={(values) => updateRequirement(requirementId, values, original)}
+          onDismiss={() => setOriginal(null)}
+        />
       )}
-    </RecordGate>
+    </>
   );
 }

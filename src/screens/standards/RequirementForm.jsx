@@ -1,38 +1,24 @@
 import RecordGate from "../../components/RecordGate";
 import RequirementEditor from "../../components/standards/RequirementEditor";
 
+/** Edits the requirement `requirementId`, or adds one to the standard `standardId`. */
 export default function RequirementForm({ route }) {
   const { standardId, chapterId, requirementId } = route.params;
   const title = requirementId ? "Edit requirement" : "New requirement";
-  return requirementId ? (
+  return (
     <RecordGate
       formPermission="edit_standards"
       title={title}
-      collection="requirements"
-      recordId={requirementId}
+      collection={requirementId ? "requirements" : "standards"}
+      recordId={requirementId ?? standardId}
     >
-      {(requirement, blockedReason) => (
+      {(record, blockedReason) => (
         <RequirementEditor
           title={title}
           blockedReason={blockedReason}
           standardId={standardId}
-          requirement={requirement}
-        />
-      )}
-    </RecordGate>
-  ) : (
-    <RecordGate
-      formPermission="edit_standards"
-      title={title}
-      collection="standards"
-      recordId={standardId}
-    >
-      {(standard, blockedReason) => (
-        <RequirementEditor
-          title={title}
-          blockedReason={blockedReason}
-          standardId={standard.id}
           chapterId={chapterId}
+          requirement={requirementId && record}
         />
       )}
     </RecordGate>

@@ -2,10 +2,10 @@ import { useState } from "react";
 import DateTimeField from "../../components/forms/DateTimeField";
 import FormScreen from "../../components/forms/FormScreen";
 import TextField from "../../components/forms/TextField";
-import { useBlockedReason } from "../../components/hooks/useBlockedReason";
 import { useReplaceScreen } from "../../components/hooks/useReplaceScreen";
 import { useSchemaForm } from "../../components/hooks/useSchemaForm";
 import InviteesField from "../../components/training/InviteesField";
+import { useSessionBlockedReason } from "../../components/training/useSessionBlockedReason";
 import { trainingSessionSchema } from "../../domain/trainingValidation";
 import { useActions, useSessionState } from "../../store/hooks";
 import { selectTrainingSessionsById } from "../../store/selectors/training";
@@ -29,7 +29,7 @@ export default function TrainingForm({ navigation, route }) {
   const replaceScreen = useReplaceScreen();
   const session = useSessionState((state) => selectTrainingSessionsById(state).get(sessionId));
   const [original] = useState(session);
-  const blockedReason = useBlockedReason("edit_training", sessionId && !session && "session");
+  const blockedReason = useSessionBlockedReason(sessionId, "edit_training");
   const form = useSchemaForm(trainingSessionSchema, getInitialValues(original));
   const { control } = form;
 

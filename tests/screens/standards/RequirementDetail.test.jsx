@@ -91,16 +91,24 @@ describe("not applicable", () => {
   test("has an editable reason", async () => {
     await markNotApplicable(team, requirement);
     await openRequirement();
-    await chooseMenuItem("More options", "Edit reason");
+    await pressButton("Edit reason");
     await enterText("Why doesn't it apply?", "Outsourced.");
     await pressButton("Save");
     expect(screen.getByText("Outsourced.")).toBeOnTheScreen();
   });
 
+  test("keeps the typed reason when another user deletes the requirement", async () => {
+    await openRequirement();
+    await chooseMenuItem("More options", "Mark not applicable");
+    await enterText("Why doesn't it apply?", "Outsourced.");
+    await applyChange(() => team.consultant.request("DELETE", `/requirements/${requirement.id}`));
+    expect(screen.getByLabelText("Why doesn't it apply?")).toHaveDisplayValue("Outsourced.");
+  });
+
   test("can be reverted", async () => {
     await markNotApplicable(team, requirement);
     await openRequirement();
-    await chooseMenuItem("More options", "Mark applicable");
+    await pressButton("Mark applicable");
     expect(screen.getByText("Not started")).toBeOnTheScreen();
   });
 });
@@ -151,7 +159,7 @@ describe("the task link dialog", () => {
   async function toggleLink(requirementIds) {
     await seedTask(team, { title: "Shared policy", requirementIds });
     await openRequirement();
-    await pressButton("Link or unlink");
+    await pressButton("Link tasks");
     await pressControl("checkbox", /Shared policy/);
     await pressButton("Save");
     return getServerRecords(team, "tasks")[0];

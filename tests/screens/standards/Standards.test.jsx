@@ -1,12 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import {
-  chooseMenuItem,
-  enterText,
-  openTab,
-  pressButton,
-  pressControl,
-} from "../../support/interactions";
+import { chooseMenuItem, enterText, pressButton, pressControl } from "../../support/interactions";
 import { applyChange, renderApp } from "../../support/renderApp";
 import { seedStandard, seedTask, seedTeam } from "../../support/seed";
 import { getServerRecords, openStandard, queryButton } from "../../support/standardScreens";
@@ -19,7 +13,8 @@ beforeEach(async () => {
 
 async function openStandardsTab(role = "owner") {
   const app = await renderApp(team, { role });
-  await openTab("Standards");
+  // The Dashboard has a segment with the same text, but only the tab has this label.
+  await app.user.press(screen.getByLabelText("Standards"));
   return app;
 }
 

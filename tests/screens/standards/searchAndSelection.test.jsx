@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
-import { BackHandler } from "react-native";
 
 import { SAMPLE_CHAPTER } from "../../../dev/stack/sampleChapter";
 import { formatLongDate } from "../../../src/lib/format";
+import { mockBackButton } from "../../support/backButton";
 import { enterText, longPressButton, pressButton, pressControl } from "../../support/interactions";
-import { applyChange } from "../../support/renderApp";
+import { renderApp } from "../../support/renderApp";
 import { seedStandard, seedTask, seedTeam } from "../../support/seed";
 import { getTexts } from "../../support/taskScreens";
 import {
@@ -29,6 +29,8 @@ beforeEach(async () => {
   team = await seedTeam();
   ({ requirements } = await seedStandard(team, { chapters: [SAMPLE_CHAPTER, STAFF_CHAPTER] }));
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 const getCodes = () => getTexts(/^\d\.\d$/);
 const getServerTitles = () => getServerRecords(team, "tasks").map(({ title }) => title);
@@ -96,6 +98,32 @@ describe("selection", () => {
     );
   });
 
+  test("marks a chapter as not applicable with one reason", async () => {
+    await openStandard(team);
+    await pressButton("Select");
+    await pressControl("checkbox", /^1 Equipment/);
+    await pressButton("Not applicable");
+    await enterText("Why doesn't it apply?", "Outsourced.");
+    await pressButton("Save");
+
+    const reasons = getServerRecords(team, "requirements").map((item) => item.notApplicableReason);
+    expect(reasons).toEqual([...Array(4).fill("Outsourced."), null]);
+  });
+
+  test("refuses to mark more than 200 requirements as not applicable", async () => {
+    const rows = Array(201).fill({ code: "A", text: "Generated text" });
+    await seedStandard(team, {
+      title: "Long list",
+      chapters: [{ ...STAFF_CHAPTER, requirements: rows }],
+    });
+    await renderApp(team, { role: "owner" });
+    await pressButton(/Long list/);
+    await pressButton("Select");
+    await pressButton("Select all 201");
+    await pressButton("Not applicable");
+    expect(screen.getByText("Mark up to 200 as not applicable at a time.")).toBeOnTheScreen();
+  });
+
   test("selects all that match", async () => {
     await openStandard(team);
     await enterText(SEARCH_LABEL, "fridge");
@@ -139,14 +167,10 @@ describe("selection", () => {
   });
 
   test("ends on Android's back button, which leaves the screen open", async () => {
-    const addListener = jest.spyOn(BackHandler, "addEventListener");
+    const pressBackButton = mockBackButton();
     await openStandard(team);
     await pressButton("Select");
-    const [, handleBackPress] = addListener.mock.lastCall;
-    addListener.mockRestore();
-
-    await applyChange(() => expect(handleBackPress()).toBe(true));
-
+    await pressBackButton();
     expect(queryButton("Select")).toBeOnTheScreen();
   });
 

@@ -83,6 +83,20 @@ describe("feedback", () => {
     expect(queryButton("Give feedback")).toBeNull();
   });
 
+  test("keeps the typed comment, and cannot be sent, once the session is deleted", async () => {
+    const { team, session } = await renderTrainingDetail({
+      role: "member",
+      presence: { member: true },
+    });
+    await pressButton("Give feedback");
+    await enterText("Comment", "Clear");
+
+    await applyChange(() => team.owner.request("DELETE", `/training-sessions/${session.id}`));
+
+    expect(screen.getByLabelText("Comment")).toHaveDisplayValue("Clear");
+    expect(queryButton("Send")).toBeNull();
+  });
+
   test("needs a rating", async () => {
     await renderTrainingDetail({ role: "member", presence: { member: true } });
     await pressButton("Give feedback");
