@@ -17,7 +17,12 @@ export default function CodeEntryForm({ email, onChangeEmail, children, ...formS
   });
 
   return (
-    <FormScreen leading="back" fieldByErrorCode={{ invalid_code: "code" }} {...formScreenProps}>
+    <FormScreen
+      leading="back"
+      shouldConfirmDiscard={false}
+      fieldByErrorCode={{ invalid_code: "code" }}
+      {...formScreenProps}
+    >
       <StepIntro
         icon="email-open-outline"
         title="Check your email"

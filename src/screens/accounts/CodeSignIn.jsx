@@ -1,32 +1,18 @@
 import CodeEntryForm from "../../components/accounts/CodeEntryForm";
-import CodeRequestForm from "../../components/accounts/CodeRequestForm";
-import { useCodeRecipient } from "../../components/hooks/useCodeRecipient";
+import { CODE_FLOWS } from "../../components/accounts/codeFlows";
 import { useSchemaForm } from "../../components/hooks/useSchemaForm";
 import { codeSchema } from "../../domain/validation";
 import { useAuthActions } from "../../store/hooks";
 
-const TITLE = "Sign in with a code";
-
-export default function CodeSignIn({ route }) {
+export default function CodeSignIn({ navigation, route }) {
+  const { email } = route.params;
   const { signInWithCode } = useAuthActions();
-  const { email, isCodeSent, markCodeSent, editEmail } = useCodeRecipient(route.params.email);
   const form = useSchemaForm(codeSchema, { code: "" });
-
-  if (!isCodeSent) {
-    return (
-      <CodeRequestForm
-        title={TITLE}
-        message="It signs you in without a password."
-        defaultEmail={email}
-        onSent={markCodeSent}
-      />
-    );
-  }
   return (
     <CodeEntryForm
-      title={TITLE}
+      title={CODE_FLOWS.CodeSignIn.title}
       email={email}
-      onChangeEmail={editEmail}
+      onChangeEmail={() => navigation.replace("CodeRequest", { nextRouteName: route.name, email })}
       form={form}
       submitLabel="Sign in"
       onSubmit={({ code }) => signInWithCode({ email, code })}

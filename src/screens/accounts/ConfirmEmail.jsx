@@ -13,7 +13,7 @@ export default function ConfirmEmail({ navigation }) {
   const [isCorrectingEmail, setIsCorrectingEmail] = useState(false);
   const form = useSchemaForm(codeSchema, { code: "" });
 
-  function leaveScreen() {
+  function finishConfirmation() {
     showSuccess("Your email is confirmed.");
     navigation.goBack();
   }
@@ -27,7 +27,7 @@ export default function ConfirmEmail({ navigation }) {
         form={form}
         submitLabel="Confirm email"
         onSubmit={({ code }) => confirmEmail(code)}
-        onSaved={leaveScreen}
+        onSaved={finishConfirmation}
       />
       {isCorrectingEmail && (
         <EmailCorrectionDialog email={email} onDismiss={() => setIsCorrectingEmail(false)} />

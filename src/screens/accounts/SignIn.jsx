@@ -1,4 +1,6 @@
-import { Keyboard, ScrollView, View } from "react-native";
+import { Keyboard, View } from "react-native";
+import CodeSignInButton from "../../components/accounts/CodeSignInButton";
+import { getNextFieldProps } from "../../components/accounts/nextFieldProps";
 import WelcomePanel from "../../components/accounts/WelcomePanel";
 import AppText from "../../components/AppText";
 import Button from "../../components/Button";
@@ -9,6 +11,7 @@ import PasswordField from "../../components/forms/PasswordField";
 import { useBottomInset } from "../../components/hooks/useBottomInset";
 import { useFormSubmit } from "../../components/hooks/useFormSubmit";
 import { useSchemaForm } from "../../components/hooks/useSchemaForm";
+import InputScrollView from "../../components/InputScrollView";
 import KeyboardAvoider from "../../components/KeyboardAvoider";
 import { signInSchema } from "../../domain/validation";
 import { useAuthActions, useAuthState } from "../../store/hooks";
@@ -24,17 +27,16 @@ export default function SignIn({ navigation }) {
     invalid_credentials: "password",
   });
 
-  function navigateWithEmail(routeName) {
+  function navigateWithEmail(routeName, params) {
     // The next screen would not measure a keyboard that is already open.
     Keyboard.dismiss();
-    navigation.navigate(routeName, { email: form.getValues("email") });
+    navigation.navigate(routeName, { email: form.getValues("email"), ...params });
   }
 
   return (
     <KeyboardAvoider>
       <WelcomePanel />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <InputScrollView
         contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.lg }]}
       >
         <AppText role="heading" variant="title">
@@ -48,9 +50,8 @@ export default function SignIn({ navigation }) {
         )}
         <EmailField
           control={form.control}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus("password")}
+          autoComplete="username"
+          {...getNextFieldProps(form, "password")}
         />
         <PasswordField
           control={form.control}
@@ -62,16 +63,11 @@ export default function SignIn({ navigation }) {
         <ErrorText message={formError} />
         <View style={styles.actions}>
           <Button label="Sign in" isBusy={isSubmitting} onPress={submit} />
-          <Button
-            variant="secondary"
-            icon="email-outline"
-            label="Email me a code"
-            onPress={() => navigateWithEmail("CodeSignIn")}
-          />
+          <CodeSignInButton form={form} onNavigate={navigateWithEmail} />
           <Button
             variant="link"
             label="Forgot your password?"
-            onPress={() => navigateWithEmail("PasswordReset")}
+            onPress={() => navigateWithEmail("CodeRequest", { nextRouteName: "PasswordReset" })}
           />
         </View>
         <View style={styles.signUp}>
@@ -82,7 +78,7 @@ export default function SignIn({ navigation }) {
             onPress={() => navigateWithEmail("SignUp")}
           />
         </View>
-      </ScrollView>
+      </InputScrollView>
     </KeyboardAvoider>
   );
 }

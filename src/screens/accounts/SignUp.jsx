@@ -1,4 +1,5 @@
 import NameField from "../../components/accounts/NameField";
+import { getNextFieldProps } from "../../components/accounts/nextFieldProps";
 import EmailField from "../../components/forms/EmailField";
 import FormScreen from "../../components/forms/FormScreen";
 import PasswordField from "../../components/forms/PasswordField";
@@ -14,11 +15,6 @@ export default function SignUp({ route }) {
     email: route.params.email,
     password: "",
   });
-  const getNextFieldProps = (name) => ({
-    returnKeyType: "next",
-    submitBehavior: "submit",
-    onSubmitEditing: () => form.setFocus(name),
-  });
 
   return (
     <FormScreen
@@ -29,11 +25,12 @@ export default function SignUp({ route }) {
       onSubmit={signUp}
       fieldByErrorCode={{ email_taken: "email" }}
     >
-      <NameField control={form.control} autoFocus {...getNextFieldProps("email")} />
+      <NameField control={form.control} autoFocus {...getNextFieldProps(form, "email")} />
       <EmailField
         control={form.control}
+        autoComplete="username"
         hint="If you were invited, use the address that the invite went to."
-        {...getNextFieldProps("password")}
+        {...getNextFieldProps(form, "password")}
       />
       <PasswordField
         control={form.control}

@@ -24,13 +24,6 @@ async function signInWithPassword(password) {
   await pressButton("Sign in");
 }
 
-async function requestCode(entryButtonName, email = EMAIL) {
-  await renderApp({ api });
-  await enterText("Email", email);
-  await pressButton(entryButtonName);
-  await pressButton("Send code");
-}
-
 test("hides the splash screen once the first screen is ready", async () => {
   const hideSplashScreen = jest.fn();
   await renderApp({ api }, { device: createFakeServices(api, { hideSplashScreen }) });
@@ -66,37 +59,57 @@ describe("with a password", () => {
 });
 
 describe("with a code", () => {
+  async function requestCode(email = EMAIL) {
+    await renderApp({ api });
+    await enterText("Email", email);
+    await pressButton("Email me a code");
+  }
+
   async function submitCode(code) {
     await enterText("Code", code);
     await pressButton("Sign in");
   }
 
   test("leads to Organisations", async () => {
-    await requestCode("Email me a code");
+    await requestCode();
     await submitCode(api.getCode(EMAIL));
     expect(getOrganisationsHeading()).toBeOnTheScreen();
   });
 
+  test("asks for the address when Sign in has no valid one", async () => {
+    await requestCode("asha");
+    await enterText("Email", EMAIL);
+    await pressButton("Send code");
+    expect(screen.getByText(`We sent a 6-digit code to ${EMAIL}.`)).toBeOnTheScreen();
+  });
+
+  test("returns to Sign in on Back without a discard dialog", async () => {
+    await requestCode();
+    await enterText("Code", "12");
+    await pressButton("Back");
+    expect(screen.getByRole("heading", { name: "Sign in" })).toBeOnTheScreen();
+  });
+
   test("refuses a wrong code", async () => {
-    await requestCode("Email me a code");
+    await requestCode();
     await submitCode(api.getCode(EMAIL) === "000000" ? "111111" : "000000");
     expect(screen.getByText(/That code is wrong or has expired/)).toBeOnTheScreen();
   });
 
   test("sends another code on request", async () => {
-    await requestCode("Email me a code");
+    await requestCode();
     await pressButton("Resend code");
     expect(await screen.findByText("We've sent a new code.")).toBeOnTheScreen();
   });
 
   test("returns to the address that was entered", async () => {
-    await requestCode("Email me a code");
+    await requestCode();
     await pressButton("Change email");
     expect(screen.getByLabelText("Email")).toHaveDisplayValue(EMAIL);
   });
 
   test("asks a new account for its name before Organisations", async () => {
-    await requestCode("Email me a code", "new@example.com");
+    await requestCode("new@example.com");
     await submitCode(api.getCode("new@example.com"));
     await enterText("Your name", "Dev Patel");
     await pressButton("Continue");
@@ -104,18 +117,27 @@ describe("with a code", () => {
   });
 });
 
-test("a password reset sets the new password and signs in", async () => {
-  await requestCode("Forgot your password?");
-  await enterText("Code", api.getCode(EMAIL));
-  await enterText("New password", "another-password");
-  await pressButton("Set password and sign in");
+describe("a password reset", () => {
+  const password = "another-password";
 
-  expect(getOrganisationsHeading()).toBeOnTheScreen();
-  const login = api.createRequester()("POST", "/auth/login", {
-    email: EMAIL,
-    password: "another-password",
+  beforeEach(async () => {
+    await renderApp({ api });
+    await enterText("Email", EMAIL);
+    await pressButton("Forgot your password?");
+    await pressButton("Send code");
+    await enterText("Code", api.getCode(EMAIL));
+    await enterText("New password", password);
+    await pressButton("Set password and sign in");
   });
-  await expect(login).resolves.toHaveProperty("token");
+
+  test("leads to Organisations", () => {
+    expect(getOrganisationsHeading()).toBeOnTheScreen();
+  });
+
+  test("stores the new password", async () => {
+    const loginPromise = api.createRequester()("POST", "/auth/login", { email: EMAIL, password });
+    await expect(loginPromise).resolves.toHaveProperty("token");
+  });
 });
 
 test("a 401 returns to Sign in with an explanation", async () => {

@@ -39,8 +39,9 @@ describe("signing up", () => {
 
 describe("confirming the address", () => {
   async function openConfirmation(api, email) {
-    await renderApp({ api }, { account: await signUpUnconfirmed(api, email) });
+    const app = await renderApp({ api }, { account: await signUpUnconfirmed(api, email) });
     await pressButton("Enter code");
+    return app;
   }
 
   async function submitCode(code) {
@@ -54,6 +55,13 @@ describe("confirming the address", () => {
     await openConfirmation(api, "asha@example.com");
     await submitCode(api.getCode("asha@example.com"));
     expect(screen.getByRole("button", { name: "Accept invite to City Lab" })).toBeOnTheScreen();
+  });
+
+  test("requests a code when the correction leaves the address unchanged", async () => {
+    const { device } = await openConfirmation(createFakeApi(), "asha@example.com");
+    await pressButton("Change email");
+    await pressButton("Send code");
+    expect(device.requests.map(({ path }) => path)).toContain("/auth/code");
   });
 
   test("works with the code sent to a corrected address", async () => {
