@@ -9,7 +9,7 @@ import PullProgressCard from "../PullProgressCard";
 export default function FirstPullCard() {
   const { status, progress, error } = useSessionState(selectLoadState);
   const { syncNow } = useActions();
-  const [retry, isRetrying] = useAsyncAction(syncNow);
+  const [retryPull, isRetrying] = useAsyncAction(syncNow);
 
   if (status === "error") {
     return (
@@ -18,7 +18,7 @@ export default function FirstPullCard() {
         icon="cloud-alert-outline"
         title="Only these figures have loaded"
         message={getErrorMessage(error)}
-        action={{ label: "Retry", icon: "refresh", isBusy: isRetrying, onPress: () => retry() }}
+        action={{ label: "Retry", icon: "refresh", isBusy: isRetrying, onPress: () => retryPull() }}
       />
     );
   }

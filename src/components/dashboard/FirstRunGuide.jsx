@@ -11,11 +11,10 @@ const CONTENT_BY_STEP_ID = {
     routeName: "StandardForm",
   },
   requirements: {
-    title: "Add its requirements",
+    title: "Add your standard's requirements",
     subtitle: "From a spreadsheet or a pasted list",
     actionLabel: "Import requirements",
     routeName: "ImportRequirements",
-    needsStandard: true,
   },
   invite: {
     title: "Invite your team",
@@ -37,10 +36,9 @@ export default function FirstRunGuide({ steps, firstStandardId }) {
   const currentIndex = steps.findIndex(({ isDone }) => !isDone);
   const doneCount = steps.filter(({ isDone }) => isDone).length;
 
-  function getPressHandler({ routeName, needsStandard }) {
-    if (!needsStandard) return () => navigation.navigate(routeName);
-    if (!firstStandardId) return undefined;
-    return () => navigation.navigate(routeName, { standardId: firstStandardId });
+  function openStep(id) {
+    const params = id === "requirements" ? { standardId: firstStandardId } : undefined;
+    navigation.navigate(CONTENT_BY_STEP_ID[id].routeName, params);
   }
 
   return (
@@ -55,7 +53,7 @@ export default function FirstRunGuide({ steps, firstStandardId }) {
             isDone={isDone}
             isCurrent={index === currentIndex}
             isLast={index === steps.length - 1}
-            onPress={getPressHandler(CONTENT_BY_STEP_ID[id])}
+            onPress={() => openStep(id)}
           />
         ))}
       </View>

@@ -5,7 +5,7 @@ import CardRow from "../CardRow";
 import RowContent from "../RowContent";
 import StepMarker from "../StepMarker";
 
-/** One step of the first-run guide. A later step with `onPress` can be taken out of order. */
+/** One step of the first-run guide. The current step has a button; a later one is pressable. */
 export default function GuideStepRow({ content, stepNumber, isDone, isCurrent, isLast, onPress }) {
   const onRowPress = isDone || isCurrent ? undefined : onPress;
   const marker = (

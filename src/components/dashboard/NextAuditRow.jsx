@@ -6,8 +6,8 @@ import { selectToday } from "../../store/selectors/records";
 import { formatAuditCountdown } from "../audits/auditText";
 import UpcomingRow from "./UpcomingRow";
 
-/** The dashboard's `nextAudit`, or null. Takes CardRow's position props. */
-export default function NextAuditRow({ nextAudit, ...position }) {
+/** The dashboard's `nextAudit`, or null. The other props are CardRow's. */
+export default function NextAuditRow({ nextAudit, ...rowProps }) {
   const navigation = useNavigation();
   const today = useSessionState(selectToday);
   const canPlan = useSessionState((state) => selectCan(state, "edit_audits"));
@@ -19,7 +19,7 @@ export default function NextAuditRow({ nextAudit, ...position }) {
   };
   return (
     <UpcomingRow
-      {...position}
+      {...rowProps}
       icon="clipboard-search-outline"
       tone="accent"
       event={event}

@@ -10,10 +10,10 @@ import { formatSessionCountdown } from "../training/sessionText";
 import UpcomingRow from "./UpcomingRow";
 
 /**
- * The next training session. It changes with the time of day, so `dashboard` holds it only while
- * that is the server's answer, before the records load. Takes CardRow's position props.
+ * The next training session, computed from the current time. `dashboard.nextTraining` is set only
+ * in the server's summary, before the records load. The other props are CardRow's.
  */
-export default function NextTrainingRow({ dashboard, ...position }) {
+export default function NextTrainingRow({ dashboard, ...rowProps }) {
   const navigation = useNavigation();
   const today = useSessionState(selectToday);
   const sessions = useSessionState(selectTrainingSessions);
@@ -28,7 +28,7 @@ export default function NextTrainingRow({ dashboard, ...position }) {
   };
   return (
     <UpcomingRow
-      {...position}
+      {...rowProps}
       icon="school-outline"
       tone="info"
       event={event}

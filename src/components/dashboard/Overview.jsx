@@ -17,19 +17,19 @@ export default function Overview({ dashboard, onShowOverdue }) {
   const guideSteps = useSessionState(selectGuideSteps);
   const { standards, applicableCount, openCount, awaitingReviewCount } = dashboard;
   const hasGuide = guideSteps.length > 0;
-  const hasWork = applicableCount + openCount + awaitingReviewCount > 0;
+  const hasRecords = applicableCount + openCount + awaitingReviewCount > 0;
   return (
     <ScrollContent isRefreshable>
       <FirstPullCard />
       <ComplianceCard dashboard={dashboard} />
       {hasGuide && <FirstRunGuide steps={guideSteps} firstStandardId={standards[0]?.id} />}
-      {hasWork && <TaskCountTiles counts={dashboard} onShowOverdue={onShowOverdue} />}
+      {hasRecords && <TaskCountTiles counts={dashboard} onShowOverdue={onShowOverdue} />}
       <ReassignmentRow />
       <ReminderPrompt />
       {standards.length > 0 && <StandardBars standards={standards} />}
       {standards.length === 0 && !hasGuide && <NoStandardsState />}
       <UpcomingCard dashboard={dashboard} />
-      {hasWork && <ActivityLogRow />}
+      {hasRecords && <ActivityLogRow />}
     </ScrollContent>
   );
 }

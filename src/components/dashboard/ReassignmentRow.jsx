@@ -8,7 +8,7 @@ import Card from "../Card";
 import Icon from "../Icon";
 import RowContent from "../RowContent";
 
-/** Tells those who can reassign tasks that some need it, and opens Members, where that is done. */
+/** Counts the tasks that need a new assignee, for roles with edit_tasks. It opens Members. */
 export default function ReassignmentRow() {
   const navigation = useNavigation();
   const taskCount = useSessionState(selectUnassignedTaskCount);

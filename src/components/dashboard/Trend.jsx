@@ -6,12 +6,13 @@ import AppText from "../AppText";
 import TrendLine from "./TrendLine";
 
 function describeChange({ change, points }) {
-  const [first, last] = [points[0].percent, points.at(-1).percent];
-  if (change === 0) return { text: "No change", tone: "neutral", summary: `unchanged at ${last}%` };
+  const [firstPercent, lastPercent] = [points[0].percent, points.at(-1).percent];
+  if (change === 0)
+    return { text: "No change", tone: "neutral", summary: `unchanged at ${lastPercent}%` };
   return {
     text: `${formatSignedNumber(change)} ${Math.abs(change) === 1 ? "point" : "points"}`,
     tone: change > 0 ? "success" : "danger",
-    summary: `${change > 0 ? "up" : "down"} from ${first}% to ${last}%`,
+    summary: `${change > 0 ? "up" : "down"} from ${firstPercent}% to ${lastPercent}%`,
   };
 }
 

@@ -6,14 +6,14 @@ import { colors, tones } from "../../styles/theme";
 const HEIGHT = 48;
 const DOT_RADIUS = 4;
 const BOTTOM_PADDING = 8;
-// The least span of the vertical axis, so that a change of one point does not look steep.
+// The minimum span of the vertical axis, so that a change of one point does not look steep.
 const MIN_PERCENT_SPAN = 10;
 
 function getCoordinates({ points, dayCount }, width) {
   const percents = points.map(({ percent }) => percent);
-  const [lowest, highest] = [Math.min(...percents), Math.max(...percents)];
-  const span = Math.max(highest - lowest, MIN_PERCENT_SPAN);
-  const topPercent = (lowest + highest + span) / 2;
+  const [minPercent, maxPercent] = [Math.min(...percents), Math.max(...percents)];
+  const span = Math.max(maxPercent - minPercent, MIN_PERCENT_SPAN);
+  const topPercent = (minPercent + maxPercent + span) / 2;
   return points.map(({ daysAgo, percent }) => [
     1 + (1 - daysAgo / dayCount) * (width - DOT_RADIUS - 1),
     DOT_RADIUS + ((topPercent - percent) / span) * (HEIGHT - DOT_RADIUS - BOTTOM_PADDING),

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import NextAuditRow from "./NextAuditRow";
 import NextTrainingRow from "./NextTrainingRow";
 
-/** What `dashboard` says is coming next, one UpcomingRow for each kind of event. */
+/** The next audit and the next training session of `dashboard`. */
 export default function UpcomingCard({ dashboard }) {
   return (
     <View>

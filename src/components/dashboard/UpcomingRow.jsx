@@ -7,9 +7,9 @@ import RowContent from "../RowContent";
 
 /**
  * A row of UpcomingCard. `event` is `{title, subtitle, timeLabel, onPress}`. Without one the row
- * shows `emptyTitle` and, given `onPlan`, offers to plan one. Takes CardRow's position props.
+ * shows `emptyTitle` and, given `onPlan`, offers to plan one. The other props are CardRow's.
  */
-export default function UpcomingRow({ icon, tone, event, emptyTitle, onPlan, ...position }) {
+export default function UpcomingRow({ icon, tone, event, emptyTitle, onPlan, ...rowProps }) {
   if (!event) {
     const planLink = (
       <AppText variant="row" color={colors.accentText}>
@@ -17,7 +17,7 @@ export default function UpcomingRow({ icon, tone, event, emptyTitle, onPlan, ...
       </AppText>
     );
     return (
-      <CardRow {...position} onPress={onPlan}>
+      <CardRow {...rowProps} onPress={onPlan}>
         <RowContent
           leading={<IconTile icon={icon} />}
           title={emptyTitle}
@@ -28,7 +28,7 @@ export default function UpcomingRow({ icon, tone, event, emptyTitle, onPlan, ...
     );
   }
   return (
-    <CardRow {...position} onPress={event.onPress}>
+    <CardRow {...rowProps} onPress={event.onPress}>
       <RowContent
         leading={<IconTile icon={icon} tone={tone} />}
         title={event.title}

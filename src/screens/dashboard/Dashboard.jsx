@@ -19,7 +19,7 @@ export default function Dashboard() {
   const dashboard = useSessionState(selectDashboard);
   const [view, setView] = useState("overview");
 
-  // The server's figures stand in for the first two views until the first pull ends.
+  // Until the first pull ends, `dashboard` is the server's summary, which has no task list.
   function renderView() {
     if (view === "overdue") {
       return (

@@ -11,9 +11,10 @@ import { selectMembersById, selectRecords, selectTasksById } from "./records";
 export const selectGuideSteps = createSelector(
   [(state) => state.replica.isLoaded, selectRecords, selectActiveMembers, selectRole],
   (isLoaded, { standards, requirements, invites, tasks }, members, role) => {
+    // The first step is done only once a standard has requirements.
+    const firstStepId = standards.size > 0 && requirements.size === 0 ? "requirements" : "standard";
     const steps = [
-      { id: "standard", action: "edit_standards", isDone: standards.size > 0 },
-      { id: "requirements", action: "edit_standards", isDone: requirements.size > 0 },
+      { id: firstStepId, action: "edit_standards", isDone: requirements.size > 0 },
       { id: "invite", action: "manage_members", isDone: members.length > 1 || invites.size > 0 },
       { id: "task", action: "edit_tasks", isDone: tasks.size > 0 },
     ].filter(({ action }) => hasPermission(role, action));

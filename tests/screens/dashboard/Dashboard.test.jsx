@@ -20,10 +20,9 @@ describe("the first-run guide", () => {
     return orgId;
   }
 
-  test("a new organisation shows a dash and four steps", async () => {
+  test("a new organisation has three steps", async () => {
     await openNewOrganisation();
-    expect(screen.getByText("—")).toBeOnTheScreen();
-    expect(screen.getByText("0 of 4 done")).toBeOnTheScreen();
+    expect(screen.getByText("0 of 3 done")).toBeOnTheScreen();
   });
 
   test("the current step opens its form", async () => {
@@ -55,14 +54,14 @@ describe("the first-run guide", () => {
   test("disappears after the last step", async () => {
     await seedStandard(team);
     await renderApp(team, { role: "owner" });
-    expect(screen.getByText("3 of 4 done")).toBeOnTheScreen();
+    expect(screen.getByText("2 of 3 done")).toBeOnTheScreen();
     await applyChange(() => seedTask(team));
     expect(screen.queryByText("Get started")).not.toBeOnTheScreen();
   });
 
   test("omits the invite step for a Consultant", async () => {
     await renderApp(team, { role: "consultant" });
-    expect(screen.getByText("0 of 3 done")).toBeOnTheScreen();
+    expect(screen.getByText("0 of 2 done")).toBeOnTheScreen();
     expect(screen.queryByText("Invite your team")).not.toBeOnTheScreen();
   });
 
@@ -125,20 +124,20 @@ describe("compliance", () => {
 });
 
 describe("task counts", () => {
-  const TITLE_PATTERN = /^(Upcoming|Late|Submitted) task$/;
+  const TITLE_PATTERN = /^(Upcoming|Overdue|Submitted) task$/;
   const getListedTitles = () =>
     screen.getAllByText(TITLE_PATTERN).map(({ props }) => props.children);
 
   beforeEach(async () => {
     await seedTask(team, { title: "Upcoming task" });
-    await seedTask(team, { title: "Late task", dueInDays: -2, assignee: team.consultant });
+    await seedTask(team, { title: "Overdue task", dueInDays: -2, assignee: team.consultant });
     await seedTask(team, { title: "Submitted task", status: "submitted" });
   });
 
   test.each([
-    ["owner", "2 Open", ["Late task", "Upcoming task"]],
-    ["member", "2 Open", ["Late task", "Upcoming task"]],
-    ["owner", "1 Overdue", ["Late task"]],
+    ["owner", "2 Open", ["Overdue task", "Upcoming task"]],
+    ["member", "2 Open", ["Overdue task", "Upcoming task"]],
+    ["owner", "1 Overdue", ["Overdue task"]],
     ["owner", "1 Awaiting review", ["Submitted task"]],
   ])("for %s, the tile %s opens the tasks that it counts", async (role, name, expectedTitles) => {
     await renderApp(team, { role });
@@ -172,7 +171,7 @@ describe("tasks of a removed member", () => {
 });
 
 describe("before the first pull ends", () => {
-  const neverRespond = () => new Promise(() => {});
+  const holdResponse = () => new Promise(() => {});
   const respondWithError = () => ({
     status: 500,
     data: { code: "internal_error", message: "" },
@@ -189,18 +188,18 @@ describe("before the first pull ends", () => {
   }
 
   test("shows a skeleton until the server's figures arrive", async () => {
-    await openWithInterceptor(/changes|dashboard/, neverRespond);
+    await openWithInterceptor(/changes|dashboard/, holdResponse);
     expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
   });
 
   test("shows the server's figures without the guide", async () => {
-    await openWithInterceptor(/changes/, neverRespond);
+    await openWithInterceptor(/changes/, holdResponse);
     expect(screen.getByLabelText("0% compliant")).toBeOnTheScreen();
     expect(screen.queryByText("Get started")).not.toBeOnTheScreen();
   });
 
   test("an opened standard is loading, not deleted", async () => {
-    await openWithInterceptor(/changes/, neverRespond);
+    await openWithInterceptor(/changes/, holdResponse);
     await pressButton(/Quality manual/);
     expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
   });
