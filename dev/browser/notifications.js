@@ -22,7 +22,8 @@ export function createNotifications() {
   }
 
   return {
-    needsExactAlarmConsent: false,
+    // A browser that emulates an Android phone previews that platform's row in Settings.
+    needsExactAlarmConsent: navigator.userAgent.includes("Android"),
     openSystemSettings: async () => window.alert("Allow notifications in the site's settings."),
     getPermission: async () => toPermission(Notification.permission),
     requestPermission: async () => toPermission(await Notification.requestPermission()),

@@ -14,10 +14,10 @@ function describeCounts(taskCount, reviewCount) {
   return parts.length > 0 ? `${parts.join(" and ")} waiting for you` : "Nothing is waiting for you";
 }
 
-/** Leads to the user's tasks and reviews in all of their organisations. */
+/** Opens the list of the user's tasks and reviews in all of their organisations. */
 export default function AssignmentsCard() {
   const navigation = useNavigation();
-  const isKnown = useSessionState((state) => state.assignments.serverTime !== null);
+  const isLoaded = useSessionState((state) => state.assignments.serverTime !== null);
   const taskCount = useSessionState((state) => selectAssignmentCount(state, "tasks"));
   const reviewCount = useSessionState((state) => selectAssignmentCount(state, "reviews"));
   const kind = taskCount === 0 && reviewCount > 0 ? "reviews" : "tasks";
@@ -26,7 +26,7 @@ export default function AssignmentsCard() {
       <RowContent
         leading={<IconTile icon="format-list-checks" tone="accent" size={56} isRound />}
         title="All my work"
-        subtitle={isKnown ? describeCounts(taskCount, reviewCount) : "Your tasks and reviews"}
+        subtitle={isLoaded ? describeCounts(taskCount, reviewCount) : "Your tasks and reviews"}
         hasChevron
       />
     </Card>

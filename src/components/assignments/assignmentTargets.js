@@ -23,7 +23,7 @@ export function getAssignmentTarget({ id, kind }, params) {
   return { title, collection, id, route: { name, params: { ...params, [idParam]: id } } };
 }
 
-/** The screens under one that was opened from the list of all organisations' assignments. */
+/** Returns the routes below a screen that was opened from the Assignments list of `kind`. */
 export function getListRoutes(kind) {
   return [{ name: "Organisations" }, { name: "Assignments", params: { kind } }];
 }

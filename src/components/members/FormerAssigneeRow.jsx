@@ -7,7 +7,7 @@ import IconTile from "../IconTile";
 import RowContent from "../RowContent";
 import ReassignDialog from "./ReassignDialog";
 
-/** A `member` who can no longer hold their unfinished tasks, with Reassign for those who may. */
+/** A `member` with unfinished tasks who can no longer be an assignee. Editors get Reassign. */
 export default function FormerAssigneeRow({ member, onOpenDialog }) {
   const canEditTasks = useSessionState((state) => selectCan(state, "edit_tasks"));
   const toDoCount = useSessionState((state) => selectToDoCount(state, member.userId));

@@ -5,7 +5,7 @@ import ConfirmDialog from "../ConfirmDialog";
 import { useToasts } from "../hooks/useToasts";
 import LastOwnerDialog from "./LastOwnerDialog";
 
-/** Takes the user out of the open organisation, after asking. */
+/** Removes the user from the open organisation, after asking. */
 export default function LeaveDialog({ onDismiss }) {
   const { leaveOrganisation } = useActions();
   const { showSuccess } = useToasts();

@@ -12,7 +12,7 @@ import { createMemberOption } from "./memberOption";
 
 const reassignmentSchema = taskSchema.pick({ assigneeId: true });
 
-/** Gives all of the unfinished tasks of `member` to one other person. */
+/** Reassigns all unfinished tasks of `member` to one other member. */
 export default function ReassignDialog({ member, onDismiss }) {
   const { reassignTasks } = useActions();
   const { showSuccess } = useToasts();

@@ -6,21 +6,20 @@ import { colors } from "../../styles/theme";
 import { useAsyncAction } from "../hooks/useAsyncAction";
 import IconTile from "../IconTile";
 import RowContent from "../RowContent";
-import { describeInviteExpiry } from "./inviteExpiry";
 import RevokeInviteDialog from "./RevokeInviteDialog";
 import RowMenu from "./RowMenu";
+import { useInviteExpiry } from "./useInviteExpiry";
 
 /** A pending `invite`, which an Owner can resend or revoke. */
 export default function SentInviteRow({ invite, onOpenDialog }) {
   const canManageMembers = useSessionState((state) => selectCan(state, "manage_members"));
   const { resendInvite } = useActions();
-  const [resend, isResending] = useAsyncAction(() => resendInvite(invite.id), {
+  const [resendEmail, isResending] = useAsyncAction(() => resendInvite(invite.id), {
     successMessage: `Invite sent again to ${invite.invitedEmail}.`,
   });
-  const clockOffsetMs = useSessionState((state) => state.clockOffsetMs);
-  const expiry = describeInviteExpiry(invite, clockOffsetMs);
+  const expiry = useInviteExpiry(invite);
   const menuItems = [
-    { label: "Resend invite", icon: "email-sync-outline", onPress: resend },
+    { label: "Resend invite", icon: "email-sync-outline", onPress: resendEmail },
     {
       label: "Revoke invite",
       icon: "email-remove-outline",

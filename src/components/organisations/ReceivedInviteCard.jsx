@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { ROLE_LABELS } from "../../lib/labels";
-import { useActions, useSessionState } from "../../store/hooks";
+import { useActions } from "../../store/hooks";
 import { styles } from "../../styles/components/organisations/ReceivedInviteCard.styles";
 import { colors } from "../../styles/theme";
 import AppText from "../AppText";
@@ -11,25 +11,28 @@ import ConfirmDialog from "../ConfirmDialog";
 import { useAsyncAction } from "../hooks/useAsyncAction";
 import { useToasts } from "../hooks/useToasts";
 import IconTile from "../IconTile";
-import { describeInviteExpiry } from "../members/inviteExpiry";
+import { useInviteExpiry } from "../members/useInviteExpiry";
 import RowContent from "../RowContent";
 
 /** An `invite` to the user, with Accept and Decline. */
 export default function ReceivedInviteCard({ invite }) {
   const { acceptInvite, declineInvite, refreshOrganisations } = useActions();
-  const { showError } = useToasts();
+  const { showError, showNotice } = useToasts();
   const [isDeclining, setIsDeclining] = useState(false);
   const { id, organisationName, invitedByName, role } = invite;
-  const [accept, isAccepting] = useAsyncAction(() => acceptInvite(id), {
+  const expiry = useInviteExpiry(invite);
+
+  function handleError(error) {
+    if (error.code === "not_found") showNotice(`The invite to ${organisationName} was revoked.`);
+    else showError(error);
+    // The invite may have been revoked or have expired since the list was fetched.
+    refreshOrganisations();
+  }
+
+  const [joinOrganisation, isAccepting] = useAsyncAction(() => acceptInvite(id), {
     successMessage: `You've joined ${organisationName}.`,
-    onError(error) {
-      showError(error);
-      // The invite may have been revoked or have expired since the list was fetched.
-      refreshOrganisations();
-    },
+    onError: handleError,
   });
-  const clockOffsetMs = useSessionState((state) => state.clockOffsetMs);
-  const expiry = describeInviteExpiry(invite, clockOffsetMs);
 
   return (
     <Card tone="accent">
@@ -55,7 +58,7 @@ export default function ReceivedInviteCard({ invite }) {
           label="Accept invite"
           accessibilityLabel={`Accept invite to ${organisationName}`}
           isBusy={isAccepting}
-          onPress={accept}
+          onPress={joinOrganisation}
         />
       </ButtonRow>
       {isDeclining && (
@@ -64,7 +67,7 @@ export default function ReceivedInviteCard({ invite }) {
           message={`To join ${organisationName} later, you'll need a new invite.`}
           confirmLabel="Decline"
           isDestructive
-          onConfirm={() => declineInvite(id)}
+          onConfirm={() => declineInvite(id).catch(handleError)}
           onDismiss={() => setIsDeclining(false)}
         />
       )}

@@ -7,7 +7,7 @@ import Icon from "../Icon";
 import RowContent from "../RowContent";
 import NameDialog from "./NameDialog";
 
-/** Who is signed in, with a way to change the name and to confirm the address. */
+/** The signed-in user, with actions to edit the name and to confirm the address. */
 export default function AccountSection() {
   const { displayName, email, emailVerified } = useAuthState((state) => state.user);
   const [isEditingName, setIsEditingName] = useState(false);

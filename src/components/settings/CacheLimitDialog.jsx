@@ -10,7 +10,7 @@ import { useSchemaForm } from "../hooks/useSchemaForm";
 const SCHEMA = z.object({ limitBytes: z.number() });
 const OPTIONS = FILE_CACHE_LIMITS_BYTES.map((value) => ({ value, label: formatFileSize(value) }));
 
-/** Changes `limitBytes`, the most that evidence files may take in the cache. */
+/** Changes `limitBytes`, the maximum total size of the cached evidence files. */
 export default function CacheLimitDialog({ limitBytes, onDismiss }) {
   const { setFileCacheLimit } = useActions();
   const form = useSchemaForm(SCHEMA, { limitBytes });

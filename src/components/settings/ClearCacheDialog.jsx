@@ -5,13 +5,14 @@ import Callout from "../Callout";
 import ConfirmDialog from "../ConfirmDialog";
 import { useToasts } from "../hooks/useToasts";
 
+/** Clears the cache after asking, with a warning while the device is offline. */
 export default function ClearCacheDialog({ onDismiss }) {
   const { clearDownloads } = useActions();
   const { showSuccess } = useToasts();
   const isOnline = useSessionState(selectIsOnline);
-  const openName = useSessionState((state) => selectOrganisation(state)?.name);
-  const reloadText = openName
-    ? `${openName} is downloaded again.`
+  const organisationName = useSessionState((state) => selectOrganisation(state)?.name);
+  const reloadText = organisationName
+    ? `${organisationName} is downloaded again.`
     : "An organisation is downloaded again when you open it.";
 
   async function clearCache() {

@@ -1,26 +1,15 @@
 import { useState } from "react";
-import { z } from "zod";
 import { useAuthActions } from "../../store/hooks";
 import AppText from "../AppText";
-import Button from "../Button";
-import Dialog from "../Dialog";
-import FormDialog from "../forms/FormDialog";
-import TextField from "../forms/TextField";
-import { useSchemaForm } from "../hooks/useSchemaForm";
 import { useToasts } from "../hooks/useToasts";
-import IconTile from "../IconTile";
-import RowContent from "../RowContent";
+import OwnedOrganisationsDialog from "./OwnedOrganisationsDialog";
+import TypedDeletionDialog from "./TypedDeletionDialog";
 import UnsentChangesWarning from "./UnsentChangesWarning";
-
-const CONFIRMATION_SCHEMA = z.object({
-  confirmation: z.string().regex(/^\s*delete\s*$/i, "Type the word delete."),
-});
 
 /** Deletes the account once the user has typed a word, or names the organisations that prevent it. */
 export default function DeleteAccountDialog({ onDismiss }) {
   const { deleteAccount } = useAuthActions();
   const { showSuccess } = useToasts();
-  const form = useSchemaForm(CONFIRMATION_SCHEMA, { confirmation: "" });
   const [organisationNames, setOrganisationNames] = useState(null);
 
   async function confirmDeletion() {
@@ -34,34 +23,14 @@ export default function DeleteAccountDialog({ onDismiss }) {
   }
 
   if (organisationNames) {
-    return (
-      <Dialog
-        title="You're the only Owner"
-        onDismiss={onDismiss}
-        footer={<Button label="OK" onPress={onDismiss} />}
-      >
-        {organisationNames.map((name, index) => (
-          <RowContent
-            key={index}
-            leading={<IconTile icon="office-building-outline" />}
-            title={name}
-          />
-        ))}
-        <AppText>
-          An organisation always needs an Owner. Make someone else an Owner in Members, or delete
-          the organisation. Then you can delete your account.
-        </AppText>
-      </Dialog>
-    );
+    return <OwnedOrganisationsDialog organisationNames={organisationNames} onDismiss={onDismiss} />;
   }
   return (
-    <FormDialog
+    <TypedDeletionDialog
       title="Delete your account?"
-      form={form}
-      submitLabel="Delete"
-      isDestructive
-      shouldConfirmDiscard={false}
-      onSubmit={confirmDeletion}
+      expectedText="delete"
+      mismatchMessage="Type the word delete."
+      onDelete={confirmDeletion}
       onDismiss={onDismiss}
     >
       <AppText>
@@ -73,14 +42,6 @@ export default function DeleteAccountDialog({ onDismiss }) {
         message="Unsent work is erased from this phone, and nobody will receive it."
         onDismiss={onDismiss}
       />
-      <TextField
-        control={form.control}
-        name="confirmation"
-        label="Type “delete” to confirm"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete="off"
-      />
-    </FormDialog>
+    </TypedDeletionDialog>
   );
 }

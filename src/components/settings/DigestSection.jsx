@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useAuthActions, useAuthState } from "../../store/hooks";
 import { useAsyncAction } from "../hooks/useAsyncAction";
 import SectionHeader from "../SectionHeader";
@@ -9,7 +10,11 @@ const SUBTITLE = "In the morning, only when tasks or reviews need you";
 export default function DigestSection() {
   const { digestEnabled, emailVerified } = useAuthState((state) => state.user);
   const { updateProfile } = useAuthActions();
-  const [save, isSaving] = useAsyncAction((isOn) => updateProfile({ digestEnabled: isOn }));
+  const [requestedValue, setRequestedValue] = useState(null);
+  const [saveValue, isSaving] = useAsyncAction((isOn) => {
+    setRequestedValue(isOn);
+    return updateProfile({ digestEnabled: isOn });
+  });
   return (
     <>
       <SectionHeader title="Email" detail="All organisations" />
@@ -19,8 +24,8 @@ export default function DigestSection() {
         icon="email-outline"
         title="Daily email"
         subtitle={emailVerified ? SUBTITLE : "Starts once you confirm your email address"}
-        isOn={isSaving ? !digestEnabled : digestEnabled}
-        onChange={save}
+        isOn={isSaving ? requestedValue : digestEnabled}
+        onChange={saveValue}
       />
     </>
   );

@@ -6,8 +6,8 @@ import { ROLE_LABELS, SECTOR_LABELS } from "../../lib/labels";
 import { useSessionState } from "../../store/hooks";
 import { selectCan, selectRole } from "../../store/selectors/organisations";
 import LeaveDialog from "../members/LeaveDialog";
-import DeleteOrganisationDialog from "../organisations/DeleteOrganisationDialog";
 import SectionHeader from "../SectionHeader";
+import DeleteOrganisationDialog from "./DeleteOrganisationDialog";
 import SettingsRow from "./SettingsRow";
 
 /** The actions on the open `organisation` that the user's role allows. */

@@ -1,7 +1,8 @@
 import { useState } from "react";
-import { MIN_PASSWORD_LENGTH } from "../../domain/limits";
 import { newPasswordSchema, passwordChangeSchema } from "../../domain/validation";
 import { useAuthActions, useAuthState } from "../../store/hooks";
+import NewPasswordField from "../accounts/NewPasswordField";
+import { getNextFieldProps } from "../accounts/nextFieldProps";
 import FormDialog from "../forms/FormDialog";
 import PasswordField from "../forms/PasswordField";
 import { useSchemaForm } from "../hooks/useSchemaForm";
@@ -11,7 +12,7 @@ import { useToasts } from "../hooks/useToasts";
 export default function PasswordDialog({ onDismiss }) {
   const { changePassword } = useAuthActions();
   const { showSuccess } = useToasts();
-  // Fixed while open, because saving a first password changes it.
+  // Read once, because saving a first password changes it while the dialog is open.
   const [hasPassword] = useState(useAuthState((state) => state.user.hasPassword));
   const form = useSchemaForm(hasPassword ? passwordChangeSchema : newPasswordSchema, {
     currentPassword: "",
@@ -39,16 +40,10 @@ export default function PasswordDialog({ onDismiss }) {
           label="Current password"
           hint="Forgotten it? Sign out, then reset it with an emailed code."
           autoFocus
+          {...getNextFieldProps(form, "newPassword")}
         />
       )}
-      <PasswordField
-        control={form.control}
-        name="newPassword"
-        label="New password"
-        hint={`At least ${MIN_PASSWORD_LENGTH} characters. Your other devices will be signed out.`}
-        isNew
-        autoFocus={!hasPassword}
-      />
+      <NewPasswordField control={form.control} name="newPassword" autoFocus={!hasPassword} />
     </FormDialog>
   );
 }

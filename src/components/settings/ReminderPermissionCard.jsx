@@ -11,7 +11,7 @@ import RowContent from "../RowContent";
 /** Explains reminders before the system asks for permission. `onDecline` adds a Not now button. */
 export default function ReminderPermissionCard({ onDecline, onAnswered }) {
   const { requestNotificationPermission } = useAuthActions();
-  const [request, isRequesting] = useAsyncAction(async () => {
+  const [requestPermission, isRequesting] = useAsyncAction(async () => {
     await requestNotificationPermission();
     await onAnswered?.();
   });
@@ -29,7 +29,7 @@ export default function ReminderPermissionCard({ onDecline, onAnswered }) {
           label="Turn on"
           accessibilityLabel="Turn on reminders"
           isBusy={isRequesting}
-          onPress={() => request()}
+          onPress={() => requestPermission()}
         />
       </ButtonRow>
     </Card>

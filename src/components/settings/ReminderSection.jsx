@@ -21,7 +21,7 @@ const ROWS_BY_PREFERENCE = {
   remindsOfTraining: { icon: "school-outline", title: "Training", subtitle: "An hour before" },
 };
 
-/** The reminder switches, and what stands between them and the system's notifications. */
+/** The reminder switches, with a prompt for each system permission that they lack. */
 export default function ReminderSection() {
   const { notifications } = useServices();
   const { updatePreferences } = useActions();

@@ -10,11 +10,11 @@ import CacheLimitDialog from "./CacheLimitDialog";
 import ClearCacheDialog from "./ClearCacheDialog";
 import SettingsRow from "./SettingsRow";
 
-function describeSize({ recordBytes, fileBytes }) {
+function formatCacheSize({ recordBytes, fileBytes }) {
   return `${formatFileSize(recordBytes)} of records · ${formatFileSize(fileBytes)} of files`;
 }
 
-/** What the device holds: unsent work, and the cache with its limit. */
+/** The device's storage: the count of unsent changes, and the cache's size and limit. */
 export default function StorageSection() {
   const navigation = useNavigation();
   const { measureCache } = useActions();
@@ -22,19 +22,21 @@ export default function StorageSection() {
   const limitBytes = useSessionState((state) => state.preferences.fileCacheLimitBytes);
   const isLoaded = useSessionState((state) => state.replica.isLoaded);
   const [openDialog, setOpenDialog] = useState(null);
-  const [size, setSize] = useState(null);
+  const [cacheSize, setCacheSize] = useState(null);
   const closeDialog = () => setOpenDialog(null);
 
   // Either dialog changes the size, and so does the pull that follows a clear.
   useEffect(() => {
-    if (openDialog === null) ignoreFailure(measureCache().then(setSize));
+    if (openDialog === null) ignoreFailure(measureCache().then(setCacheSize));
   }, [measureCache, openDialog, isLoaded]);
 
   return (
     <>
       <SectionHeader
         title="This phone"
-        detail={size && `Cache: ${formatFileSize(size.recordBytes + size.fileBytes)}`}
+        detail={
+          cacheSize && `Cache: ${formatFileSize(cacheSize.recordBytes + cacheSize.fileBytes)}`
+        }
       />
       <View>
         <SettingsRow
@@ -57,7 +59,7 @@ export default function StorageSection() {
           isLast
           icon="broom"
           title="Clear cache"
-          subtitle={size && describeSize(size)}
+          subtitle={cacheSize && formatCacheSize(cacheSize)}
           onPress={() => setOpenDialog("clear")}
         />
       </View>

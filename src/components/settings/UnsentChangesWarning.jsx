@@ -4,7 +4,7 @@ import { useSessionState } from "../../store/hooks";
 import { selectUnsentCount } from "../../store/selectors/sync";
 import Callout from "../Callout";
 
-/** In a dialog, counts the unsent changes, if any. `message` says what becomes of them. */
+/** In a dialog, counts the unsent changes, if any. `message` states the consequence. */
 export default function UnsentChangesWarning({ tone, message, onDismiss }) {
   const navigation = useNavigation();
   const unsentCount = useSessionState(selectUnsentCount);

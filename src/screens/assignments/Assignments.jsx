@@ -1,4 +1,3 @@
-import { useEffect } from "react";
 import AssignmentRow from "../../components/assignments/AssignmentRow";
 import { getListRoutes } from "../../components/assignments/assignmentTargets";
 import { useOpenAssignment } from "../../components/assignments/useOpenAssignment";
@@ -6,6 +5,7 @@ import EmptyState from "../../components/EmptyState";
 import ErrorState from "../../components/ErrorState";
 import Header from "../../components/Header";
 import List from "../../components/List";
+import { useListRefreshOnFocus } from "../../components/organisations/useListRefreshOnFocus";
 import Screen from "../../components/Screen";
 import SegmentedControl from "../../components/SegmentedControl";
 import Skeleton from "../../components/Skeleton";
@@ -43,14 +43,10 @@ export default function Assignments({ navigation, route }) {
   const items = useSessionState(selectItems);
   const taskCount = useSessionState((state) => selectAssignmentCount(state, "tasks"));
   const reviewCount = useSessionState((state) => selectAssignmentCount(state, "reviews"));
-  const isKnown = useSessionState((state) => state.assignments.serverTime !== null);
+  const isLoaded = useSessionState((state) => state.assignments.serverTime !== null);
   const error = useSessionState((state) => state.assignmentsError);
   const openAssignment = useOpenAssignment();
-
-  useEffect(
-    () => navigation.addListener("focus", () => refreshOrganisations()),
-    [navigation, refreshOrganisations],
-  );
+  useListRefreshOnFocus();
 
   function renderItem({ item, index }) {
     const { assignment, group, title, isFirst, isLast } = item;
@@ -66,7 +62,7 @@ export default function Assignments({ navigation, route }) {
   }
 
   function renderEmptyList() {
-    if (isKnown) {
+    if (isLoaded) {
       return (
         <EmptyState icon="check-all" tone="success" title={emptyTitle} message={emptyMessage} />
       );
@@ -93,7 +89,7 @@ export default function Assignments({ navigation, route }) {
     <Screen header={header}>
       <List
         key={kind}
-        data={isKnown ? items : EMPTY_ARRAY}
+        data={isLoaded ? items : EMPTY_ARRAY}
         renderItem={renderItem}
         getItemType={getItemType}
         ListEmptyComponent={renderEmptyList()}

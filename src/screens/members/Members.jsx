@@ -6,12 +6,13 @@ import EmptyState from "../../components/EmptyState";
 import FloatingButton from "../../components/FloatingButton";
 import Header from "../../components/Header";
 import List from "../../components/List";
-import { createSectionItems } from "../../components/listItems";
 import FormerAssigneeRow from "../../components/members/FormerAssigneeRow";
+import { createMemberItems } from "../../components/members/memberItems";
 import MemberRow from "../../components/members/MemberRow";
 import SentInviteRow from "../../components/members/SentInviteRow";
 import OrganisationGate from "../../components/OrganisationGate";
 import Screen from "../../components/Screen";
+import SearchField from "../../components/SearchField";
 import SectionHeader from "../../components/SectionHeader";
 import { useAuthState, useSessionState } from "../../store/hooks";
 import { selectFormerAssignees } from "../../store/selectors/members";
@@ -21,6 +22,9 @@ import {
   selectSentInvites,
 } from "../../store/selectors/organisations";
 import { styles } from "../../styles/screens/members/Members.styles";
+
+// A shorter list fits on about one screen.
+const MIN_SEARCHABLE_COUNT = 10;
 
 function renderRowContent({ type, record }, onOpenDialog) {
   if (type === "invite") return <SentInviteRow invite={record} onOpenDialog={onOpenDialog} />;
@@ -36,12 +40,9 @@ export default function Members({ navigation }) {
   const isEmailVerified = useAuthState((state) => state.user.emailVerified);
   // The screen holds the dialog, because rows are recycled and leave the list when changed.
   const [dialog, setDialog] = useState(null);
-
-  const items = [
-    ...createSectionItems("formerAssignee", "Needs a new assignee", formerAssignees),
-    ...createSectionItems("invite", "Pending invites", invites),
-    ...createSectionItems("member", "People", members),
-  ];
+  const [query, setQuery] = useState("");
+  const items = createMemberItems({ formerAssignees, invites, members }, query);
+  const recordCount = members.length + invites.length;
 
   function renderItem({ item, index }) {
     if (item.type === "heading") {
@@ -60,14 +61,22 @@ export default function Members({ navigation }) {
     );
   }
 
-  const isAlone = members.length === 1 && invites.length === 0;
   return (
     <Screen header={<Header title="Members" />}>
       <OrganisationGate>
+        {(recordCount >= MIN_SEARCHABLE_COUNT || query !== "") && (
+          <View style={styles.search}>
+            <SearchField
+              value={query}
+              onChange={setQuery}
+              placeholder="Find a name, email or role"
+            />
+          </View>
+        )}
         <List
           data={items}
           renderItem={renderItem}
-
+          scrollResetKey={query}
           hasFloatingButton={canManageMembers}
           ListHeaderComponent={
             canManageMembers && !isEmailVerified ? (
@@ -76,8 +85,17 @@ export default function Members({ navigation }) {
               </View>
             ) : null
           }
+          ListEmptyComponent={
+            <EmptyState
+              icon="magnify"
+              tone="neutral"
+              title="Nobody matches"
+              message="Try another name, email address or role."
+              action={{ label: "Show everyone", variant: "secondary", onPress: () => setQuery("") }}
+            />
+          }
           ListFooterComponent={
-            isAlone ? (
+            recordCount === 1 ? (
               <EmptyState
                 icon="account-multiple-plus-outline"
                 message="Invite a colleague or a consultant, so that someone else can review each task."

@@ -122,7 +122,7 @@ describe("changing a role", () => {
     expect(screen.getByText(/1 task will need a new assignee/)).toBeOnTheScreen();
   });
 
-  test("is explained instead of offered to the last Owner", async () => {
+  test("shows the last Owner an explanation instead", async () => {
     await openMembers();
     await chooseMenuItem("Options for Meera Nair", "Change role");
     expect(screen.getByText("You're the only Owner")).toBeOnTheScreen();
@@ -135,7 +135,7 @@ describe("removing a member", () => {
     await pressButton("Remove");
   }
 
-  test("takes them off the list", async () => {
+  test("removes them from the list", async () => {
     await openMembers();
     await removeMember();
     expect(screen.queryByText("Priya Sharma")).toBeNull();
@@ -166,6 +166,28 @@ describe("removing a member", () => {
     await pressButton("Reassign");
     const assigneeIds = tasks.map(({ id }) => getServerRecords().tasks.get(id).assigneeId);
     expect(assigneeIds).toEqual([team.consultant.id, team.consultant.id]);
+  });
+});
+
+describe("searching a long list", () => {
+  const SEARCH_LABEL = "Find a name, email or role";
+
+  beforeEach(async () => {
+    for (const index of [1, 2, 3, 4, 5, 6]) {
+      await inviteMember(team.owner, team.orgId, `invitee-${index}@example.com`, "member");
+    }
+    await openMembers();
+  });
+
+  test("lists only the matches", async () => {
+    await enterText(SEARCH_LABEL, "auditor");
+    expect(screen.getByRole("button", { name: /^Options for/ })).toHaveAccessibleName(/Farah/);
+  });
+
+  test("is cleared from the no-match state", async () => {
+    await enterText(SEARCH_LABEL, "nobody");
+    await pressButton("Show everyone");
+    expect(screen.getByText("Priya Sharma")).toBeOnTheScreen();
   });
 });
 

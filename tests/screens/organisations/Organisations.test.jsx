@@ -16,7 +16,7 @@ beforeEach(async () => {
 
 const getSwitcher = (name) => screen.getByRole("button", { name: `${name}, switch organisation` });
 
-async function renderNewcomer({ invitedRole } = {}) {
+async function renderNewAccount({ invitedRole } = {}) {
   const account = await createAccount(team.api, { email: "new@example.com" });
   if (invitedRole) await inviteMember(team.owner, team.orgId, account.email, invitedRole);
   return renderApp(team, { account, orgId: null });
@@ -30,15 +30,21 @@ function renderList({ role = "owner", prepareDevice } = {}) {
 
 describe("the list", () => {
   test("tells a new account what to do", async () => {
-    await renderNewcomer();
+    await renderNewAccount();
     expect(screen.getByText(EMPTY_MESSAGE)).toBeOnTheScreen();
   });
 
   test("finds an invite that arrived while the list was empty", async () => {
-    await renderNewcomer();
+    await renderNewAccount();
     await inviteMember(team.owner, team.orgId, "new@example.com", "member");
     await pressButton("Check for invites");
     expect(screen.getByRole("button", { name: /^Accept invite/ })).toBeOnTheScreen();
+  });
+
+  test("says when a check finds no invite", async () => {
+    await renderNewAccount();
+    await pressButton("Check for invites");
+    expect(screen.getByText("No invites for new@example.com yet.")).toBeOnTheScreen();
   });
 
   test("shows the percentage", async () => {
@@ -88,26 +94,37 @@ describe("the list", () => {
 
 describe("an invite", () => {
   test("shows its role and expiry", async () => {
-    await renderNewcomer({ invitedRole: "consultant" });
+    await renderNewAccount({ invitedRole: "consultant" });
     expect(screen.getByText("Invited as consultant · expires in 14 days")).toBeOnTheScreen();
   });
 
   test("adds the organisation with its role when accepted", async () => {
-    await renderNewcomer({ invitedRole: "consultant" });
+    await renderNewAccount({ invitedRole: "consultant" });
     await pressButton("Accept invite to City Lab");
     expect(screen.getByText("Lab · Consultant")).toBeOnTheScreen();
   });
 
-  test("disappears when accepting finds it revoked", async () => {
-    await renderNewcomer({ invitedRole: "member" });
-    const [inviteId] = team.api.getRecords(team.orgId).invites.keys();
-    await team.owner.request("DELETE", `/invites/${inviteId}`);
-    await pressButton("Accept invite to City Lab");
+  test("disappears when declined", async () => {
+    await renderNewAccount({ invitedRole: "member" });
+    await pressButton("Decline invite to City Lab");
+    await pressButton("Decline");
     expect(screen.getByText(EMPTY_MESSAGE)).toBeOnTheScreen();
   });
+});
 
-  test("disappears when declined", async () => {
-    await renderNewcomer({ invitedRole: "member" });
+describe("an invite that was revoked after it was listed", () => {
+  beforeEach(async () => {
+    await renderNewAccount({ invitedRole: "member" });
+    const [inviteId] = team.api.getRecords(team.orgId).invites.keys();
+    await team.owner.request("DELETE", `/invites/${inviteId}`);
+  });
+
+  test("is reported as revoked on Accept", async () => {
+    await pressButton("Accept invite to City Lab");
+    expect(await screen.findByText("The invite to City Lab was revoked.")).toBeOnTheScreen();
+  });
+
+  test("disappears on Decline", async () => {
     await pressButton("Decline invite to City Lab");
     await pressButton("Decline");
     expect(screen.getByText(EMPTY_MESSAGE)).toBeOnTheScreen();
@@ -123,19 +140,19 @@ describe("creating", () => {
   }
 
   test("opens the new organisation", async () => {
-    await renderNewcomer();
+    await renderNewAccount();
     await submitOrganisation({ sector: "Manufacturing" });
     expect(getSwitcher("Apex Castings")).toBeOnTheScreen();
   });
 
   test("requires a sector", async () => {
-    await renderNewcomer();
+    await renderNewAccount();
     await submitOrganisation();
     expect(screen.getByText("Choose a sector.")).toBeOnTheScreen();
   });
 
   test("says that it needs a connection when offline", async () => {
-    const { device } = await renderNewcomer();
+    const { device } = await renderNewAccount();
     await applyChange(() => device.setOffline(true));
     await submitOrganisation({ sector: "Lab" });
     expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
@@ -162,7 +179,7 @@ describe("switching", () => {
   });
 });
 
-test("a member who is removed with a screen open is told and returned to the list", async () => {
+test("a member who is removed with a screen open returns to the list with a notice", async () => {
   await renderApp(team, { role: "member" });
   await pressButton("Members");
   await applyChange(() =>

@@ -37,13 +37,13 @@ describe("the password", () => {
     await expect(logIn(team.member.email, NEW_PASSWORD)).resolves.toHaveProperty("token");
   });
 
-  test("a wrong current one is explained, and the input is kept", async () => {
+  test("keeps the input when the current one is wrong", async () => {
     await changePassword("not the password");
     expect(screen.getByText("That isn't your current password.")).toBeOnTheScreen();
     expect(screen.getByLabelText("New password")).toHaveDisplayValue(NEW_PASSWORD);
   });
 
-  test("an account made by code sets one without a current one", async () => {
+  test("is set without a current one for an account created by code", async () => {
     const email = "new@example.com";
     const request = team.api.createRequester();
     await request("POST", "/auth/code", { email });
@@ -78,7 +78,7 @@ describe("deleting the account", () => {
     expect(await screen.findByText("Your account was deleted.")).toBeOnTheScreen();
   });
 
-  test("needs the typed word", async () => {
+  test("requires the confirmation text", async () => {
     await deleteAccount("member", "");
     expect(screen.getByText("Type the word delete.")).toBeOnTheScreen();
   });
@@ -103,20 +103,33 @@ describe("deleting the account", () => {
 });
 
 describe("the cache", () => {
-  test("shows its size and the chosen limit", async () => {
+  test("shows its size", async () => {
+    await openSettings();
+    expect(screen.getByText(/^Cache: \d+ KB$/)).toBeOnTheScreen();
+  });
+
+  test("shows the chosen limit", async () => {
     await openSettings();
     await pressButton(/Cache limit/);
     await pressControl("radio", "50 MB");
     await pressButton("Save");
     expect(screen.getByText("Up to 50 MB of files")).toBeOnTheScreen();
-    expect(screen.getByText(/^Cache: \d+ KB$/)).toBeOnTheScreen();
   });
 
-  test("clearing offline warns first, and the organisation returns with the connection", async () => {
+  async function openClearDialogOffline() {
     const { device } = await openSettings();
     await setOffline(device, true);
     await pressButton(/Clear cache/);
+    return device;
+  }
+
+  test("warns before it is cleared offline", async () => {
+    await openClearDialogOffline();
     expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  });
+
+  test("is pulled again on reconnection after an offline clear", async () => {
+    const device = await openClearDialogOffline();
     await pressButton("Clear");
     await pressButton("Back");
     expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen();

@@ -21,7 +21,16 @@ test("turning the daily email off is stored on the server", async () => {
   expect(await team.member.request("GET", "/me")).toMatchObject({ digestEnabled: false });
 });
 
-test("offline, the switch stays on and says why", async () => {
+test("the switch keeps the new value while the user is written to storage", async () => {
+  let resolveWrite;
+  const writePromise = new Promise((resolve) => (resolveWrite = resolve));
+  jest.spyOn(device.services.storage, "setItem").mockReturnValue(writePromise);
+  await pressControl("switch", /Daily email/);
+  expect(getSwitch()).not.toBeChecked();
+  await applyChange(resolveWrite);
+});
+
+test("offline, the switch stays on with an error", async () => {
   await applyChange(() => device.setOffline(true));
   await pressControl("switch", /Daily email/);
   expect(getSwitch()).toBeChecked();

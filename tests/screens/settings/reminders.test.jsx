@@ -18,7 +18,7 @@ beforeEach(async () => {
   device = createFakeServices(team.api);
 });
 
-const launch = (role = "member") => renderApp(team, { role, device });
+const launchApp = (role = "member") => renderApp(team, { role, device });
 const getHeading = (name) => screen.getByRole("heading", { name });
 
 function tapReminder(reminder = device.notifications.listScheduled()[0]) {
@@ -26,11 +26,16 @@ function tapReminder(reminder = device.notifications.listScheduled()[0]) {
 }
 
 describe("the permission", () => {
-  test("is offered once there is something to remind of, and asked only on request", async () => {
+  test("is not offered while no reminder is planned", async () => {
     device.notifications.setPermission("undetermined");
-    await launch();
+    await launchApp();
     expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
-    await applyChange(() => seedTask(team));
+  });
+
+  test("is requested only when the user turns reminders on", async () => {
+    device.notifications.setPermission("undetermined");
+    await seedTask(team);
+    await launchApp();
     expect(device.services.notifications.requestPermission).not.toHaveBeenCalled();
     await pressButton("Turn on reminders");
     expect(device.notifications.listScheduled()).toHaveLength(1);
@@ -39,7 +44,7 @@ describe("the permission", () => {
   test("is not offered again after Not now", async () => {
     device.notifications.setPermission("undetermined");
     await seedTask(team);
-    const { restart } = await launch();
+    const { restart } = await launchApp();
     await pressButton("Not now");
     await restart();
     expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
@@ -47,7 +52,7 @@ describe("the permission", () => {
 
   test("when denied, Settings links to the system's", async () => {
     device.notifications.setPermission("denied");
-    await launch();
+    await launchApp();
     await pressButton("Settings");
     await pressButton("Open phone settings");
     expect(device.services.notifications.openSystemSettings).toHaveBeenCalled();
@@ -56,14 +61,21 @@ describe("the permission", () => {
   test("when denied, the tab badge still counts", async () => {
     device.notifications.setPermission("denied");
     await seedTask(team, { status: "rejected" });
-    await launch();
+    await launchApp();
     expect(screen.getByLabelText("My tasks, 1 waiting for you")).toBeOnTheScreen();
   });
 });
 
+test("Settings has the exact-alarm row where the system requires that consent", async () => {
+  device.services.notifications.needsExactAlarmConsent = true;
+  await launchApp();
+  await pressButton("Settings");
+  expect(screen.getByRole("button", { name: /Reminders arriving late/ })).toBeOnTheScreen();
+});
+
 test("a switch turns its kind of reminder off", async () => {
   await seedTask(team);
-  await launch();
+  await launchApp();
   await pressButton("Settings");
   await pressControl("switch", /Tasks/);
   expect(screen.getByRole("switch", { name: /Tasks/ })).not.toBeChecked();
@@ -73,7 +85,7 @@ test("a switch turns its kind of reminder off", async () => {
 describe("tapping a reminder", () => {
   test("opens a training session", async () => {
     await createTrainingSession(team.owner, team.orgId, { invitedIds: [team.member.id] });
-    await launch();
+    await launchApp();
     await tapReminder();
     expect(getHeading("Spill response")).toBeOnTheScreen();
   });
@@ -83,14 +95,14 @@ describe("tapping a reminder", () => {
     const audit = await createAudit(team.owner, team.orgId, { standardIds: [standard.id] });
     const values = { scheduledAt: "2999-01-19T10:30:00Z", attendeeIds: [team.member.id] };
     await updateMeeting(team.owner, audit, "opening", values);
-    await launch();
+    await launchApp();
     await tapReminder();
     expect(getHeading(/Opening/)).toBeOnTheScreen();
   });
 
   test("opens a task of another organisation, above that organisation's tabs", async () => {
     await seedTask(await seedSecondClient(team));
-    await launch();
+    await launchApp();
     await tapReminder();
     expect(getHeading(TASK_TITLE)).toBeOnTheScreen();
     await pressButton("Back");
@@ -101,13 +113,13 @@ describe("tapping a reminder", () => {
     const { id, orgId } = await seedTask(await seedSecondClient(team));
     const assignment = { id, orgId, kind: "tasks" };
     device.notifications.tap({ data: { userId: team.member.id, assignment } });
-    await launch();
+    await launchApp();
     expect(await screen.findByRole("heading", { name: TASK_TITLE })).toBeOnTheScreen();
   });
 
   test("offline, waits for a connection if the organisation was never opened", async () => {
     await seedTask(await seedSecondClient(team));
-    await launch();
+    await launchApp();
     await setOffline(device, true);
     await tapReminder();
     expect(getHeading("This isn't on your phone yet")).toBeOnTheScreen();
@@ -117,7 +129,7 @@ describe("tapping a reminder", () => {
 
   test("says so when the task has been deleted", async () => {
     const task = await seedTask(await seedSecondClient(team));
-    await launch();
+    await launchApp();
     await team.owner.request("DELETE", `/tasks/${task.id}`);
     await tapReminder();
     expect(getHeading("This task was deleted")).toBeOnTheScreen();
@@ -126,7 +138,7 @@ describe("tapping a reminder", () => {
   test("ends at Organisations when the user has been removed", async () => {
     const client = await seedSecondClient(team);
     await seedTask(client);
-    await launch();
+    await launchApp();
     await team.owner.request("DELETE", `/orgs/${client.orgId}/members/${team.member.id}`);
     await tapReminder();
     expect(getHeading("Organisations")).toBeOnTheScreen();
@@ -134,7 +146,7 @@ describe("tapping a reminder", () => {
 
   test("asks before it discards an open form", async () => {
     await seedTask(await seedSecondClient(team), { assignee: team.owner });
-    await launch("owner");
+    await launchApp("owner");
     await openTasksTab();
     await pressButton("New task");
     await enterText("Title", "Half a title");
@@ -145,14 +157,14 @@ describe("tapping a reminder", () => {
 
   test("opens the list for a reminder of many tasks", async () => {
     await Promise.all([1, 2, 3, 4].map(() => seedTask(team)));
-    await launch();
+    await launchApp();
     await tapReminder();
     expect(screen.getByText("My tasks · 4")).toBeOnTheScreen();
   });
 
   test("ignores one that was for another user", async () => {
     await seedTask(team);
-    await launch();
+    await launchApp();
     const [{ data }] = device.notifications.listScheduled();
     await tapReminder({ data: { ...data, userId: team.owner.id } });
     expect(screen.queryByRole("heading", { name: TASK_TITLE })).toBeNull();

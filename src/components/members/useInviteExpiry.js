@@ -1,9 +1,10 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { formatCount } from "../../lib/format";
+import { useNowMs } from "../hooks/useNowMs";
 
-/** Returns `{isExpired, text}` for an invite by the server's clock; text is like "expires in 12 days". */
-export function describeInviteExpiry({ expiresAt }, clockOffsetMs) {
-  const remainingDays = (Date.parse(expiresAt) - Date.now() - clockOffsetMs) / millisecondsInDay;
+/** Returns an invite's `{isExpired, text}` by the server's clock, such as "expires in 12 days". */
+export function useInviteExpiry({ expiresAt }) {
+  const remainingDays = (Date.parse(expiresAt) - useNowMs()) / millisecondsInDay;
   if (remainingDays <= 0) return { isExpired: true, text: "expired" };
   const period =
     remainingDays < 1 ? "less than a day" : formatCount(Math.round(remainingDays), "day");
