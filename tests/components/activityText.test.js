@@ -15,8 +15,9 @@ test.each([
   ["changed the role of Ravi", createChange("members", "Ravi", { role: ["member", "owner"] })],
   ["removed Ravi", createChange("members", "Ravi", REMOVAL)],
   ["left", createChange("members", "Meera", REMOVAL, { recordId: "author-id" })],
-  ["withdrew the invite for a@example.com", createEntry("deleted", "invites", "a@example.com")],
+  ["revoked the invite for a@example.com", createEntry("deleted", "invites", "a@example.com")],
   ["declined the invite for a@example.com", createEntry("declined", "invites", "a@example.com")],
+  ["changed “Sign”", createEntry("unknown_type", "tasks", "Sign")],
   ["deleted the task “Sign”", createEntry("deleted", "tasks", "Sign")],
   [
     "rejected the task “Sign”",
@@ -41,7 +42,7 @@ test.each([
     "marked the opening meeting as done",
     createChange("audit_meetings", "Opening meeting", { done: [false, true] }),
   ],
-])("words an entry as: %s", (expected, entry) => {
+])("formats an entry as: %s", (expected, entry) => {
   expect(getEntrySentence(entry).action).toBe(expected);
 });
 
@@ -54,17 +55,17 @@ test.each([
   ["timeZone", ["UTC", "America/New_York"], ["Time zone", "UTC", "New York"]],
   ["preTestPct", [null, 0], ["Pre-test", null, "0%"]],
   ["durationMin", [45, 90], ["Duration", "45 min", "1 h 30 min"]],
-])("words the values of %s", (field, values, expected) => {
+])("formats the values of %s", (field, values, expected) => {
   expect(listDetails(createChange("tasks", "Sign", { [field]: values }))).toEqual([expected]);
 });
 
-test("a deleted task shows what it held, by the names that the entry copied", () => {
+test("lists a deleted task's values with the entry's labelById", () => {
   const values = { requirementIds: [["a"], null] };
   const entry = createEntry("deleted", "tasks", "Sign", values, { labelById: { a: "4.2" } });
   expect(listDetails(entry)).toEqual([["Requirements", "4.2", null]]);
 });
 
-test("leaves out bookkeeping fields", () => {
+test("omits fields without a label", () => {
   const values = { invitedBy: ["a", "b"], expiresAt: ["2027-01-01T00:00Z", "2027-02-01T00:00Z"] };
   expect(listDetails(createChange("invites", "a@example.com", values))).toEqual([]);
 });

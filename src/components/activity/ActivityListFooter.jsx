@@ -6,9 +6,9 @@ import AppText from "../AppText";
 import Callout from "../Callout";
 import { useAsyncAction } from "../hooks/useAsyncAction";
 
-/** The end of the loaded entries: more on the way, the `error` of the next page, or the start. */
+/** After the loaded entries: a spinner while `hasMore`, the next page's `error`, or the end. */
 export default function ActivityListFooter({ hasMore, error, onRetry }) {
-  const [retry, isRetrying] = useAsyncAction(onRetry);
+  const [retryPage, isRetrying] = useAsyncAction(onRetry);
 
   function renderContent() {
     if (error) {
@@ -17,7 +17,12 @@ export default function ActivityListFooter({ hasMore, error, onRetry }) {
           icon="cloud-alert-outline"
           title="Earlier activity didn't load"
           message={getErrorMessage(error)}
-          action={{ label: "Retry", icon: "refresh", isBusy: isRetrying, onPress: () => retry() }}
+          action={{
+            label: "Retry",
+            icon: "refresh",
+            isBusy: isRetrying,
+            onPress: () => retryPage(),
+          }}
         />
       );
     }

@@ -4,7 +4,7 @@ import AppText from "../AppText";
 
 const MAX_INLINE_LENGTH = 36;
 
-/** One item of listEntryDetails: on one line if it is short. A conflict names what was lost. */
+/** One item of listEntryDetails: on one line if it is short. A conflict shows the overwritten value. */
 export default function EntryDetail({ detail: { label, oldText, newText }, isConflict }) {
   const hasBothTexts = oldText !== null && newText !== null;
   const isStacked =

@@ -1,5 +1,6 @@
 import { useRecyclingState } from "@shopify/flash-list";
 import { View } from "react-native";
+import { truncateText } from "../../lib/truncateText";
 import { styles } from "../../styles/components/activity/EntryDetails.styles";
 import Button from "../Button";
 import EntryDetail from "./EntryDetail";
@@ -7,21 +8,17 @@ import EntryDetail from "./EntryDetail";
 const MAX_PREVIEW_COUNT = 4;
 const MAX_PREVIEW_LENGTH = 140;
 
-function shortenText(text) {
-  const characters = Array.from(text ?? "");
-  if (characters.length <= MAX_PREVIEW_LENGTH) return text;
-  return `${characters.slice(0, MAX_PREVIEW_LENGTH).join("")}…`;
-}
+const truncateValue = (text) => text && truncateText(text, MAX_PREVIEW_LENGTH);
 
-/** The `details` of `entry`, from listEntryDetails. Long ones are shortened until asked for. */
+/** The `details` of `entry`, from listEntryDetails. Long ones are truncated until expanded. */
 export default function EntryDetails({ entry, details }) {
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [entry.id]);
   const preview = details.slice(0, MAX_PREVIEW_COUNT).map((detail) => ({
     ...detail,
-    oldText: shortenText(detail.oldText),
-    newText: shortenText(detail.newText),
+    oldText: truncateValue(detail.oldText),
+    newText: truncateValue(detail.newText),
   }));
-  const isShortened = details.some(
+  const isTruncated = details.some(
     ({ oldText, newText }, index) =>
       oldText !== preview[index]?.oldText || newText !== preview[index]?.newText,
   );
@@ -34,7 +31,7 @@ export default function EntryDetails({ entry, details }) {
           isConflict={entry.activityType === "conflict"}
         />
       ))}
-      {isShortened && (
+      {isTruncated && (
         <Button
           variant="link"
           label={isExpanded ? "Show less" : "Show all"}

@@ -3,7 +3,7 @@ import { FIELD_LABELS, getPresenceLabel } from "../../lib/labels";
 
 const ATTENDANCE_PREFIX = "attendance.";
 
-// A field without a label, such as an invite's expiry, is bookkeeping and is not shown.
+// A field without a label, such as an invite's expiry, is internal and is not shown.
 const LABEL_BY_FIELD = {
   ...FIELD_LABELS,
   template: "Template",
@@ -16,10 +16,12 @@ const LABEL_BY_FIELD = {
   updatedRequirementCount: "Existing requirements",
 };
 
+export const isAttendanceField = (field) => field.startsWith(ATTENDANCE_PREFIX);
+
 const isEmpty = (value) => value === null || value.length === 0;
 
 /**
- * Words an entry's changes as [{field, label, oldText, newText}], without `statedFields`. A text is
+ * Formats an entry's changes as [{field, label, oldText, newText}], without `statedFields`. A text is
  * null for a value that did not exist: before it was first set, or after its record was deleted.
  */
 export function listEntryDetails({ activityType, changes, labelById }, statedFields, getUserName) {
@@ -27,7 +29,7 @@ export function listEntryDetails({ activityType, changes, labelById }, statedFie
   const hasNewValues = ["created", "fields_changed", "conflict", "imported"].includes(activityType);
 
   function describeChange({ field, oldValue, newValue }) {
-    const isAttendance = field.startsWith(ATTENDANCE_PREFIX);
+    const isAttendance = isAttendanceField(field);
     const formatValue = (value) =>
       isAttendance ? getPresenceLabel(value) : formatFieldValue(field, value, names);
     return {
@@ -41,7 +43,7 @@ export function listEntryDetails({ activityType, changes, labelById }, statedFie
   }
 
   return changes
-    .filter(({ field }) => field in LABEL_BY_FIELD || field.startsWith(ATTENDANCE_PREFIX))
+    .filter(({ field }) => field in LABEL_BY_FIELD || isAttendanceField(field))
     .filter(({ field }) => !statedFields.includes(field))
     .map(describeChange);
 }

@@ -4,6 +4,7 @@
 import { formatCount } from "../../lib/format";
 import { ROLE_LABELS } from "../../lib/labels";
 import { getEventAppearance } from "../tasks/eventAppearance";
+import { isAttendanceField } from "./detailText";
 
 const CREATED = { icon: "plus", tone: "neutral" };
 const EDITED = { icon: "pencil-outline", tone: "neutral" };
@@ -11,7 +12,7 @@ const DELETED = { icon: "trash-can-outline", tone: "danger" };
 const COMPLETED = { icon: "check", tone: "success" };
 const MEMBERSHIP = { icon: "account-outline", tone: "info" };
 
-const lowerInitial = (text) => text[0].toLowerCase() + text.slice(1);
+const lowercaseFirstLetter = (text) => text[0].toLowerCase() + text.slice(1);
 
 const SUBJECT_BY_RECORD_TYPE = {
   organisations: (label) => `the organisation “${label}”`,
@@ -23,8 +24,8 @@ const SUBJECT_BY_RECORD_TYPE = {
   tasks: (label) => `the task “${label}”`,
   evidence: (label) => `the evidence “${label}”`,
   audits: (label) => `the audit “${label}”`,
-  audit_meetings: (label) => `the ${lowerInitial(label)}`,
-  findings: lowerInitial,
+  audit_meetings: (label) => `the ${lowercaseFirstLetter(label)}`,
+  findings: lowercaseFirstLetter,
   checklist_results: (label) => `the checklist result for ${label}`,
   training_sessions: (label) => `the training “${label}”`,
   feedback: (label) => `feedback on “${label}”`,
@@ -76,7 +77,7 @@ function describeStatusChange({ recordType, subject, newValues: { status } }) {
   if (recordType === "audits" && status === "closed") {
     return { ...COMPLETED, icon: "lock-outline", action: `closed ${subject}` };
   }
-  // An audit's only other transition is to in_progress, which a task words the same way.
+  // An audit's only other transition is to in_progress, which has the same text as a task's.
   const appearance = getEventAppearance({ eventType: "transition", toStatus: status });
   return { ...appearance, action: `${appearance.action} ${subject}` };
 }
@@ -99,7 +100,7 @@ function describeChange(context) {
     return { icon: "alert-outline", tone: "warning", action: `changed the severity of ${subject}` };
   }
   if (correctiveTaskId) return { ...CREATED, action: `linked a corrective task to ${subject}` };
-  const isAttendance = Object.keys(newValues).some((field) => field.startsWith("attendance."));
+  const isAttendance = Object.keys(newValues).some(isAttendanceField);
   return { ...EDITED, action: `${isAttendance ? "marked attendance for" : "edited"} ${subject}` };
 }
 
@@ -124,15 +125,21 @@ const DESCRIBER_BY_ACTIVITY_TYPE = {
   declined: ({ subject }) => ({ ...MEMBERSHIP, icon: "close", action: `declined ${subject}` }),
   deleted: ({ recordType, subject }) => ({
     ...DELETED,
-    action: `${recordType === "invites" ? "withdrew" : "deleted"} ${subject}`,
+    action: `${recordType === "invites" ? "revoked" : "deleted"} ${subject}`,
   }),
 };
 
 /** Returns the sentence for an `entry` of GET /orgs/{id}/activity. */
 export function getEntrySentence(entry) {
-  return DESCRIBER_BY_ACTIVITY_TYPE[entry.activityType]({
+  const describeEntry = DESCRIBER_BY_ACTIVITY_TYPE[entry.activityType];
+  const formatSubject = SUBJECT_BY_RECORD_TYPE[entry.recordType];
+  // A newer server can log types that this version of the app does not define.
+  if (!describeEntry || !formatSubject) {
+    return { ...EDITED, action: `changed “${entry.recordLabel}”` };
+  }
+  return describeEntry({
     ...entry,
-    subject: SUBJECT_BY_RECORD_TYPE[entry.recordType](entry.recordLabel),
+    subject: formatSubject(entry.recordLabel),
     newValues: Object.fromEntries(entry.changes.map(({ field, newValue }) => [field, newValue])),
   });
 }

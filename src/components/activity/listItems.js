@@ -4,7 +4,7 @@ import { formatLongDate } from "../../lib/format";
 
 const RECENT_DAY_TITLES = ["Today", "Yesterday"];
 
-/** Puts a heading before each day's `entries`. Days are the device's, like the times shown. */
+/** Inserts a heading before each day's `entries`. Days are the device's, like the times shown. */
 export function createListItems(entries, nowMs) {
   const today = splitInstant(new Date(nowMs).toISOString()).date;
   const dates = entries.map(({ at }) => splitInstant(at).date);

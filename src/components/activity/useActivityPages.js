@@ -5,7 +5,7 @@ import { selectIsOnline } from "../../store/selectors/sync";
 /**
  * Loads the open organisation's activity log a page at a time. `entries` is null until the first
  * page arrives. `error` is that of the last load, which is repeated when the connection returns.
- * `reload` starts again from the newest entry; when it rejects, the loaded entries stay.
+ * `reloadPages` starts again from the newest entry; when it rejects, the loaded entries stay.
  */
 export function useActivityPages() {
   const { loadActivityPage } = useActions();
@@ -29,7 +29,7 @@ export function useActivityPages() {
     isLoadingRef.current = false;
   }
 
-  async function reload() {
+  async function reloadPages() {
     setLog(await loadActivityPage(null));
     setError(null);
   }
@@ -39,5 +39,5 @@ export function useActivityPages() {
   });
   useEffect(() => loadIfNeeded(), [isOnline]);
 
-  return { entries, hasMore: nextCursor !== null, error, loadNextPage, reload };
+  return { entries, hasMore: nextCursor !== null, error, loadNextPage, reloadPages };
 }

@@ -6,7 +6,7 @@ import AppText from "../AppText";
 
 const MAX_LISTED_COUNT = 10;
 
-/** Names the changes that wait behind `mutationId`, and what discarding it does to them. */
+/** Lists the changes that `mutationId` blocks, grouped by the effect of discarding it. */
 export default function BlockedChanges({ mutationId }) {
   const { dependents, followers } = useSessionState((state) =>
     selectBlockedChanges(state, mutationId),

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { formatCount } from "../../lib/format";
+import { truncateText } from "../../lib/truncateText";
 import { useActions } from "../../store/hooks";
 import { styles } from "../../styles/components/sync/ChangeContent.styles";
 import { colors } from "../../styles/theme";
@@ -12,18 +13,17 @@ const MAX_PREVIEW_LINE_COUNT = 6;
 const MAX_PREVIEW_LENGTH = 400;
 
 function createPreview(lines) {
-  const characters = Array.from(lines.slice(0, MAX_PREVIEW_LINE_COUNT).join("\n"));
-  const text = characters.slice(0, MAX_PREVIEW_LENGTH).join("");
-  const isShortened =
-    lines.length > MAX_PREVIEW_LINE_COUNT || characters.length > MAX_PREVIEW_LENGTH;
-  return { text: isShortened ? `${text}…` : text, isShortened };
+  const firstLines = lines.slice(0, MAX_PREVIEW_LINE_COUNT).join("\n");
+  const suffix = lines.length > MAX_PREVIEW_LINE_COUNT ? "…" : "";
+  const text = truncateText(firstLines + suffix, MAX_PREVIEW_LENGTH);
+  return { text, isTruncated: text !== firstLines };
 }
 
-/** The text or file of an unsent `change`, with a way to take it out of the app. */
+/** The text or file of an unsent `change`, with an action that exports it. */
 export default function ChangeContent({ change: { details, evidence, orgId } }) {
   const { openEvidence } = useActions();
   const [openFile] = useAsyncAction(() => openEvidence(evidence, orgId));
-  const { text, isShortened } = createPreview(details);
+  const { text, isTruncated } = createPreview(details);
   const fullText =
     details.length > MAX_PREVIEW_LINE_COUNT
       ? `all ${formatCount(details.length, "line")}`
@@ -31,7 +31,7 @@ export default function ChangeContent({ change: { details, evidence, orgId } }) 
   return (
     <View style={styles.content}>
       <AppText selectable>{text}</AppText>
-      {isShortened && (
+      {isTruncated && (
         <AppText variant="secondary" color={colors.labelText}>
           {`Shortened here. Share to get ${fullText}.`}
         </AppText>

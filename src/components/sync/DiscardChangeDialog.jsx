@@ -6,10 +6,14 @@ import BlockedChanges from "./BlockedChanges";
 /** Asks before discarding `change`, an item of selectQueueItems. */
 export default function DiscardChangeDialog({ change, onDismiss }) {
   const { discardMutation } = useActions();
+  const message =
+    change.state === "sending"
+      ? "It will be deleted from this phone. It's being sent now, so it may still arrive."
+      : "It will be deleted from this phone and never sent.";
   return (
     <ConfirmDialog
       title="Discard this change?"
-      message="It will be deleted from this phone and never sent."
+      message={message}
       cancelLabel="Keep"
       confirmLabel="Discard"
       isDestructive

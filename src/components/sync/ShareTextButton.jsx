@@ -7,7 +7,7 @@ import { useAsyncAction } from "../hooks/useAsyncAction";
 // Android passes shared text through a 1 MB binder buffer, as UTF-16 and more than once.
 const MAX_PART_LENGTH = Platform.OS === "android" ? 60_000 : Infinity;
 
-/** Hands all of `lines` to the system's share sheet, one part per press if they do not fit in one. */
+/** Passes all of `lines` to the system's share sheet, one part per press if they do not fit in one. */
 export default function ShareTextButton({ lines, style }) {
   const parts = useMemo(() => joinIntoParts(lines, MAX_PART_LENGTH), [lines]);
   const [partIndex, setPartIndex] = useState(0);

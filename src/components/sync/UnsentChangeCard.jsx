@@ -22,7 +22,7 @@ const CHIPS = {
   sending: { label: "Sending", tone: "info", icon: "progress-upload" },
 };
 
-function getProgress({ isRefused, isBehindRefusal, state, errorCode }, isOnline) {
+function describeStatus({ isRefused, isBehindRefusal, state, errorCode }, isOnline) {
   if (isRefused) return { chip: CHIPS.refused, reason: getErrorMessage({ code: errorCode }) };
   if (isBehindRefusal) {
     return { chip: CHIPS.waiting, reason: "Waits until you retry or discard a refused change." };
@@ -33,14 +33,14 @@ function getProgress({ isRefused, isBehindRefusal, state, errorCode }, isOnline)
   return { chip: CHIPS.waiting, reason };
 }
 
-/** One `change` of selectQueueItems, with Retry and Discard. `organisationName` says where. */
+/** One `change` of selectQueueItems, with Retry and Discard. `organisationName` is optional. */
 export default function UnsentChangeCard({ change, organisationName }) {
   const { retryMutation } = useActions();
   const isOnline = useSessionState(selectIsOnline);
   const isConnected = useSessionState((state) => state.isConnected);
   const [isDiscarding, setIsDiscarding] = useState(false);
   const { id, title, details, evidence, clientTime, isRefused, isBehindRefusal } = change;
-  const { chip, reason } = getProgress(change, isOnline);
+  const { chip, reason } = describeStatus(change, isOnline);
   const isSending = chip === CHIPS.sending;
   const canRetry = isRefused || (isConnected && !isBehindRefusal && !isSending);
 

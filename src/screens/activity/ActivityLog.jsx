@@ -45,7 +45,7 @@ function renderItem({ item, index }) {
 
 export default function ActivityLog() {
   const canRead = useSessionState((state) => selectCan(state, "read_reports"));
-  const { entries, hasMore, error, loadNextPage, reload } = useActivityPages();
+  const { entries, hasMore, error, loadNextPage, reloadPages } = useActivityPages();
   const nowMs = useNowMs();
   const items = useMemo(() => createListItems(entries ?? [], nowMs), [entries, nowMs]);
 
@@ -71,8 +71,7 @@ export default function ActivityLog() {
           <List
             data={items}
             renderItem={renderItem}
-
-            refreshControl={<SyncRefreshControl onRefresh={reload} />}
+            refreshControl={<SyncRefreshControl onRefresh={reloadPages} />}
             onEndReached={error ? undefined : loadNextPage}
             onEndReachedThreshold={1}
             ListFooterComponent={

@@ -9,7 +9,7 @@ import { useSessionState } from "../../store/hooks";
 import { selectQueueItems } from "../../store/selectors/syncQueue";
 import { styles } from "../../styles/screens/sync/WaitingToSync.styles";
 
-/** Lists the unsent changes of all the user's organisations, including those they have lost. */
+/** Lists the unsent changes of all the user's organisations, including former ones. */
 export default function WaitingToSync({ navigation }) {
   const changes = useSessionState(selectQueueItems);
   const organisations = useSessionState((state) => state.organisations);
@@ -19,7 +19,7 @@ export default function WaitingToSync({ navigation }) {
     return organisations.find(({ id }) => id === orgId)?.name ?? "A former organisation";
   }
 
-  // The key stops a recycled row from carrying an open Discard question over to another change.
+  // The key resets a recycled row's state, so that its open dialog cannot discard another change.
   const renderChange = ({ item }) => (
     <View style={styles.item}>
       <UnsentChangeCard

@@ -15,24 +15,24 @@ const openFromBanner = () => pressButton(/\d+ (waiting|refused)/);
 const getServerComments = (team) =>
   [...team.api.getRecords(team.orgId).taskEvents.values()].flatMap(({ comment }) => comment ?? []);
 
-/** Renders the screen for a Member who, while offline, has done `work(device)` on their task. */
-async function renderAfterOfflineWork(work) {
+/** Renders the screen for a Member who called `makeChanges(device)` on their task while offline. */
+async function renderAfterOfflineChanges(makeChanges) {
   const context = await renderTaskDetail();
   await setOffline(context.device, true);
-  await work(context.device);
+  await makeChanges(context.device);
   await openFromBanner();
   return context;
 }
 
-/** Renders the screen for the Owner, who while offline has called `work(actions)`. */
-async function renderAfterOfflineActions(team, work) {
+/** Renders the screen for the Owner, who while offline has called `makeChanges(actions)`. */
+async function renderAfterOfflineActions(team, makeChanges) {
   const device = createFakeServices(team.api);
   await device.storeSession(team.owner);
   const app = await startApp(device);
   await app.actions.openOrganisation(team.orgId);
   await waitUntilIdle();
   device.setOffline(true);
-  await work(app.actions, app.getState());
+  await makeChanges(app.actions, app.getState());
   await app.stop();
   await renderApp(team, { device });
   await openFromBanner();
@@ -42,7 +42,7 @@ describe("a waiting change", () => {
   let context;
 
   beforeEach(async () => {
-    context = await renderAfterOfflineWork(() => sendComment("Due back on Friday."));
+    context = await renderAfterOfflineChanges(() => sendComment("Due back on Friday."));
   });
 
   test("shows its title, its reason and its text", () => {
@@ -63,7 +63,7 @@ describe("a waiting change", () => {
     expect(getServerComments(context.team)).toEqual([]);
   });
 
-  test("stays when the Discard question is declined", async () => {
+  test("stays when the Discard dialog is cancelled", async () => {
     await pressButton(`Discard: ${COMMENT_TITLE}`);
     await pressButton("Keep");
     await setOffline(context.device, false);
@@ -75,7 +75,7 @@ describe("a refused change", () => {
   let context;
 
   beforeEach(async () => {
-    context = await renderAfterOfflineWork(async () => {
+    context = await renderAfterOfflineChanges(async () => {
       await sendComment("Due back on Friday.");
       await pressButton("Start");
     });
@@ -83,18 +83,21 @@ describe("a refused change", () => {
     await applyChange(() => context.device.setSwitches({ refusalStatus: null }));
   });
 
-  test("shows its reason, and what waits behind it says so", () => {
+  test("shows its reason", () => {
     expect(screen.getByText("Your role or assignment doesn't allow this.")).toBeOnTheScreen();
+  });
+
+  test("is given as the reason of the change that it blocks", () => {
     expect(screen.getByText(/^Waits until you retry or discard/)).toBeOnTheScreen();
   });
 
-  test("is sent by Retry, with what waits behind it", async () => {
+  test("is sent by Retry, with the change that it blocks", async () => {
     await pressButton(`Retry: ${COMMENT_TITLE}`);
     expect(getServerComments(context.team)).toEqual(["Due back on Friday."]);
     expect(context.getServerTask().status).toBe("in_progress");
   });
 
-  test("names what waits behind it in the Discard question", async () => {
+  test("lists the change that it blocks in the Discard dialog", async () => {
     await pressButton(`Discard: ${COMMENT_TITLE}`);
     expect(screen.getByText("Then sent without it")).toBeOnTheScreen();
     expect(screen.getByText("• Start “Calibrate the pipettes”")).toBeOnTheScreen();
@@ -112,11 +115,11 @@ test("names the changes that are discarded with a new task", async () => {
   expect(screen.getByText("• Comment on “Label the fridges”")).toBeOnTheScreen();
 });
 
-describe("work for an organisation that the user has lost", () => {
+describe("a change in an organisation from which the user was removed", () => {
   let device;
 
   beforeEach(async () => {
-    const context = await renderAfterOfflineWork(async (offlineDevice) => {
+    const context = await renderAfterOfflineChanges(async (offlineDevice) => {
       await sendComment("Due back on Friday.");
       await pickFiles(offlineDevice, "Camera", {});
     });
@@ -127,7 +130,7 @@ describe("work for an organisation that the user has lost", () => {
     await openFromBanner();
   });
 
-  test("keeps its text and says why it was refused", () => {
+  test("is refused with its text kept", () => {
     expect(screen.getByText("Due back on Friday.")).toBeOnTheScreen();
     expect(screen.getAllByText("You no longer have access to this organisation.")).toHaveLength(2);
   });
@@ -155,7 +158,7 @@ describe("a long import", () => {
     );
   });
 
-  test("is shortened", () => {
+  test("is truncated", () => {
     expect(screen.getByText("Shortened here. Share to get all 10,000 lines.")).toBeOnTheScreen();
     expect(screen.queryByText(/Rule 9999/)).toBeNull();
   });
