@@ -179,6 +179,7 @@ export function createSyncEngine({ services, userId, getToken, onUnauthenticated
     setOpenOrganisation,
     dropOrganisation,
     clearDownloads,
+    clearOrganisationCache: cacheCleaner.clearOrganisation,
     clearCache: cacheCleaner.clearAccount,
     eraseUser: cacheCleaner.eraseUser,
     measureCache: cacheCleaner.measureCache,

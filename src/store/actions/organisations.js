@@ -1,6 +1,7 @@
 import { selectAssignments } from "../selectors/assignments";
 import { selectOrganisation } from "../selectors/organisations";
 import { selectDashboard } from "../selectors/progress";
+import { selectIsOnline } from "../selectors/sync";
 
 export function createOrganisationActions({ services, engine, writer }) {
   const { store, api, organisationList, assignmentList } = engine;
@@ -22,6 +23,18 @@ export function createOrganisationActions({ services, engine, writer }) {
     assignmentList.replaceItems(selectAssignments(store.getState()));
     engine.setOpenOrganisation(orgId);
     assignmentList.refresh();
+  }
+
+  /**
+   * Closes the open organisation without reading its records, which may be malformed, and removes
+   * its cache, so that the next opening pulls from the start. Offline, the cache cannot be
+   * pulled again and stays.
+   */
+  async function resetOrganisation() {
+    const state = store.getState();
+    engine.setOpenOrganisation(null);
+    if (selectIsOnline(state)) engine.clearOrganisationCache(state.orgId);
+    engine.refreshLists();
   }
 
   async function createOrganisation({ name, sector }) {
@@ -65,6 +78,7 @@ export function createOrganisationActions({ services, engine, writer }) {
     pullOrganisation: engine.pull,
     openOrganisation,
     closeOrganisation: () => openOrganisation(null),
+    resetOrganisation,
     createOrganisation,
     updateOrganisation,
     deleteOrganisation,
