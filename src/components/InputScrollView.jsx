@@ -1,9 +1,12 @@
-import { createContext, useRef } from "react";
+import { createContext, useMemo, useRef } from "react";
 import { ScrollView } from "react-native";
 import { spacing } from "../styles/theme";
 
-/** Holds the function with which an input registers its view on focus, and null on blur. */
-export const FocusedViewContext = createContext(null);
+/**
+ * Holds `setFocusedView(view)`, which an input calls on focus, and with null on blur, and
+ * `scrollToView(view)`.
+ */
+export const InputScrollContext = createContext(null);
 
 /**
  * A ScrollView that keeps the focused TextField in view when the keyboard shrinks it, which iOS
@@ -14,9 +17,20 @@ export default function InputScrollView({ children, ...scrollViewProps }) {
   const focusedViewRef = useRef(null);
   const offsetRef = useRef(0);
 
-  function setFocusedView(view) {
-    focusedViewRef.current = view;
-  }
+  const controls = useMemo(
+    () => ({
+      setFocusedView(view) {
+        focusedViewRef.current = view;
+      },
+      scrollToView(view) {
+        const scrollView = scrollViewRef.current;
+        view.measureLayout(scrollView.getInnerViewRef(), (left, top) =>
+          scrollView.scrollTo({ y: Math.max(0, top - spacing.lg) }),
+        );
+      },
+    }),
+    [],
+  );
 
   function revealFocusedView({ nativeEvent: { layout } }) {
     const scrollView = scrollViewRef.current;
@@ -42,7 +56,7 @@ export default function InputScrollView({ children, ...scrollViewProps }) {
       onLayout={revealFocusedView}
       {...scrollViewProps}
     >
-      <FocusedViewContext value={setFocusedView}>{children}</FocusedViewContext>
+      <InputScrollContext value={controls}>{children}</InputScrollContext>
     </ScrollView>
   );
 }

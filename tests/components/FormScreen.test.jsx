@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Keyboard, ScrollView, View } from "react-native";
 
+import ChoiceField from "../../src/components/forms/ChoiceField";
 import FormScreen from "../../src/components/forms/FormScreen";
 import TextField from "../../src/components/forms/TextField";
 import { useSchemaForm } from "../../src/components/hooks/useSchemaForm";
@@ -14,7 +15,7 @@ function NameForm(props) {
   const form = useSchemaForm(profileSchema, { displayName: "" });
   return (
     <FormScreen title="Profile" form={form} submitLabel="Save" {...props}>
-      <TextField control={form.control} name="displayName" label="Name" />
+      <TextField control={form.control} name="displayName" label="Name" returnKeyType="go" />
     </FormScreen>
   );
 }
@@ -119,6 +120,37 @@ test("replaces the submit button with the reason that blocks saving", async () =
   await renderFilledForm({ blockedReason: "This task was deleted" });
   expect(screen.getByText("This task was deleted")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Save" })).toBeNull();
+});
+
+test("closes a blocked form without a second question", async () => {
+  await renderFilledForm({ blockedReason: "This task was deleted" });
+  await pressButton("Close without saving");
+  expect(screen.getByText("Previous screen")).toBeOnTheScreen();
+});
+
+test("submits on the return key of a field with returnKeyType=go", async () => {
+  const onSubmit = jest.fn();
+  await renderFilledForm({ onSubmit });
+  await act(async () => fireEvent(screen.getByLabelText("Name"), "submitEditing"));
+  expect(onSubmit).toHaveBeenCalledTimes(1);
+});
+
+test("scrolls to an invalid field that has no text input", async () => {
+  function ChoiceForm() {
+    const form = useSchemaForm(profileSchema, { displayName: "" });
+    return (
+      <FormScreen title="Profile" form={form} submitLabel="Save">
+        <ChoiceField control={form.control} name="displayName" label="Name" options={[]} />
+      </FormScreen>
+    );
+  }
+  await renderInScreen(<ChoiceForm />);
+  jest
+    .spyOn(View.prototype, "measureLayout")
+    .mockImplementationOnce((contentView, onSuccess) => onSuccess(0, 900, 358, 70));
+  const scrollTo = jest.spyOn(ScrollView.prototype, "scrollTo").mockClear();
+  await pressButton("Save");
+  await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ y: 884 }));
 });
 
 describe("when the keyboard leaves 300 points for the fields", () => {

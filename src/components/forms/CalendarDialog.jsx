@@ -1,3 +1,8 @@
+import { addYears } from "date-fns/addYears";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+import { useState } from "react";
+import { View } from "react-native";
 import { Calendar } from "react-native-calendars";
 import { useSessionState } from "../../store/hooks";
 import { styles } from "../../styles/components/forms/CalendarDialog.styles";
@@ -21,14 +26,37 @@ export default function CalendarDialog({ title, selectedDate, minDate, onSelect,
     [today]: { today: true },
     ...(selectedDate && { [selectedDate]: { selected: true } }),
   };
+  const [visibleDate, setVisibleDate] = useState(selectedDate || today);
+
+  function addVisibleYears(yearCount) {
+    const date = format(addYears(parseISO(visibleDate), yearCount), "yyyy-MM-dd");
+    setVisibleDate(minDate && date < minDate ? minDate : date);
+  }
+
+  const footer = (
+    <View style={styles.footer}>
+      <Button
+        variant="link"
+        icon="minus"
+        label="Year"
+        accessibilityLabel="Previous year"
+        onPress={() => addVisibleYears(-1)}
+      />
+      <Button variant="secondary" label="Cancel" style={styles.cancel} onPress={onDismiss} />
+      <Button
+        variant="link"
+        icon="plus"
+        label="Year"
+        accessibilityLabel="Next year"
+        onPress={() => addVisibleYears(1)}
+      />
+    </View>
+  );
   return (
-    <Dialog
-      title={title}
-      onDismiss={onDismiss}
-      footer={<Button variant="secondary" label="Cancel" onPress={onDismiss} />}
-    >
+    <Dialog title={title} onDismiss={onDismiss} footer={footer}>
       <Calendar
-        initialDate={selectedDate || today}
+        initialDate={visibleDate}
+        onMonthChange={(month) => setVisibleDate(month.dateString)}
         minDate={minDate}
         markedDates={markedDates}
         firstDay={1}

@@ -6,9 +6,12 @@ import Field from "./Field";
 
 /** Wrapping chips for the field `name` of a form's `control`. `options` is `[{value, label}]`. */
 export default function ChoiceField({ control, name, label, hint, options }) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field ref={ref} label={label} hint={hint} error={fieldState.error?.message}>
       <View role="radiogroup" aria-label={label} style={styles.choices}>
         {options.map((option) => (
           <ChoiceChip

@@ -14,13 +14,17 @@ export default function DateField({
   minDate,
   placeholder = "Choose a date",
 }) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   const valueText = field.value ? formatLongDate(field.value) : "";
 
   return (
     <>
       <SelectBox
+        ref={ref}
         label={label}
         hint={hint}
         error={fieldState.error?.message}

@@ -20,7 +20,10 @@ const MIN_TIME_WIDTH = 104;
  * as a date box named `label` and a time box. `isOptional` offers to clear it.
  */
 export default function DateTimeField({ control, name, label = "Date", hint, isOptional = false }) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const { fontScale } = useWindowDimensions();
   const today = useSessionState((state) => state.today);
   const [openPart, setOpenPart] = useState(null);
@@ -40,6 +43,7 @@ export default function DateTimeField({ control, name, label = "Date", hint, isO
       <View style={styles.row}>
         <View style={[styles.date, { flexBasis: MIN_DATE_WIDTH * fontScale }]}>
           <SelectBox
+            ref={ref}
             label={label}
             hint={hint}
             error={fieldState.error?.message}

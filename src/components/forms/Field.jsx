@@ -1,12 +1,23 @@
+import { use, useImperativeHandle, useRef } from "react";
 import { View } from "react-native";
 import { styles } from "../../styles/components/forms/Field.styles";
 import AppText from "../AppText";
 import ErrorText from "../ErrorText";
+import { InputScrollContext } from "../InputScrollView";
 
-/** A `label` above a control, and under it the `error` message or else the `hint`. */
-export default function Field({ label, hint, error, children }) {
+/**
+ * A `label` above a control, and under it the `error` message or else the `hint`. A control without
+ * a TextInput passes its controller's `field.ref` as `ref`, so that a failed submit scrolls to it.
+ */
+export default function Field({ ref, label, hint, error, children }) {
+  const viewRef = useRef(null);
+  const scrollControls = use(InputScrollContext);
+  useImperativeHandle(ref, () => ({
+    focus: () => viewRef.current && scrollControls?.scrollToView(viewRef.current),
+  }));
+
   return (
-    <View style={styles.field}>
+    <View ref={viewRef} style={styles.field}>
       <AppText variant="label">{label}</AppText>
       {children}
       <ErrorText message={error} />

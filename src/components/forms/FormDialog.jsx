@@ -8,6 +8,7 @@ import ErrorText from "../ErrorText";
 import { useFormSubmit } from "../hooks/useFormSubmit";
 import BlockedFormNotice from "./BlockedFormNotice";
 import DiscardDialog from "./DiscardDialog";
+import { FormSubmitContext } from "./TextField";
 
 /**
  * A Dialog for a react-hook-form `form`, whose fields are `children`. Render it only while it is
@@ -62,7 +63,7 @@ export default function FormDialog({
   return (
     <>
       <Dialog title={title} onDismiss={requestDismiss} footer={footer}>
-        {children}
+        <FormSubmitContext value={blockedReason ? null : submit}>{children}</FormSubmitContext>
       </Dialog>
       {isConfirmingDiscard && (
         <DiscardDialog onDiscard={onDismiss} onDismiss={() => setIsConfirmingDiscard(false)} />

@@ -11,6 +11,7 @@ import Screen from "../Screen";
 import ScrollContent from "../ScrollContent";
 import BlockedFormBar from "./BlockedFormBar";
 import DiscardGuard from "./DiscardGuard";
+import { FormSubmitContext } from "./TextField";
 
 /**
  * A screen for a react-hook-form `form`, whose fields are `children`.
@@ -66,7 +67,11 @@ export default function FormScreen({
       }
       footer={footer}
     >
-      <ScrollContent gap={spacing.lg}>{children}</ScrollContent>
+      <ScrollContent gap={spacing.lg}>
+        <FormSubmitContext value={blockedReason || saved ? null : submit}>
+          {children}
+        </FormSubmitContext>
+      </ScrollContent>
       <DiscardGuard isActive={shouldConfirmDiscard && isDirty && !saved} />
     </Screen>
   );

@@ -29,7 +29,10 @@ export default function PickerField({
   maxCount = Infinity,
   isDisabled = false,
 }) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   const isKeyboardOpen = useIsKeyboardOpen();
   const closeDialog = () => setIsOpen(false);
@@ -56,6 +59,7 @@ export default function PickerField({
   return (
     <>
       <SelectBox
+        ref={ref}
         label={label}
         hint={hint}
         error={fieldState.error?.message}

@@ -7,9 +7,10 @@ import Field from "./Field";
 
 /**
  * A Field that looks like an input and opens a dialog. It shows `children`, or `placeholder` when
- * `valueText`, the value as read by screen readers, is empty.
+ * `valueText`, the value as read by screen readers, is empty. `ref`: see Field.
  */
 export default function SelectBox({
+  ref,
   label,
   hint,
   error,
@@ -21,7 +22,7 @@ export default function SelectBox({
   children,
 }) {
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field ref={ref} label={label} hint={hint} error={error}>
       <Pressable
         role="button"
         aria-label={`${label}: ${valueText || placeholder}`}

@@ -1,14 +1,18 @@
-import { use, useRef, useState } from "react";
+import { createContext, use, useRef, useState } from "react";
 import { useController } from "react-hook-form";
 import { TextInput, View } from "react-native";
 import { styles } from "../../styles/components/forms/TextField.styles";
 import { colors } from "../../styles/theme";
-import { FocusedViewContext } from "../InputScrollView";
+import { InputScrollContext } from "../InputScrollView";
 import Field from "./Field";
+
+/** Holds the function that submits the enclosing FormScreen or FormDialog. */
+export const FormSubmitContext = createContext(null);
 
 /**
  * A text input for the field `name` of a form's `control`. `trailing` is an element inside the
- * box. Takes TextInput's props, such as `multiline`, `placeholder` and `keyboardType`.
+ * box. Takes TextInput's props, such as `multiline`, `placeholder` and `keyboardType`. With
+ * `returnKeyType="go"`, the return key submits the form.
  */
 export default function TextField({ control, name, label, hint, trailing, style, ...inputProps }) {
   const {
@@ -17,16 +21,17 @@ export default function TextField({ control, name, label, hint, trailing, style,
   } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   const boxRef = useRef(null);
-  const setFocusedView = use(FocusedViewContext);
+  const scrollControls = use(InputScrollContext);
+  const submitForm = use(FormSubmitContext);
 
   function handleFocus() {
     setIsFocused(true);
-    setFocusedView?.(boxRef.current);
+    scrollControls?.setFocusedView(boxRef.current);
   }
 
   function handleBlur() {
     setIsFocused(false);
-    setFocusedView?.(null);
+    scrollControls?.setFocusedView(null);
     onBlur();
   }
 
@@ -40,6 +45,7 @@ export default function TextField({ control, name, label, hint, trailing, style,
           onChangeText={onChange}
           onFocus={handleFocus}
           onBlur={handleBlur}
+          onSubmitEditing={() => inputProps.returnKeyType === "go" && submitForm?.()}
           placeholderTextColor={colors.secondaryText}
           style={[styles.input, inputProps.multiline && styles.multiline, style]}
           {...inputProps}
