@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Menu } from "react-native-paper";
 import { styles } from "../styles/components/OverflowMenu.styles";
-import { colors, typography } from "../styles/theme";
+import { FIXED_AREA_MAX_FONT_SCALE, colors, typography } from "../styles/theme";
 import { useBackButton } from "./hooks/useBackButton";
 import Icon from "./Icon";
 import IconButton from "./IconButton";
@@ -39,6 +39,7 @@ export default function OverflowMenu({ items, label = "More options", color = co
             key={item.label}
             title={item.label}
             titleStyle={[typography.body, { color: itemColor }]}
+            titleMaxFontSizeMultiplier={FIXED_AREA_MAX_FONT_SCALE}
             leadingIcon={item.icon && (() => <Icon name={item.icon} color={itemColor} />)}
             onPress={() => {
               closeMenu();

@@ -1,19 +1,27 @@
+import { useWindowDimensions } from "react-native";
 import { SegmentedButtons } from "react-native-paper";
 import { styles } from "../styles/components/SegmentedControl.styles";
-import { colors } from "../styles/theme";
+import { FIXED_AREA_MAX_FONT_SCALE, colors, spacing } from "../styles/theme";
 
 // Paper derives a segment's radius as five times `roundness`.
 const SEGMENT_THEME = { roundness: 2 };
+// The width of the longest label, "To review · 99", at the default font scale.
+const MAX_LABEL_WIDTH = 92;
 
 /** Top tabs for a header's content. `options` is `[{value, label}]`. */
 export default function SegmentedControl({ options, value, onChange }) {
+  const segmentWidth = (useWindowDimensions().width - 2 * spacing.lg) / options.length;
+  const maxFontScale = Math.min(
+    Math.max(segmentWidth / MAX_LABEL_WIDTH, 1),
+    FIXED_AREA_MAX_FONT_SCALE,
+  );
   const buttons = options.map((option) => ({
     ...option,
     checkedColor: colors.text,
     uncheckedColor: colors.onNavySecondary,
     style: styles.segment,
     labelStyle: styles.label,
-    labelMaxFontSizeMultiplier: 1.1,
+    labelMaxFontSizeMultiplier: maxFontScale,
   }));
   return (
     <SegmentedButtons
