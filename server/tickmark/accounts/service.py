@@ -133,18 +133,28 @@ def reset_password(
 
 
 def update_user(session: Session, settings: Settings, user: User, body: UserUpdate) -> None:
-    # Member records show the name and the address, so this writes to each organisation.
-    lock_organisations(session, select(Member.org_id).where(Member.user_id == user.id))
+    if body.display_name or body.email:
+        _update_member_fields(session, settings, user, body)
+    if body.digest_enabled is not None:
+        user.digest_enabled = body.digest_enabled
+
+
+def _update_member_fields(
+    session: Session, settings: Settings, user: User, body: UserUpdate
+) -> None:
+    """Member records show the name and the address, so this writes to each organisation."""
+    org_ids = select(Member.org_id).where(Member.user_id == user.id)
+    lock_organisations(session, org_ids)
     # Without this lock, a concurrent confirmation of the old address would confirm the new one.
     session.refresh(user, with_for_update={"key_share": True})
     user.require_not_deleted()
-    if body.email and body.email != user.get_email():
+    # The user may have joined another organisation before their row was locked.
+    lock_organisations(session, org_ids)
+    if body.email and body.email != user.email:
         if user.email_verified:
             raise build_validation_error({"email": "cannot change once email_verified=true"})
         _claim_email(session, settings, body.email)
         user.email = body.email
     if body.display_name:
         user.display_name = body.display_name
-    if body.digest_enabled is not None:
-        user.digest_enabled = body.digest_enabled
     log_records_again(session, Member, Member.user_id == user.id)

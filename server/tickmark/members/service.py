@@ -38,8 +38,8 @@ def get_active_member(access: Access, user_id: UUID) -> Member:
 
 def add_member(access: Access) -> None:
     """Store the membership that `access` describes, reactivating a removed one."""
-    # Waits for a concurrent deletion of the account, which would not see this membership.
-    access.session.refresh(access.user, with_for_update={"read": True, "key_share": True})
+    # Waits for a concurrent rename or deletion of the account, which would miss this membership.
+    access.session.refresh(access.user, with_for_update={"read": True})
     access.user.require_not_deleted()
     member = access.session.get(Member, {"id": access.user.id, "org_id": access.org_id})
     if member is None:
