@@ -132,6 +132,15 @@ def test_no_table_keeps_the_address(org, create_org, engine, smtp, monkeypatch):
     assert list_tables_containing(engine, user.email) == set()
 
 
+def test_no_table_keeps_the_address_of_a_declined_invite(org, create_user, engine):
+    user = create_user()
+    body, headers = {"email": user.email, "role": "member"}, {"Idempotency-Key": generate_id()}
+    invite = read_json(org.owner.post(f"{org.path}/invites", body, headers=headers))
+    read_json(user.post(f"/invites/{invite['id']}/decline"))
+    delete_account(user)
+    assert list_tables_containing(engine, user.email) == set()
+
+
 def test_a_repeated_invite_does_not_bring_the_address_back(org, create_user):
     user = create_user()
     body, headers = {"email": user.email, "role": "member"}, {"Idempotency-Key": generate_id()}

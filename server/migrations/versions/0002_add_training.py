@@ -51,4 +51,9 @@ def upgrade() -> None:
 
 
 def downgrade() -> None:
-    op.execute("DROP TABLE feedback, attendance, training_sessions")
+    op.execute("""
+        DROP TABLE feedback, attendance, training_sessions;
+        DELETE FROM change_log WHERE record_type IN ('feedback', 'attendance', 'training_sessions');
+        -- Devices hold the dropped records, and the deleted revisions can be used again.
+        UPDATE organisations SET sync_epoch = gen_random_uuid();
+    """)

@@ -92,4 +92,8 @@ def downgrade() -> None:
     op.execute("""
         ALTER TABLE tasks DROP COLUMN finding_id, DROP COLUMN root_cause;
         DROP TABLE checklist_results, findings, audit_meetings, audits;
+        DELETE FROM change_log
+        WHERE record_type IN ('checklist_results', 'findings', 'audit_meetings', 'audits');
+        -- Devices hold the dropped records, and the deleted revisions can be used again.
+        UPDATE organisations SET sync_epoch = gen_random_uuid();
     """)

@@ -56,4 +56,6 @@ def downgrade() -> None:
         ALTER TABLE users DROP COLUMN digest_enabled, DROP COLUMN digest_checked_at;
         DROP TABLE progress_snapshots;
         DELETE FROM change_log WHERE record_type = 'progress_snapshots';
+        -- Devices hold the dropped records, and the deleted revisions can be used again.
+        UPDATE organisations SET sync_epoch = gen_random_uuid();
     """)

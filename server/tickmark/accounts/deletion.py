@@ -1,12 +1,13 @@
 """Account deletion. The user's row stays, with the display name that history refers to."""
 
-from sqlalchemy import Text, delete, func, or_, select, update
+from sqlalchemy import ColumnElement, Text, and_, delete, func, or_, select, update
 from sqlalchemy.orm import Session
 
 from tickmark.accounts.codes import lock_email
 from tickmark.accounts.models import EmailCode, User
 from tickmark.accounts.service import replace_credentials
 from tickmark.activity.models import Activity
+from tickmark.database import match_any
 from tickmark.errors import ApiError, ErrorCode
 from tickmark.mail.models import OutboxMessage
 from tickmark.members.models import Invite, Member
@@ -29,10 +30,11 @@ def delete_account(caller: Caller) -> None:
 
     _leave_organisations(caller)
     _delete_mail(session, user.get_email())
+    # Before _delete_invites, which redacts the activity entries that this selects by.
+    _redact_stored_responses(session, user)
     # Whoever has not confirmed an address may not be the person whom its invites are for.
     if user.email_verified:
         _delete_invites(session, user.get_email())
-    _redact_stored_responses(session, user)
     replace_credentials(session, user, None)
     user.email, user.email_verified = None, False
     log_records_again(session, Member, Member.user_id == user.id)
@@ -68,11 +70,15 @@ def _delete_mail(session: Session, email: str) -> None:
     session.execute(delete(OutboxMessage).where(or_(OutboxMessage.recipient == email, is_signed)))
 
 
+def _build_invite_activity_filter(email: str) -> ColumnElement[bool]:
+    return and_(Activity.record_type == Invite.__tablename__, Activity.record_label == email)
+
+
 def _delete_invites(session: Session, email: str) -> None:
     session.execute(delete(Invite).where(Invite.invited_email == email))
     session.execute(
         update(Activity)
-        .where(Activity.record_type == Invite.__tablename__, Activity.record_label == email)
+        .where(_build_invite_activity_filter(email))
         .values(record_label=REDACTED_INVITE_LABEL)
     )
 
@@ -80,11 +86,17 @@ def _delete_invites(session: Session, email: str) -> None:
 def _redact_stored_responses(session: Session, user: User) -> None:
     """Other users' responses are kept without the address, so that a repeat stays harmless."""
     session.execute(delete(StoredResponse).where(StoredResponse.user_id == user.id))
+    org_ids = session.scalars(
+        select(Member.org_id)
+        .where(Member.user_id == user.id)
+        .union(select(Activity.org_id).where(_build_invite_activity_filter(user.get_email())))
+    )
     json_email = f'"{user.get_email()}"'
     json_body = func.convert_from(StoredResponse.body, "UTF8", type_=Text)
     session.execute(
         update(StoredResponse)
         .where(
+            StoredResponse.org_id == match_any(org_ids),
             StoredResponse.request_line.regexp_match("/(invites|members)"),
             json_body.contains(json_email, autoescape=True),
         )

@@ -30,7 +30,11 @@ class Activity(Base):
     """
 
     __tablename__ = "activity"
-    __table_args__ = (Index(None, "org_id", "id"),)
+    __table_args__ = (
+        Index(None, "org_id", "id"),
+        # An invite's label is an email address, which account deletion looks up.
+        Index(None, "record_label", postgresql_where="record_type = 'invites'"),
+    )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     org_id: Mapped[UUID] = mapped_column(ForeignKey("organisations.id", ondelete="CASCADE"))
