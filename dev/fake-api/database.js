@@ -16,9 +16,10 @@ export function createDatabase() {
   const notify = (orgId) => listeners.forEach((listener) => listener(orgId));
 
   function numberTaskEvents(draft) {
-    for (const { id, sequence } of draft.records.taskEvents.values()) {
-      if (sequence === null) draft.update("taskEvents", id, { sequence: ++eventCount });
+    for (const event of draft.records.provisionalEvents.values()) {
+      draft.put("taskEvents", { ...event, sequence: ++eventCount });
     }
+    draft.removeWhere("provisionalEvents", () => true);
   }
 
   function numberFindings(draft) {

@@ -1,6 +1,6 @@
 import { countOpenMajorFindings, findNextAudit } from "../../src/domain/audits";
-import { computeProgress, countTasks, getRequirementStatus } from "../../src/domain/progress";
-import { filterRecords, groupByKeys } from "../../src/domain/records";
+import { computeProgress, computeStatuses, countTasks } from "../../src/domain/progress";
+import { filterRecords } from "../../src/domain/records";
 import { compareSessions, findNextTraining } from "../../src/domain/training";
 import { organisationSchema } from "../../src/domain/validation";
 import { createId } from "../stack/createId";
@@ -10,14 +10,8 @@ import { ApiError, parseBody } from "./errors";
 function computeDashboard(records, today) {
   const tasks = [...records.tasks.values()];
   const requirements = [...records.requirements.values()];
-  const tasksByRequirementId = groupByKeys(tasks, (task) => task.requirementIds);
   const findingCounts = countOpenMajorFindings(records.findings, records.tasks);
-  const statuses = new Map(
-    requirements.map(({ id }) => [
-      id,
-      getRequirementStatus(tasksByRequirementId.get(id) ?? [], today, findingCounts.has(id)),
-    ]),
-  );
+  const statuses = computeStatuses(records.requirements, records.tasks, findingCounts, today);
   const { percent, compliantCount, applicableCount } = computeProgress(requirements, statuses);
   return {
     overallPercent: percent,

@@ -7,19 +7,41 @@ const COUNT_FIELD_BY_STATUS = {
   not_started: "notStartedCount",
 };
 
-/** True when one of a requirement's `tasks` is accepted and none is outstanding. */
-export function isProved(tasks) {
-  return tasks.some((task) => task.status === "accepted") && !tasks.some(isOutstanding);
+// Each linked task has one of these effects. The one of highest precedence gives the status.
+const EFFECTS = {
+  none: { precedence: 0, status: "not_started" },
+  unfinishedOccurrence: { precedence: 1, status: "in_progress" },
+  accepted: { precedence: 2, status: "compliant" },
+  outstanding: { precedence: 3, status: "in_progress" },
+  failed: { precedence: 4, status: "non_compliant" },
+};
+
+function getEffect(task, today) {
+  if (task.status === "accepted") return EFFECTS.accepted;
+  if (task.status === "rejected" || isOverdue(task, today)) return EFFECTS.failed;
+  return isOutstanding(task) ? EFFECTS.outstanding : EFFECTS.unfinishedOccurrence;
 }
 
-/** Computes a requirement's status from its tasks and findings. The first matching rule wins. */
-export function getRequirementStatus(tasks, today, hasOpenMajorFinding = false) {
-  if (hasOpenMajorFinding) return "non_compliant";
-  if (tasks.length === 0) return "not_started";
-  if (tasks.some((task) => task.status === "rejected" || isOverdue(task, today))) {
-    return "non_compliant";
+/**
+ * Returns a Map from each id in `requirementsById` to its status, in one pass over the tasks.
+ * `findingCounts` is the result of countOpenMajorFindings.
+ */
+export function computeStatuses(requirementsById, tasksById, findingCounts, today) {
+  const effectById = new Map();
+  for (const task of tasksById.values()) {
+    const effect = getEffect(task, today);
+    for (const id of task.requirementIds) {
+      const { precedence } = effectById.get(id) ?? EFFECTS.none;
+      if (effect.precedence > precedence) effectById.set(id, effect);
+    }
   }
-  return isProved(tasks) ? "compliant" : "in_progress";
+  for (const id of findingCounts.keys()) effectById.set(id, EFFECTS.failed);
+
+  const statusById = new Map();
+  for (const id of requirementsById.keys()) {
+    statusById.set(id, (effectById.get(id) ?? EFFECTS.none).status);
+  }
+  return statusById;
 }
 
 /** Rounds down, so 100 means complete. Returns null when nothing is applicable. */

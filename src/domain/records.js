@@ -1,5 +1,6 @@
 // `records` is an object with one Map of id to record per collection. It is never mutated.
 
+/** The collections that are pulled and cached. */
 export const COLLECTIONS = [
   "organisations",
   "members",
@@ -20,7 +21,11 @@ export const COLLECTIONS = [
   "progressSnapshots",
 ];
 
-export const EMPTY_RECORDS = Object.fromEntries(COLLECTIONS.map((name) => [name, new Map()]));
+export const EMPTY_RECORDS = {
+  ...Object.fromEntries(COLLECTIONS.map((name) => [name, new Map()])),
+  // The history events of queued mutations. In `taskEvents`, each edit would copy all history.
+  provisionalEvents: new Map(),
+};
 
 /**
  * Returns a copy-on-write editor of `baseRecords`. `draft.records` is the result; a collection

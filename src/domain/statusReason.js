@@ -1,7 +1,6 @@
-import { isProved } from "./progress";
-import { isOverdue, isToDo } from "./tasks";
+import { isOutstanding, isOverdue, isToDo } from "./tasks";
 
-// In the order of getRequirementStatus's rules. The first reason that any task has wins.
+// The first reason that any task has wins, which agrees with the precedence in computeStatuses.
 const PREDICATE_BY_REASON = {
   overdue: isOverdue,
   rejected: (task) => task.status === "rejected",
@@ -20,7 +19,7 @@ export function getStatusReason(tasks, today, openMajorFindingCount = 0) {
   if (openMajorFindingCount > 0) {
     return { reason: "major_finding", findingCount: openMajorFindingCount, taskCount: 0 };
   }
-  const hasProof = isProved(tasks);
+  const hasProof = tasks.some((task) => task.status === "accepted") && !tasks.some(isOutstanding);
   for (const [reason, predicate] of Object.entries(PREDICATE_BY_REASON)) {
     const dueDates = tasks
       .filter((task) => predicate(task, today, hasProof))

@@ -1,4 +1,4 @@
-import { COLLECTIONS, groupByKeys } from "../domain/records";
+import { COLLECTIONS, EMPTY_RECORDS, groupByKeys } from "../domain/records";
 import { splitIntoBatches } from "../lib/arrays";
 import { listKeys, readJson, readValues, removeKeys, STORAGE_BATCH_SIZE } from "./storage";
 
@@ -34,7 +34,7 @@ function partitionRecords(records, bucketCount) {
 }
 
 function mergeBuckets(buckets) {
-  const records = {};
+  const records = { ...EMPTY_RECORDS };
   for (const name of COLLECTIONS) {
     const recordsById = new Map();
     for (const bucket of buckets) {

@@ -2,9 +2,10 @@ import { addDays, format, parseISO } from "date-fns";
 
 import { countOpenMajorFindings } from "../../src/domain/audits";
 import { hasPermission, ROLES } from "../../src/domain/permissions";
-import { computeProgress, getRequirementStatus } from "../../src/domain/progress";
+import { computeProgress } from "../../src/domain/progress";
 import { getTransitionError } from "../../src/domain/tasks";
 import ruleCases from "../../test-data/rule-cases.json";
+import { getRequirementStatus } from "./support/requirementStatus";
 
 // The server's test suite runs the same table.
 

@@ -1,4 +1,4 @@
-import { COLLECTIONS } from "../../src/domain/records";
+import { EMPTY_RECORDS } from "../../src/domain/records";
 import { createRandom } from "./random";
 
 const WORDS = "record review staff policy audit sample calibrate monitor train document".split(" ");
@@ -16,7 +16,7 @@ const EVENTS_PER_TASK = 3;
  */
 export function generateRecords({ requirementCount, seed = 1 }) {
   const { createId, getInteger, pick } = createRandom(seed);
-  const records = Object.fromEntries(COLLECTIONS.map((name) => [name, new Map()]));
+  const records = Object.fromEntries(Object.keys(EMPTY_RECORDS).map((name) => [name, new Map()]));
   const createText = (wordCount) => Array.from({ length: wordCount }, () => pick(WORDS)).join(" ");
 
   function addRecords(collection, count, createFields) {

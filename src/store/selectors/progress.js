@@ -1,11 +1,6 @@
 import { createSelector } from "reselect";
 
-import {
-  computeProgress,
-  countTasks,
-  getPercent,
-  getRequirementStatus,
-} from "../../domain/progress";
+import { computeProgress, computeStatuses, countTasks, getPercent } from "../../domain/progress";
 import { groupByKeys } from "../../domain/records";
 import { EMPTY_ARRAY } from "../../lib/arrays";
 import { selectNextAudit, selectOpenMajorFindingCounts } from "./audits";
@@ -18,15 +13,8 @@ export const selectTasksByRequirementId = createSelector([selectTasksById], (tas
 );
 
 export const selectStatusByRequirementId = createSelector(
-  [selectRequirementsById, selectTasksByRequirementId, selectOpenMajorFindingCounts, selectToday],
-  (requirementsById, tasksByRequirementId, findingCounts, today) => {
-    const statuses = new Map();
-    for (const id of requirementsById.keys()) {
-      const tasks = tasksByRequirementId.get(id) ?? EMPTY_ARRAY;
-      statuses.set(id, getRequirementStatus(tasks, today, findingCounts.has(id)));
-    }
-    return statuses;
-  },
+  [selectRequirementsById, selectTasksById, selectOpenMajorFindingCounts, selectToday],
+  computeStatuses,
 );
 
 const selectRequirementsByStandardId = createSelector(

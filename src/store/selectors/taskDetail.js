@@ -17,25 +17,35 @@ import {
 
 /** Newest first: the provisional events, whose `sequence` is null, then the server's. */
 export const selectTaskHistory = createSelector(
-  [(state) => selectRecords(state).taskEvents, (state, taskId) => taskId],
-  (eventsById, taskId) => {
-    const events = filterRecords(eventsById, (event) => event.taskId === taskId);
-    const provisionalEvents = events.filter(({ sequence }) => sequence === null).reverse();
-    const serverEvents = events
-      .filter(({ sequence }) => sequence !== null)
-      .sort((first, second) => second.sequence - first.sequence);
-    return [...provisionalEvents, ...serverEvents];
+  [
+    (state) => selectRecords(state).provisionalEvents,
+    (state) => selectRecords(state).taskEvents,
+    (state, taskId) => taskId,
+  ],
+  (provisionalEvents, serverEvents, taskId) => {
+    const listEvents = (eventsById) =>
+      filterRecords(eventsById, (event) => event.taskId === taskId);
+    return [
+      ...listEvents(provisionalEvents).reverse(),
+      ...listEvents(serverEvents).sort((first, second) => second.sequence - first.sequence),
+    ];
   },
 );
 
-/** The existing requirements among `requirementIds`, each with its `standardTitle`. */
+// Two versions of a standard share their code and title.
+const formatStandardName = ({ code, version }) => (version ? `${code} (${version})` : code);
+
+/** The existing requirements among `requirementIds`, each with its `standardName`. */
 export const selectLinkedRequirements = createSelector(
   [selectRequirementsById, selectStandardsById, (state, requirementIds) => requirementIds],
   (requirementsById, standardsById, requirementIds) =>
     requirementIds
       .map((id) => requirementsById.get(id))
       .filter(Boolean)
-      .map((item) => ({ ...item, standardTitle: standardsById.get(item.standardId).title })),
+      .map((item) => ({
+        ...item,
+        standardName: formatStandardName(standardsById.get(item.standardId)),
+      })),
 );
 
 /** Every requirement as a picker option, in display order across the standards. */
@@ -49,7 +59,7 @@ export const selectRequirementOptions = createSelector(
           value: id,
           code,
           label: text,
-          description: applicable ? standard.title : `${standard.title} · Not applicable`,
+          description: `${formatStandardName(standard)}${applicable ? "" : " · Not applicable"}`,
         })),
     ),
 );

@@ -131,8 +131,9 @@ export const taskMutations = {
     },
     apply(draft, { id }) {
       draft.update("findings", draft.records.tasks.get(id)?.findingId, { correctiveTaskId: null });
-      draft.removeWhere("evidence", ({ taskId }) => taskId === id);
-      draft.removeWhere("taskEvents", ({ taskId }) => taskId === id);
+      for (const collection of ["evidence", "taskEvents", "provisionalEvents"]) {
+        draft.removeWhere(collection, ({ taskId }) => taskId === id);
+      }
       draft.remove("tasks", id);
     },
     send: (api, { id }, options) => api.tasks.delete(id, options),
