@@ -6,8 +6,8 @@ import { useBackButton } from "./useBackButton";
  * The selection mode of a list, which Android's back button leaves. `selectedIds` is a Set, or null
  * outside the mode. `setSelected(ids, isSelected)` also enters the mode. Functions are stable.
  */
-export function useSelection(isAllowed) {
-  const [storedIds, setStoredIds] = useState(null);
+export function useSelection(isAllowed, isInitiallyActive = false) {
+  const [storedIds, setStoredIds] = useState(isInitiallyActive ? new Set() : null);
   const selectedIds = isAllowed ? storedIds : null;
   const isActive = selectedIds !== null;
 

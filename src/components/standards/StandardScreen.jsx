@@ -17,8 +17,11 @@ import StandardHeader from "./StandardHeader";
 import StarterDialog from "./StarterDialog";
 import { useRequirementSearch } from "./useRequirementSearch";
 
-/** The chapters and requirements of `standard`. The main action is to import, then to assign. */
-export default function StandardScreen({ standard }) {
+/**
+ * The chapters and requirements of `standard`. The main action is to import, then to assign.
+ * `isAssigning` opens it in selection mode.
+ */
+export default function StandardScreen({ standard, isAssigning }) {
   const standardId = standard.id;
   const canEdit = useSessionState((state) => selectCan(state, "edit_standards"));
   const canAddTasks = useSessionState((state) => selectCan(state, "edit_tasks"));
@@ -28,7 +31,7 @@ export default function StandardScreen({ standard }) {
   const isEmpty = requirements.length === 0;
 
   const countWithoutTask = useSessionState((state) => selectCountWithoutTask(state, requirements));
-  const selection = useSelection(canAddTasks && !isEmpty);
+  const selection = useSelection(canAddTasks && !isEmpty, isAssigning);
   const selectedRequirements = useMemo(
     () => requirements.filter(({ id, applicable }) => applicable && selection.selectedIds?.has(id)),
     [requirements, selection],
