@@ -49,7 +49,7 @@ class Isolation(StrEnum):
     READ_COMMITTED = auto()
     # Every statement reads the same snapshot.
     SNAPSHOT = auto()
-    # For a single SELECT, which then needs no round trips for BEGIN and COMMIT.
+    # For independent statements, which then need no round trips for BEGIN and COMMIT.
     AUTOCOMMIT = auto()
 
 

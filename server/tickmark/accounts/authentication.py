@@ -1,22 +1,24 @@
 """Session tokens, and the dependencies that identify the caller."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Annotated
 from uuid import UUID
 
 import jwt
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import and_, bindparam, select, update
 from sqlalchemy.orm import Session
 
 from tickmark.accounts.models import AuthSession, User
 from tickmark.clock import get_now
-from tickmark.database import AppDatabase, Database, Isolation
+from tickmark.database import AppDatabase, Isolation
 from tickmark.errors import ApiError, ErrorCode
 from tickmark.settings import Settings, get_settings
 
+# Counted from the last renewal. The token has no expiry of its own.
 SESSION_LIFETIME = timedelta(days=90)
+RENEWAL_INTERVAL = timedelta(days=1)
 TOKEN_ALGORITHM = "HS256"
 
 # Joins users to the unexpired session `auth_session_id`. Also takes the instant `now`.
@@ -26,7 +28,7 @@ IS_SIGNED_IN = and_(
     AuthSession.expires_at > bindparam("now"),
 )
 # Built once, because nearly every request runs it.
-_USER_QUERY = select(User).join(AuthSession, IS_SIGNED_IN)
+_USER_QUERY = select(User, AuthSession.expires_at).join_from(User, AuthSession, IS_SIGNED_IN)
 
 
 def create_auth_session(session: Session, user: User) -> AuthSession:
@@ -37,7 +39,7 @@ def create_auth_session(session: Session, user: User) -> AuthSession:
 
 
 def encode_token(auth_session: AuthSession, settings: Settings) -> str:
-    claims = {"sid": str(auth_session.id), "exp": auth_session.expires_at}
+    claims = {"sid": str(auth_session.id)}
     return jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
@@ -61,27 +63,37 @@ async def decode_token(
 AuthSessionId = Annotated[UUID | None, Depends(decode_token)]
 
 
-def authenticate(session: Session, auth_session_id: UUID | None) -> User:
+def _require_sign_in(session: Session, auth_session_id: UUID | None) -> tuple[User, datetime]:
     parameters = {"auth_session_id": auth_session_id, "now": get_now()}
-    user: User | None = session.scalar(_USER_QUERY, parameters) if auth_session_id else None
-    if user is None:
+    row = session.execute(_USER_QUERY, parameters).tuples().first() if auth_session_id else None
+    if row is None:
         raise ApiError(
             ErrorCode.UNAUTHENTICATED,
             "the Bearer token is missing, invalid, expired or revoked",
             headers={"WWW-Authenticate": "Bearer"},
         )
+    return row
+
+
+def authenticate_user(session: Session, auth_session_id: UUID | None) -> User:
+    return _require_sign_in(session, auth_session_id)[0]
+
+
+def renew_auth_session(session: Session, auth_session_id: UUID | None) -> User:
+    """Authenticate, and restart the session's lifetime at most once per RENEWAL_INTERVAL."""
+    user, expires_at = _require_sign_in(session, auth_session_id)
+    new_expires_at = get_now() + SESSION_LIFETIME
+    if new_expires_at - expires_at >= RENEWAL_INTERVAL:
+        session.execute(
+            update(AuthSession).filter_by(id=auth_session_id).values(expires_at=new_expires_at)
+        )
     return user
 
 
-async def load_user(database: Database, auth_session_id: UUID | None) -> User:
-    """Authenticate outside the request's transaction."""
-    return await database.run_transaction(
-        lambda session: authenticate(session, auth_session_id), Isolation.AUTOCOMMIT
-    )
-
-
 async def verify_auth_session_id(database: AppDatabase, auth_session_id: AuthSessionId) -> UUID:
-    await load_user(database, auth_session_id)
+    await database.run_transaction(
+        lambda session: authenticate_user(session, auth_session_id), Isolation.AUTOCOMMIT
+    )
     assert auth_session_id is not None
     return auth_session_id
 

@@ -3,7 +3,7 @@ from tickmark.accounts.authentication import (
     AuthSessionId,
     VerifiedAuthSessionId,
     encode_token,
-    load_user,
+    renew_auth_session,
 )
 from tickmark.accounts.models import AuthSession
 from tickmark.accounts.passwords import hash_password, verify_password
@@ -18,7 +18,7 @@ from tickmark.accounts.schemas import (
     UserRecord,
     UserUpdate,
 )
-from tickmark.database import AppDatabase, RequestSession
+from tickmark.database import AppDatabase, Isolation, RequestSession
 from tickmark.errors import ApiError, ErrorCode
 from tickmark.organisations.access import CurrentCaller
 from tickmark.routing import create_router
@@ -125,7 +125,11 @@ def log_out(session: RequestSession, auth_session_id: AuthSessionId) -> None:
 
 @router.get("/me")
 async def get_user(database: AppDatabase, auth_session_id: AuthSessionId) -> UserRecord:
-    return UserRecord.model_validate(await load_user(database, auth_session_id))
+    """Also renews the session, so that only 90 days without this request end it."""
+    user = await database.run_transaction(
+        lambda session: renew_auth_session(session, auth_session_id), Isolation.AUTOCOMMIT
+    )
+    return UserRecord.model_validate(user)
 
 
 @router.patch("/me")

@@ -5,10 +5,11 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from tickmark.accounts.authentication import authenticate, create_auth_session
+from tickmark.accounts.authentication import authenticate_user, create_auth_session
 from tickmark.accounts.codes import consume_code, lock_email, send_code
 from tickmark.accounts.models import AuthSession, User
 from tickmark.accounts.schemas import CodeVerification, SignUp, UserUpdate
+from tickmark.clock import get_now
 from tickmark.errors import ApiError, ErrorCode, build_validation_error
 from tickmark.members.models import Member
 from tickmark.organisations.access import lock_organisations
@@ -65,12 +66,12 @@ def complete_login(session: Session, attempt: LoginAttempt) -> AuthSession | Non
 
 
 def log_out(session: Session, auth_session_id: UUID | None) -> None:
-    authenticate(session, auth_session_id)
+    authenticate_user(session, auth_session_id)
     session.execute(delete(AuthSession).where(AuthSession.id == auth_session_id))
 
 
 def begin_password_change(session: Session, auth_session_id: UUID) -> LoginAttempt:
-    return begin_login(session, authenticate(session, auth_session_id).get_email())
+    return begin_login(session, authenticate_user(session, auth_session_id).get_email())
 
 
 def complete_password_change(
@@ -78,7 +79,7 @@ def complete_password_change(
 ) -> User | None:
     user = _confirm_attempt(session, attempt)
     # The session may have been revoked while the password was being hashed.
-    signed_in_user = authenticate(session, auth_session_id)
+    signed_in_user = authenticate_user(session, auth_session_id)
     if user is None or user.id != signed_in_user.id:
         return None
     replace_credentials(session, user, password_hash, kept_session_id=auth_session_id)
@@ -113,7 +114,7 @@ def sign_in_with_code(
         return None
     was_verified, user.email_verified = user.email_verified, True
     auth_session = session.get(AuthSession, auth_session_id) if auth_session_id else None
-    if auth_session and auth_session.user_id == user.id:
+    if auth_session and auth_session.user_id == user.id and auth_session.expires_at > get_now():
         return auth_session
     if not was_verified:
         # Whoever chose the password never proved control of the address.

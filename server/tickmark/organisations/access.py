@@ -16,7 +16,7 @@ from fastapi import Depends, Header, Request
 from sqlalchemy import SelectBase, bindparam, select
 from sqlalchemy.orm import Session
 
-from tickmark.accounts.authentication import IS_SIGNED_IN, AuthSessionId, authenticate
+from tickmark.accounts.authentication import IS_SIGNED_IN, AuthSessionId, authenticate_user
 from tickmark.accounts.models import AuthSession, User
 from tickmark.clock import get_now
 from tickmark.database import (
@@ -125,7 +125,7 @@ def authorise_read(session: Session, auth_session_id: UUID | None, org_id: UUID)
     parameters = {"auth_session_id": auth_session_id, "now": get_now(), "org_id": org_id}
     row = session.execute(_READER_QUERY, parameters).first() if auth_session_id else None
     if row is None:
-        raise _build_not_a_member_error(org_id, authenticate(session, auth_session_id).id)
+        raise _build_not_a_member_error(org_id, authenticate_user(session, auth_session_id).id)
     return Access(session, row.User, None, row.Organisation, row.role)
 
 
@@ -158,8 +158,8 @@ class _RequestContext:
     idempotency_key: str | None
     client_time: datetime | None
 
-    def authenticate(self) -> Caller:
-        user = authenticate(self.session, self.auth_session_id)
+    def authenticate_caller(self) -> Caller:
+        user = authenticate_user(self.session, self.auth_session_id)
         return Caller(self.session, user, self.client_time)
 
 
@@ -178,7 +178,7 @@ async def _get_request_context(
 _Context = Annotated[_RequestContext, Depends(_get_request_context)]
 
 
-def _authorise(context: _RequestContext, caller: Caller, org_id: UUID) -> Access:
+def _authorise_request(context: _RequestContext, caller: Caller, org_id: UUID) -> Access:
     session, user_id = caller.session, caller.user.id
     if context.request.method != "GET":
         lock_organisation(session, org_id)
@@ -195,7 +195,7 @@ def _authorise(context: _RequestContext, caller: Caller, org_id: UUID) -> Access
 
 
 def _get_caller(context: _Context) -> Caller:
-    caller = context.authenticate()
+    caller = context.authenticate_caller()
     session, user_id, key = caller.session, caller.user.id, context.idempotency_key
     if key:
         acquire_advisory_lock(session, f"idempotency:{user_id}:{key}")
@@ -204,14 +204,14 @@ def _get_caller(context: _Context) -> Caller:
     return caller
 
 
-def _is_signed_write(request: Request, auth_session_id: UUID | None) -> bool:
+def _is_write_with_token(request: Request, auth_session_id: UUID | None) -> bool:
     return request.method != "GET" and auth_session_id is not None
 
 
 async def _queue_organisation_write(
     request: Request, auth_session_id: AuthSessionId, org_id: PathId
 ) -> AsyncIterator[UUID]:
-    is_queued = _is_signed_write(request, auth_session_id)
+    is_queued = _is_write_with_token(request, auth_session_id)
     async with enter_write_queue(org_id) if is_queued else nullcontext():
         yield org_id
 
@@ -221,7 +221,7 @@ async def _queue_record_write(
 ) -> AsyncIterator[UUID | None]:
     """Yield the record's organisation id, or None if the request is not queued."""
     org_id = None
-    if _is_signed_write(request, auth_session_id):
+    if _is_write_with_token(request, auth_session_id):
         org_id = await database.run_transaction(
             lambda session: session.scalar(_RECORD_ORG_ID_QUERY, {"record_id": record_id}),
             Isolation.AUTOCOMMIT,
@@ -236,7 +236,7 @@ def _get_organisation_access(
 ) -> Access:
     if context.request.method == "GET":
         return authorise_read(context.session, context.auth_session_id, org_id)
-    return _authorise(context, context.authenticate(), org_id)
+    return _authorise_request(context, context.authenticate_caller(), org_id)
 
 
 def _get_record_access(
@@ -244,8 +244,10 @@ def _get_record_access(
     context: _Context,
     record_id: PathId,
 ) -> Access:
-    caller = context.authenticate()
-    return _authorise(context, caller, org_id or get_record_org_id(caller.session, record_id))
+    caller = context.authenticate_caller()
+    return _authorise_request(
+        context, caller, org_id or get_record_org_id(caller.session, record_id)
+    )
 
 
 # Takes the target's id, and returns the access to the record's organisation and to the target.
@@ -253,7 +255,7 @@ _AuthoriseCopy = Callable[[UUID], tuple[Access, Access]]
 
 
 def _get_copy_authoriser(context: _Context, record_id: PathId) -> _AuthoriseCopy:
-    caller = context.authenticate()
+    caller = context.authenticate_caller()
     source_org_id = get_record_org_id(caller.session, record_id)
 
     def authorise_copy(target_org_id: UUID) -> tuple[Access, Access]:
@@ -261,7 +263,9 @@ def _get_copy_authoriser(context: _Context, record_id: PathId) -> _AuthoriseCopy
         for org_id in sorted({source_org_id, target_org_id}):
             lock_organisation(caller.session, org_id)
         membership = require_membership(caller.session, source_org_id, caller.user.id)
-        return caller.with_membership(*membership), _authorise(context, caller, target_org_id)
+        return caller.with_membership(*membership), _authorise_request(
+            context, caller, target_org_id
+        )
 
     return authorise_copy
 
