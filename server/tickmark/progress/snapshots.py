@@ -3,7 +3,7 @@
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy import ColumnElement, delete, exists, func, select
 from sqlalchemy.orm import Session
 
 from tickmark.clock import get_local_date, get_now
@@ -11,7 +11,8 @@ from tickmark.organisations.models import Organisation
 from tickmark.progress.models import ProgressSnapshot
 from tickmark.progress.service import compute_dashboards
 
-# Older snapshots are deleted, which bounds what devices hold.
+# Of older snapshots only each month's first is kept: that bounds what devices hold, and preserves
+# a history that cannot be recomputed.
 TREND_PERIOD = timedelta(days=30)
 
 
@@ -55,8 +56,20 @@ def store_snapshot(session: Session, org_id: UUID) -> None:
             applicable_count=dashboard.applicable_count,
         )
     )
+    _delete_old_snapshots(session, org_id, today)
+
+
+def _delete_old_snapshots(session: Session, org_id: UUID, today: date) -> None:
+    in_organisation = ProgressSnapshot.org_id == org_id
+    first_dates = (
+        select(func.min(ProgressSnapshot.date))
+        .where(in_organisation)
+        .group_by(func.date_trunc("month", ProgressSnapshot.date))
+    )
     session.execute(
         delete(ProgressSnapshot).where(
-            ProgressSnapshot.org_id == org_id, ProgressSnapshot.date < today - TREND_PERIOD
+            in_organisation,
+            ProgressSnapshot.date < today - TREND_PERIOD,
+            ProgressSnapshot.date.not_in(first_dates),
         )
     )
