@@ -69,3 +69,10 @@ def test_streams_are_signalled_after_the_listener_reconnects(org, engine):
     with open_stream(org.owner, org) as events, engine.connect() as connection:
         assert connection.execute(statement).all() == [(True,)]
         assert next(events) == "changed"
+
+
+def test_streams_are_signalled_after_a_malformed_notification(org, engine):
+    with open_stream(org.owner, org) as events:
+        with engine.begin() as connection:
+            connection.execute(text("NOTIFY changes, 'not an id'"))
+        assert next(events) == "changed"

@@ -59,6 +59,11 @@ async def run_services(app: FastAPI) -> AsyncIterator[None]:
     streams = app.state.streams = StreamRegistry()
     jobs = Jobs(database.engine, settings)
     jobs.start()
+
+    def recover_lost_notifications() -> None:
+        streams.signal_all()
+        jobs.request_mail_delivery()
+
     listener = asyncio.create_task(
         listen_for_notifications(
             settings.database_url,
@@ -67,7 +72,7 @@ async def run_services(app: FastAPI) -> AsyncIterator[None]:
                 ACCESS_CHANNEL: streams.signal_access_change,
                 MAIL_CHANNEL: lambda _payload: jobs.request_mail_delivery(),
             },
-            on_connect=streams.signal_all,
+            on_connect=recover_lost_notifications,
         )
     )
     # Large responses trigger full garbage collections; these need not scan the imported modules.

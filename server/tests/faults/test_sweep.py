@@ -47,6 +47,13 @@ def test_a_file_that_the_server_did_not_write_stays(engine, tmp_path, name):
     assert path.exists()
 
 
+def test_an_entry_that_cannot_be_deleted_does_not_end_the_sweep(engine, tmp_path):
+    (tmp_path / "quarantine" / uuid4().hex).mkdir(parents=True)
+    path = create_file(get_file_path(tmp_path, uuid4()))
+    sweep_after(QUARANTINE_PERIOD + MARGIN, engine, tmp_path)
+    assert not path.exists()
+
+
 def test_a_sweep_with_the_wrong_database_is_undone(org, settings, engine, isolated_engine):
     evidence = read_json(org.member.upload(org.create_task()))
     sweep_after(MIN_ORPHAN_AGE + MARGIN, isolated_engine, settings.storage_directory)

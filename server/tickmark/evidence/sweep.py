@@ -6,7 +6,8 @@ DATABASE_URL or the restore of an older backup therefore destroys nothing at onc
 
 import logging
 import os
-from contextlib import suppress
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import timedelta
 from pathlib import Path
 from uuid import UUID
@@ -41,19 +42,29 @@ def _move_file(source: Path, target: Path) -> None:
     logger.warning("Moved source=%s to target=%s", source, target)
 
 
+@contextmanager
+def _skip_file_on_error(path: Path) -> Iterator[None]:
+    try:
+        yield
+    except FileNotFoundError:
+        # A request or another worker's sweep removed it first.
+        pass
+    except OSError as error:
+        logger.error("Sweeping path=%s failed: %s", path, error)
+
+
 def sweep_orphaned_files(engine: Engine, storage_directory: Path) -> None:
     with engine.connect() as connection:
         storage_keys = set(connection.scalars(select(Evidence.storage_key)))
     quarantine_directory = storage_directory / QUARANTINE_DIRECTORY_NAME
 
-    # In both loops, a request or another worker's sweep may remove the file first.
     for path in quarantine_directory.glob(_FILE_NAME_GLOB):
-        with suppress(FileNotFoundError):
+        with _skip_file_on_error(path):
             if UUID(path.name) in storage_keys:
                 _move_file(path, get_file_path(storage_directory, UUID(path.name)))
             elif _is_older_than(path, QUARANTINE_PERIOD):
                 path.unlink()
     for path in storage_directory.glob(f"{_HEX_DIGIT_GLOB * 2}/{_FILE_NAME_GLOB}"):
-        with suppress(FileNotFoundError):
+        with _skip_file_on_error(path):
             if UUID(path.name) not in storage_keys and _is_older_than(path, MIN_ORPHAN_AGE):
                 _move_file(path, quarantine_directory / path.name)

@@ -45,4 +45,7 @@ async def listen_for_notifications(
                     handlers[notification.channel](notification.payload)
         except psycopg.Error as error:
             logger.warning("LISTEN connection failed: %s", error)
-            await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+        except Exception:
+            # Ending this task would leave the worker's streams open and without events.
+            logger.exception("A notification handler failed")
+        await asyncio.sleep(RECONNECT_DELAY_SECONDS)
