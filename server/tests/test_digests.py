@@ -44,7 +44,7 @@ def run_job(clock, engine, settings, smtp):
         clock.move_to(datetime.fromisoformat(instant).replace(tzinfo=UTC))
         (job or partial(queue_own_digest, user))()
         wait_until(lambda: is_delivered(user))
-        mailbox = smtp.mailboxes[user.email]
+        mailbox = smtp.get_mailbox(user.email)
         return [mailbox.get() for _ in range(mailbox.qsize())]
 
     return run_at

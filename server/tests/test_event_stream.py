@@ -18,6 +18,8 @@ def test_an_idle_stream_pings_and_ignores_other_organisations(org, create_org, m
     monkeypatch.setattr(router, "PING_INTERVAL_SECONDS", 0.05)
     other = create_org(org.owner)
     with open_stream(org.owner, org) as events:
+        # Skips any late notification of the organisation's creation.
+        assert "ping" in events
         other.create_standard()
         assert [next(events) for _ in range(3)] == ["ping"] * 3
 

@@ -31,13 +31,13 @@ def test_concurrent_retries_deliver_a_message_once(undelivered_address, smtp, en
     with time_machine.travel(timedelta(minutes=1)):
         run_concurrently([partial(deliver_due_mail, engine, settings)] * 4)
     wait_until(lambda: not count_rows(engine, OutboxMessage.recipient == undelivered_address))
-    assert smtp.mailboxes[undelivered_address].qsize() == 1
+    assert smtp.get_mailbox(undelivered_address).qsize() == 1
 
 
 def test_an_expired_code_is_not_delivered(undelivered_address, smtp, engine, settings):
     with time_machine.travel(timedelta(minutes=11)):
         deliver_due_mail(engine, settings)
-        assert smtp.mailboxes[undelivered_address].empty()
+        assert smtp.get_mailbox(undelivered_address).empty()
 
 
 def test_expired_rows_are_purged(undelivered_address, engine):
@@ -50,7 +50,7 @@ def test_expired_rows_are_purged(undelivered_address, engine):
 def test_a_refused_request_sends_no_mail(org, smtp, engine):
     assert_error(org.post_invite(org.member.email), 409, "already_member")
     assert count_rows(engine, OutboxMessage.recipient == org.member.email) == 0
-    assert smtp.mailboxes[org.member.email].empty()
+    assert smtp.get_mailbox(org.member.email).empty()
 
 
 @pytest.mark.parametrize("name", ["<b>x</b> =1+1", "प्रयोगशाला é"])

@@ -39,7 +39,8 @@ def run_worker(settings, listener, log_path, max_file_bytes):
         # The limit would truncate cached bytecode.
         sys.dont_write_bytecode = True
         resource.setrlimit(resource.RLIMIT_FSIZE, (max_file_bytes, max_file_bytes))
-    uvicorn.Server(uvicorn.Config(create_app(settings))).run([listener])
+    config = uvicorn.Config(create_app(settings), timeout_keep_alive=REQUEST_TIMEOUT_SECONDS)
+    uvicorn.Server(config).run([listener])
 
 
 class ApiProcess:

@@ -68,7 +68,7 @@ def count_failed_messages(engine):
 def test_mail_is_sent_encrypted_and_authenticated(send_message, security):
     receiver = send_message(security)
     assert receiver.logins == [{"credentials": (USERNAME, PASSWORD), "is_encrypted": True}]
-    assert receiver.mailboxes[RECIPIENT].qsize() == 1
+    assert receiver.get_mailbox(RECIPIENT).qsize() == 1
 
 
 @pytest.mark.parametrize("security", ENCRYPTED_MODES)

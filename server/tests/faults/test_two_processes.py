@@ -1,9 +1,11 @@
 from collections import Counter
 from functools import partial
+from itertools import cycle
 
 import pytest
 
 from tests.faults.deployment import create_deployment
+from tests.faults.traffic import send_until_answered
 from tests.support.api import Client, generate_email, get_outcome, read_json
 from tests.support.database import count_rows
 from tests.support.streams import open_stream
@@ -29,7 +31,9 @@ def apis(deployment):
 
 
 def count_outcomes(calls):
-    return Counter(map(get_outcome, run_concurrently(calls)))
+    """On a busy machine a lock wait can time out, so a 503 is retried."""
+    responses = run_concurrently([partial(send_until_answered, call) for call in calls])
+    return Counter(map(get_outcome, responses))
 
 
 def test_a_write_on_one_reaches_a_stream_on_the_other(apis):
@@ -60,8 +64,13 @@ def test_a_rule_holds_across_both(apis):
 
 def test_their_jobs_deliver_each_message_once(apis, smtp, isolated_engine):
     orgs = [api.create_org() for api in apis]
-    invites = run_concurrently([org.create_invite for org in orgs] * 10)
+    addresses = [generate_email() for _ in range(20)]
+    calls = [
+        partial(org.owner.post, f"{org.path}/invites", {"email": address, "role": "member"})
+        for org, address in zip(cycle(orgs), addresses)
+    ]
+    assert count_outcomes(calls) == {None: len(addresses)}
 
     wait_until(lambda: not count_rows(isolated_engine, OutboxMessage.id.is_not(None)))
 
-    assert {smtp.mailboxes[invite["invitedEmail"]].qsize() for invite in invites} == {1}
+    assert {smtp.get_mailbox(address).qsize() for address in addresses} == {1}

@@ -15,8 +15,8 @@ RETRY_DELAY_SECONDS = 0.1
 RETRY_TIMEOUT_SECONDS = 180
 
 
-def send_with_retries(send_request):
-    """Repeat after a 503 or a lost connection, under one Idempotency-Key. A 500 fails the test."""
+def send_until_answered(send_request):
+    """Repeat after a 503 or a lost connection, under one Idempotency-Key. Return the response."""
     headers = {"Idempotency-Key": generate_id()}
     deadline = time.monotonic() + RETRY_TIMEOUT_SECONDS
     while time.monotonic() < deadline:
@@ -26,9 +26,14 @@ def send_with_retries(send_request):
             pass
         else:
             if response.status_code != 503:
-                return read_json(response)
+                return response
         time.sleep(RETRY_DELAY_SECONDS)
     raise TimeoutError(f"no acknowledgement within timeout={RETRY_TIMEOUT_SECONDS}s")
+
+
+def send_with_retries(send_request):
+    """Return the acknowledged record. A refusal or a 500 fails the test."""
+    return read_json(send_until_answered(send_request))
 
 
 def list_stored_files(settings):

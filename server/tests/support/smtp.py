@@ -4,7 +4,6 @@ import email
 import email.policy
 import re
 from base64 import b64decode
-from collections import defaultdict
 from contextlib import suppress
 from queue import Queue
 from socketserver import StreamRequestHandler, ThreadingTCPServer
@@ -66,7 +65,7 @@ class SmtpHandler(StreamRequestHandler):
         for line in self.rfile:
             if line == b".\r\n":
                 message = email.message_from_bytes(content, policy=email.policy.default)
-                self.server.mailboxes[message["To"]].put(message)
+                self.server.get_mailbox(message["To"]).put(message)
                 self.send_reply("250 ok")
                 return
             content += line
@@ -74,6 +73,7 @@ class SmtpHandler(StreamRequestHandler):
 
 class SmtpReceiver(ThreadingTCPServer):
     daemon_threads = True
+    request_queue_size = 64
 
     def __init__(self, security="none", tls_context=None, credentials=None):
         super().__init__(("127.0.0.1", 0), SmtpHandler)
@@ -82,10 +82,14 @@ class SmtpReceiver(ThreadingTCPServer):
         self.credentials = credentials
         self.logins = []
         self.is_available = True
-        self.mailboxes = defaultdict(Queue)
+        self._mailbox_by_address = {}
+
+    def get_mailbox(self, address):
+        # Atomic, unlike defaultdict(Queue), with which two threads can each create a mailbox.
+        return self._mailbox_by_address.setdefault(address, Queue())
 
     def wait_for_message(self, address):
-        return self.mailboxes[address].get(timeout=TIMEOUT_SECONDS)
+        return self.get_mailbox(address).get(timeout=TIMEOUT_SECONDS)
 
     def wait_for_code(self, address):
         while not (match := re.match(r"\d{6}", self.wait_for_message(address)["Subject"])):
