@@ -73,10 +73,17 @@ def test_five_codes_are_sent_per_hour(request_code, anonymous, email):
     assert_error(anonymous.post("/auth/code", {"email": email}), 429, "rate_limited")
 
 
-def test_twenty_wrong_codes_block_a_new_right_one(request_code, verify_code):
-    for _ in range(20):
+@pytest.mark.parametrize(
+    ("wrong_count", "elapsed_hour_count", "status_code"),
+    [(19, 0, 200), (20, 0, 429), (20, 23, 429), (20, 24, 200)],
+)
+def test_twenty_wrong_codes_block_a_new_right_one_for_a_day(
+    request_code, verify_code, wrong_count, elapsed_hour_count, status_code
+):
+    for _ in range(wrong_count):
         verify_code("000000")
-    assert_error(verify_code(request_code()), 429, "rate_limited")
+    with time_machine.travel(timedelta(hours=elapsed_hour_count)):
+        assert verify_code(request_code()).status_code == status_code
 
 
 def test_confirming_with_the_accounts_token_keeps_password_and_session(
@@ -117,6 +124,11 @@ def test_a_reset_replaces_the_password(sign_up, smtp, email, reset_password, log
     sign_up(email)
     read_json(reset_password(smtp.wait_for_code(email)))
     assert [log_in(item).status_code for item in (PASSWORD, "a new password")] == [401, 200]
+
+
+def test_a_reset_confirms_the_address(sign_up, smtp, email, reset_password):
+    sign_up(email)
+    assert read_json(reset_password(smtp.wait_for_code(email)))["user"]["emailVerified"] is True
 
 
 def test_a_reset_ends_all_other_sessions(sign_up, smtp, email, reset_password, http):

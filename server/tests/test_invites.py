@@ -73,6 +73,11 @@ def test_a_revoked_invite_cannot_be_accepted(org, invitee, invite_path):
     assert_error(invitee.post(f"{invite_path}/accept"), 404, "not_found")
 
 
+def test_an_invite_lasts_until_the_end_of_its_14_days(invitee, invite_path):
+    with time_machine.travel(timedelta(days=13, hours=23)):
+        assert invitee.post(f"{invite_path}/accept").status_code == 200
+
+
 def test_an_invite_expires_after_14_days(invitee, invite_path):
     with time_machine.travel(PAST_EXPIRY):
         assert invitee.read("/invites") == []

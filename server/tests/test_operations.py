@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from tests.support.api import assert_error
 from tickmark.activity.service import update_record
-from tickmark.organisations import access
+from tickmark.organisations import access, write_queue
 from tickmark.organisations import router as organisations_router
 from tickmark.organisations.access import lock_organisation
 from tickmark.progress import router as progress_router
@@ -49,6 +49,12 @@ def test_a_lock_timeout_is_retryable(org, engine, monkeypatch):
 
     assert_error(response, 503, "unavailable")
     assert "Retry-After" in response.headers
+
+
+def test_a_write_queue_timeout_is_retryable(org, monkeypatch):
+    monkeypatch.setattr(write_queue, "MAX_ACTIVE_WRITER_COUNT", 0)
+    monkeypatch.setattr(write_queue, "QUEUE_TIMEOUT_SECONDS", 0.01)
+    assert_error(org.owner.patch(org.path, {"name": "Town Lab"}), 503, "unavailable")
 
 
 def test_a_failed_commit_is_not_reported_as_success(org, engine, monkeypatch):

@@ -1,6 +1,9 @@
 import pytest
+from fastapi.concurrency import run_in_threadpool
 
 from tests.support.api import PASSWORD, Client, assert_error, assert_invalid_field, read_json
+from tickmark.accounts import router
+from tickmark.accounts.passwords import verify_password
 from tickmark.accounts.service import FAILED_PASSWORD_LIMIT
 
 NEW_PASSWORD = "another long phrase"
@@ -19,6 +22,18 @@ def test_the_new_password_replaces_the_old_one(sign_up):
     user = sign_up()
     read_json(change_password(user))
     assert log_in(user, NEW_PASSWORD).status_code == 200
+    assert_error(log_in(user, PASSWORD), 401, "invalid_credentials")
+
+
+def test_a_login_fails_if_the_password_changes_during_its_verification(sign_up, monkeypatch):
+    user = sign_up()
+
+    async def change_then_verify_password(*arguments):
+        monkeypatch.undo()
+        read_json(await run_in_threadpool(change_password, user))
+        return await verify_password(*arguments)
+
+    monkeypatch.setattr(router, "verify_password", change_then_verify_password)
     assert_error(log_in(user, PASSWORD), 401, "invalid_credentials")
 
 

@@ -82,6 +82,19 @@ def test_a_task_becomes_overdue_at_its_own_organisations_midnight(create_org, cr
     assert overdue_counts == [[0, 0], [0, 1]]
 
 
+def test_a_requirement_fails_at_its_own_organisations_midnight(create_org):
+    org, half_past_midnight_in_kolkata = create_org(timeZone="Asia/Kolkata"), get_tomorrow_at(19, 0)
+    due_date = half_past_midnight_in_kolkata.date().isoformat()
+    org.create_task(requirementIds=org.import_requirements(1), dueDate=due_date)
+
+    statuses = []
+    for offset in (timedelta(hours=-1), timedelta()):
+        with time_machine.travel(half_past_midnight_in_kolkata + offset):
+            statuses.append(org.read_standard()["requirements"][0]["status"])
+
+    assert statuses == ["in_progress", "non_compliant"]
+
+
 def test_a_due_date_does_not_shift_with_the_time_zone(org):
     task = org.create_task()
     read_json(org.owner.patch(org.path, {"timeZone": "America/Los_Angeles"}))

@@ -48,6 +48,21 @@ def test_a_new_task_cannot_be_due_in_the_past(org):
     assert_error(org.post_task(dueDate=format_due_date(-1)), 422, "due_date_in_past")
 
 
+@pytest.mark.parametrize(
+    ("time_zone", "client_time", "outcome"),
+    [
+        ("America/Los_Angeles", "2020-01-08T01:00:00Z", None),
+        ("Asia/Kolkata", "2020-01-07T19:00:00Z", "due_date_in_past"),
+    ],
+)
+def test_a_due_date_is_judged_in_the_organisations_time_zone(
+    create_org, time_zone, client_time, outcome
+):
+    org = create_org(timeZone=time_zone)
+    response = org.post_task({"Client-Time": client_time}, dueDate="2020-01-07")
+    assert get_outcome(response) == outcome
+
+
 def test_a_task_written_offline_yesterday_may_be_due_yesterday(org):
     response = org.post_task(build_client_time_header(-1), dueDate=format_due_date(-1))
     assert response.status_code == 201
@@ -116,6 +131,12 @@ def test_a_removed_members_task_can_still_be_edited(org):
 def test_the_assignee_of_a_submitted_task_is_locked(org):
     path = f"/tasks/{org.create_submitted_task()['id']}"
     assert_error(org.owner.patch(path, {"assigneeId": org.owner.id}), 409, "assignee_locked")
+
+
+def test_the_assignee_of_an_accepted_task_is_locked(org):
+    task = read_json(org.owner.transition(org.create_submitted_task(), "accepted"))
+    response = org.owner.patch(f"/tasks/{task['id']}", {"assigneeId": org.owner.id})
+    assert_error(response, 409, "assignee_locked")
 
 
 def test_status_cannot_be_patched(org):

@@ -178,6 +178,17 @@ def test_feedback_needs_the_mark_to_be_present(org, training, present):
     assert_error(post_feedback(org.member, training), 409, "not_present")
 
 
+def test_presence_at_another_session_allows_no_feedback(org, training):
+    read_json(org.mark_attendance(org.create_training(), org.member, True))
+    assert_error(post_feedback(org.member, training), 409, "not_present")
+
+
+def test_one_person_gives_feedback_on_each_session(org, training):
+    for attended in (training, org.create_training()):
+        read_json(org.mark_attendance(attended, org.member, True))
+        assert post_feedback(org.member, attended).status_code == 201
+
+
 @pytest.mark.parametrize("rating", [0, 6, 4.5])
 def test_a_rating_is_a_whole_number_from_one_to_five(org, training, rating):
     assert_invalid_field(post_feedback(org.member, training, rating), "rating")
