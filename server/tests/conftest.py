@@ -136,7 +136,7 @@ def list_new_files(settings):
 
 @pytest.fixture
 def count_queries(app, http):
-    def count_during(call):
+    def count_call_queries(call):
         statements = []
 
         def record_statement(_connection, _cursor, statement, *_details):
@@ -150,4 +150,4 @@ def count_queries(app, http):
             event.remove(app.state.database.engine, "before_cursor_execute", record_statement)
         return len(statements)
 
-    return count_during
+    return count_call_queries

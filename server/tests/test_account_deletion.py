@@ -93,8 +93,10 @@ def test_one_of_two_owners_remains_when_both_delete_at_once(org):
 
 def test_a_concurrent_creation_leaves_no_deleted_owner(create_user, engine):
     user = create_user()
-    create = partial(user.post, "/orgs", {"name": "City Lab", "sector": "lab"})
-    deletion, *_ = run_concurrently([partial(user.delete, "/me"), create, create])
+    post_organisation = partial(user.post, "/orgs", {"name": "City Lab", "sector": "lab"})
+    deletion, *_ = run_concurrently(
+        [partial(user.delete, "/me"), post_organisation, post_organisation]
+    )
     with engine.connect() as connection:
         membership_ids = connection.scalars(select(Member.org_id).filter_by(id=UUID(user.id))).all()
     assert deletion.is_success != bool(membership_ids)

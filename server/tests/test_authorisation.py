@@ -35,7 +35,7 @@ def test_a_public_route_needs_no_token(org, anonymous, case):
 
 
 def create_each_caller(org):
-    """Return a stranger, a removed member and a new member of each role."""
+    """Return a non-member, a removed member and a new member of each role."""
     removed_owner = org.add_member("owner")
     org.remove_member(removed_owner)
     return [org.create_user(), removed_owner, *map(org.add_member, sorted(ALL_ROLES))]
@@ -48,7 +48,7 @@ def test_any_signed_in_user_may_call_an_account_route(org, case):
 
 
 @pytest.mark.parametrize("case", INVITEE_CASES, ids=get_case_name)
-def test_nobody_answers_another_persons_invite(org, case):
+def test_an_invite_is_refused_to_every_other_address(org, case):
     request = case.build_request(org)
     outcomes = {get_outcome(user.send(**request)) for user in create_each_caller(org)}
     assert outcomes == {"invite_email_mismatch"}
@@ -56,21 +56,21 @@ def test_nobody_answers_another_persons_invite(org, case):
 
 @pytest.mark.parametrize("role", sorted(ALL_ROLES))
 @pytest.mark.parametrize("case", ROUTE_CASES, ids=get_case_name)
-def test_the_role_decides(org, case, role):
+def test_only_the_allowed_roles_are_authorised(org, case, role):
     response = org.add_member(role).send(**case.build_request(org))
     assert get_outcome(response) == (None if role in case.allowed_roles else "role_forbidden")
 
 
 @pytest.mark.parametrize("case", ROUTE_CASES, ids=get_case_name)
-def test_outsiders_read_and_change_nothing(org, create_org, case):
+def test_non_members_read_and_change_nothing(org, create_org, case):
     request = case.build_request(org)
     removed_owner = org.add_member("owner")
     org.remove_member(removed_owner)
     device = Device(org.owner, org)
     cursor = device.cursor
 
-    for outsider in (create_org().owner, removed_owner):
-        response = outsider.send(**request)
+    for non_member in (create_org().owner, removed_owner):
+        response = non_member.send(**request)
         assert_error(response, 403, "not_a_member")
         assert response.json()["orgId"] == org.id
     assert device.pull_page()["cursor"] == cursor

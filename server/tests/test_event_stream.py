@@ -24,7 +24,7 @@ def test_an_idle_stream_pings_and_ignores_other_organisations(org, create_org, m
         assert [next(events) for _ in range(3)] == ["ping"] * 3
 
 
-def test_a_stranger_cannot_connect(org, create_user):
+def test_a_non_member_cannot_connect(org, create_user):
     assert_error(create_user().get(f"{org.path}/events"), 403, "not_a_member")
 
 

@@ -42,15 +42,19 @@ def test_a_repeated_edit_does_not_overwrite_a_later_one(org, headers):
 
 
 def test_leaving_can_be_repeated(org, headers):
-    leave = partial(org.member.delete, org.get_member_path(org.member), headers=headers)
-    assert [leave().status_code for _ in range(2)] == [204, 204]
+    leave_organisation = partial(
+        org.member.delete, org.get_member_path(org.member), headers=headers
+    )
+    assert [leave_organisation().status_code for _ in range(2)] == [204, 204]
 
 
 def test_a_repeated_creation_does_not_restore_a_deleted_organisation(create_user, headers):
     user = create_user()
-    create = partial(user.post, "/orgs", {"name": "City Lab", "sector": "lab"}, headers=headers)
-    read_json(user.delete(f"/orgs/{read_json(create())['id']}"))
-    read_json(create())
+    post_organisation = partial(
+        user.post, "/orgs", {"name": "City Lab", "sector": "lab"}, headers=headers
+    )
+    read_json(user.delete(f"/orgs/{read_json(post_organisation())['id']}"))
+    read_json(post_organisation())
     assert user.read("/orgs") == []
 
 

@@ -110,7 +110,7 @@ def call_after_commit(session: Session, callback: Callable[[], None]) -> None:
     session.info.setdefault("after_commit", []).append(callback)
 
 
-def _commit(session: Session) -> None:
+def _commit_session(session: Session) -> None:
     with session:
         session.commit()
     for callback in session.info.get("after_commit", []):
@@ -156,7 +156,7 @@ class Database:
         async with self._reserve_session(isolation) as session:
             try:
                 yield session
-                await run_in_threadpool(_commit, session)
+                await run_in_threadpool(_commit_session, session)
             except BaseException:
                 # Shielded, so that a cancelled request also returns its connection.
                 with CancelScope(shield=True):
@@ -173,7 +173,7 @@ class Database:
         def run_and_commit(session: Session) -> ResultT:
             with session:
                 result = operation(session)
-                _commit(session)
+                _commit_session(session)
             return result
 
         async with self._reserve_session(isolation) as session:

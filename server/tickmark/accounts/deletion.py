@@ -32,7 +32,7 @@ def delete_account(caller: Caller) -> None:
     _delete_mail(session, user.get_email())
     # Before _delete_invites, which redacts the activity entries that this selects by.
     _redact_stored_responses(session, user)
-    # Whoever has not confirmed an address may not be the person whom its invites are for.
+    # With email_verified=false, the address and its invites may belong to someone else.
     if user.email_verified:
         _delete_invites(session, user.get_email())
     replace_credentials(session, user, None)
@@ -60,14 +60,16 @@ def _leave_organisations(caller: Caller) -> None:
         message = f"user_id={caller.user.id} is the only owner of {organisation_names}"
         raise ApiError(ErrorCode.LAST_OWNER, message, organisation_names=organisation_names)
     for organisation, member in memberships:
-        remove_member(caller.with_membership(organisation, member.role), member)
+        remove_member(caller.build_access(organisation, member.role), member)
 
 
 def _delete_mail(session: Session, email: str) -> None:
     session.execute(delete(EmailCode).where(EmailCode.email == email))
     # An invite from an account without a display name begins with the sender's address.
-    is_signed = OutboxMessage.body.startswith(f"{email} ", autoescape=True)
-    session.execute(delete(OutboxMessage).where(or_(OutboxMessage.recipient == email, is_signed)))
+    is_from_address = OutboxMessage.body.startswith(f"{email} ", autoescape=True)
+    session.execute(
+        delete(OutboxMessage).where(or_(OutboxMessage.recipient == email, is_from_address))
+    )
 
 
 def _build_invite_activity_filter(email: str) -> ColumnElement[bool]:

@@ -78,7 +78,7 @@ def _send_message(message: OutboxMessage, settings: Settings) -> None:
     email["Date"] = format_datetime(get_now())
     email["Message-ID"] = make_msgid(domain=parseaddr(settings.mail_from)[1].rpartition("@")[2])
     email.set_content(message.body, cte="quoted-printable")
-    with _connect(settings) as connection:
+    with _open_smtp_connection(settings) as connection:
         if settings.smtp_security == "starttls":
             connection.starttls(context=ssl.create_default_context())
         if settings.smtp_username:
@@ -86,7 +86,7 @@ def _send_message(message: OutboxMessage, settings: Settings) -> None:
         connection.send_message(email, to_addrs=[message.recipient])
 
 
-def _connect(settings: Settings) -> smtplib.SMTP:
+def _open_smtp_connection(settings: Settings) -> smtplib.SMTP:
     host, port = settings.smtp_host, settings.smtp_port
     if settings.smtp_security == "tls":
         context = ssl.create_default_context()

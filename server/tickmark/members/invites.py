@@ -93,7 +93,7 @@ def _lock_received_invite(caller: Caller, invite_id: UUID) -> tuple[Access, Invi
     if invite.invited_email != caller.user.email:
         message = f"invite_id={invite_id} is not addressed to email={caller.user.email}"
         raise ApiError(ErrorCode.INVITE_EMAIL_MISMATCH, message)
-    return caller.with_membership(session.get_one(Organisation, invite.org_id), invite.role), invite
+    return caller.build_access(session.get_one(Organisation, invite.org_id), invite.role), invite
 
 
 def _require_non_member(access: Access, email: str) -> None:

@@ -71,7 +71,7 @@ class Caller:
     user: User
     client_time: datetime | None
 
-    def with_membership(self, organisation: Organisation, role: Role) -> "Access":
+    def build_access(self, organisation: Organisation, role: Role) -> "Access":
         return Access(self.session, self.user, self.client_time, organisation, role)
 
 
@@ -191,7 +191,7 @@ def _authorise_request(context: _RequestContext, caller: Caller, org_id: UUID) -
     organisation, role = require_membership(session, org_id, user_id)
     if stored:
         raise RepeatedRequestError(stored)
-    return caller.with_membership(organisation, role)
+    return caller.build_access(organisation, role)
 
 
 def _get_caller(context: _Context) -> Caller:
@@ -263,9 +263,7 @@ def _get_copy_authoriser(context: _Context, record_id: PathId) -> _AuthoriseCopy
         for org_id in sorted({source_org_id, target_org_id}):
             lock_organisation(caller.session, org_id)
         membership = require_membership(caller.session, source_org_id, caller.user.id)
-        return caller.with_membership(*membership), _authorise_request(
-            context, caller, target_org_id
-        )
+        return caller.build_access(*membership), _authorise_request(context, caller, target_org_id)
 
     return authorise_copy
 

@@ -47,7 +47,7 @@ def create_organisation(caller: Caller, body: OrganisationCreate) -> Access:
     require_unused_ids(caller.session, body.id)
     organisation = Organisation(**body.model_dump(), owner_id=caller.user.id)
     insert_record(caller.session, organisation)
-    access = caller.with_membership(organisation, Role.OWNER)
+    access = caller.build_access(organisation, Role.OWNER)
     log_activity(access, ActivityType.CREATED, organisation)
     add_member(access)
     return access
