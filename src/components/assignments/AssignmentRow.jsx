@@ -5,7 +5,7 @@ import { styles } from "../../styles/components/tasks/TaskRow.styles";
 import AppText from "../AppText";
 import CardRow from "../CardRow";
 import ChipRow from "../ChipRow";
-import TaskFact from "../tasks/TaskFact";
+import TaskAttribute from "../tasks/TaskAttribute";
 import TaskStatusChip from "../TaskStatusChip";
 import WaitingMark from "../WaitingMark";
 
@@ -22,20 +22,20 @@ export default function AssignmentRow({ assignment, ...rowProps }) {
       </View>
       <ChipRow style={styles.facts}>
         {kind === "reviews" ? (
-          <TaskFact icon="account-outline" text={assignment.assigneeName} />
+          <TaskAttribute icon="account-outline" text={assignment.assigneeName} />
         ) : (
-          <TaskFact
+          <TaskAttribute
             tone="neutral"
             icon="office-building-outline"
             text={assignment.organisationName}
           />
         )}
-        <TaskFact
+        <TaskAttribute
           tone={isOverdue(assignment, today) ? "danger" : undefined}
           text={formatDueDate(dueDate, today)}
         />
         {priority === "high" && (
-          <TaskFact tone="accent" icon="flag" text="High" accessibilityLabel="High priority" />
+          <TaskAttribute tone="accent" icon="flag" text="High" accessibilityLabel="High priority" />
         )}
         <WaitingMark recordId={id} />
       </ChipRow>

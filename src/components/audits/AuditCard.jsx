@@ -13,7 +13,7 @@ import RowContent from "../RowContent";
 import { AUDIT_STATUS_APPEARANCE, SEVERITY_APPEARANCE } from "../statusAppearance";
 import WaitingMark from "../WaitingMark";
 import { formatAuditCountdown } from "./auditText";
-import { useAuditFacts } from "./useAuditFacts";
+import { useAuditSubtitle } from "./useAuditSubtitle";
 
 function getProgressChip(audit, meetings, today) {
   if (audit.status === "in_progress") {
@@ -45,7 +45,7 @@ export default function AuditCard({ audit }) {
   const tasksById = useSessionState(selectTasksById);
   const meetings = useSessionState((state) => selectAuditMeetings(state, audit.id));
   const findings = useSessionState((state) => selectAuditFindings(state, audit.id));
-  const facts = useAuditFacts(audit);
+  const subtitle = useAuditSubtitle(audit);
   const chips = [
     getProgressChip(audit, meetings, today),
     getFindingChip(audit, findings, tasksById),
@@ -59,7 +59,7 @@ export default function AuditCard({ audit }) {
       <RowContent
         leading={<IconTile {...AUDIT_STATUS_APPEARANCE[audit.status]} />}
         title={audit.title}
-        subtitle={facts}
+        subtitle={subtitle}
         hasChevron
       >
         <ChipRow style={styles.chips}>

@@ -51,7 +51,9 @@ export default function AuditContent({ audit }) {
   const emptyCard = (
     <Card>
       <AppText variant="secondary">
-        {canRecord ? "No findings yet. Add one, or raise it from a gap." : "No findings recorded."}
+        {canRecord
+          ? "No findings yet. Add one here, or from a gap in the checklist."
+          : "No findings recorded."}
       </AppText>
     </Card>
   );

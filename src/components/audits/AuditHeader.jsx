@@ -10,7 +10,7 @@ import Header from "../Header";
 import HeaderSummary from "../HeaderSummary";
 import AuditReportDialog from "../reports/AuditReportDialog";
 import { useReportActions } from "../reports/useReportActions";
-import { useAuditFacts } from "./useAuditFacts";
+import { useAuditSubtitle } from "./useAuditSubtitle";
 
 function formatDeletionMessage(audit, findings) {
   const parts =
@@ -23,13 +23,13 @@ function formatDeletionMessage(audit, findings) {
   return `“${audit.title}” will be deleted for everyone, with ${parts}.${taskNote} This can't be undone.`;
 }
 
-/** The name and facts of `audit` and, for those who may edit it, its menu. */
+/** The title and subtitle of `audit`, and its menu if the user may edit it. */
 export default function AuditHeader({ audit }) {
   const navigation = useNavigation();
   const { deleteAudit } = useActions();
   const canEdit = useSessionState((state) => selectCan(state, "edit_audits")) && !isClosed(audit);
   const findings = useSessionState((state) => selectAuditFindings(state, audit.id));
-  const facts = useAuditFacts(audit);
+  const subtitle = useAuditSubtitle(audit);
   const [isDeleting, setIsDeleting] = useState(false);
   const [isReporting, setIsReporting] = useState(false);
   const actions = useReportActions({ text: "Report", label: "Audit report" }, () =>
@@ -51,7 +51,7 @@ export default function AuditHeader({ audit }) {
   ];
   return (
     <Header title="Audit" actions={actions} menuItems={canEdit ? menuItems : []}>
-      <HeaderSummary title={audit.title} subtitle={facts} />
+      <HeaderSummary title={audit.title} subtitle={subtitle} />
       {isReporting && <AuditReportDialog audit={audit} onDismiss={() => setIsReporting(false)} />}
       {isDeleting && (
         <ConfirmDialog

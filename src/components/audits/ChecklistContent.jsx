@@ -1,38 +1,23 @@
-import { useNavigation } from "@react-navigation/native";
 import { useDeferredValue, useMemo, useState } from "react";
 import { View } from "react-native";
 import { isClosed } from "../../domain/audits";
 import { useSessionState } from "../../store/hooks";
 import { selectAuditResults, selectChecklist } from "../../store/selectors/audits";
-import { selectCan } from "../../store/selectors/organisations";
 import { styles } from "../../styles/components/audits/ChecklistContent.styles";
-import CardRow from "../CardRow";
-import EmptyState from "../EmptyState";
 import FilterChips from "../FilterChips";
-import Icon from "../Icon";
 import List from "../List";
 import NoMatchState from "../NoMatchState";
 import SearchField from "../SearchField";
 import SectionHeader from "../SectionHeader";
-import ChapterTitle from "../standards/ChapterTitle";
 import RefusedChanges from "../sync/RefusedChanges";
+import ChecklistChapterRow from "./ChecklistChapterRow";
+import ChecklistEmptyState from "./ChecklistEmptyState";
 import { createItemFilter, getChecklistItems } from "./checklistItems";
-import ChecklistNoteDialog from "./ChecklistNoteDialog";
 import ChecklistRow from "./ChecklistRow";
 import { useCanRecord } from "./useCanRecord";
 
-const EMPTY_STATES = {
-  all: { title: "Nothing to check", message: "The standards in scope have no requirements yet." },
-  closed: { title: "Nothing was checked", message: "This audit closed with an empty checklist." },
-  unchecked: { title: "All checked", message: "Every requirement in scope has a result." },
-  gaps: { title: "No gaps", message: "Requirements marked as a gap appear here." },
-};
-
 const NO_FILTER = { value: "all", isMatch: createItemFilter("all", []) };
-
-function getEmptyState(audit, filter) {
-  return EMPTY_STATES[filter === "all" && isClosed(audit) ? "closed" : filter];
-}
+const NO_TOGGLED_CHAPTERS = {};
 
 function getFilterOptions(audit, { requirementCount, checkedCount, gapCount }) {
   return [
@@ -42,17 +27,14 @@ function getFilterOptions(audit, { requirementCount, checkedCount, gapCount }) {
   ].filter(({ value }) => value !== "unchecked" || !isClosed(audit));
 }
 
-/** The searchable, collapsible chapters of the checklist of `audit`. */
-export default function ChecklistContent({ audit }) {
-  const navigation = useNavigation();
+/** The searchable, collapsible chapters of the checklist of `audit`. `onEditNote` gets an item. */
+export default function ChecklistContent({ audit, onEditNote }) {
   const checklist = useSessionState((state) => selectChecklist(state, audit));
   const results = useSessionState((state) => selectAuditResults(state, audit));
   const canRecord = useCanRecord(audit.id);
-  const canEditStandards = useSessionState((state) => selectCan(state, "edit_standards"));
   const [filter, setFilter] = useState(NO_FILTER);
   const [query, setQuery] = useState("");
-  const [isExpandedById, setIsExpandedById] = useState({});
-  const [noteItem, setNoteItem] = useState(null);
+  const [isExpandedById, setIsExpandedById] = useState(NO_TOGGLED_CHAPTERS);
   const searchText = useDeferredValue(query).trim();
 
   const items = useMemo(
@@ -61,8 +43,14 @@ export default function ChecklistContent({ audit }) {
     [checklist, filter, searchText, isExpandedById],
   );
 
+  // A chapter that the user collapsed would hide the matches of a new query.
+  function changeQuery(nextQuery) {
+    setQuery(nextQuery);
+    setIsExpandedById(NO_TOGGLED_CHAPTERS);
+  }
+
   function clearSearch() {
-    setQuery("");
+    changeQuery("");
     setFilter(NO_FILTER);
   }
 
@@ -71,21 +59,9 @@ export default function ChecklistContent({ audit }) {
       return <SectionHeader title={content.title} style={styles.standard} />;
     }
     if (type === "chapter") {
-      const { chapter, subtitle, isExpanded } = content;
-      return (
-        <View style={styles.chapter}>
-          <CardRow
-            isFirst
-            isLast={!isExpanded}
-            isExpanded={isExpanded}
-            onPress={() => setIsExpandedById({ ...isExpandedById, [id]: !isExpanded })}
-          >
-            <ChapterTitle chapter={chapter} subtitle={subtitle}>
-              <Icon name={isExpanded ? "chevron-up" : "chevron-down"} />
-            </ChapterTitle>
-          </CardRow>
-        </View>
-      );
+      const toggleChapter = () =>
+        setIsExpandedById({ ...isExpandedById, [id]: !content.isExpanded });
+      return <ChecklistChapterRow {...content} onToggle={toggleChapter} />;
     }
     return (
       <ChecklistRow
@@ -93,26 +69,18 @@ export default function ChecklistContent({ audit }) {
         item={content.item}
         canMark={canRecord && content.isInScope}
         isLast={content.isLast}
-        onEditNote={setNoteItem}
+        onEditNote={onEditNote}
       />
     );
   }
 
-  const isEmpty = checklist.requirementCount === 0 && checklist.formerItems.length === 0;
-  const [standardId] = audit.standardIds;
-  const addAction = isEmpty &&
-    canEditStandards &&
-    standardId &&
-    !isClosed(audit) && {
-      label: "Add requirements",
-      onPress: () => navigation.navigate("StandardDetail", { standardId }),
-    };
+  const hasItems = checklist.requirementCount > 0 || checklist.formerItems.length > 0;
   const controls = (
     <View style={styles.controls}>
       <RefusedChanges recordId={audit.id} />
-      {!isEmpty && (
+      {hasItems && (
         <>
-          <SearchField value={query} onChange={setQuery} placeholder="Find a code or word" />
+          <SearchField value={query} onChange={changeQuery} placeholder="Find a code or word" />
           <FilterChips
             options={getFilterOptions(audit, checklist)}
             value={filter.value}
@@ -122,31 +90,17 @@ export default function ChecklistContent({ audit }) {
       )}
     </View>
   );
+  const emptyState = searchText ? (
+    <NoMatchState title="No requirements match" onClear={clearSearch} />
+  ) : (
+    <ChecklistEmptyState audit={audit} filter={filter.value} />
+  );
   return (
-    <>
-      <List
-        data={items}
-        renderItem={renderItem}
-        ListHeaderComponent={controls}
-        ListEmptyComponent={
-          searchText ? (
-            <NoMatchState title="No requirements match" onClear={clearSearch} />
-          ) : (
-            <EmptyState
-              icon="format-list-checks"
-              {...getEmptyState(audit, filter.value)}
-              action={addAction}
-            />
-          )
-        }
-      />
-      {noteItem && (
-        <ChecklistNoteDialog
-          auditId={audit.id}
-          item={noteItem}
-          onDismiss={() => setNoteItem(null)}
-        />
-      )}
-    </>
+    <List
+      data={items}
+      renderItem={renderItem}
+      ListHeaderComponent={controls}
+      ListEmptyComponent={emptyState}
+    />
   );
 }

@@ -50,10 +50,10 @@ function ChecklistRow({ auditId, item, canMark, isLast, onEditNote }) {
   return (
     <CardRow isLast={isLast}>
       <ChipRow>
-        <AppText variant="label" style={styles.code}>
-          {code}
-        </AppText>
-        {record && <WaitingMark recordId={record.id} />}
+        <ChipRow style={styles.code}>
+          <AppText variant="label">{code}</AppText>
+          {record && <WaitingMark recordId={record.id} />}
+        </ChipRow>
         {canMark && !evidenceText && <AppText variant="secondary">No evidence</AppText>}
         {!canMark && result && (
           <Chip label={CHECKLIST_RESULT_LABELS[result]} {...CHECKLIST_RESULT_APPEARANCE[result]} />

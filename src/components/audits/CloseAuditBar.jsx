@@ -7,14 +7,12 @@ import BottomBar from "../BottomBar";
 import Button from "../Button";
 import ErrorText from "../ErrorText";
 import { formatClosingBlockers } from "./auditText";
-import CloseAuditDialog from "./CloseAuditDialog";
 
-/** The button that closes `audit`, under what still blocks that. */
-export default function CloseAuditBar({ audit }) {
+/** The Close button of `audit`, under its blockers. Without any, it calls `onRequestClose`. */
+export default function CloseAuditBar({ audit, onRequestClose }) {
   const meetings = useSessionState((state) => selectAuditMeetings(state, audit.id));
   const findings = useSessionState((state) => selectAuditFindings(state, audit.id));
   const [refusalCode, setRefusalCode] = useState(null);
-  const [isConfirming, setIsConfirming] = useState(false);
   const blockers = getClosingBlockers(meetings, findings);
   const errorCode = getClosingBlockerError(blockers);
   const isRefused = errorCode !== null && errorCode === refusalCode;
@@ -26,9 +24,8 @@ export default function CloseAuditBar({ audit }) {
         variant={errorCode ? "secondary" : "primary"}
         icon="lock-outline"
         label="Close audit"
-        onPress={() => (errorCode ? setRefusalCode(errorCode) : setIsConfirming(true))}
+        onPress={() => (errorCode ? setRefusalCode(errorCode) : onRequestClose())}
       />
-      {isConfirming && <CloseAuditDialog audit={audit} onDismiss={() => setIsConfirming(false)} />}
     </BottomBar>
   );
 }

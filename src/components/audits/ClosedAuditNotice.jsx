@@ -5,7 +5,7 @@ import { selectIsWaiting } from "../../store/selectors/sync";
 import { selectDisplayName } from "../../store/selectors/tasks";
 import Callout from "../Callout";
 
-/** Says who closed `audit`, and that it is read-only. */
+/** The read-only notice of a closed `audit`, with the date and the user who closed it. */
 export default function ClosedAuditNotice({ audit }) {
   const today = useSessionState(selectToday);
   const name = useSessionState((state) => selectDisplayName(state, audit.closedBy));

@@ -11,13 +11,13 @@ import AppText from "../AppText";
 import Button from "../Button";
 import CardRow from "../CardRow";
 import ChipRow from "../ChipRow";
-import TaskFact from "../tasks/TaskFact";
+import TaskAttribute from "../tasks/TaskAttribute";
 import WaitingMark from "../WaitingMark";
 import SeverityChip from "./SeverityChip";
 import { useCanRecord } from "./useCanRecord";
 
-/** Returns the TaskFact props that say whether a finding with this corrective `task` is open. */
-function getStateFact(task, today) {
+/** Returns the TaskAttribute props for the state of a finding with this corrective `task`. */
+function getStateAttribute(task, today) {
   if (!task) return { text: "Open" };
   if (task.status === "accepted") return { text: "Resolved", tone: "success", icon: "check" };
   if (task.status === "submitted") return { text: "Open · task in review" };
@@ -36,7 +36,7 @@ export default function FindingRow({ finding, isFirst, isLast, showsAudit = fals
   const today = useSessionState(selectToday);
   const task = useSessionState((state) => selectTasksById(state).get(finding.correctiveTaskId));
   const auditTitle = useSessionState((state) => selectAuditsById(state).get(auditId)?.title);
-  const offersTask = useCanRecord(auditId) && !task && severity !== "observation";
+  const canCreateTask = useCanRecord(auditId) && !task && severity !== "observation";
   const name = [number && `#${number}`, showsAudit ? auditTitle : requirementCode].filter(Boolean);
 
   return (
@@ -52,11 +52,11 @@ export default function FindingRow({ finding, isFirst, isLast, showsAudit = fals
             <AppText variant="label">{name.join(" · ")}</AppText>
           </View>
           <WaitingMark recordId={findingId} />
-          <TaskFact {...getStateFact(task, today)} />
+          <TaskAttribute {...getStateAttribute(task, today)} />
         </ChipRow>
         <AppText numberOfLines={4}>{description}</AppText>
       </Pressable>
-      {offersTask && (
+      {canCreateTask && (
         <Button
           variant="secondary"
           label="Create corrective task"

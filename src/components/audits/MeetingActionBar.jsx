@@ -4,7 +4,7 @@ import Button from "../Button";
 import ButtonRow from "../ButtonRow";
 import { useCanRecord } from "./useCanRecord";
 
-/** Leads from `meeting`, which a reminder may have opened, to its audit and to its form. */
+/** Navigates from `meeting`, which a reminder may have opened, to its audit or its form. */
 export default function MeetingActionBar({ meeting: { id: meetingId, auditId } }) {
   const navigation = useNavigation();
   const canRecord = useCanRecord(auditId);

@@ -21,7 +21,7 @@ export function formatChecklistCounts({ checkedCount, requirementCount, gapCount
   return `${checked.join(" of ")} checked${gaps}`;
 }
 
-/** Words the result of getClosingBlockers. Returns undefined when nothing blocks closing. */
+/** Formats the result of getClosingBlockers. Returns undefined when nothing blocks closing. */
 export function formatClosingBlockers({ needsClosingMeeting, missingTaskCount }) {
   const needs = [
     needsClosingMeeting && "the closing meeting",

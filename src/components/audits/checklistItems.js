@@ -1,7 +1,7 @@
 import { createSearchTextGetter, filterByQuery } from "../../domain/search";
 import { formatChecklistCounts } from "./auditText";
 
-// A longer list opens as a table of contents, unless one chapter holds all of it.
+// A longer list starts collapsed, unless it has only one chapter.
 const MAX_EXPANDED_ITEM_COUNT = 50;
 
 const FORMER_CHAPTER = { id: "former", code: "", title: "No longer in scope" };
@@ -9,8 +9,8 @@ const FORMER_CHAPTER = { id: "former", code: "", title: "No longer in scope" };
 const getSearchText = createSearchTextGetter(({ code, text }) => [code, text]);
 
 /**
- * Returns a predicate on checklist items for `filter` ("all", "unchecked" or "gaps"). It judges by
- * `results` as they are now, so a row that the user then marks stays on screen.
+ * Returns a predicate on checklist items for `filter` ("all", "unchecked" or "gaps"). It reads a
+ * snapshot of `results`, so a row that the user then marks stays on screen.
  */
 export function createItemFilter(filter, results) {
   const outcomeById = new Map(results.map(({ requirementId, result }) => [requirementId, result]));

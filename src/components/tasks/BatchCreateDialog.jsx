@@ -24,9 +24,16 @@ const FIELD_BY_ERROR_CODE = { due_date_in_past: "dueDate", invalid_assignee: "as
  * Creates a task for each of `requirements`, or only for the `unlinkedRequirements` among them,
  * which have none. `onSaved` then gets the values that the tasks share.
  */
-export default function BatchCreateDialog({ initialValues, onSaved, onDismiss, ...lists }) {
-  // The lists stay as they were on opening, so the count in the title is the count created.
-  const [{ requirements, unlinkedRequirements }] = useState(lists);
+export default function BatchCreateDialog({
+  requirements: currentRequirements,
+  unlinkedRequirements: currentUnlinkedRequirements,
+  initialValues,
+  onSaved,
+  onDismiss,
+}) {
+  // Snapshots from the first render, so that the count in the title is the count created.
+  const [requirements] = useState(currentRequirements);
+  const [unlinkedRequirements] = useState(currentUnlinkedRequirements);
   const { createTasks } = useActions();
   const { showSuccess } = useToasts();
   const today = useSessionState(selectToday);
@@ -37,12 +44,12 @@ export default function BatchCreateDialog({ initialValues, onSaved, onDismiss, .
   });
   const { control } = form;
   const skipsLinked = useWatch({ control, name: "skipsLinked" });
-  const targets = skipsLinked ? unlinkedRequirements : requirements;
-  const countText = formatCount(targets.length, "task");
+  const targetRequirements = skipsLinked ? unlinkedRequirements : requirements;
+  const countText = formatCount(targetRequirements.length, "task");
   const linkedCount = requirements.length - unlinkedRequirements.length;
 
   async function saveTasks({ skipsLinked: _skipsLinked, ...values }) {
-    await createTasks(targets, values);
+    await createTasks(targetRequirements, values);
     showSuccess(`${countText} created.`);
     onSaved(values);
   }

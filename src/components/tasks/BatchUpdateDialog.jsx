@@ -9,7 +9,7 @@ import { useSchemaForm } from "../hooks/useSchemaForm";
 import { useToasts } from "../hooks/useToasts";
 import AssigneeField from "./AssigneeField";
 
-const WORDING_BY_FIELD = {
+const TEXT_BY_FIELD = {
   assigneeId: { action: "Reassign", outcome: "reassigned", skipReason: "submitted or accepted" },
   dueDate: { action: "Reschedule", outcome: "rescheduled", skipReason: "accepted" },
 };
@@ -20,7 +20,7 @@ export default function BatchUpdateDialog({ tasks, field, onSaved, onDismiss }) 
   const { showSuccess } = useToasts();
   const today = useSessionState(selectToday);
   const form = useSchemaForm(taskSchema.pick({ [field]: true }), { [field]: "" });
-  const { action, outcome, skipReason } = WORDING_BY_FIELD[field];
+  const { action, outcome, skipReason } = TEXT_BY_FIELD[field];
   const changeableTasks = tasks.filter((task) => isChangeableInBatch(task, [field]));
   const countText = formatCount(changeableTasks.length, "task");
   const skippedCount = tasks.length - changeableTasks.length;

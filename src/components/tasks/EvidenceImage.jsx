@@ -12,13 +12,13 @@ const MAX_ZOOM_SCALE = 5;
 
 /** Fills its parent with the image `evidence`. `fallbackAction` is offered if it cannot be decoded. */
 export default function EvidenceImage({ evidence, fallbackAction }) {
-  const { uri, error, retry } = useEvidenceUri(evidence);
+  const { uri, error, retryLoad } = useEvidenceUri(evidence);
   const [undecodableUri, setUndecodableUri] = useState(null);
 
   if (error) {
     return (
       <ScrollContent>
-        <ErrorState title="This photo isn't on this phone yet" error={error} onRetry={retry} />
+        <ErrorState title="This photo isn't on this phone yet" error={error} onRetry={retryLoad} />
       </ScrollContent>
     );
   }

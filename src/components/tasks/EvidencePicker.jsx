@@ -5,6 +5,7 @@ import { styles } from "../../styles/components/tasks/EvidencePicker.styles";
 import Button from "../Button";
 import ButtonRow from "../ButtonRow";
 import Callout from "../Callout";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { useAsyncAction } from "../hooks/useAsyncAction";
 
 const SOURCES = [
@@ -20,7 +21,16 @@ const DENIAL_TITLES = {
 
 const NO_OUTCOME = { source: null, isDenied: false, refusals: [] };
 
-/** The buttons that add evidence to the task `taskId`, and why the last pick added less than asked. */
+const formatRefusalTitle = (fileName) => `${fileName} wasn't added`;
+
+function formatAnnouncement({ source, isDenied, refusals }) {
+  if (isDenied) return DENIAL_TITLES[source];
+  return refusals
+    .map(({ fileName, error }) => `${formatRefusalTitle(fileName)}. ${getErrorMessage(error)}`)
+    .join(" ");
+}
+
+/** The buttons that add evidence to the task `taskId`, under the errors of the last pick. */
 export default function EvidencePicker({ taskId }) {
   const { pickers } = useServices();
   const { pickEvidence } = useActions();
@@ -30,6 +40,9 @@ export default function EvidencePicker({ taskId }) {
     setOutcome({ source, ...(await pickEvidence(taskId, source)) });
   });
   const [openSettings] = useAsyncAction(() => pickers.openSystemSettings());
+
+  // A screen reader's focus stays on the button, which follows the errors.
+  useAnnouncement(formatAnnouncement(outcome));
 
   return (
     <>
@@ -46,7 +59,7 @@ export default function EvidencePicker({ taskId }) {
           key={index}
           tone="danger"
           icon="file-alert-outline"
-          title={`${fileName} wasn't added`}
+          title={formatRefusalTitle(fileName)}
           message={getErrorMessage(error)}
         />
       ))}

@@ -20,7 +20,7 @@ import { getFileAppearance, isDisplayableImage } from "./fileAppearance";
 import UploadProgress from "./UploadProgress";
 import UploadStateMark from "./UploadStateMark";
 
-// A thumbnail downloads the whole file, so a larger image keeps its icon to spare mobile data.
+// A thumbnail downloads the whole file, so a larger image keeps its icon to limit data usage.
 const MAX_THUMBNAIL_BYTES = 8 * 1024 * 1024;
 // On a narrower screen, relative to the font scale, a state chip goes under the file name.
 const MIN_WIDTH_FOR_TRAILING_CHIP = 375;

@@ -18,7 +18,7 @@ import RemoveEvidenceDialog from "./RemoveEvidenceDialog";
 
 const FILE_TYPES_HINT = `Add photos, PDFs or Office files, up to ${formatFileSize(MAX_EVIDENCE_BYTES)} each.`;
 
-/** A task's files, with the controls to add and remove them for those who may. */
+/** A task's files, with the controls to add and remove them if the user may. */
 export default function EvidenceSection({ task }) {
   const actor = useSessionState(selectActor);
   const evidenceList = useSessionState((state) => selectTaskEvidence(state, task.id));

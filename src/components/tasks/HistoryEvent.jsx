@@ -10,7 +10,7 @@ import AppText from "../AppText";
 import IconTile from "../IconTile";
 import { getEventAppearance } from "./eventAppearance";
 import FieldChange from "./FieldChange";
-import TaskFact from "./TaskFact";
+import TaskAttribute from "./TaskAttribute";
 
 /** One `event` of a task's history. A provisional one, with no `sequence` yet, is marked. */
 function HistoryEvent({ event }) {
@@ -34,7 +34,7 @@ function HistoryEvent({ event }) {
           <AppText variant="secondary">{formatInstant(at, today)}</AppText>
         </View>
         {sequence === null && (
-          <TaskFact tone="warning" icon="cloud-upload-outline" text="Waiting to sync" />
+          <TaskAttribute tone="warning" icon="cloud-upload-outline" text="Waiting to sync" />
         )}
         {wasDoneOffline(event) && (
           <AppText variant="secondary">Done offline on {formatInstant(clientTime, today)}</AppText>

@@ -11,7 +11,7 @@ import Icon from "../Icon";
 
 const COLLAPSED_ROW_COUNT = 3;
 
-/** The requirements that a task proves, each leading to its screen. */
+/** A task's linked requirements, each a link to its screen. */
 export default function LinkedRequirements({ requirementIds }) {
   const navigation = useNavigation();
   const requirements = useSessionState((state) => selectLinkedRequirements(state, requirementIds));
@@ -21,7 +21,7 @@ export default function LinkedRequirements({ requirementIds }) {
   const rows = isExpanded ? requirements : requirements.slice(0, COLLAPSED_ROW_COUNT);
   return (
     <View>
-      {rows.map(({ id, code, text, standardTitle }, index) => (
+      {rows.map(({ id, code, text, standardName }, index) => (
         <CardRow
           key={id}
           isFirst={index === 0}
@@ -30,7 +30,7 @@ export default function LinkedRequirements({ requirementIds }) {
           style={styles.row}
         >
           <View style={styles.text}>
-            <AppText variant="label">{`${code} · ${standardTitle}`}</AppText>
+            <AppText variant="label">{`${code} · ${standardName}`}</AppText>
             <AppText numberOfLines={3}>{text}</AppText>
           </View>
           <Icon name="chevron-right" />

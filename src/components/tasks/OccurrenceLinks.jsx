@@ -8,7 +8,7 @@ import CardRow from "../CardRow";
 import IconTile from "../IconTile";
 import RowContent from "../RowContent";
 
-/** Leads from a recurring `task` to the occurrences before and after it. */
+/** Links from a recurring `task` to its previous and next occurrences. */
 export default function OccurrenceLinks({ task }) {
   const navigation = useNavigation();
   const previousTask = useSessionState((state) => selectTasksById(state).get(task.previousTaskId));

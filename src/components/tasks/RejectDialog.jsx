@@ -4,22 +4,29 @@ import { selectDisplayName } from "../../store/selectors/tasks";
 import FormDialog from "../forms/FormDialog";
 import TextField from "../forms/TextField";
 import { useSchemaForm } from "../hooks/useSchemaForm";
+import { useToasts } from "../hooks/useToasts";
 
-/** `task` is the record as the reviewer saw it, so that a later submission is not rejected unseen. */
+/** `task` is the snapshot that the reviewer saw, so a rejection of a later submission is refused. */
 export default function RejectDialog({ task, onReviewed, onDismiss }) {
   const { reviewTask } = useActions();
+  const { showSuccess } = useToasts();
   const assigneeName = useSessionState((state) => selectDisplayName(state, task.assigneeId));
   const form = useSchemaForm(createRejectionSchema(assigneeName), { comment: "" });
   const { id, submissionEventId } = task;
+
+  async function rejectTask({ comment }) {
+    await reviewTask(id, { toStatus: "rejected", comment, submissionEventId });
+    showSuccess("Evidence rejected.");
+    onReviewed();
+  }
+
   return (
     <FormDialog
       title="Reject this evidence?"
       form={form}
       submitLabel="Reject"
       isDestructive
-      onSubmit={({ comment }) =>
-        reviewTask(id, { toStatus: "rejected", comment, submissionEventId }).then(onReviewed)
-      }
+      onSubmit={rejectTask}
       onDismiss={onDismiss}
     >
       <TextField

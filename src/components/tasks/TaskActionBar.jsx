@@ -12,6 +12,7 @@ import ErrorText from "../ErrorText";
 import { useAsyncAction } from "../hooks/useAsyncAction";
 import IconButton from "../IconButton";
 import { useActionHint } from "./useActionHint";
+import { useDoubleTapGuard } from "./useDoubleTapGuard";
 
 /**
  * The actions that the user has on `task`. `onAccepted` follows an acceptance; each other `on…`
@@ -30,16 +31,22 @@ export default function TaskActionBar({
   const hasEvidence = useSessionState((state) => selectEvidenceCount(state, task.id) > 0);
   const hint = useActionHint(task);
   const [wasSubmitBlocked, setWasSubmitBlocked] = useState(false);
+  const [wasStarted, setWasStarted] = useState(false);
+  // Submit expands over the position of Start, and a submission locks the evidence.
+  const isSubmitDelayed = useDoubleTapGuard(wasStarted) && hasEvidence;
   const { id, status, submissionEventId } = task;
 
-  const [start, isStarting] = useAsyncAction(() => startTask(id));
-  const [submit, isSubmitting] = useAsyncAction(() => submitTask(id));
-  const [accept, isAccepting] = useAsyncAction(
+  const [startWork, isStarting] = useAsyncAction(() => {
+    setWasStarted(true);
+    return startTask(id);
+  });
+  const [submitWork, isSubmitting] = useAsyncAction(() => submitTask(id));
+  const [acceptWork, isAccepting] = useAsyncAction(
     () => reviewTask(id, { toStatus: "accepted", submissionEventId }).then(onAccepted),
     { successMessage: "Evidence accepted." },
   );
 
-  const continueSubmission = task.findingId ? onAskRootCause : submit;
+  const continueSubmission = task.findingId ? onAskRootCause : submitWork;
   const canSubmit = isToDo(task) && canWorkOnTask(actor, task);
   const canReview = status === "submitted" && canReviewTask(actor, task);
   const isEvidenceMissing = canSubmit && wasSubmitBlocked && !hasEvidence;
@@ -68,7 +75,7 @@ export default function TaskActionBar({
             variant="secondary"
             label="Start"
             isBusy={isStarting}
-            onPress={() => start()}
+            onPress={() => startWork()}
             style={styles.button}
           />
         )}
@@ -76,6 +83,7 @@ export default function TaskActionBar({
           <Button
             label="Submit for review"
             isBusy={isSubmitting}
+            isDisabled={isSubmitDelayed}
             onPress={() => (hasEvidence ? continueSubmission() : setWasSubmitBlocked(true))}
             style={styles.button}
           />
@@ -87,7 +95,7 @@ export default function TaskActionBar({
               label="Accept"
               isBusy={isAccepting}
               isDisabled={isAcceptDelayed}
-              onPress={() => accept()}
+              onPress={() => acceptWork()}
               style={styles.button}
             />
           </>

@@ -14,7 +14,7 @@ import RemovableChip from "../RemovableChip";
 import TaskFilterDialog from "./TaskFilterDialog";
 import { FILTER_LABELS, TASK_VIEWS } from "./taskViews";
 
-/** The controls of `search`, from useTaskSearch, and the way into `selection`. */
+/** The controls of `search`, from useTaskSearch, and the button that starts `selection`. */
 export default function TaskFilters({ search, selection }) {
   const { view, filter, query, setQuery, criteria, tasksByFilter } = search;
   const { assigneeId, standardId } = criteria;

@@ -8,7 +8,7 @@ import { selectHasReviewer } from "../../store/selectors/taskDetail";
 import { selectDisplayName } from "../../store/selectors/tasks";
 import Callout from "../Callout";
 
-/** Says why `task` cannot move on: it has no assignee, or no possible reviewer. */
+/** The warning for a blocked `task`: it has no valid assignee, or no eligible reviewer. */
 export default function TaskNotices({ task }) {
   const navigation = useNavigation();
   const role = useSessionState(selectRole);

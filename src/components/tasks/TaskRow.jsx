@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { View } from "react-native";
+import { View, useWindowDimensions } from "react-native";
 import { isOverdue, needsNewAssignee } from "../../domain/tasks";
 import { formatCount, formatDate, formatDueDate } from "../../lib/format";
 import { getRecurrenceLabel } from "../../lib/labels";
@@ -18,7 +18,10 @@ import ChipRow from "../ChipRow";
 import SelectableRow from "../SelectableRow";
 import TaskStatusChip from "../TaskStatusChip";
 import WaitingMark from "../WaitingMark";
-import TaskFact from "./TaskFact";
+import TaskAttribute from "./TaskAttribute";
+
+// Scaled by the system font size, so that the status chip wraps under a large title.
+const MIN_TITLE_WIDTH = 112;
 
 /**
  * A task as a CardRow that opens it; `isFirst` and `isLast` are its position in the card. Turn
@@ -36,6 +39,7 @@ function TaskRow({
   reviewScope,
 }) {
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const today = useSessionState(selectToday);
   const assigneeName = useSessionState((state) => selectDisplayName(state, task.assigneeId));
   const isUnassigned = useSessionState((state) => needsNewAssignee(task, selectMembersById(state)));
@@ -57,16 +61,23 @@ function TaskRow({
       onPress={() => navigation.navigate("TaskDetail", { taskId: task.id, reviewScope })}
     >
       <View style={styles.heading}>
-        <AppText variant="row" numberOfLines={3} style={styles.title}>
+        <AppText
+          variant="row"
+          numberOfLines={3}
+          style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+        >
           {task.title}
         </AppText>
         <TaskStatusChip status={task.status} />
       </View>
-      <ChipRow style={styles.facts}>
+      <ChipRow style={styles.attributes}>
         {showsRequirement && code && !isCodeInTitle ? (
-          <TaskFact tone="neutral" text={otherCodeCount ? `${code} +${otherCodeCount}` : code} />
+          <TaskAttribute
+            tone="neutral"
+            text={otherCodeCount ? `${code} +${otherCodeCount}` : code}
+          />
         ) : null}
-        <TaskFact
+        <TaskAttribute
           tone={isOverdue(task, today) ? "danger" : undefined}
           text={
             isAccepted
@@ -75,26 +86,28 @@ function TaskRow({
           }
         />
         {task.priority === "high" && !isAccepted && (
-          <TaskFact tone="accent" icon="flag" text="High" accessibilityLabel="High priority" />
+          <TaskAttribute tone="accent" icon="flag" text="High" accessibilityLabel="High priority" />
         )}
         {task.recurrence && (
-          <TaskFact
+          <TaskAttribute
             icon="repeat"
             text={getRecurrenceLabel(task.recurrence)}
             accessibilityLabel={`Repeats ${getRecurrenceLabel(task.recurrence).toLowerCase()}`}
           />
         )}
         {evidenceCount > 0 && (
-          <TaskFact
+          <TaskAttribute
             icon="paperclip"
             text={evidenceCount}
             accessibilityLabel={formatCount(evidenceCount, "file")}
           />
         )}
         {isUnassigned && (
-          <TaskFact tone="warning" icon="account-alert-outline" text="Needs a new assignee" />
+          <TaskAttribute tone="warning" icon="account-alert-outline" text="Needs a new assignee" />
         )}
-        {showsAssignee && !isUnassigned && <TaskFact icon="account-outline" text={assigneeName} />}
+        {showsAssignee && !isUnassigned && (
+          <TaskAttribute icon="account-outline" text={assigneeName} />
+        )}
         <WaitingMark recordId={task.id} />
       </ChipRow>
     </SelectableRow>

@@ -19,10 +19,10 @@ const NO_BREAK_SPACE = "\u00a0";
 export default function TaskSummary({ task }) {
   const today = useSessionState(selectToday);
   const assigneeName = useSessionState((state) => selectDisplayName(state, task.assigneeId));
-  const facts = [
+  const attributes = [
     `Due ${formatDate(task.dueDate, today)}`,
     `${PRIORITY_LABELS[task.priority]} priority`,
-  ].map((fact) => fact.replaceAll(" ", NO_BREAK_SPACE));
+  ].map((text) => text.replaceAll(" ", NO_BREAK_SPACE));
   return (
     <View style={styles.summary}>
       <ChipRow>
@@ -43,8 +43,8 @@ export default function TaskSummary({ task }) {
       </AppText>
       <View style={styles.assignee}>
         <Avatar name={assigneeName} size={26} />
-        <AppText variant="secondary" style={styles.facts}>
-          {[assigneeName, ...facts].join(" · ")}
+        <AppText variant="secondary" style={styles.attributes}>
+          {[assigneeName, ...attributes].join(" · ")}
         </AppText>
       </View>
       {task.description ? <AppText selectable>{task.description}</AppText> : null}

@@ -15,7 +15,7 @@ const APPEARANCE_BY_EVENT_TYPE = {
 };
 
 const OCCURRENCE_APPEARANCE = {
-  action: "accepted the last one, so this task repeated",
+  action: "created this task by accepting the last one",
   icon: "repeat",
   tone: "neutral",
 };

@@ -33,7 +33,7 @@ function selectActionHint(state, task) {
   return delay && `You can submit now. It will be sent ${delay}.`;
 }
 
-/** Returns the sentence above the actions of `task` that says what they wait for, or undefined. */
+/** Returns the hint on what blocks or delays the actions of `task`, or undefined. */
 export function useActionHint(task) {
   return useSessionState((state) => selectActionHint(state, task));
 }

@@ -3,7 +3,7 @@ import { useActions, useSessionState } from "../../store/hooks";
 import { selectIsOnline } from "../../store/selectors/sync";
 
 /**
- * Returns `{uri, error, retry}` for the local copy of `evidence`, which is downloaded if missing.
+ * Returns `{uri, error, retryLoad}` for the local copy of `evidence`, which is downloaded if missing.
  * Both values are undefined while it loads.
  */
 export function useEvidenceUri(evidence) {
@@ -26,11 +26,11 @@ export function useEvidenceUri(evidence) {
     };
   }, [id, uploadState, isOnline, attemptCount]);
 
-  function retry() {
+  function retryLoad() {
     setResult({});
     setAttemptCount(attemptCount + 1);
   }
 
   // A recycled list row holds the previous item's result until its own arrives.
-  return result.id === id ? { uri: result.uri, error: result.error, retry } : { retry };
+  return result.id === id ? { uri: result.uri, error: result.error, retryLoad } : { retryLoad };
 }

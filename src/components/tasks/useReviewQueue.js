@@ -7,15 +7,12 @@ import { selectOrganisation } from "../../store/selectors/organisations";
 import { selectTasksToReview } from "../../store/selectors/tasks";
 import { getListRoutes } from "../assignments/assignmentTargets";
 import { useOpenAssignment } from "../assignments/useOpenAssignment";
-import { useDelayedFlag } from "../hooks/useDelayedFlag";
-
-// The next task's Accept appears at the same position, so a double tap would accept it unseen.
-const DOUBLE_TAP_GUARD_MS = 700;
+import { useDoubleTapGuard } from "./useDoubleTapGuard";
 
 const SELECTOR_BY_SCOPE = { organisation: selectTasksToReview, all: selectAllReviews };
 
 /**
- * Leads from a reviewed `task` to the next. The route's `reviewScope` is "organisation", "all", or
+ * Navigates from a reviewed `task` to the next. The route's `reviewScope` is "organisation", "all", or
  * undefined outside a list of reviews. Call `markReviewed` once the decision is saved.
  */
 export function useReviewQueue(task, { reviewScope, isFollowingReview = false }) {
@@ -25,7 +22,8 @@ export function useReviewQueue(task, { reviewScope, isFollowingReview = false })
   );
   const organisationName = useSessionState((state) => selectOrganisation(state)?.name);
   const [isReviewed, setIsReviewed] = useState(false);
-  const hasGuardElapsed = useDelayedFlag(isFollowingReview, DOUBLE_TAP_GUARD_MS);
+  // The next task's Accept appears at the same position as the previous task's.
+  const isAcceptDelayed = useDoubleTapGuard(isFollowingReview);
 
   const openNextReview = useEffectEvent(() => {
     const next = task && findNextReview(reviews, task);
@@ -48,7 +46,7 @@ export function useReviewQueue(task, { reviewScope, isFollowingReview = false })
     title:
       reviews.length > 0 ? `${titlePrefix} · ${reviews.length.toLocaleString("en")} left` : null,
     isFinished: reviewScope !== undefined && isReviewed && reviews.length === 0,
-    isAcceptDelayed: isFollowingReview && !hasGuardElapsed,
+    isAcceptDelayed,
     markReviewed: () => setIsReviewed(true),
   };
 }

@@ -9,7 +9,7 @@ import { resolveListParams } from "./taskViews";
 export function useTaskSearch(params) {
   const { view, filter } = resolveListParams(useSessionState(selectRole), params);
   const [query, setQuery] = useState("");
-  // The list follows the input at a lower priority, so that typing never waits for it.
+  // The list renders at a lower priority than the input, so that it does not block typing.
   const deferredQuery = useDeferredValue(query).trim();
   const assigneeId = view === "mine" ? undefined : params?.assigneeId;
   const standardId = useSessionState(

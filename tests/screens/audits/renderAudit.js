@@ -4,14 +4,14 @@ import { seedTeam } from "../../support/seed";
 import { seedAudit } from "../../support/seedAudit";
 
 /**
- * Seeds a team and an audit with `auditOptions`, runs `prepare({team, audit, requirementId})`, and
+ * Seeds a team and an audit with `auditOptions`, runs `seedRecords({team, audit, requirementId})`, and
  * opens the audit as `role`. A Member, who has no Audits tab, opens it from the Dashboard.
  */
-export async function renderAudit({ role = "auditor", prepare, ...auditOptions } = {}) {
+export async function renderAudit({ role = "auditor", seedRecords, ...auditOptions } = {}) {
   const team = await seedTeam();
   const audit = await seedAudit(team, auditOptions);
   const seeded = { team, audit, requirementId: audit.requirements[0]?.id };
-  await prepare?.(seeded);
+  await seedRecords?.(seeded);
   const app = await renderApp(team, { role });
   if (role !== "member") await openTab("Audits");
   await pressButton(/Q1 internal audit/);

@@ -9,11 +9,31 @@ import { pickFiles, renderTaskDetail, setOffline } from "../../support/taskScree
 const removeMember = (team, account) =>
   team.owner.request("DELETE", `/orgs/${team.orgId}/members/${account.id}`);
 
+afterEach(() => jest.useRealTimers());
+
 describe("the assignee", () => {
   test("starts an open task", async () => {
     const { getServerTask } = await renderTaskDetail();
     await pressButton("Start");
     expect(getServerTask().status).toBe("in_progress");
+  });
+
+  test("does not submit with a double tap on Start", async () => {
+    jest.useFakeTimers();
+    const { getServerTask } = await renderTaskDetail({ files: [createEvidenceFile()] });
+    await pressButton("Start");
+    await pressButton("Submit for review");
+    expect(getServerTask().status).toBe("in_progress");
+  });
+
+  test("sees the comment of the latest rejection in a notice", async () => {
+    const { team, task } = await renderTaskDetail({ status: "rejected" });
+    await applyChange(async () => {
+      const submittedTask = await transitionTask(team.member, task, "submitted");
+      await transitionTask(team.consultant, submittedTask, "rejected", "Sign page 2.");
+    });
+    expect(screen.getByText("Arjun Rao asked for a change")).toBeOnTheScreen();
+    expect(screen.getByText("“Sign page 2.”")).toBeOnTheScreen();
   });
 
   test("cannot submit without evidence", async () => {
@@ -23,7 +43,7 @@ describe("the assignee", () => {
     expect(getServerTask().status).toBe("open");
   });
 
-  test("stops being asked for evidence after adding some", async () => {
+  test("no longer sees the evidence error after adding a file", async () => {
     const { device } = await renderTaskDetail();
     await pressButton("Submit for review");
     await pickFiles(device, "Camera", {});
@@ -36,7 +56,7 @@ describe("the assignee", () => {
     expect(getServerTask().status).toBe("submitted");
   });
 
-  test("is told that an offline submission waits for the upload", async () => {
+  test("sees that an offline submission is queued behind the upload", async () => {
     const { device } = await renderTaskDetail();
     await setOffline(device, true);
     await pickFiles(device, "Camera", {});
@@ -107,12 +127,14 @@ describe("a reviewer", () => {
     await transitionTask(team.auditor, task, "accepted");
     await setOffline(device, false);
     expect(screen.getByText("Accepted")).toBeOnTheScreen();
-    expect(screen.getByText("Someone else has already moved this task on.")).toBeOnTheScreen();
+    expect(
+      screen.getByText("This task's status has changed. Check where it stands now."),
+    ).toBeOnTheScreen();
     expect(screen.getByText("Page 2 is missing.")).toBeOnTheScreen();
   });
 });
 
-test("gives an Auditor no way to change the task or its evidence", async () => {
+test("hides the task and evidence controls from an Auditor", async () => {
   await renderTaskDetail({ role: "auditor", files: [createEvidenceFile()] });
   expect(screen.getByText("Certificate.pdf")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: /More options|Camera|Remove|Submit/ })).toBeNull();

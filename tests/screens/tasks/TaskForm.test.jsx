@@ -26,7 +26,7 @@ describe("creating a task", () => {
   async function linkRequirement(query) {
     await pressButton("Requirements: Choose");
     await enterText("Find a code or word", query);
-    await pressControl("checkbox", /Quality manual/);
+    await pressControl("checkbox", /QMS/);
     await pressButton("Done");
   }
 
@@ -102,7 +102,7 @@ test("starts linked to the requirement that it was opened from", async () => {
   const task = await seedTask(team, { requirementIds: [requirements[0].id] });
   await renderApp(team, { role: "owner" });
   await openTask(task, "owner");
-  await pressButton(/1\.1 · Quality manual/);
+  await pressButton(/1\.1 · QMS/);
   await pressButton("Add task");
   expect(screen.getByRole("button", { name: "Requirements: 1.1" })).toBeOnTheScreen();
 });
@@ -135,7 +135,7 @@ describe("editing a task", () => {
     expect(screen.getByRole("button", { name: "Assignee: Priya Sharma" })).toBeDisabled();
   });
 
-  test("lets a new assignee be undone after the task is submitted", async () => {
+  test("allows reverting the assignee after the task is submitted", async () => {
     const { team, task } = await renderEditForm();
     await pressButton("Assignee: Priya Sharma");
     await pressControl("radio", /Arjun Rao/);

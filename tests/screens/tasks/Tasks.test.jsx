@@ -64,14 +64,14 @@ test("lists only the tasks of the chosen status", async () => {
   expect(getTexts(TITLE_PATTERN)).toEqual(["Task rejected"]);
 });
 
-test("says so when no task matches the filter", async () => {
+test("shows an empty state when no task matches the filter", async () => {
   await seedTask(team);
   await renderTasks("member");
   await pressControl("radio", "Overdue 0");
   expect(screen.getByText("Nothing is overdue.")).toBeOnTheScreen();
 });
 
-test("leaves the reviewer's own submission out of To review", async () => {
+test("excludes the reviewer's own submission from To review", async () => {
   await seedTask(team, { title: "Task of the member", status: "submitted" });
   await seedTask(team, { title: "Task of mine", status: "submitted", assignee: team.consultant });
   await renderTasks("consultant");
@@ -107,7 +107,7 @@ test("filters the tasks that need a new assignee", async () => {
   expect(getTexts(TITLE_PATTERN)).toEqual(["Task of the member"]);
 });
 
-describe("a Member who follows a count on the dashboard", () => {
+describe("a Member who presses a count on the dashboard", () => {
   beforeEach(async () => {
     await seedStandard(team);
     await seedTask(team, { title: "Task of mine", dueInDays: 1 });

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { getAnnouncements } from "../../support/announcements";
 import { pressButton } from "../../support/interactions";
 import { applyChange } from "../../support/renderApp";
 import { createEvidenceFile } from "../../support/seed";
@@ -35,7 +36,7 @@ describe("adding evidence", () => {
     expect(screen.getByLabelText("Uploaded")).toBeOnTheScreen();
   });
 
-  test("keeps a file queued and says why while the server has no room", async () => {
+  test("keeps a file queued, with the reason, while storage is unavailable", async () => {
     const { device } = await renderTaskDetail();
     const data = { code: "storage_unavailable", message: "the storage directory is full" };
     device.intercept(({ path }, send) =>
@@ -61,14 +62,26 @@ describe("adding evidence", () => {
     const { team, device } = await renderTaskDetail();
     await pickFiles(device, "Files", { ...PDF, sizeBytes: 30 * 1024 * 1024 }, {});
     expect(screen.getByText("Report.pdf wasn't added")).toBeOnTheScreen();
-    expect(screen.getByText("This file is over the 25 MB limit.")).toBeOnTheScreen();
+    expect(
+      screen.getByText("This file is over the 25 MB limit. Choose a smaller one."),
+    ).toBeOnTheScreen();
     expect(getServerFileNames(team)).toEqual(["photo.jpg"]);
+  });
+
+  test("announces a refused file to screen readers", async () => {
+    const { device } = await renderTaskDetail();
+    await pickFiles(device, "Files", { ...PDF, sizeBytes: 0 });
+    expect(getAnnouncements()).toContain(
+      "Report.pdf wasn't added. This file is empty. Choose another.",
+    );
   });
 
   test("names the limit of 20 files", async () => {
     await renderTaskDetail({ files: Array.from({ length: 20 }, () => createEvidenceFile()) });
     await pressButton("Files");
-    expect(screen.getByText("A task can hold up to 20 files.")).toBeOnTheScreen();
+    expect(
+      screen.getByText("A task can hold up to 20 files. Remove one to add another."),
+    ).toBeOnTheScreen();
   });
 
   test("is not offered once the task is submitted", async () => {
@@ -96,7 +109,7 @@ describe.each([
     expect(device.services.pickers.openSystemSettings).toHaveBeenCalled();
   });
 
-  test("leaves Files working", async () => {
+  test("does not affect the Files picker", async () => {
     await pickFiles(device, "Files", PDF);
     expect(screen.getByLabelText("Uploaded")).toBeOnTheScreen();
   });
@@ -114,7 +127,7 @@ describe("a failed upload", () => {
     await pressButton("Submit for review");
   });
 
-  test("holds the submission and says so", () => {
+  test("blocks the submission and shows the reason", () => {
     expect(screen.getByText("Failed")).toBeOnTheScreen();
     expect(screen.getByText(/sent once you retry or remove the failed upload/)).toBeOnTheScreen();
     expect(context.getServerTask().status).toBe("in_progress");
@@ -126,7 +139,7 @@ describe("a failed upload", () => {
     expect(context.getServerTask().status).toBe("submitted");
   });
 
-  test("releases the submission when removed", async () => {
+  test("unblocks the submission when removed", async () => {
     await pressButton("Remove Report.pdf");
     expect(screen.getByText("• Submit “Calibrate the pipettes”")).toBeOnTheScreen();
     await pressButton("Remove");
@@ -146,7 +159,7 @@ describe("opening evidence", () => {
   const renderWithPhoto = () =>
     renderTaskDetail({ files: [createEvidenceFile("Log.png", "image/png")] });
 
-  test("hands a document to the system's viewer", async () => {
+  test("opens a document in the system's viewer", async () => {
     const { device } = await renderTaskDetail({ files: [createEvidenceFile()] });
     await pressButton(/^Certificate\.pdf/);
     expect(device.services.openFile).toHaveBeenCalledWith(
@@ -154,7 +167,7 @@ describe("opening evidence", () => {
     );
   });
 
-  test("says that a document which is not cached needs a connection", async () => {
+  test("shows a network error for an uncached document while offline", async () => {
     const { device } = await renderTaskDetail({ files: [createEvidenceFile()] });
     await setOffline(device, true);
     await pressButton(/^Certificate\.pdf/);

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { applyChange } from "../../support/renderApp";
 import { getTexts, renderTaskDetail, sendComment, setOffline } from "../../support/taskScreens";
 
-/** Adds `events` to every later pull, since the fake API makes no conflicts and keeps true time. */
+/** Adds `events` to every later pull, since the fake API creates no conflicts and has no clock skew. */
 async function deliverEvents({ device, team, task }, events) {
   const taskEvents = events.map((fields, index) => ({
     id: `event-${index}`,
@@ -46,7 +46,7 @@ test("keeps the server's order when the timestamps disagree with it", async () =
   expect(getTexts(/^Note /)).toEqual(["Note 2", "Note 1"]);
 });
 
-test("puts offline comments on top, marked as waiting", async () => {
+test("lists offline comments first, marked as waiting", async () => {
   const { device } = await renderTaskDetail();
   await sendComment("Note 1");
   await setOffline(device, true);
@@ -75,7 +75,7 @@ test("shows a change of assignee by name", async () => {
   expect(screen.getByText("Was: Priya Sharma")).toBeOnTheScreen();
 });
 
-test("says when an event that arrived late was made", async () => {
+test("shows the client time of an event that synced late", async () => {
   await deliverEvents(await renderTaskDetail(), [{ clientTime: "2027-01-05T12:00:00Z" }]);
   expect(screen.getByText(/^Done offline on [56] Jan/)).toBeOnTheScreen();
 });

@@ -25,15 +25,21 @@ test("marks a recurring task in its row", async () => {
   expect(screen.getByLabelText("Repeats quarterly")).toBeOnTheScreen();
 });
 
-test("an accepted task leads to its next occurrence", async () => {
+test("an accepted task links to its next occurrence", async () => {
   await renderTaskDetail({ role: "owner", status: "submitted", recurrence: "monthly" });
   await pressButton("Accept");
   await pressButton(/Next time/);
   expect(screen.getByText("Repeats monthly")).toBeOnTheScreen();
-  expect(screen.getByText(/accepted the last one, so this task repeated/)).toBeOnTheScreen();
+  expect(screen.getByText(/created this task by accepting the last one/)).toBeOnTheScreen();
 });
 
-test("a requirement stays compliant while the next occurrence is open, and says why", async () => {
+test("the deletion dialog warns that an unfinished occurrence ends its series", async () => {
+  await renderTaskDetail({ role: "owner", recurrence: "monthly" });
+  await chooseMenuItem("More options", "Delete task");
+  expect(screen.getByText(/It will stop repeating/)).toBeOnTheScreen();
+});
+
+test("a requirement stays compliant while the next occurrence is open", async () => {
   const team = await seedTeam();
   const { requirements } = await seedStandard(team);
   const requirementIds = [requirements[0].id];

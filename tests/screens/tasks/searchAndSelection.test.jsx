@@ -28,6 +28,12 @@ async function renderAllTasks(role = "owner") {
   await pressButton("All");
 }
 
+async function selectAllTasks() {
+  await renderAllTasks();
+  await pressButton("Select");
+  await pressButton("Select all 3");
+}
+
 async function applyFilter(label, optionName) {
   await pressButton("Filters");
   await pressButton(new RegExp(`^${label}:`));
@@ -42,10 +48,15 @@ test("finds a task by its requirement's code", async () => {
   expect(screen.getByRole("radio", { name: "Any status 1" })).toBeOnTheScreen();
 });
 
-test("filters by assignee until the filter is removed", async () => {
+test("filters by assignee", async () => {
   await renderAllTasks();
   await applyFilter("Assignee", /Arjun Rao/);
   expect(getTitles()).toEqual(["Task C"]);
+});
+
+test("removes a filter with its chip", async () => {
+  await renderAllTasks();
+  await applyFilter("Assignee", /Arjun Rao/);
   await pressButton("Remove filter: Arjun Rao");
   expect(getTitles()).toHaveLength(3);
 });
@@ -56,7 +67,7 @@ test("filters by standard", async () => {
   expect(getTitles()).toEqual(["Task A"]);
 });
 
-test("offers a way out of no match", async () => {
+test("clears the query and filters from the no-match state", async () => {
   await renderAllTasks();
   await applyFilter("Standard", /Quality manual/);
   await enterText("Find a task", "zebra");
@@ -64,12 +75,15 @@ test("offers a way out of no match", async () => {
   expect(getTitles()).toHaveLength(3);
 });
 
-test("reassigns the selection, and says that a submitted task is skipped", async () => {
-  await renderAllTasks();
-  await pressButton("Select");
-  await pressButton("Select all 3");
+test("warns that a reassignment skips submitted tasks", async () => {
+  await selectAllTasks();
   await pressButton("Reassign");
   expect(screen.getByText("1 task is skipped: already submitted or accepted.")).toBeOnTheScreen();
+});
+
+test("reassigns the selected tasks that are not submitted", async () => {
+  await selectAllTasks();
+  await pressButton("Reassign");
   await pressButton(/^Assignee/);
   await pressControl("radio", /Meera Nair/);
   await pressButton("Reassign");
@@ -91,7 +105,7 @@ test("reschedules only the selected tasks", async () => {
   expect(getServerTask(team, openTask.id).dueDate).toBe(openTask.dueDate);
 });
 
-test("says why a selection of submitted tasks cannot be reassigned", async () => {
+test("disables Reassign, with the reason, for a selection of submitted tasks", async () => {
   await renderAllTasks();
   await pressButton("Select");
   await pressControl("checkbox", /Task B/);
@@ -99,10 +113,8 @@ test("says why a selection of submitted tasks cannot be reassigned", async () =>
   expect(screen.getByText("Submitted tasks can't be reassigned.")).toBeOnTheScreen();
 });
 
-test("a task that someone deletes leaves the selection", async () => {
-  await renderAllTasks();
-  await pressButton("Select");
-  await pressButton("Select all 3");
+test("removes a deleted task from the selection", async () => {
+  await selectAllTasks();
   await applyChange(() => team.consultant.request("DELETE", `/tasks/${openTask.id}`));
   expect(screen.getByText("2 selected")).toBeOnTheScreen();
 });

@@ -4,5 +4,4 @@ import { spacing } from "../../theme";
 export const styles = StyleSheet.create({
   controls: { gap: spacing.sm },
   standard: { paddingTop: spacing.md },
-  chapter: { paddingTop: spacing.md },
 });

@@ -4,5 +4,5 @@ import { mixins, spacing } from "../../theme";
 export const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
   assignee: { ...mixins.row, gap: spacing.sm },
-  facts: { flex: 1 },
+  attributes: { flex: 1 },
 });

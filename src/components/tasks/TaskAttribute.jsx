@@ -1,14 +1,14 @@
 import { View } from "react-native";
-import { styles } from "../../styles/components/tasks/TaskFact.styles";
+import { styles } from "../../styles/components/tasks/TaskAttribute.styles";
 import { tones } from "../../styles/theme";
 import AppText from "../AppText";
 import Icon from "../Icon";
 
 /** One short `text` in a TaskRow's second line, after an optional `icon`. A `tone` makes it bold. */
-export default function TaskFact({ text, icon, tone, accessibilityLabel }) {
+export default function TaskAttribute({ text, icon, tone, accessibilityLabel }) {
   const color = tones[tone]?.text;
   return (
-    <View style={styles.fact}>
+    <View style={styles.attribute}>
       {icon && <Icon name={icon} size={15} color={color} />}
       <AppText
         variant={tone ? "label" : "secondary"}

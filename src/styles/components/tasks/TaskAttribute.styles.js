@@ -2,6 +2,6 @@ import { StyleSheet } from "react-native";
 import { mixins } from "../../theme";
 
 export const styles = StyleSheet.create({
-  fact: { ...mixins.row, gap: 2, maxWidth: "100%" },
+  attribute: { ...mixins.row, gap: 2, maxWidth: "100%" },
   text: { flexShrink: 1 },
 });

@@ -5,7 +5,7 @@ import { selectToday } from "../../store/selectors/records";
 import { selectDisplayName } from "../../store/selectors/tasks";
 
 /** Returns "7–11 Jan · NABH · Led by Daniel Roy". */
-export function useAuditFacts(audit) {
+export function useAuditSubtitle(audit) {
   return useSessionState((state) =>
     [
       formatDateRange(audit.startDate, audit.endDate, selectToday(state)),
