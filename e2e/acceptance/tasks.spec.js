@@ -27,7 +27,9 @@ test("a 30 MB PDF is refused with the limit", async ({ team, task, openDashboard
 
   await pickFiles(getButton(page, "Files"), [filePath]);
 
-  await expect(getText(page, "This file is over the 25 MB limit.")).toBeVisible();
+  await expect(
+    getText(page, "This file is over the 25 MB limit. Choose a smaller one."),
+  ).toBeVisible();
   await expect(getText(page, "No evidence yet")).toBeVisible();
 });
 

@@ -39,7 +39,9 @@ describe("the password", () => {
 
   test("keeps the input when the current one is wrong", async () => {
     await changePassword("not the password");
-    expect(screen.getByText("That isn't your current password.")).toBeOnTheScreen();
+    expect(
+      screen.getByText("That isn't your current password. Check it and try again."),
+    ).toBeOnTheScreen();
     expect(screen.getByLabelText("New password")).toHaveDisplayValue(NEW_PASSWORD);
   });
 

@@ -84,7 +84,11 @@ describe("a refused change", () => {
   });
 
   test("shows its reason", () => {
-    expect(screen.getByText("Your role or assignment doesn't allow this.")).toBeOnTheScreen();
+    expect(
+      screen.getByText(
+        "Your role or assignment doesn't allow this. Ask an Owner if you need to do it.",
+      ),
+    ).toBeOnTheScreen();
   });
 
   test("is given as the reason of the change that it blocks", () => {
