@@ -37,7 +37,7 @@ function sendCode(database, email) {
   database.mailbox.setState(({ messages }) => ({ messages: [...messages, { to: email, code }] }));
 }
 
-/** Uses the code up, and returns the confirmed account, which is created if it does not exist. */
+/** Consumes the code, and returns the confirmed account, which is created if it does not exist. */
 function redeemCode(context) {
   const { database, body } = context;
   const email = parseEmail(body);

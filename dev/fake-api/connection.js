@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 import { ApiError } from "./errors";
 
-export const FAKE_API_BASE_URL = "https://fake-api.invalid";
+const FAKE_API_BASE_URL = "https://fake-api.invalid";
 export const REFUSAL_STATUSES = [401, 403, 413, 500];
 export const SLOW_DELAY_MS = 3000;
 const SLOW_STEP_COUNT = 10;

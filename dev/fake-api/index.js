@@ -49,7 +49,7 @@ export function createFakeApi({
     };
   }
 
-  /** Stands in for the server's daily job. A snapshot is {date, compliantCount, applicableCount}. */
+  /** Simulates the server's daily job. A snapshot is {date, compliantCount, applicableCount}. */
   function insertSnapshots(orgId, snapshots) {
     database.commit(orgId, (draft) =>
       snapshots.forEach((item) => draft.put("progressSnapshots", { id: createId(), ...item })),

@@ -1,4 +1,3 @@
-import { canReadMeeting } from "../../src/domain/audits";
 import { hasPermission } from "../../src/domain/permissions";
 import { COLLECTIONS, EMPTY_RECORDS, filterRecords } from "../../src/domain/records";
 import { canReadTaskDetail } from "../../src/domain/tasks";
@@ -10,27 +9,26 @@ const PING_INTERVAL_MS = 15_000;
 const mapCollections = (getValue) =>
   Object.fromEntries(COLLECTIONS.map((name) => [name, getValue(name)]));
 
+const filterMap = (recordsById, predicate) =>
+  new Map([...recordsById].filter(([, record]) => predicate(record)));
+
 export function getReadableRecords(records, actor) {
-  const filterByTask = (recordsById) =>
-    new Map(
-      [...recordsById].filter(([, { taskId }]) =>
-        canReadTaskDetail(actor, records.tasks.get(taskId)),
-      ),
-    );
+  const isPermitted = (action) => hasPermission(actor.role, action);
+  const isTaskReadable = ({ taskId }) => canReadTaskDetail(actor, records.tasks.get(taskId));
   return {
     ...records,
-    invites: hasPermission(actor.role, "read_invites") ? records.invites : EMPTY_RECORDS.invites,
-    taskEvents: filterByTask(records.taskEvents),
-    evidence: filterByTask(records.evidence),
-    auditMeetings: new Map(
-      [...records.auditMeetings].filter(([, meeting]) => canReadMeeting(actor, meeting)),
+    invites: filterMap(records.invites, () => isPermitted("read_invites")),
+    taskEvents: filterMap(records.taskEvents, isTaskReadable),
+    evidence: filterMap(records.evidence, isTaskReadable),
+    auditMeetings: filterMap(
+      records.auditMeetings,
+      ({ attendeeIds }) => isPermitted("read_audit_detail") || attendeeIds.includes(actor.userId),
     ),
-    checklistResults: hasPermission(actor.role, "read_audit_detail")
-      ? records.checklistResults
-      : EMPTY_RECORDS.checklistResults,
-    feedback: hasPermission(actor.role, "read_any_feedback")
-      ? records.feedback
-      : new Map([...records.feedback].filter(([, { userId }]) => userId === actor.userId)),
+    checklistResults: filterMap(records.checklistResults, () => isPermitted("read_audit_detail")),
+    feedback: filterMap(
+      records.feedback,
+      ({ userId }) => isPermitted("read_any_feedback") || userId === actor.userId,
+    ),
   };
 }
 

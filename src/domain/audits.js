@@ -23,12 +23,6 @@ export function canMarkMeetingDone(audit, meeting) {
   return meeting.type !== "closing" || audit.status !== "planned";
 }
 
-export function canReadMeeting(actor, meeting) {
-  return (
-    hasPermission(actor.role, "read_audit_detail") || meeting.attendeeIds.includes(actor.userId)
-  );
-}
-
 export function canCloseAudit(actor, audit) {
   const action = audit.leadAuditorId === actor.userId ? "record_audits" : "edit_audits";
   return hasPermission(actor.role, action);

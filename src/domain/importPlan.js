@@ -20,7 +20,7 @@ function getAction(row, existingRequirement) {
  * their numbering in each chapter would otherwise overwrite one another.
  *
  * Returns `entries` (each row with its `action`, `chapter` and `requirementId`), `warnings` about
- * rows that are imported all the same, and a count per action.
+ * rows that are imported regardless, and a count per action.
  */
 export function planImport({ rows, chapters, requirements, chosenChapterId }) {
   const chaptersById = new Map(chapters.map((chapter) => [chapter.id, chapter]));

@@ -11,14 +11,14 @@ export function splitInstant(instant) {
 }
 
 /**
- * The inverse of splitInstant. The result is spelled as the server spells it, without
+ * The inverse of splitInstant. The result is in the server's format, without
  * milliseconds, because conflicts are detected by comparing `baseValues` as text.
  */
 export function joinInstant({ date, time }) {
   return parseISO(`${date}T${time}`).toISOString().replace(".000Z", "Z");
 }
 
-/** Whether a change reached the server (`at`) well after the user made it (`clientTime`). */
+/** Whether a change reached the server (`at`) over MAX_ONLINE_DELAY_MS after the user made it (`clientTime`). */
 export function wasDoneOffline({ at, clientTime }) {
   return Date.parse(at) - Date.parse(clientTime) > MAX_ONLINE_DELAY_MS;
 }

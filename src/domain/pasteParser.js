@@ -93,7 +93,7 @@ const createRefusal = (errorCode) => ({ rows: [], problems: [], errorCode });
 /**
  * Parses `code | text` lines, rows copied from a spreadsheet and Markdown tables. Every record that
  * is not blank becomes one of `rows` (`{rowNumber, code, text}`) or one of `problems`
- * (`{rowNumber, type, code, line}`). `hasExtraColumns` tells that a row had cells after its text.
+ * (`{rowNumber, type, code, line}`). `hasExtraColumns` is true if a row had cells after its text.
  * Past a limit, both arrays are empty and `errorCode` names the limit.
  */
 export function parsePastedList(text) {

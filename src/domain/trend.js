@@ -5,7 +5,7 @@ const TREND_DAY_COUNT = 30;
 
 /**
  * Returns {points: [{daysAgo, percent}], change, dayCount}, oldest point first, or null with fewer
- * than two points. `livePercent` takes the place of today's snapshot. `change` is in percentage
+ * than two points. `livePercent` replaces today's snapshot. `change` is in percentage
  * points, over the `dayCount` days since the first point.
  */
 export function computeTrend(snapshots, livePercent, today) {

@@ -1,6 +1,6 @@
 /**
- * Any failure that the app can explain to the user. `code` is an error code of the API, or one that the
- * app raises, such as network_error. errorMessages.js has them all.
+ * Any failure that the app can explain to the user. `code` is an error code of the API, or one that
+ * the app raises, such as network_error. errorMessages.js has them all.
  */
 export class AppError extends Error {
   constructor(

@@ -46,7 +46,7 @@ const RECORD_NOUN_BY_FIELD = {
 };
 
 /**
- * Words the `value` that a change gave or took from `field`. `getUserName(id)` names a person;
+ * Formats the old or new `value` of a changed `field`. `getUserName(id)` names a person;
  * `getRecordName(id)` names another record, or returns undefined for one that is not known.
  * Only a field that holds ids needs them.
  */

@@ -33,7 +33,7 @@ export function createAuth(services) {
   const getSession = () => store.getState().session;
   const writeUser = (user) => storage.setItem(SIGNED_IN_USER_KEY, JSON.stringify(user));
 
-  /** The old token goes first, so that no interruption pairs it with another user. */
+  /** The old token is deleted first, so that no interruption pairs it with another user. */
   async function saveCredentials({ token, user }) {
     await tokenStorage.deleteToken();
     await writeUser(user);

@@ -14,7 +14,7 @@ import { getAssignmentCachePrefix } from "./storageKeys";
 const ITEMS_PER_PAGE = 500;
 
 /**
- * Keeps and caches `state.assignments`: `items`, what awaits the user in all of their organisations,
+ * Keeps and caches `state.assignments`: `items`, the pending work in all of the user's organisations,
  * and `serverTime`, when the server listed them, or null if it never has.
  */
 export function createAssignmentList({ store, api, services, userId, signal, runCacheJob }) {

@@ -27,7 +27,7 @@ export function createClock({ store, signal }) {
     if (today !== store.getState().today) store.setState({ today });
   }
 
-  function correct(serverTime) {
+  function correctOffset(serverTime) {
     const clockOffsetMs = Date.parse(serverTime) - Date.now();
     if (Math.abs(clockOffsetMs - store.getState().clockOffsetMs) >= MIN_CORRECTION_MS) {
       store.setState({ clockOffsetMs });
@@ -40,5 +40,5 @@ export function createClock({ store, signal }) {
   });
   signal.addEventListener("abort", updateToday);
 
-  return { getNow: () => new Date(getNowMs()).toISOString(), correct, updateToday };
+  return { getNow: () => new Date(getNowMs()).toISOString(), correctOffset, updateToday };
 }

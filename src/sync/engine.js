@@ -17,7 +17,7 @@ import { openReplica } from "./replica";
 import { createInitialState, EMPTY_REPLICA } from "./state";
 
 /**
- * Wires synchronisation together for one signed-in user. Each sign-in gets a new engine with its
+ * Composes the synchronisation modules for one signed-in user. Each sign-in gets a new engine with its
  * own store and token, so nothing that is in flight can reach another account.
  */
 export function createSyncEngine({ services, userId, getToken, onUnauthenticated }) {
@@ -30,12 +30,18 @@ export function createSyncEngine({ services, userId, getToken, onUnauthenticated
   const clock = createClock(context);
   const evidenceFiles = createEvidenceFiles(context);
   const queue = createMutationQueue({ ...context, evidenceFiles });
-  const sender = createMutationSender({ ...context, queue, evidenceFiles, onSettled, addNotice });
+  const sender = createMutationSender({
+    ...context,
+    queue,
+    evidenceFiles,
+    onSettled: handleMutationSettled,
+    addNotice,
+  });
   const cacheCleaner = createCacheCleaner({ ...context, queue, evidenceFiles });
   const organisationList = createOrganisationList({
     ...context,
     onOmitted: handleAccessLost,
-    onRoleChanged,
+    onRoleChanged: handleRoleChange,
   });
   const assignmentList = createAssignmentList(context);
   const preferences = createPreferences(context);
@@ -65,7 +71,7 @@ export function createSyncEngine({ services, userId, getToken, onUnauthenticated
     if (error?.code === "not_a_member") handleAccessLost(error.orgId);
   }
 
-  function onSettled(mutation) {
+  function handleMutationSettled(mutation) {
     if (isOpen(mutation.orgId)) replica?.requestPull();
     else if (isOpen(null)) refreshLists();
     else assignmentList.refresh();
@@ -75,7 +81,7 @@ export function createSyncEngine({ services, userId, getToken, onUnauthenticated
     }
   }
 
-  function onRoleChanged(orgId) {
+  function handleRoleChange(orgId) {
     if (isOpen(orgId)) replica?.requestPull();
     else cacheCleaner.clearOrganisation(orgId);
   }
@@ -95,7 +101,7 @@ export function createSyncEngine({ services, userId, getToken, onUnauthenticated
     return revocation;
   }
 
-  /** Opens `orgId` in place of the open organisation. Null opens none. */
+  /** Opens `orgId` instead of the open organisation. Null opens none. */
   function setOpenOrganisation(orgId) {
     replica?.close();
     replica = null;

@@ -3,8 +3,8 @@ import { createParser } from "eventsource-parser";
 import { createIdleTimeout, ignoreFailure } from "../lib/async";
 import { createBackoff } from "./backoff";
 
-// The server pings every 15 s. A connection that misses two pings is dead.
-const SILENCE_TIMEOUT_MS = 35_000;
+// The server pings every 15 s. A connection that misses two pings has timed out.
+const IDLE_TIMEOUT_MS = 35_000;
 
 /**
  * Listens to an organisation's events until the returned function is called, and reconnects with
@@ -15,7 +15,7 @@ export function openEventStream({ api, orgId, onConnected, onEvent, onInterrupte
   const backoff = createBackoff(connect);
 
   async function connect() {
-    const timeout = createIdleTimeout(SILENCE_TIMEOUT_MS, [controller.signal]);
+    const timeout = createIdleTimeout(IDLE_TIMEOUT_MS, [controller.signal]);
     const decoder = new TextDecoder();
     let isConnected = false;
 

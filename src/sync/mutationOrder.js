@@ -3,7 +3,7 @@ import { isUpload } from "./mutations";
 export const isUnsent = (mutation) => mutation.status.state !== "acknowledged";
 export const isFailed = (mutation) => mutation.status.state === "failed";
 
-/** Tracks earlier mutations, and tells whether a later one has to wait for any of them. */
+/** Tracks earlier mutations, and tests whether any of them blocks a later one. */
 function createBlockerSet() {
   const scopeIds = new Set();
   const createdIds = new Set();
@@ -21,11 +21,12 @@ function createBlockerSet() {
   };
 }
 
-/** Returns the first queued mutation of a lane that waits for nothing, or undefined. */
-export function findSendableMutation(mutations, isUploadLane) {
+/** Returns the first queued mutation of a channel that waits for nothing, or undefined. */
+export function findSendableMutation(mutations, isUploadChannel) {
   const blockers = createBlockerSet();
   for (const mutation of mutations.filter(isUnsent)) {
-    const isCandidate = mutation.status.state === "queued" && isUpload(mutation) === isUploadLane;
+    const isCandidate =
+      mutation.status.state === "queued" && isUpload(mutation) === isUploadChannel;
     if (isCandidate && !blockers.isBlocking(mutation)) return mutation;
     blockers.add(mutation);
   }

@@ -7,7 +7,7 @@ import { createQueueStorage } from "./queueStorage";
 export const QUEUED_STATUS = { state: "queued", serverErrorCount: 0, errorCode: null };
 
 /**
- * Keeps `state.mutations` and its copy on disk in step. A mutation's `status.state` is queued,
+ * Keeps `state.mutations` and its copy on disk consistent. A mutation's `status.state` is queued,
  * sending, acknowledged or failed.
  */
 export function createMutationQueue({ store, services, userId, evidenceFiles }) {

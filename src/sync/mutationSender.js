@@ -6,7 +6,7 @@ import { MUTATION_DEFINITIONS } from "./mutations";
 
 const MAX_SERVER_ERROR_COUNT = 5;
 
-/** A refusal is final. Every other failure may pass, so the mutation is sent again. */
+/** A refusal is final. Every other failure is transient, so the mutation is sent again. */
 function isRefusal({ code, status }) {
   if (code === "file_missing") return true;
   return status >= 400 && status < 500 && status !== 401 && status !== 429;
@@ -20,8 +20,8 @@ function getStatusAfterError(status, error) {
 }
 
 /**
- * Sends the queue in two lanes, one for uploads and one for other requests, each with one request
- * in flight, so that a slow upload holds up only its own task.
+ * Sends the queue in two channels, one for uploads and one for other requests, each with one request
+ * in flight, so that a slow upload blocks only its own task.
  */
 export function createMutationSender({
   store,
@@ -55,20 +55,20 @@ export function createMutationSender({
     if (definition.isUpload) await ignoreFailure(evidenceFiles.cacheUploaded(mutation));
   }
 
-  function createLane(isUploadLane) {
-    const backoff = createBackoff(advance);
-    let active = null;
+  function createChannel(isUploadChannel) {
+    const backoff = createBackoff(updateChannel);
+    let activeRequest = null;
 
-    async function send(mutation) {
+    async function sendAndRecord(mutation) {
       const controller = new AbortController();
-      active = { id: mutation.id, controller };
+      activeRequest = { id: mutation.id, controller };
       queue.setStatus(mutation.id, { ...mutation.status, state: "sending" });
 
       const error = await sendMutation(mutation, controller.signal).catch((failure) => failure);
       if (signal.aborted) return;
       if (!controller.signal.aborted) recordOutcome(mutation, error);
-      active = null;
-      advance();
+      activeRequest = null;
+      updateChannel();
     }
 
     function recordOutcome(mutation, error) {
@@ -84,28 +84,29 @@ export function createMutationSender({
       }
     }
 
-    function advance() {
+    /** Sends the next mutation, or cancels an obsolete request. */
+    function updateChannel() {
       const { mutations, isConnected } = store.getState();
-      if (active) {
+      if (activeRequest) {
         // The request is cancelled if its mutation was discarded, or failed with its organisation.
-        const state = mutations.find(({ id }) => id === active.id)?.status.state;
-        if (!state || state === "failed") active.controller.abort();
+        const state = mutations.find(({ id }) => id === activeRequest.id)?.status.state;
+        if (!state || state === "failed") activeRequest.controller.abort();
         return;
       }
       if (signal.aborted || !isConnected || backoff.isWaiting()) return;
-      const mutation = findSendableMutation(mutations, isUploadLane);
-      if (mutation) send(mutation);
+      const mutation = findSendableMutation(mutations, isUploadChannel);
+      if (mutation) sendAndRecord(mutation);
     }
 
-    return { advance, backoff };
+    return { update: updateChannel, backoff };
   }
 
-  const lanes = [createLane(true), createLane(false)];
-  const resetBackoffs = () => lanes.forEach((lane) => lane.backoff.reset());
-  const advanceLanes = () => lanes.forEach((lane) => lane.advance());
+  const channels = [createChannel(true), createChannel(false)];
+  const resetBackoffs = () => channels.forEach((channel) => channel.backoff.reset());
+  const updateChannels = () => channels.forEach((channel) => channel.update());
 
   store.subscribe((state, previousState) => {
-    if (state.mutations !== previousState.mutations) advanceLanes();
+    if (state.mutations !== previousState.mutations) updateChannels();
   });
   signal.addEventListener("abort", resetBackoffs);
 
@@ -113,7 +114,7 @@ export function createMutationSender({
     /** Sends at once, without waiting for a backoff to end. */
     resume() {
       resetBackoffs();
-      advanceLanes();
+      updateChannels();
     },
   };
 }

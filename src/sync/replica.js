@@ -58,7 +58,7 @@ export function openReplica(orgId, dependencies) {
     await queue.remove(pulledMutations);
   }
 
-  /** A closed replica cannot tell, because `state.replica` is then another organisation's. */
+  /** True once the replica is closed, because `state.replica` is then another organisation's. */
   function isEvidenceInUse(id) {
     const isUploadOfId = (mutation) => isUpload(mutation) && mutation.payload.id === id;
     const { replica, mutations } = store.getState();
@@ -81,7 +81,7 @@ export function openReplica(orgId, dependencies) {
     });
     if (signal.aborted) return;
 
-    clock.correct(result.checkpoint.lastSyncedAt);
+    clock.correctOffset(result.checkpoint.lastSyncedAt);
     showRecords(result, acknowledged);
     await ignoreFailure(writeCache(result, acknowledged));
     if (!result.changedIds || result.changedIds.evidence.length > 0) {
@@ -119,7 +119,7 @@ export function openReplica(orgId, dependencies) {
       orgId,
       onConnected: sender.resume,
       onEvent: handleEvent,
-      // The pull finds out why: no network, a removed member or an ended session.
+      // The pull determines the cause: no network, a removed member or an ended session.
       onInterrupted: requestPull,
     });
   }

@@ -1,7 +1,7 @@
 import { collectAssignments, findNextReview } from "../../src/domain/assignments";
 import { createDraft, EMPTY_RECORDS } from "../../src/domain/records";
 
-function collect(recordsByCollection, role = "consultant") {
+function collectFromRecords(recordsByCollection, role = "consultant") {
   const draft = createDraft(EMPTY_RECORDS);
   draft.put("members", { id: "colleague", displayName: "Priya Sharma" });
   Object.entries(recordsByCollection).forEach(([name, record]) => draft.put(name, record));
@@ -16,7 +16,7 @@ test.each([
   ["auditor", { assigneeId: "colleague", status: "submitted" }, [0, 1]],
   ["member", { assigneeId: "colleague", status: "submitted" }, [0, 0]],
 ])("for role=%s, the task %j gives [taskCount, reviewCount]=%j", (role, task, expectedCounts) => {
-  const { tasks, reviews } = collect({ tasks: { id: "task", ...task } }, role);
+  const { tasks, reviews } = collectFromRecords({ tasks: { id: "task", ...task } }, role);
   expect([tasks.length, reviews.length]).toEqual(expectedCounts);
 });
 
@@ -28,7 +28,7 @@ test.each([
   ["an attendee, without a time", { scheduledAt: null }, {}, 0],
   ["an attendee, in a closed audit", {}, { status: "closed" }, 0],
 ])("a meeting, for %s", (_name, meeting, audit, expectedCount) => {
-  const { meetings } = collect({
+  const { meetings } = collectFromRecords({
     audits: { id: "audit", status: "planned", leadAuditorId: "colleague", ...audit },
     auditMeetings: {
       id: "meeting",
@@ -43,7 +43,7 @@ test.each([
 
 test("a training session is listed only for those invited", () => {
   const countSessions = (invitedIds) =>
-    collect({ trainingSessions: { id: "session", invitedIds } }).trainingSessions.length;
+    collectFromRecords({ trainingSessions: { id: "session", invitedIds } }).trainingSessions.length;
   expect([countSessions(["user"]), countSessions(["colleague"])]).toEqual([1, 0]);
 });
 

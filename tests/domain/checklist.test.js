@@ -34,7 +34,8 @@ const RECORDS = {
 };
 
 const listIds = (items) => items.map(({ requirementId }) => requirementId);
-const summarise = (results) => summariseChecklist(buildLiveScope(RECORDS, ["audited"]), results);
+const summariseResults = (results) =>
+  summariseChecklist(buildLiveScope(RECORDS, ["audited"]), results);
 
 test("the result id is the one that the server derives", () => {
   expect(
@@ -43,12 +44,12 @@ test("the result id is the one that the server derives", () => {
 });
 
 test("the scope has the applicable requirements of its standards, by chapter and in order", () => {
-  const itemIds = summarise([]).sections.map(({ chapter }) => listIds(chapter.items));
+  const itemIds = summariseResults([]).sections.map(({ chapter }) => listIds(chapter.items));
   expect(itemIds).toEqual([["1.2", "1.10"], ["2.1"]]);
 });
 
 test("a note without a result does not count as checked", () => {
-  const checklist = summarise([
+  const checklist = summariseResults([
     { requirementId: "1.2", result: "conforming" },
     { requirementId: "2.1", result: "gap" },
     { requirementId: "1.10", result: null, note: "Ask Priya" },
@@ -57,7 +58,7 @@ test("a note without a result does not count as checked", () => {
 });
 
 test("a result whose requirement left the scope is listed but not counted", () => {
-  const checklist = summarise([{ requirementId: "deleted", result: "gap" }]);
+  const checklist = summariseResults([{ requirementId: "deleted", result: "gap" }]);
   expect([checklist.checkedCount, listIds(checklist.formerItems)]).toEqual([0, ["deleted"]]);
 });
 

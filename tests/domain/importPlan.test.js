@@ -174,11 +174,11 @@ describe("with a chapter named in each row", () => {
     expect(chapters.map(({ title }) => title)).toEqual(["Safety", "Waste"]);
   });
 
-  test("a row without one goes by its code", () => {
+  test("a row without one is resolved by its code", () => {
     expect(planRows([["MOM.1", null]]).entries[0].chapter.id).toBe("medication");
   });
 
-  test("a chosen chapter wins", () => {
+  test("a chosen chapter takes precedence", () => {
     expect(planRows([["MOM.1", "Safety"]], "care").entries[0].chapter.id).toBe("care");
   });
 });

@@ -16,7 +16,7 @@ const CONTEXT = {
   tasksByRequirementId: new Map([["proved", [{}]]]),
 };
 
-const search = (query, filter) =>
+const searchRequirements = (query, filter) =>
   searchSections([{ requirements: REQUIREMENTS }], { query, filter }, CONTEXT);
 
 test.each([
@@ -28,11 +28,13 @@ test.each([
   ["", "not_applicable", ["excluded"]],
   ["fridge", "no_task", ["finding"]],
 ])("query=“%s” with filter=%s matches %j", (query, filter, expectedIds) => {
-  expect(search(query, filter).sections[0].matches.map(({ id }) => id)).toEqual(expectedIds);
+  expect(searchRequirements(query, filter).sections[0].matches.map(({ id }) => id)).toEqual(
+    expectedIds,
+  );
 });
 
 test("the counts follow the query, but not the filter", () => {
-  expect(search("fridge", "compliant").countByFilter).toEqual({
+  expect(searchRequirements("fridge", "compliant").countByFilter).toEqual({
     any: 3,
     compliant: 1,
     non_compliant: 1,

@@ -85,6 +85,6 @@ test.each(["", "0", "1441"])("the duration “%s” is refused", (text) => {
   expect(trainingSessionSchema.shape.durationMin.safeParse(text).success).toBe(false);
 });
 
-test("an instant is split and joined into the server's spelling of it", () => {
+test("an instant is split and joined into the server's format", () => {
   expect(joinInstant(splitInstant("2027-01-08T23:30:00Z"))).toBe("2027-01-08T23:30:00Z");
 });

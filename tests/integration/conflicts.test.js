@@ -92,7 +92,7 @@ test("an offline acceptance is refused after a rejection and a new submission", 
   expect(listErrorCodes(device)).toEqual(["submission_changed"]);
 });
 
-test("an upload whose response is lost is stored once, and the queue goes on", async () => {
+test("an upload whose response is lost is stored once, and the queue continues", async () => {
   const { id } = await createMemberTask();
   const device = await team.openOfflineDevice(team.member);
   await device.actions.addEvidence(id, await device.createPickedFile("Certificate"));

@@ -21,8 +21,8 @@ test.each(SEEDS)("three devices converge and lose no change with seed=%i", async
   }
   const devices = await Promise.all([consultant, member, auditor].map(team.openDevice));
 
-  const ledger = await runSimulation({ seed, owner, orgId, devices });
+  const mutationLog = await runSimulation({ seed, owner, orgId, devices });
 
   for (const device of devices) await expectDeviceToEqualServer(device, orgId);
-  await expectEachChangeAppliedOnceOrRefused({ stack, owner, orgId, ledger });
+  await expectEachChangeAppliedOnceOrRefused({ stack, owner, orgId, mutationLog });
 });

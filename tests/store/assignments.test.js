@@ -52,7 +52,7 @@ test("an offline review stays done after switching organisation and restarting",
   expect(listTitles()).toEqual(["Client task"]);
 });
 
-test("a refresh does not bring back a review that is still being sent", async () => {
+test("a refresh does not restore a review that is still being sent", async () => {
   scenario.holdMatching(isWrite);
   await acceptReview();
   await scenario.openOrganisation(client.orgId);
@@ -60,7 +60,7 @@ test("a refresh does not bring back a review that is still being sent", async ()
   expect(listTitles()).toEqual(["Client task"]);
 });
 
-test("a response from before a review does not bring it back", async () => {
+test("a response from before a review does not restore it", async () => {
   const release = scenario.holdMatching(isAssignmentRequest, { isSentFirst: true });
   scenario.actions.refreshOrganisations();
   await waitUntilIdle();

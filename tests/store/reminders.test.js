@@ -38,7 +38,7 @@ test("covers the tasks of an organisation that was never opened", async () => {
   expect(await listBodies()).toEqual(["Client task · Apex Castings", ...OWN_BODIES]);
 });
 
-test("words a meeting with its type, local time and audit", async () => {
+test("describes a meeting with its type, local time and audit", async () => {
   const standard = await seedStandard(team);
   const audit = await createAudit(team.owner, team.orgId, { standardIds: [standard.id] });
   const { id } = await updateMeeting(team.owner, audit, "opening", {
@@ -53,7 +53,7 @@ test("words a meeting with its type, local time and audit", async () => {
   });
 });
 
-test("words a training session with its local time and topic", async () => {
+test("describes a training session with its local time and topic", async () => {
   const values = { invitedIds: [team.member.id] };
   const { id } = await createTrainingSession(team.owner, team.orgId, values);
   await waitUntilIdle();
@@ -78,7 +78,7 @@ test("follows a new due date", async () => {
   expect(findReminder(scenario.task.id).triggerAtMs).toBe(new Date(2027, 1, 9, 9).getTime());
 });
 
-test("leaves the unchanged reminders alone", async () => {
+test("does not reschedule unchanged reminders", async () => {
   const { schedule } = device.services.notifications;
   schedule.mockClear();
   await team.owner.request("PATCH", `/tasks/${scenario.task.id}`, { title: "Renamed task" });
@@ -158,7 +158,7 @@ test("one refused notification does not stop the others", async () => {
   expect(await listBodies()).toHaveLength(1);
 });
 
-test("allows for a device clock that is behind the server's", async () => {
+test("compensates for a device clock that is behind the server's", async () => {
   const lagMs = 600_000;
   const { triggerAtMs } = findReminder(scenario.task.id);
   const serverTime = new Date(Date.parse(START_INSTANT) + lagMs).toISOString();

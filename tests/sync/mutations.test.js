@@ -6,7 +6,7 @@ import { createQueueStorage } from "../../src/sync/queueStorage";
 import fixture from "./fixtures/queueFormat1.json";
 
 // The fixture is a queue as format 1 stores it, with every mutation type and the request that it
-// stands for. Phones hold such queues across updates: add entries for a new type, never edit one.
+// produces. Phones hold such queues across updates: add entries for a new type, never edit one.
 
 const TYPES = Object.keys(MUTATION_DEFINITIONS);
 const ORGANISATION_RECORDS = {

@@ -89,8 +89,8 @@ describe("order", () => {
   });
 });
 
-describe("a failure that may pass", () => {
-  test("a lost response leaves one record, and the queue goes on", async () => {
+describe("a transient failure", () => {
+  test("a lost response leaves one record, and the queue continues", async () => {
     scenario.interceptMatching(isWrite, async (_request, send) => {
       scenario.device.intercept(null);
       await send();
@@ -188,7 +188,7 @@ describe("a refusal", () => {
     ]);
   });
 
-  test("holds back later changes to the same task only", async () => {
+  test("blocks later changes to the same task only", async () => {
     await refuseEdit();
 
     await scenario.actions.addComment(task.id, "Same task");
@@ -198,7 +198,7 @@ describe("a refusal", () => {
     expect(scenario.listServerComments()).toEqual(["Other task"]);
   });
 
-  test("holds back a change that uses a record which it creates", async () => {
+  test("blocks a change that uses a record which it creates", async () => {
     const taskId = await queueTaskBehindRefusedStandard();
 
     expect(scenario.countRequests(isWrite)).toBe(1);
@@ -215,7 +215,7 @@ describe("a refusal", () => {
     expect(scenario.getServerRecords().tasks.get(task.id).title).toBe("My title");
   });
 
-  test("releases its followers when it is discarded", async () => {
+  test("unblocks its followers when it is discarded", async () => {
     const mutationId = await refuseEdit();
     await scenario.actions.addComment(task.id, "Follower");
 
@@ -225,7 +225,7 @@ describe("a refusal", () => {
     expect(scenario.listServerComments()).toEqual(["Follower"]);
   });
 
-  test("takes the dependents that it names with it when it is discarded", async () => {
+  test("is discarded together with the dependents that it lists", async () => {
     await queueTaskBehindRefusedStandard();
     const [{ id }, ...laterChanges] = scenario.listChanges();
     expect(selectBlockedChanges(scenario.getState(), id).dependents).toEqual(laterChanges);

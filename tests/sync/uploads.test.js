@@ -85,7 +85,7 @@ test("an upload without progress for 30 s is cancelled and sent again", async ()
   expect(scenario.countRequests(isUploadRequest)).toBe(2);
 });
 
-test("a slow upload does not hold back an edit to another task", async () => {
+test("a slow upload does not block an edit to another task", async () => {
   scenario.holdMatching(isUploadRequest);
   await scenario.addPhoto(task.id, "boiler.jpg");
 

@@ -39,7 +39,7 @@ export function createEvidenceActions({ services, engine, writer }) {
     };
     const upload = { orgId: store.getState().orgId, payload };
     await queue.load();
-    writer.check("addEvidence", payload);
+    writer.checkMutation("addEvidence", payload);
     try {
       await evidenceFiles.saveQueued(upload, file.uri);
       await writer.enqueue("addEvidence", payload);
@@ -63,9 +63,9 @@ export function createEvidenceActions({ services, engine, writer }) {
     return refusals;
   }
 
-  function openPicker(source, freeCount) {
+  function openPicker(source, remainingCount) {
     if (source === "camera") return pickers.takePhoto();
-    if (source === "photos") return pickers.pickPhotos(freeCount);
+    if (source === "photos") return pickers.pickPhotos(remainingCount);
     return pickers.pickDocuments(EVIDENCE_MIME_TYPES);
   }
 
@@ -74,12 +74,13 @@ export function createEvidenceActions({ services, engine, writer }) {
    * Resolves with {isDenied, refusals}.
    */
   async function pickEvidence(taskId, source) {
-    const freeCount = MAX_EVIDENCE_COUNT - countEvidence(selectRecords(store.getState()), taskId);
-    if (freeCount <= 0) throw new AppError("evidence_limit_reached");
+    const remainingCount =
+      MAX_EVIDENCE_COUNT - countEvidence(selectRecords(store.getState()), taskId);
+    if (remainingCount <= 0) throw new AppError("evidence_limit_reached");
     // Android may kill the app while a picker is open. See recoverCapturedPhotos.
     await ignoreFailure(storage.setItem(captureTargetKey, JSON.stringify({ taskId })));
     try {
-      const { status, files } = await openPicker(source, freeCount);
+      const { status, files } = await openPicker(source, remainingCount);
       return { isDenied: status === "denied", refusals: await addFiles(taskId, files) };
     } finally {
       await ignoreFailure(storage.removeItem(captureTargetKey));

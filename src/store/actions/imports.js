@@ -14,7 +14,7 @@ export function createImportActions({ services, engine }) {
     return files[0] ?? null;
   }
 
-  /** Has the server read `file`. `choices` is {sheetName?, codeColumn?, textColumn?, chapterColumn?}. */
+  /** Uploads `file` for the server to parse. `choices` is {sheetName?, codeColumn?, textColumn?, chapterColumn?}. */
   async function previewImportFile(file, choices = {}) {
     if (file.sizeBytes > MAX_IMPORT_BYTES) throw new AppError("import_too_large");
     const path = `imports/${services.createId()}`;

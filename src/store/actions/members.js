@@ -4,17 +4,18 @@ export function createMemberActions({ engine }) {
   const { store, api } = engine;
   const getOrgId = () => store.getState().orgId;
 
-  async function pullAfter(request) {
+  async function pullAfterRequest(request) {
     await request;
     await engine.pull();
   }
 
   return {
-    inviteMember: (values) => pullAfter(api.invites.create(getOrgId(), values)),
-    resendInvite: (inviteId) => pullAfter(api.invites.resend(inviteId)),
-    revokeInvite: (inviteId) => pullAfter(api.invites.delete(inviteId)),
-    changeMemberRole: (userId, role) => pullAfter(api.members.update(getOrgId(), userId, { role })),
-    removeMember: (userId) => pullAfter(api.members.delete(getOrgId(), userId)),
+    inviteMember: (values) => pullAfterRequest(api.invites.create(getOrgId(), values)),
+    resendInvite: (inviteId) => pullAfterRequest(api.invites.resend(inviteId)),
+    revokeInvite: (inviteId) => pullAfterRequest(api.invites.delete(inviteId)),
+    changeMemberRole: (userId, role) =>
+      pullAfterRequest(api.members.update(getOrgId(), userId, { role })),
+    removeMember: (userId) => pullAfterRequest(api.members.delete(getOrgId(), userId)),
     async leaveOrganisation() {
       const { orgId, userId } = store.getState();
       await api.members.delete(orgId, userId);

@@ -11,7 +11,7 @@ export function createMutationWriter({ store, queue, clock }, services) {
   const runSerially = createSerialRunner();
 
   /** Throws the AppError that the server would answer. */
-  function check(type, payload) {
+  function checkMutation(type, payload) {
     const state = store.getState();
     const context = { actor: selectActor(state), orgId: state.orgId, today: state.today };
     const code = MUTATION_DEFINITIONS[type].getError(selectRecords(state), payload, context);
@@ -23,7 +23,7 @@ export function createMutationWriter({ store, queue, clock }, services) {
     return runSerially(async () => {
       await queue.load();
       if (orgId !== store.getState().orgId) throw new AppError("not_a_member");
-      check(type, payload);
+      checkMutation(type, payload);
       const records = selectRecords(store.getState());
       const metadata = MUTATION_DEFINITIONS[type].getMetadata(records, payload);
       await queue.add({
@@ -48,7 +48,7 @@ export function createMutationWriter({ store, queue, clock }, services) {
 
   /**
    * Queues the fields of `values` that differ from `original`, which is what the form showed when
-   * it opened. Fields that someone else changed in the meantime are thus left alone.
+   * it opened. Fields that someone else changed in the meantime are thus not overwritten.
    */
   async function enqueueUpdate(type, payload, values, original) {
     const { changes, baseValues } = diffValues(original, values);
@@ -68,5 +68,5 @@ export function createMutationWriter({ store, queue, clock }, services) {
       enqueueUpdate(type, { id }, values, original);
   }
 
-  return { check, enqueue, enqueueCreation, enqueueUpdate, createUpdateAction, getRecord };
+  return { checkMutation, enqueue, enqueueCreation, enqueueUpdate, createUpdateAction, getRecord };
 }

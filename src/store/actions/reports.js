@@ -5,7 +5,7 @@ const PDF_MIME_TYPE = "application/pdf";
 const XLSX_MIME_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 const ZIP_MIME_TYPE = "application/zip";
 
-async function explainMissingRoute(request) {
+async function mapNotImplementedError(request) {
   try {
     return await request;
   } catch (error) {
@@ -28,12 +28,12 @@ export function createReportActions({ services, engine }) {
     rethrowAs("share_failed", reportFiles.shareFile(path, mimeType));
 
   async function fetchReport(request) {
-    const report = await explainMissingRoute(request);
+    const report = await mapNotImplementedError(request);
     await deleteFiles(latestReportDirectory);
     return { path: `${latestReportDirectory}/${report.fileName}`, bytes: report.bytes };
   }
 
-  async function sharePage(request, { signal }) {
+  async function shareAsPdf(request, { signal }) {
     const { path, bytes } = await fetchReport(request);
     const pdfPath = path.replace(/\.html$/, ".pdf");
     const html = new TextDecoder().decode(bytes);
@@ -49,7 +49,7 @@ export function createReportActions({ services, engine }) {
 
   /** `scope` is {standardId, chapterId?}. */
   function getArchiveSummary(scope, options) {
-    return explainMissingRoute(reports.getArchiveSummary(scope, options));
+    return mapNotImplementedError(reports.getArchiveSummary(scope, options));
   }
 
   /**
@@ -78,9 +78,9 @@ export function createReportActions({ services, engine }) {
 
   return {
     shareAuditReport: (auditId, options) =>
-      sharePage(reports.getAuditReport(auditId, options), options),
+      shareAsPdf(reports.getAuditReport(auditId, options), options),
     shareTrainingRecord: (sessionId, options) =>
-      sharePage(reports.getTrainingRecord(sessionId, options), options),
+      shareAsPdf(reports.getTrainingRecord(sessionId, options), options),
     shareGapReport,
     getArchiveSummary,
     downloadArchive,

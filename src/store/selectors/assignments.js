@@ -30,7 +30,7 @@ export const selectOrganisationsById = createSelector(
 );
 
 /**
- * What awaits the user in all of their organisations. The open one's records replace the server's
+ * The pending work in all of the user's organisations. The open one's records replace the server's
  * list; if they are the older of the two, only their queued changes do.
  */
 export const selectAssignments = createSelector(

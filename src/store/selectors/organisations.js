@@ -24,7 +24,7 @@ export const selectCopyTargets = createSelector(
 
 const selectListEntry = (state) => state.organisations?.find(({ id }) => id === state.orgId);
 
-/** The open organisation, or null. Its list entry stands in until its records are loaded. */
+/** The open organisation, or null. Its list entry is the fallback until its records are loaded. */
 export const selectOrganisation = (state) =>
   selectRecords(state).organisations.get(state.orgId) ?? selectListEntry(state) ?? null;
 

@@ -11,8 +11,10 @@ import { buildLiveScope } from "../../domain/checklist";
 import { getPermissionError, isActiveWithPermission } from "../../domain/permissions";
 import { filterRecords } from "../../domain/records";
 import { MEETING_TYPE_LABELS } from "../../lib/labels";
-import { copyWording, createAuditGuard, isEditable, removeFindings } from "./auditCommon";
-import { describeChanges, getNotFoundError } from "./common";
+import { createAuditGuard, isEditable } from "./auditGuards";
+import { describeChanges } from "./describeChanges";
+import { copyWording, removeFindings } from "./findings";
+import { getNotFoundError } from "./guards";
 
 const EMPTY_MEETING = { scheduledAt: null, attendeeIds: [], agenda: "", minutes: "", done: false };
 const EMPTY_RESULT = { result: null, note: "", chapterId: null, order: null };
@@ -24,7 +26,7 @@ const getChecklistError = createAuditGuard("record_audits", "audits", "auditId")
 
 const isPartOf = (auditId) => (record) => record.auditId === auditId;
 
-/** `audit` supplies the values that `changes` leaves alone. */
+/** `audit` supplies the values that `changes` omits. */
 function getFieldError(records, changes, audit) {
   const { leadAuditorId, standardIds = [] } = changes;
   const { startDate, endDate } = { ...audit, ...changes };

@@ -1,5 +1,6 @@
-import { createRecordGuard, describeChanges, getNextOrder } from "./common";
-import { listRequirementIds, removeRequirements } from "./requirements";
+import { describeChanges } from "./describeChanges";
+import { createRecordGuard } from "./guards";
+import { getNextOrder, listRequirementIds, removeRequirements } from "./requirements";
 
 /** Adds those of `chapters` that do not exist yet to the end of the standard. */
 export function appendChapters(draft, standardId, chapters) {

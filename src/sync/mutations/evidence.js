@@ -2,14 +2,14 @@ import { getEvidenceFileError } from "../../domain/evidence";
 import { MAX_EVIDENCE_COUNT } from "../../domain/limits";
 import { filterRecords } from "../../domain/records";
 import { getEvidenceChangeError } from "../../domain/tasks";
-import { getNotFoundError } from "./common";
+import { getNotFoundError } from "./guards";
 import { addTaskEvent, getTargetTask } from "./taskEvents";
 
 export function countEvidence(records, taskId) {
   return filterRecords(records.evidence, (evidence) => evidence.taskId === taskId).length;
 }
 
-/** Returns the evidence record that stands for an `addEvidence` mutation until it is uploaded. */
+/** Returns the evidence record that represents an `addEvidence` mutation until it is uploaded. */
 export function createLocalEvidence({ payload, userId, clientTime }) {
   const { id, taskId, fileName, mimeType, sizeBytes } = payload;
   return {

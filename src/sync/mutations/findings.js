@@ -1,10 +1,23 @@
-import { copyWording, createAuditGuard, isEditable, removeFindings } from "./auditCommon";
-import { describeChanges, getNotFoundError } from "./common";
+import { createAuditGuard, isEditable } from "./auditGuards";
+import { describeChanges } from "./describeChanges";
+import { getNotFoundError } from "./guards";
 import { getNewTaskError, taskMutations } from "./tasks";
 
 const getCreationError = createAuditGuard("record_audits", "audits", "auditId");
 const getUpdateError = createAuditGuard("record_audits", "findings");
 const getTaskCreationError = createAuditGuard("record_audits", "findings", "findingId");
+
+export function copyWording({ code, text }) {
+  return { requirementCode: code, requirementText: text };
+}
+
+/** Removes the matching findings. Their corrective tasks become ordinary tasks. */
+export function removeFindings(draft, predicate) {
+  for (const finding of draft.records.findings.values()) {
+    if (predicate(finding)) draft.update("tasks", finding.correctiveTaskId, { findingId: null });
+  }
+  draft.removeWhere("findings", predicate);
+}
 
 function getRequirementChangeError(records, { id, changes: { requirementId } }) {
   if (!requirementId) return null;

@@ -27,7 +27,7 @@ import { trainingMutations } from "./training";
  *   The change and the text that was typed, in the user's words.
  * @property {(payload, response) => string | null} [getNotice]
  *   What to tell the user about a change that the server applied only in part.
- * @property {boolean} [isUpload] Sent in the upload lane, with `options.file`.
+ * @property {boolean} [isUpload] Sent in the upload channel, with `options.file`.
  * @property {boolean} [isDeletion] A `not_found` answer counts as success.
  */
 

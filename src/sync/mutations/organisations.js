@@ -1,4 +1,5 @@
-import { createRecordGuard, describeChanges } from "./common";
+import { describeChanges } from "./describeChanges";
+import { createRecordGuard } from "./guards";
 
 export const organisationMutations = {
   updateOrganisation: {

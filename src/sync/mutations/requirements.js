@@ -1,14 +1,19 @@
 import { filterRecords } from "../../domain/records";
-import {
-  createRecordGuard,
-  describeChanges,
-  getIds,
-  getNextOrder,
-  getNotFoundError,
-} from "./common";
+import { getIds } from "../../lib/arrays";
+import { describeChanges } from "./describeChanges";
+import { createRecordGuard, getNotFoundError } from "./guards";
 
 export const listRequirementIds = (records, predicate) =>
   getIds(filterRecords(records.requirements, predicate));
+
+/** Returns the `order` that the server gives to the next chapter or requirement of a standard. */
+export function getNextOrder(recordsById, standardId) {
+  let nextOrder = 0;
+  for (const record of recordsById.values()) {
+    if (record.standardId === standardId) nextOrder = Math.max(nextOrder, record.order + 1);
+  }
+  return nextOrder;
+}
 
 /** Adds those of `rows` that do not exist yet, and whose chapter does, to the end of the standard. */
 export function appendRequirements(draft, standardId, rows) {

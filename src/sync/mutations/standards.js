@@ -1,8 +1,10 @@
 import { getPermissionError } from "../../domain/permissions";
+import { getIds } from "../../lib/arrays";
 import { formatCount } from "../../lib/format";
 import { removeStandardFromScopes } from "./audits";
 import { appendChapters } from "./chapters";
-import { createRecordGuard, describeChanges, getIds } from "./common";
+import { describeChanges } from "./describeChanges";
+import { createRecordGuard } from "./guards";
 import { appendRequirements, listRequirementIds, removeRequirements } from "./requirements";
 
 function getStandardMetadata(records, { id }) {

@@ -1,8 +1,9 @@
 import { getPermissionError } from "../../domain/permissions";
 import { diffValues } from "../../domain/records";
 import { isChangeableInBatch } from "../../domain/taskBatches";
+import { getIds } from "../../lib/arrays";
 import { formatCount, formatLongDate } from "../../lib/format";
-import { describeChanges, getIds } from "./common";
+import { describeChanges } from "./describeChanges";
 import { getNewTaskError, getReferenceError, taskMutations } from "./tasks";
 
 export const taskBatchMutations = {

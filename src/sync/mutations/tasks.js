@@ -8,8 +8,9 @@ import {
   isReviewStatus,
   isTransitionAllowed,
 } from "../../domain/tasks";
-import { createRecordGuard, describeChanges, getNotFoundError } from "./common";
+import { describeChanges } from "./describeChanges";
 import { countEvidence } from "./evidence";
+import { createRecordGuard, getNotFoundError } from "./guards";
 import { addTaskEvent, getTargetTask } from "./taskEvents";
 
 const ACTION_BY_TO_STATUS = {

@@ -2,7 +2,8 @@ import { getPermissionError } from "../../domain/permissions";
 import { getFeedbackError, indexByUserId, RATINGS } from "../../domain/training";
 import { formatCount } from "../../lib/format";
 import { getPresenceLabel } from "../../lib/labels";
-import { createRecordGuard, describeChanges, getNotFoundError } from "./common";
+import { describeChanges } from "./describeChanges";
+import { createRecordGuard, getNotFoundError } from "./guards";
 
 // In every payload but that of addFeedback, `id` is the session's.
 
@@ -14,7 +15,7 @@ function getSessionMetadata(records, { id }) {
   return { subjectName: records.trainingSessions.get(id).topic, scopeIds: [id] };
 }
 
-/** A mark is identified by its session and person. The server assigns its lasting id. */
+/** A mark is identified by its session and person. The server assigns its permanent id. */
 function setPresence(draft, sessionId, userIds, present) {
   if (!draft.records.trainingSessions.has(sessionId)) return;
   const markByUserId = indexByUserId(draft.records.attendance, sessionId);

@@ -63,7 +63,7 @@ export async function expectDeviceToEqualServer(device, orgId) {
 }
 
 /** A stored response commits with its write, so its key proves that the write was applied. */
-export async function expectEachChangeAppliedOnceOrRefused({ stack, owner, orgId, ledger }) {
+export async function expectEachChangeAppliedOnceOrRefused({ stack, owner, orgId, mutationLog }) {
   const { rows: responses } = await stack.runQuery("SELECT idempotency_key FROM stored_responses");
   const appliedIds = new Set(responses.map((row) => row.idempotency_key));
   const serverRecords = await readServerRecords(owner, orgId);
@@ -71,11 +71,11 @@ export async function expectEachChangeAppliedOnceOrRefused({ stack, owner, orgId
 
   const isApplied = ({ id, type, payload }) =>
     MUTATION_DEFINITIONS[type].isDeletion ? !existingIds.has(payload.id) : appliedIds.has(id);
-  const lostMutations = ledger.listRetained().filter((mutation) => !isApplied(mutation));
+  const lostMutations = mutationLog.listRetained().filter((mutation) => !isApplied(mutation));
   expect(lostMutations).toEqual([]);
 
   // A removed member cannot learn the outcome of a request whose response was lost.
-  const falseRefusals = ledger
+  const falseRefusals = mutationLog
     .listRefused()
     .filter(({ id, status }) => appliedIds.has(id) && status.errorCode !== "not_a_member");
   expect(falseRefusals).toEqual([]);

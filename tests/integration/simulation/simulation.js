@@ -4,7 +4,7 @@ import { selectActor } from "../../../src/store/selectors/organisations";
 import { selectRecords } from "../../../src/store/selectors/records";
 import { isFailed } from "../../../src/sync/mutationOrder";
 import { createRandom } from "../../support/random";
-import { createLedger } from "./ledger";
+import { createMutationLog } from "./mutationLog";
 import { OPERATIONS } from "./operations";
 import { discardMutation } from "./operations/device";
 
@@ -56,8 +56,8 @@ async function runStep(environment, device) {
   }
 }
 
-/** Ends the faults, sends the queue, and discards each refusal so that what waits behind it goes. */
-async function drainQueue(device, { orgId, ledger }) {
+/** Ends the faults, sends the queue, and discards each refusal to unblock the later mutations. */
+async function drainQueue(device, { orgId, mutationLog }) {
   device.interceptRequest = passThrough;
   device.interceptWrite = passThrough;
   device.setConnected(true);
@@ -65,26 +65,26 @@ async function drainQueue(device, { orgId, ledger }) {
     await resumeApp(device, orgId);
     await device.synchronise();
     for (const refusal of device.getState().mutations.filter(isFailed)) {
-      ledger.markRefused(refusal);
-      await discardMutation(device, ledger, refusal);
+      mutationLog.markRefused(refusal);
+      await discardMutation(device, mutationLog, refusal);
     }
   } while (device.getState().mutations.length > 0);
 }
 
 /**
  * Runs random operations on `devices` under faults, then lets them settle. The seed fixes the
- * choices; the order in which responses arrive still varies. Returns the ledger.
+ * choices; the order in which responses arrive still varies. Returns the mutation log.
  */
 export async function runSimulation({ seed, owner, orgId, devices }) {
   const random = createRandom(seed);
   const networkRandom = createRandom(-seed);
-  const ledger = createLedger();
+  const mutationLog = createMutationLog();
   let textCount = 0;
   const createText = () => `Text ${(textCount += 1)}`;
-  const environment = { random, ledger, owner, orgId, createText };
+  const environment = { random, mutationLog, owner, orgId, createText };
 
   for (const device of devices) {
-    device.onStateChange = ledger.observeState;
+    device.onStateChange = mutationLog.observeState;
     dropRequestsAndResponses(device, networkRandom);
   }
   for (let step = 0; step < STEP_COUNT; step += 1) {
@@ -92,5 +92,5 @@ export async function runSimulation({ seed, owner, orgId, devices }) {
   }
   for (const device of devices) await drainQueue(device, environment);
   for (const device of devices) await device.synchronise();
-  return ledger;
+  return mutationLog;
 }

@@ -50,7 +50,9 @@ function createProcess() {
       notifyKilled();
     },
     guard: (service) =>
-      Object.fromEntries(Object.entries(service).map(([name, f]) => [name, guardFunction(f)])),
+      Object.fromEntries(
+        Object.entries(service).map(([name, call]) => [name, guardFunction(call)]),
+      ),
   };
 }
 
@@ -171,6 +173,6 @@ export async function createDevice(stack, account) {
 function hasSendableWork({ mutations }) {
   return (
     mutations.some(({ status }) => status.state === "sending") ||
-    [true, false].some((isUploadLane) => findSendableMutation(mutations, isUploadLane))
+    [true, false].some((isUploadChannel) => findSendableMutation(mutations, isUploadChannel))
   );
 }

@@ -1,15 +1,15 @@
 import { selectBlockedChanges } from "../../../../src/store/selectors/sync";
 import { isFailed } from "../../../../src/sync/mutationOrder";
 
-/** Calls `injectFault` in place of the device's nth next write. */
+/** Calls `injectFault` instead of the device's nth next write. */
 function interceptLaterWrite({ device, random }, injectFault) {
   let remainingCount = random.getInteger(12);
   device.interceptWrite = (write) => (remainingCount-- === 0 ? injectFault() : write());
 }
 
-export function discardMutation(device, ledger, mutation) {
+export function discardMutation(device, mutationLog, mutation) {
   const { dependents } = selectBlockedChanges(device.getState(), mutation.id);
-  ledger.markDiscarded([mutation, ...dependents]);
+  mutationLog.markDiscarded([mutation, ...dependents]);
   return device.actions.discardMutation(mutation.id);
 }
 
@@ -30,11 +30,11 @@ export const deviceOperations = [
   },
   {
     weight: 6,
-    run({ device, actions, state, ledger, random }) {
+    run({ device, actions, state, mutationLog, random }) {
       const mutation = random.pick(state.mutations.filter(isFailed));
       if (!mutation) return undefined;
       if (random.hasChance(30)) return actions.retryMutation(mutation.id);
-      return discardMutation(device, ledger, mutation);
+      return discardMutation(device, mutationLog, mutation);
     },
   },
 ];

@@ -15,7 +15,7 @@ import { trainingOperations } from "./training";
  * @property {(record, context) => boolean} [isTarget] Narrows the choice of that record.
  * @property {boolean} [isServerSide] Runs to its end even if the app is killed meanwhile.
  * @property {(context, record) => unknown} run See `runStep` in ../simulation.js for `context`.
- *   It may reject with an AppError: the app refused the input on the spot.
+ *   It may reject with an AppError: the app refused the input locally.
  */
 
 /** @type {Operation[]} */

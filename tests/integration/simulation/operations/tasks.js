@@ -118,8 +118,8 @@ export const taskOperations = [
   {
     weight: 3,
     collection: "evidence",
-    run({ actions, state, ledger }, { id }) {
-      ledger.markDiscarded(
+    run({ actions, state, mutationLog }, { id }) {
+      mutationLog.markDiscarded(
         state.mutations.filter(({ type, payload }) => type === "addEvidence" && payload.id === id),
       );
       return actions.removeEvidence(id);

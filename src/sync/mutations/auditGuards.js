@@ -1,5 +1,5 @@
 import { isClosed } from "../../domain/audits";
-import { createRecordGuard } from "./common";
+import { createRecordGuard } from "./guards";
 
 function findAudit(records, collection, id) {
   const record = records[collection].get(id);
@@ -18,16 +18,4 @@ export function createAuditGuard(action, collection, idField = "id") {
 export function isEditable({ records }, collection, id) {
   const audit = findAudit(records, collection, id);
   return audit !== undefined && !isClosed(audit);
-}
-
-export function copyWording({ code, text }) {
-  return { requirementCode: code, requirementText: text };
-}
-
-/** Removes the matching findings. Their corrective tasks become ordinary tasks. */
-export function removeFindings(draft, predicate) {
-  for (const finding of draft.records.findings.values()) {
-    if (predicate(finding)) draft.update("tasks", finding.correctiveTaskId, { findingId: null });
-  }
-  draft.removeWhere("findings", predicate);
 }
