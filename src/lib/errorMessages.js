@@ -37,7 +37,7 @@ export const MESSAGE_BY_ERROR_CODE = {
   unsupported_import_format:
     "Tickmark reads Excel (.xlsx), CSV and TSV files. Open this list in Excel or Google Sheets, save it as .xlsx, and choose that file.",
   protected_file:
-    "This workbook has a password. Open it in Excel, remove the password, save it as .xlsx, and choose that file.",
+    "This file has a password. Open it, save a copy without the password, and choose that copy.",
   corrupt_file:
     "This workbook is damaged or incomplete. Open it in Excel or Google Sheets, save a new copy as .xlsx, and choose that file.",
   unbalanced_quotes:
