@@ -20,7 +20,7 @@ export async function signIn(page, { email, password }) {
 export async function confirmEmail(page, stack, email) {
   await getButton(page, "Enter code").click();
   await fillField(page, "Code", await stack.mailReceiver.waitForCode(email));
-  await getButton(page, "Confirm email").click();
+  await page.getByText("Your email is confirmed.").waitFor();
 }
 
 export async function createCityLab(page) {

@@ -26,9 +26,10 @@ export default function CodeEntryForm({ email, onChangeEmail, children, ...formS
       <StepIntro
         icon="email-open-outline"
         title="Check your email"
-        message={`We sent a 6-digit code to ${email}.`}
+        message="We sent a 6-digit code to"
+        email={email}
       />
-      <CodeField control={formScreenProps.form.control} />
+      <CodeField control={formScreenProps.form.control} submitsWhenComplete={!children} />
       {children}
       <ButtonRow>
         <Button variant="secondary" label="Resend code" isBusy={isResending} onPress={resendCode} />

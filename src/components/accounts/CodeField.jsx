@@ -1,10 +1,24 @@
+import { use, useEffect, useEffectEvent } from "react";
+import { useWatch } from "react-hook-form";
+import { codeSchema } from "../../domain/validation";
 import { styles } from "../../styles/components/accounts/CodeField.styles";
-import TextField from "../forms/TextField";
+import TextField, { FormSubmitContext } from "../forms/TextField";
 
-/** A TextField for the emailed 6-digit code, held in the field "code". */
-export default function CodeField(fieldProps) {
+/**
+ * A TextField for the emailed 6-digit code, held in the field "code" of a form's `control`. With
+ * `submitsWhenComplete` the sixth digit submits the form, since a numeric keypad may lack a return key.
+ */
+export default function CodeField({ control, submitsWhenComplete }) {
+  const code = useWatch({ control, name: "code" });
+  const submitForm = use(FormSubmitContext);
+  const handleChange = useEffectEvent(() => {
+    if (submitsWhenComplete && codeSchema.safeParse({ code }).success) submitForm?.();
+  });
+  useEffect(() => handleChange(), [code]);
+
   return (
     <TextField
+      control={control}
       name="code"
       label="Code"
       hint="It works for 10 minutes."
@@ -12,7 +26,6 @@ export default function CodeField(fieldProps) {
       autoComplete="one-time-code"
       autoFocus
       style={styles.input}
-      {...fieldProps}
     />
   );
 }

@@ -1,16 +1,16 @@
-import { useNavigation } from "@react-navigation/native";
 import Callout from "../Callout";
+import { useConfirmEmailAction } from "./useConfirmEmailAction";
 
-/** Asks the user to confirm their address, with the reason in `message`. */
-export default function ConfirmEmailPrompt({ message }) {
-  const navigation = useNavigation();
+/** Asks the user to confirm their address. */
+export default function ConfirmEmailPrompt() {
+  const action = useConfirmEmailAction();
   return (
     <Callout
       tone="info"
       icon="email-check-outline"
       title="Confirm your email"
-      message={message}
-      action={{ label: "Enter code", onPress: () => navigation.navigate("ConfirmEmail") }}
+      message="You need a confirmed address to see and send invites."
+      action={action}
     />
   );
 }

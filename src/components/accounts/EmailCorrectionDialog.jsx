@@ -26,7 +26,12 @@ export default function EmailCorrectionDialog({ email, onDismiss }) {
       onDismiss={onDismiss}
       fieldByErrorCode={{ email_taken: "email" }}
     >
-      <EmailField control={form.control} hint="We'll send a new code to this address." autoFocus />
+      <EmailField
+        control={form.control}
+        hint="We'll send a new code to this address."
+        autoFocus
+        returnKeyType="go"
+      />
     </FormDialog>
   );
 }

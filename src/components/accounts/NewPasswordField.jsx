@@ -8,6 +8,7 @@ export default function NewPasswordField(fieldProps) {
       label="New password"
       hint={`At least ${MIN_PASSWORD_LENGTH} characters. Your other devices will be signed out.`}
       isNew
+      returnKeyType="go"
       {...fieldProps}
     />
   );

@@ -24,9 +24,7 @@ export default function AccountSection() {
           trailing={<Icon name="pencil-outline" size={20} />}
         />
       </Card>
-      {!emailVerified && (
-        <ConfirmEmailPrompt message="You need a confirmed address to see and send invites." />
-      )}
+      {!emailVerified && <ConfirmEmailPrompt />}
       {isEditingName && (
         <NameDialog displayName={displayName} onDismiss={() => setIsEditingName(false)} />
       )}

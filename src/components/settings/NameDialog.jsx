@@ -16,7 +16,7 @@ export default function NameDialog({ displayName, onDismiss }) {
       onSubmit={updateProfile}
       onDismiss={onDismiss}
     >
-      <NameField control={form.control} autoFocus />
+      <NameField control={form.control} autoFocus returnKeyType="go" />
     </FormDialog>
   );
 }

@@ -29,7 +29,7 @@ export default function CodeRequest({ navigation, route }) {
       onSaved={(email) => navigation.replace(nextRouteName, { email })}
     >
       <StepIntro icon="email-fast-outline" title="Get a code by email" message={purpose} />
-      <EmailField control={form.control} autoFocus={defaultEmail === ""} />
+      <EmailField control={form.control} autoFocus={defaultEmail === ""} returnKeyType="go" />
     </FormScreen>
   );
 }

@@ -25,9 +25,10 @@ export default function NameForm() {
       <StepIntro
         icon="account-outline"
         title="What should we call you?"
-        message={`We've created an account for ${email}.`}
+        message="We've created an account for"
+        email={email}
       />
-      <NameField control={form.control} autoFocus />
+      <NameField control={form.control} autoFocus returnKeyType="go" />
       <Button
         variant="link"
         label="Use another account"

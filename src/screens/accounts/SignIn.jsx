@@ -19,10 +19,10 @@ import { styles } from "../../styles/screens/accounts/SignIn.styles";
 import { colors, spacing } from "../../styles/theme";
 
 export default function SignIn({ navigation }) {
-  const didSessionExpire = useAuthState((state) => state.didSessionExpire);
+  const expiredSessionEmail = useAuthState((state) => state.expiredSessionEmail);
   const { signInWithPassword } = useAuthActions();
   const bottomInset = useBottomInset();
-  const form = useSchemaForm(signInSchema, { email: "", password: "" });
+  const form = useSchemaForm(signInSchema, { email: expiredSessionEmail ?? "", password: "" });
   const { submit, isSubmitting, formError } = useFormSubmit(form, signInWithPassword, {
     invalid_credentials: "password",
   });
@@ -42,7 +42,7 @@ export default function SignIn({ navigation }) {
         <AppText role="heading" variant="title">
           Sign in
         </AppText>
-        {didSessionExpire && (
+        {expiredSessionEmail && (
           <Callout
             icon="clock-alert-outline"
             message="Your session has ended. Sign in again, and any unsent work will sync."

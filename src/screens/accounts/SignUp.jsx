@@ -38,6 +38,7 @@ export default function SignUp({ route }) {
         label="Password"
         hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
         isNew
+        returnKeyType="go"
       />
     </FormScreen>
   );

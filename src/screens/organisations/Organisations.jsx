@@ -18,7 +18,7 @@ import { styles } from "../../styles/screens/organisations/Organisations.styles"
 export default function Organisations({ navigation }) {
   const { organisations, receivedInvites } = useSessionState(selectOrganisationList);
   const openOrgId = useSessionState((state) => state.orgId);
-  const { email, emailVerified } = useAuthState((state) => state.user);
+  const isEmailVerified = useAuthState((state) => state.user.emailVerified);
   const { openOrganisation } = useActions();
   useListRefreshOnFocus();
 
@@ -40,11 +40,7 @@ export default function Organisations({ navigation }) {
       <AppText role="heading" variant="title">
         Organisations
       </AppText>
-      {!emailVerified && (
-        <ConfirmEmailPrompt
-          message={`Enter the code we sent to ${email} to see and send invites.`}
-        />
-      )}
+      {!isEmailVerified && <ConfirmEmailPrompt />}
       {receivedInvites.map((invite) => (
         <ReceivedInviteCard key={invite.id} invite={invite} />
       ))}

@@ -40,7 +40,9 @@ describe("with a password", () => {
   test("refuses a wrong password and keeps the email", async () => {
     await renderApp({ api });
     await signInWithPassword("wrong-password");
-    expect(screen.getByText("That email and password don't match.")).toBeOnTheScreen();
+    expect(
+      screen.getByText("That email and password don't match. Try again, or sign in with a code."),
+    ).toBeOnTheScreen();
     expect(screen.getByLabelText("Email")).toHaveDisplayValue(EMAIL);
   });
 
@@ -65,12 +67,9 @@ describe("with a code", () => {
     await pressButton("Email me a code");
   }
 
-  async function submitCode(code) {
-    await enterText("Code", code);
-    await pressButton("Sign in");
-  }
+  const submitCode = (code) => enterText("Code", code);
 
-  test("leads to Organisations", async () => {
+  test("leads to Organisations on the sixth digit", async () => {
     await requestCode();
     await submitCode(api.getCode(EMAIL));
     expect(getOrganisationsHeading()).toBeOnTheScreen();
@@ -80,7 +79,7 @@ describe("with a code", () => {
     await requestCode("asha");
     await enterText("Email", EMAIL);
     await pressButton("Send code");
-    expect(screen.getByText(`We sent a 6-digit code to ${EMAIL}.`)).toBeOnTheScreen();
+    expect(screen.getByText("Check your email")).toBeOnTheScreen();
   });
 
   test("returns to Sign in on Back without a discard dialog", async () => {

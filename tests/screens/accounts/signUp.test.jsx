@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { millisecondsInDay } from "date-fns/constants";
 
 import { createFakeApi } from "../../../dev/fake-api";
 import { inviteMember } from "../../../dev/stack/apiSetup";
@@ -22,7 +23,7 @@ describe("signing up", () => {
 
   test("leads to Organisations with a prompt to confirm the address", async () => {
     await submitSignUp(createFakeApi());
-    expect(screen.getByText(/Enter the code we sent to asha@example.com/)).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Enter code" })).toBeOnTheScreen();
   });
 
   test("refuses a short password", async () => {
@@ -44,10 +45,7 @@ describe("confirming the address", () => {
     return app;
   }
 
-  async function submitCode(code) {
-    await enterText("Code", code);
-    await pressButton("Confirm email");
-  }
+  const submitCode = (code) => enterText("Code", code);
 
   test("reveals the invites to it", async () => {
     const { api, owner, orgId } = await seedTeam();
@@ -62,6 +60,17 @@ describe("confirming the address", () => {
     await pressButton("Change email");
     await pressButton("Send code");
     expect(device.requests.map(({ path }) => path)).toContain("/auth/code");
+  });
+
+  test("sends a new code once that of the sign-up has expired", async () => {
+    let serverClockOffsetMs = -millisecondsInDay;
+    const api = createFakeApi({ getNowMs: () => Date.now() + serverClockOffsetMs });
+    const account = await signUpUnconfirmed(api, "asha@example.com");
+    serverClockOffsetMs = 0;
+    await renderApp({ api }, { account });
+    await pressButton("Email me a code");
+    await submitCode(api.getCode("asha@example.com"));
+    expect(await screen.findByText("Your email is confirmed.")).toBeOnTheScreen();
   });
 
   test("works with the code sent to a corrected address", async () => {

@@ -44,7 +44,7 @@ describe("the list", () => {
   test("says when a check finds no invite", async () => {
     await renderNewAccount();
     await pressButton("Check for invites");
-    expect(screen.getByText("No invites for new@example.com yet.")).toBeOnTheScreen();
+    expect(screen.getByText(/^No invites yet/)).toBeOnTheScreen();
   });
 
   test("shows the percentage", async () => {

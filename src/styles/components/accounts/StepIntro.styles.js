@@ -1,7 +1,8 @@
 import { StyleSheet } from "react-native";
-import { spacing } from "../../theme";
+import { mixins, spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
-  intro: { flexDirection: "row", gap: spacing.md, paddingVertical: spacing.xs },
-  text: { flex: 1, gap: 2 },
+  intro: { gap: spacing.sm },
+  heading: { ...mixins.row, gap: spacing.md },
+  title: { flex: 1 },
 });
