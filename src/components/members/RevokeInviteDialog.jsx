@@ -1,4 +1,5 @@
 import { useActions } from "../../store/hooks";
+import EmailText from "../accounts/EmailText";
 import ConfirmDialog from "../ConfirmDialog";
 
 /** Revokes a sent `invite`, after asking. */
@@ -7,11 +8,13 @@ export default function RevokeInviteDialog({ invite, onDismiss }) {
   return (
     <ConfirmDialog
       title="Revoke this invite?"
-      message={`${invite.invitedEmail} will no longer be able to join.`}
+      message="This address will no longer be able to join:"
       confirmLabel="Revoke"
       isDestructive
       onConfirm={() => revokeInvite(invite.id)}
       onDismiss={onDismiss}
-    />
+    >
+      <EmailText email={invite.invitedEmail} />
+    </ConfirmDialog>
   );
 }

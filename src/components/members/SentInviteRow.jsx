@@ -2,7 +2,9 @@ import { ActivityIndicator } from "react-native";
 import { ROLE_LABELS } from "../../lib/labels";
 import { useActions, useSessionState } from "../../store/hooks";
 import { selectCan } from "../../store/selectors/organisations";
+import { styles } from "../../styles/components/members/SentInviteRow.styles";
 import { colors } from "../../styles/theme";
+import Button from "../Button";
 import { useAsyncAction } from "../hooks/useAsyncAction";
 import IconTile from "../IconTile";
 import RowContent from "../RowContent";
@@ -45,6 +47,16 @@ export default function SentInviteRow({ invite, onOpenDialog }) {
       trailing={
         isResending ? <ActivityIndicator aria-label="Sending" color={colors.accent} /> : menu
       }
-    />
+    >
+      {canManageMembers && expiry.isExpired && (
+        <Button
+          variant="link"
+          label="Resend"
+          accessibilityLabel={`Resend invite to ${invite.invitedEmail}`}
+          onPress={resendEmail}
+          style={styles.resendButton}
+        />
+      )}
+    </RowContent>
   );
 }

@@ -81,7 +81,7 @@ export default function Members({ navigation }) {
           ListHeaderComponent={
             canManageMembers && !isEmailVerified ? (
               <View style={styles.prompt}>
-                <ConfirmEmailPrompt message="You can invite people once your address is confirmed." />
+                <ConfirmEmailPrompt />
               </View>
             ) : null
           }

@@ -46,12 +46,22 @@ describe("inviting", () => {
 
   test("refuses an invalid address", async () => {
     await submitInvite("new.example.com");
-    expect(screen.getByText(/Enter an email address like/)).toBeOnTheScreen();
+    expect(screen.getByText(/“new.example.com” isn't an email address/)).toBeOnTheScreen();
   });
 
   test("refuses the address of a member", async () => {
     await submitInvite(team.member.email);
     expect(screen.getByText("This person is already a member.")).toBeOnTheScreen();
+  });
+
+  test("sends one invite to each distinct address", async () => {
+    await submitInvite("a@example.com, b@example.com\nA@example.com");
+    expect(getServerRecords().invites.size).toBe(2);
+  });
+
+  test("keeps only the refused address in the field", async () => {
+    await submitInvite(`${team.member.email} ${INVITED_EMAIL}`);
+    expect(screen.getByLabelText("Email")).toHaveDisplayValue(team.member.email);
   });
 
   test("is absent for a Consultant", async () => {
@@ -83,7 +93,7 @@ describe("a pending invite", () => {
 
   test("is renewed when resent", async () => {
     await openExpiredInvite();
-    await chooseMenuItem(INVITE_MENU, "Resend invite");
+    await pressButton(`Resend invite to ${INVITED_EMAIL}`);
     expect(screen.getByText("Auditor · expires in 14 days")).toBeOnTheScreen();
   });
 
