@@ -8,38 +8,41 @@ const CONTENT_BY_STEP_ID = {
     title: "Add a standard",
     subtitle: "NABH, ISO, CAP, NAAC or your own",
     actionLabel: "Add standard",
-    routeName: "StandardForm",
   },
   requirements: {
     title: "Add your standard's requirements",
     subtitle: "From a spreadsheet or a pasted list",
     actionLabel: "Import requirements",
-    routeName: "ImportRequirements",
   },
   invite: {
     title: "Invite your team",
     subtitle: "Someone else reviews each task",
-    actionLabel: "Invite someone",
-    routeName: "InviteForm",
+    actionLabel: "Invite people",
   },
   task: {
     title: "Assign the first task",
     subtitle: "Accepted evidence moves your score",
-    actionLabel: "New task",
-    routeName: "TaskForm",
+    actionLabel: "Assign tasks",
   },
 };
 
+/** Returns the `[routeName, params]` of a step, given the dashboard's `standards`. */
+function getStepRoute(stepId, standards) {
+  if (stepId === "standard") return ["StandardForm"];
+  if (stepId === "requirements") return ["ImportRequirements", { standardId: standards[0].id }];
+  if (stepId === "invite") return ["InviteForm"];
+  // A task changes the score only when it is linked, so tasks start from a standard's requirements.
+  const standard = standards.find(({ applicableCount }) => applicableCount > 0);
+  return standard
+    ? ["StandardDetail", { standardId: standard.id, isAssigning: true }]
+    : ["TaskForm"];
+}
+
 /** The `steps` of selectGuideSteps. The first one that is not done has the button. */
-export default function FirstRunGuide({ steps, firstStandardId }) {
+export default function FirstRunGuide({ steps, standards }) {
   const navigation = useNavigation();
   const currentIndex = steps.findIndex(({ isDone }) => !isDone);
   const doneCount = steps.filter(({ isDone }) => isDone).length;
-
-  function openStep(id) {
-    const params = id === "requirements" ? { standardId: firstStandardId } : undefined;
-    navigation.navigate(CONTENT_BY_STEP_ID[id].routeName, params);
-  }
 
   return (
     <>
@@ -53,7 +56,7 @@ export default function FirstRunGuide({ steps, firstStandardId }) {
             isDone={isDone}
             isCurrent={index === currentIndex}
             isLast={index === steps.length - 1}
-            onPress={() => openStep(id)}
+            onPress={() => navigation.navigate(...getStepRoute(id, standards))}
           />
         ))}
       </View>

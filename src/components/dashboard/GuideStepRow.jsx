@@ -5,9 +5,9 @@ import CardRow from "../CardRow";
 import RowContent from "../RowContent";
 import StepMarker from "../StepMarker";
 
-/** One step of the first-run guide. The current step has a button; a later one is pressable. */
+/** One step of the first-run guide. The current step has a button; the others are pressable. */
 export default function GuideStepRow({ content, stepNumber, isDone, isCurrent, isLast, onPress }) {
-  const onRowPress = isDone || isCurrent ? undefined : onPress;
+  const onRowPress = isCurrent ? undefined : onPress;
   const marker = (
     <StepMarker
       stepNumber={stepNumber}

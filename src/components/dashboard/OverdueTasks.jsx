@@ -1,5 +1,7 @@
+import { useNavigation } from "@react-navigation/native";
 import { formatCount } from "../../lib/format";
 import { useSessionState } from "../../store/hooks";
+import { selectCan } from "../../store/selectors/organisations";
 import { selectOverdueTasks } from "../../store/selectors/tasks";
 import { styles } from "../../styles/components/dashboard/OverdueTasks.styles";
 import { colors } from "../../styles/theme";
@@ -10,7 +12,14 @@ import TaskRow from "../tasks/TaskRow";
 
 /** The organisation's overdue tasks, the longest overdue first. */
 export default function OverdueTasks() {
+  const navigation = useNavigation();
   const tasks = useSessionState(selectOverdueTasks);
+  const canEditTasks = useSessionState((state) => selectCan(state, "edit_tasks"));
+  const editAction = {
+    label: "Reschedule",
+    accessibilityLabel: "Reschedule or reassign overdue tasks",
+    onPress: () => navigation.navigate("Tasks", { view: "all", filter: "overdue" }),
+  };
   return (
     <List
       data={tasks}
@@ -22,6 +31,7 @@ export default function OverdueTasks() {
           <SectionHeader
             title={`${formatCount(tasks.length, "task")} overdue`}
             color={colors.dangerText}
+            action={canEditTasks && editAction}
             isCompact
             style={styles.heading}
           />

@@ -1,15 +1,21 @@
+import { useWindowDimensions } from "react-native";
 import { colors } from "../../styles/theme";
 import AppText from "../AppText";
 import CardRow from "../CardRow";
 import Chip from "../Chip";
+import ChipRow from "../ChipRow";
 import IconTile from "../IconTile";
 import RowContent from "../RowContent";
+
+// In a narrower window the chip goes under the text.
+const MIN_TRAILING_CHIP_WINDOW_WIDTH = 360;
 
 /**
  * A row of UpcomingCard. `event` is `{title, subtitle, timeLabel, onPress}`. Without one the row
  * shows `emptyTitle` and, given `onPlan`, offers to plan one. The other props are CardRow's.
  */
 export default function UpcomingRow({ icon, tone, event, emptyTitle, onPlan, ...rowProps }) {
+  const { width, fontScale } = useWindowDimensions();
   if (!event) {
     const planLink = (
       <AppText variant="row" color={colors.accentText}>
@@ -27,14 +33,18 @@ export default function UpcomingRow({ icon, tone, event, emptyTitle, onPlan, ...
       </CardRow>
     );
   }
+  const chip = <Chip label={event.timeLabel} />;
+  const isChipTrailing = width / fontScale >= MIN_TRAILING_CHIP_WINDOW_WIDTH;
   return (
     <CardRow {...rowProps} onPress={event.onPress}>
       <RowContent
         leading={<IconTile icon={icon} tone={tone} />}
         title={event.title}
         subtitle={event.subtitle}
-        trailing={<Chip label={event.timeLabel} />}
-      />
+        trailing={isChipTrailing && chip}
+      >
+        {!isChipTrailing && <ChipRow>{chip}</ChipRow>}
+      </RowContent>
     </CardRow>
   );
 }

@@ -51,6 +51,13 @@ describe("the first-run guide", () => {
     expect(screen.getByLabelText("Requirements")).toBeOnTheScreen();
   });
 
+  test("the last step opens the standard in selection mode", async () => {
+    await seedStandard(team);
+    await renderApp(team, { role: "owner" });
+    await pressButton("Assign tasks");
+    expect(screen.getByText("0 selected")).toBeOnTheScreen();
+  });
+
   test("disappears after the last step", async () => {
     await seedStandard(team);
     await renderApp(team, { role: "owner" });
@@ -143,6 +150,19 @@ describe("task counts", () => {
     await renderApp(team, { role });
     await pressButton(name);
     expect(getListedTitles()).toEqual(expectedTitles);
+  });
+
+  test("a Member's own count opens their unfinished tasks", async () => {
+    await renderApp(team, { role: "member" });
+    await pressButton(/You have 1 task to do/);
+    expect(getListedTitles()).toEqual(["Upcoming task"]);
+  });
+
+  test("the Overdue view leads an editor to the list with bulk actions", async () => {
+    await renderApp(team, { role: "owner" });
+    await pressButton("1 Overdue");
+    await pressButton(/^Reschedule/);
+    expect(screen.getByRole("radio", { name: /^Overdue/ })).toBeChecked();
   });
 });
 
