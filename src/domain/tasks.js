@@ -1,4 +1,5 @@
 import { getPermissionError, hasPermission, isActiveWithPermission } from "./permissions";
+import { filterRecords } from "./records";
 
 // An `actor` is {userId, role}. A get…Error function returns the server's error code, or null.
 
@@ -29,6 +30,26 @@ export function isToDo(task) {
 /** An unfinished occurrence of a recurring task is not outstanding: the last proof still holds. */
 export function isOutstanding(task) {
   return task.status !== "accepted" && !task.previousTaskId;
+}
+
+/** The occurrences that follow `task` in its series, in order. Only an accepted task has any. */
+function listLaterOccurrences(task, tasksById) {
+  if (task.status !== "accepted") return [];
+  const [occurrence] = filterRecords(tasksById, ({ previousTaskId }) => previousTaskId === task.id);
+  return occurrence ? [occurrence, ...listLaterOccurrences(occurrence, tasksById)] : [];
+}
+
+/**
+ * Returns `{id, requirementIds}` for each later occurrence, with the links that `requirementIds`
+ * adds to `task`. Without them, a requirement would stay compliant after the series lapsed.
+ */
+export function planOccurrenceLinks(task, requirementIds, tasksById) {
+  const addedIds = requirementIds.filter((id) => !task.requirementIds.includes(id));
+  if (addedIds.length === 0) return [];
+  return listLaterOccurrences(task, tasksById).map((occurrence) => ({
+    id: occurrence.id,
+    requirementIds: [...new Set([...occurrence.requirementIds, ...addedIds])],
+  }));
 }
 
 export function needsNewAssignee(task, membersById) {

@@ -1,11 +1,9 @@
 import { closeAudit, createCorrectiveTask, createFinding } from "../../dev/stack/auditSetup";
 import { selectDashboard } from "../../src/store/selectors/progress";
-import { selectRecords } from "../../src/store/selectors/records";
 import { selectUnsentChanges } from "../../src/store/selectors/sync";
-import { createFakeServices } from "../support/fakeServices";
+import { startOfflineApp } from "../support/offlineApp";
 import { seedTask, seedTeam } from "../support/seed";
 import { seedAudit } from "../support/seedAudit";
-import { startApp, waitUntilIdle } from "../support/startApp";
 
 let team;
 let audit;
@@ -18,25 +16,6 @@ beforeEach(async () => {
 });
 
 const getServerRecords = () => team.api.getRecords(team.orgId);
-
-/** Opens the organisation as `role`, and then loses the connection. */
-async function startOffline(role) {
-  const device = createFakeServices(team.api);
-  await device.storeSession(team[role]);
-  const { actions, getState } = await startApp(device);
-  await actions.openOrganisation(team.orgId);
-  await waitUntilIdle();
-  device.setOffline(true);
-  return {
-    actions,
-    getState,
-    getRecords: () => selectRecords(getState()),
-    reconnect() {
-      device.setOffline(false);
-      return waitUntilIdle();
-    },
-  };
-}
 
 async function seedCorrectiveTask() {
   const finding = await createFinding(team.auditor, audit, { requirementId });
@@ -54,7 +33,7 @@ test.each([
   ["pre_audit", "in_progress"],
   ["internal", "planned"],
 ])("marking type=%s done offline gives status=%s", async (type, expectedStatus) => {
-  const app = await startOffline("auditor");
+  const app = await startOfflineApp(team, "auditor");
 
   await app.actions.updateMeeting(audit.meetingIdByType[type], { done: true });
 
@@ -85,7 +64,7 @@ test.each([
     (actions) => actions.updateAudit(audit.id, { startDate: "2099-01-01" }),
   ],
 ])("code=%s is raised offline for role=%s", async (code, role, runAction) => {
-  const { actions } = await startOffline(role);
+  const { actions } = await startOfflineApp(team, role);
   await expect(runAction(actions)).rejects.toMatchObject({ code });
 });
 
@@ -102,14 +81,14 @@ test.each([
   ],
 ])("code=%s protects a corrective task offline", async (code, runAction) => {
   const task = await seedCorrectiveTask();
-  const { actions } = await startOffline("owner");
+  const { actions } = await startOfflineApp(team, "owner");
   await expect(runAction(actions, task)).rejects.toMatchObject({ code });
 });
 
 test("the corrective task of a closed audit's major finding cannot be deleted", async () => {
   const task = await seedCorrectiveTask();
   await closeAudit(team.owner, audit);
-  const { actions } = await startOffline("owner");
+  const { actions } = await startOfflineApp(team, "owner");
 
   await expect(actions.deleteTask(task.id)).rejects.toMatchObject({
     code: "corrective_task_locked",
@@ -118,7 +97,7 @@ test("the corrective task of a closed audit's major finding cannot be deleted", 
 
 test("a deleted corrective task can be replaced offline", async () => {
   const { id, findingId } = await seedCorrectiveTask();
-  const app = await startOffline("owner");
+  const app = await startOfflineApp(team, "owner");
   await app.actions.deleteTask(id);
 
   const newTaskId = await app.actions.createTask(createTaskValues(findingId));
@@ -129,7 +108,7 @@ test("a deleted corrective task can be replaced offline", async () => {
 
 test("a major finding lowers the percentage before it is sent", async () => {
   await seedTask(team, { status: "accepted", requirementIds: [requirementId] });
-  const app = await startOffline("auditor");
+  const app = await startOfflineApp(team, "auditor");
   expect(selectDashboard(app.getState()).overallPercent).toBe(25);
 
   await app.actions.createFinding(audit.id, { requirementId, severity: "major", description: "A" });
@@ -138,7 +117,7 @@ test("a major finding lowers the percentage before it is sent", async () => {
 });
 
 test("closing waits behind a finding that was refused", async () => {
-  const app = await startOffline("auditor");
+  const app = await startOfflineApp(team, "auditor");
   await app.actions.updateMeeting(audit.meetingIdByType.opening, { done: true });
   await app.actions.updateMeeting(audit.meetingIdByType.closing, { done: true });
   await app.actions.createFinding(audit.id, { requirementId, severity: "minor", description: "A" });
@@ -155,7 +134,7 @@ test("closing waits behind a finding that was refused", async () => {
 });
 
 test("a deleted standard leaves the scope offline", async () => {
-  const app = await startOffline("owner");
+  const app = await startOfflineApp(team, "owner");
 
   await app.actions.deleteStandard(audit.standardIds[0]);
 

@@ -1,7 +1,6 @@
 import { AppError } from "../../lib/AppError";
 import { countEvidence } from "../../sync/mutations/evidence";
 import { selectRecords } from "../selectors/records";
-import { selectNextOccurrence } from "../selectors/taskDetail";
 
 export function createTaskActions({ services, engine, writer }) {
   const getRecords = () => selectRecords(engine.store.getState());
@@ -40,17 +39,12 @@ export function createTaskActions({ services, engine, writer }) {
     return enqueueWithEvent("transitionTask", payload);
   }
 
-  /**
-   * Adds `requirementId` to the links of the task `id`, or removes it. A new link extends to later
-   * occurrences; otherwise the requirement would stay compliant after the series had lapsed.
-   */
+  /** Adds `requirementId` to the links of the task `id`, or removes it. */
   async function setTaskLink(id, requirementId, isLinked) {
     const { requirementIds } = writer.getRecord("tasks", id);
     if (requirementIds.includes(requirementId) === isLinked) return;
     const otherIds = requirementIds.filter((linkedId) => linkedId !== requirementId);
     await updateTask(id, { requirementIds: isLinked ? [...otherIds, requirementId] : otherIds });
-    const nextOccurrence = selectNextOccurrence(engine.store.getState(), id);
-    if (isLinked && nextOccurrence) await setTaskLink(nextOccurrence.id, requirementId, true);
   }
 
   return {

@@ -7,7 +7,9 @@ import {
   isLocked,
   isReviewStatus,
   isTransitionAllowed,
+  planOccurrenceLinks,
 } from "../../domain/tasks";
+import { getIds } from "../../lib/arrays";
 import { describeChanges } from "./describeChanges";
 import { countEvidence } from "./evidence";
 import { createRecordGuard, getNotFoundError } from "./guards";
@@ -35,17 +37,23 @@ export function getNewTaskError(records, task, { today }) {
   return getReferenceError(records, task) ?? (task.dueDate < today ? "due_date_in_past" : null);
 }
 
-function getCorrectiveLinkError(records, { id, changes }) {
-  const isDropped = dropsCorrectiveLink(records, records.tasks.get(id), changes.requirementIds);
-  return isDropped ? "requirement_locked" : null;
+function getOccurrenceLinks({ tasks }, { id, changes: { requirementIds = [] } }) {
+  return planOccurrenceLinks(tasks.get(id), requirementIds, tasks);
 }
 
-function getTaskMetadata(records, { id, changes }) {
-  return {
-    subjectName: records.tasks.get(id).title,
-    scopeIds: [id],
-    usedIds: changes?.requirementIds,
-  };
+function getChangeError(records, { id, changes }) {
+  const task = records.tasks.get(id);
+  if (dropsCorrectiveLink(records, task, changes.requirementIds)) return "requirement_locked";
+  if (changes.assigneeId && isLocked(task)) return "assignee_locked";
+  return (
+    [changes, ...getOccurrenceLinks(records, { id, changes })]
+      .map((values) => getReferenceError(records, values))
+      .find(Boolean) ?? null
+  );
+}
+
+function getTaskMetadata(records, { id }) {
+  return { subjectName: records.tasks.get(id).title, scopeIds: [id] };
 }
 
 /** A requirement may have been deleted, or its creation refused, since the task was written. */
@@ -91,15 +99,18 @@ export const taskMutations = {
 
   updateTask: {
     getError: (records, payload, context) =>
-      getEditError(records, payload, context) ??
-      getCorrectiveLinkError(records, payload) ??
-      (payload.changes.assigneeId && isLocked(records.tasks.get(payload.id))
-        ? "assignee_locked"
-        : getReferenceError(records, payload.changes)),
-    getMetadata: getTaskMetadata,
+      getEditError(records, payload, context) ?? getChangeError(records, payload),
+    getMetadata: (records, payload) => ({
+      ...getTaskMetadata(records, payload),
+      scopeIds: [payload.id, ...getIds(getOccurrenceLinks(records, payload))],
+      usedIds: payload.changes.requirementIds,
+    }),
     apply(draft, { id, eventId, changes }, mutation) {
       const task = getTargetTask(draft, id, eventId);
       if (!task) return;
+      for (const occurrence of getOccurrenceLinks(draft.records, { id, changes })) {
+        draft.update("tasks", occurrence.id, removeMissingLinks(draft, occurrence));
+      }
       draft.update("tasks", id, removeMissingLinks(draft, changes));
       addTaskEvent(draft, mutation, {
         id: eventId,
