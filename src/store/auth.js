@@ -12,7 +12,8 @@ const SIGNED_OUT_STATE = {
   status: "signedOut",
   user: null,
   session: null,
-  didSessionExpire: false,
+  // The address of the user whose session the server ended.
+  expiredSessionEmail: null,
 };
 
 /** Holds who is signed in, and starts and ends that user's session. */
@@ -52,7 +53,7 @@ export function createAuth(services) {
       onUnauthenticated: () => runSerially(() => expireSession(session)),
     });
     await session.start();
-    store.setState({ status: "signedIn", user, session, didSessionExpire: false });
+    store.setState({ status: "signedIn", user, session, expiredSessionEmail: null });
     return session;
   }
 
@@ -69,7 +70,7 @@ export function createAuth(services) {
     if (session === deletingSession) return eraseSession(session);
     session.stop();
     await deleteCredentials();
-    store.setState({ ...SIGNED_OUT_STATE, didSessionExpire: true });
+    store.setState({ ...SIGNED_OUT_STATE, expiredSessionEmail: store.getState().user.email });
   }
 
   async function setUser(session, user) {

@@ -23,10 +23,10 @@ describe("when the token expires with edits queued", () => {
     scenario.device.setSwitches({ refusalStatus: null });
   });
 
-  test("the app returns to sign-in", () => {
+  test("the app returns to sign-in with that user's address", () => {
     expect(scenario.auth.store.getState()).toMatchObject({
       status: "signedOut",
-      didSessionExpire: true,
+      expiredSessionEmail: team.member.email,
     });
   });
 

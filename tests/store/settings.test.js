@@ -108,7 +108,7 @@ describe("deleting the account", () => {
     await waitUntilIdle();
     expect(scenario.auth.store.getState()).toMatchObject({
       status: "signedOut",
-      didSessionExpire: false,
+      expiredSessionEmail: null,
     });
   });
 
