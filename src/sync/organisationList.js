@@ -1,8 +1,18 @@
+import { z } from "zod";
+
 import { coalesceCalls, ignoreFailure } from "../lib/async";
 import { readJson } from "./storage";
 import { getAccountCacheKey } from "./storageKeys";
 
-const CACHED_FIELDS = ["organisations", "receivedInvites", "orgId", "clockOffsetMs"];
+const cacheSchema = z
+  .object({
+    organisations: z.array(z.looseObject({ id: z.string() })).nullable(),
+    receivedInvites: z.array(z.looseObject({ id: z.string() })),
+    orgId: z.string().nullable(),
+    clockOffsetMs: z.number(),
+  })
+  .partial();
+const CACHED_FIELDS = Object.keys(cacheSchema.shape);
 
 /**
  * Keeps the user's organisations and received invites, and caches them with the open
@@ -70,7 +80,9 @@ export function createOrganisationList(dependencies) {
 
   return {
     async loadCache() {
-      const cachedState = await ignoreFailure(readJson(services.storage, cacheKey));
+      const cachedState = await ignoreFailure(
+        readJson(services.storage, cacheKey).then(cacheSchema.parse),
+      );
       if (cachedState) store.setState(cachedState);
     },
     /** Never rejects: a failure is in `state.organisationsError`. */

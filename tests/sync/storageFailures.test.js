@@ -1,4 +1,8 @@
-import { getCachePrefix, getRecordCachePrefix } from "../../src/sync/storageKeys";
+import {
+  getAccountCacheKey,
+  getCachePrefix,
+  getRecordCachePrefix,
+} from "../../src/sync/storageKeys";
 import { waitUntilIdle } from "../support/startApp";
 import { createLimitedStorage } from "./support/limitedStorage";
 import { startScenario } from "./support/scenario";
@@ -40,7 +44,7 @@ test("a sent edit stays visible offline although the cache could not store it", 
   await waitUntilIdle();
   await scenario.setOffline(true);
 
-  await scenario.actions.closeOrganisation();
+  await scenario.actions.openOrganisation(null);
   await scenario.openOrganisation(team.orgId);
 
   expect(getTitle()).toBe("Edited");
@@ -63,6 +67,26 @@ test("an unreadable cache is pulled again", async () => {
   await scenario.restart();
 
   expect(scenario.getRecords()).toEqual(scenario.getServerRecords());
+});
+
+test("a malformed account cache does not stop the app from starting", async () => {
+  const cachedState = { organisations: {}, orgId: team.orgId, clockOffsetMs: "none" };
+  await storage.setItem(getAccountCacheKey(team.owner.id), JSON.stringify(cachedState));
+
+  await scenario.restart();
+
+  expect(scenario.getState().organisations).toMatchObject([{ id: team.orgId }]);
+});
+
+test("a cache of another version is not shown", async () => {
+  const key = `${getRecordCachePrefix(team.owner.id, team.orgId)}manifest`;
+  const manifest = JSON.parse(await storage.getItem(key));
+  await scenario.setOffline(true);
+  await storage.setItem(key, JSON.stringify({ ...manifest, version: manifest.version - 1 }));
+
+  await scenario.restart();
+
+  expect(scenario.getState().replica.isLoaded).toBe(false);
 });
 
 test("clearing the cache keeps unsent work", async () => {

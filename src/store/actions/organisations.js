@@ -77,7 +77,6 @@ export function createOrganisationActions({ services, engine, writer }) {
     refreshOrganisations: engine.refreshLists,
     pullOrganisation: engine.pull,
     openOrganisation,
-    closeOrganisation: () => openOrganisation(null),
     resetOrganisation,
     createOrganisation,
     updateOrganisation,

@@ -19,7 +19,7 @@ export const deviceOperations = [
   { weight: 20, run: ({ actions }) => actions.syncNow() },
   { weight: 3, run: ({ device }) => device.kill() },
   { weight: 1, run: ({ device }) => device.cachedFiles.deletePath("") },
-  { weight: 1, run: ({ actions }) => actions.closeOrganisation() },
+  { weight: 1, run: ({ actions }) => actions.openOrganisation(null) },
   {
     weight: 3,
     run: (context) => interceptLaterWrite(context, async () => context.device.kill()),
