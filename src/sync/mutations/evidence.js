@@ -71,6 +71,6 @@ export const evidenceMutations = {
       });
     },
     send: (api, { id, eventId }, options) => api.evidence.delete(id, eventId, options),
-    describe: ({ fileName }) => ({ action: "Remove evidence from", details: [fileName] }),
+    describe: ({ fileName }) => ({ action: `Remove “${fileName}” from` }),
   },
 };
