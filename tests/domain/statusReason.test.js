@@ -29,6 +29,11 @@ test("gives the earliest due date of the tasks that the reason applies to", () =
   expect(getStatusReason(tasks, TODAY).dueDate).toBe("2027-02-01");
 });
 
+test("an open major finding is the reason, before an overdue task", () => {
+  const reason = getStatusReason([{ status: "open", dueDate: "2027-01-01" }], TODAY, 2);
+  expect(reason).toMatchObject({ reason: "major_finding", findingCount: 2 });
+});
+
 test("agrees with the status for every pair of tasks", () => {
   const statusByReason = {
     overdue: "non_compliant",

@@ -65,3 +65,11 @@ test.each([
 ])("the initials of “%s” are “%s”", (displayName, expected) => {
   expect(format.getInitials(displayName)).toBe(expected);
 });
+
+test.each([
+  ["2027-01-07", "2027-01-07", "7 Jan"],
+  ["2027-01-07", "2027-01-11", "7–11 Jan"],
+  ["2026-12-30", "2027-01-02", "30 Dec 2026 – 2 Jan"],
+])("%s to %s reads %s", (startDate, endDate, expected) => {
+  expect(format.formatDateRange(startDate, endDate, TODAY)).toBe(expected);
+});

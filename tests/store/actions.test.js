@@ -10,15 +10,21 @@ beforeEach(async () => {
   ({ task } = scenario);
 });
 
-test("an offline edit shows at once, with a waiting mark until it is sent", async () => {
-  await scenario.setOffline(true);
+describe("an offline edit", () => {
+  beforeEach(async () => {
+    await scenario.setOffline(true);
+    await scenario.actions.updateTask(task.id, { title: "Edited" });
+  });
 
-  await scenario.actions.updateTask(task.id, { title: "Edited" });
+  test("is shown immediately", () => {
+    expect(scenario.getRecords().tasks.get(task.id).title).toBe("Edited");
+  });
 
-  expect(scenario.getRecords().tasks.get(task.id).title).toBe("Edited");
-  expect(selectIsWaiting(scenario.getState(), task.id)).toBe(true);
-  await scenario.setOffline(false);
-  expect(selectIsWaiting(scenario.getState(), task.id)).toBe(false);
+  test("is marked as waiting until it is sent", async () => {
+    expect(selectIsWaiting(scenario.getState(), task.id)).toBe(true);
+    await scenario.setOffline(false);
+    expect(selectIsWaiting(scenario.getState(), task.id)).toBe(false);
+  });
 });
 
 test("saving a form sends only the fields that its user changed", async () => {

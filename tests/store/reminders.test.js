@@ -100,10 +100,15 @@ test("cancels the reminders of an organisation that removed the user", async () 
   expect(await listBodies()).toEqual(OWN_BODIES);
 });
 
-test("follows a switch, also after a restart", async () => {
+test("a disabled kind stays disabled after a restart", async () => {
   await scenario.actions.updatePreferences({ remindsOfTasks: false });
   await scenario.restart();
   expect(await listBodies()).toEqual([]);
+});
+
+test("enabling a kind again schedules its reminders", async () => {
+  await scenario.actions.updatePreferences({ remindsOfTasks: false });
+  await waitUntilIdle();
   await scenario.actions.updatePreferences({ remindsOfTasks: true });
   expect(await listBodies()).toEqual(OWN_BODIES);
 });
@@ -122,10 +127,15 @@ test("schedules everything again at launch, in case the system dropped the alarm
   expect(schedule).toHaveBeenCalledTimes(2);
 });
 
-test("sign-out cancels them and clears the delivered ones", async () => {
-  device.services.notifications.dismissDelivered.mockClear();
+test("sign-out cancels them", async () => {
   await scenario.auth.actions.signOut();
   expect(await listBodies()).toEqual([]);
+});
+
+test("sign-out dismisses the delivered ones", async () => {
+  device.services.notifications.dismissDelivered.mockClear();
+  await scenario.auth.actions.signOut();
+  await waitUntilIdle();
   expect(device.services.notifications.dismissDelivered).toHaveBeenCalled();
 });
 

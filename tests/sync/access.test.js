@@ -37,10 +37,15 @@ async function listStoredData() {
   return [...keys, ...(await cachedFiles.listFiles(team.consultant.id))];
 }
 
-test("removal closes the organisation and says so once", async () => {
+test("removal closes the organisation", async () => {
   await removeMember();
 
   expect(scenario.getState()).toMatchObject({ orgId: null, organisations: [] });
+});
+
+test("removal adds one notice", async () => {
+  await removeMember();
+
   expect(scenario.listNotices()).toEqual([ACCESS_LOST_NOTICE]);
 });
 

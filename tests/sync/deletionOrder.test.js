@@ -1,3 +1,4 @@
+import { createCorrectiveTask, createFinding } from "../../dev/stack/auditSetup";
 import { selectBlockedChanges } from "../../src/store/selectors/sync";
 import { seedAudit } from "../support/seedAudit";
 import { waitUntilIdle } from "../support/startApp";
@@ -79,4 +80,21 @@ test("a standard is deleted only after the earlier closing of an audit that cove
   expect(scenario.getServerRecords().audits.get(audit.id).closedScope).toMatchObject([
     { id: requirement.standardId },
   ]);
+});
+
+test("a replacement corrective task waits for a deletion that is behind an upload", async () => {
+  const { actions, team } = scenario;
+  const finding = await createFinding(team.auditor, audit, { requirementId: requirement.id });
+  const values = { title: "Restart the log", assigneeId: team.member.id, dueDate: "2099-01-01" };
+  const { id } = await createCorrectiveTask(team.auditor, finding, values);
+  await waitUntilIdle();
+  const releaseUpload = scenario.holdMatching(isUploadRequest);
+  await scenario.addPhoto(id);
+  await actions.deleteTask(id);
+  const replacementId = await actions.createTask({ ...values, findingId: finding.id });
+  await waitUntilIdle();
+
+  await releaseUpload();
+
+  expect(scenario.getServerRecords().findings.get(finding.id).correctiveTaskId).toBe(replacementId);
 });
