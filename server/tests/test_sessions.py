@@ -68,6 +68,14 @@ def test_a_token_without_our_signature_is_refused(create_user, key, algorithm):
     assert_error(user.get("/me", headers=headers), 401, "unauthenticated")
 
 
+def test_a_token_with_a_past_exp_claim_lasts_as_long_as_its_session(create_user, settings):
+    """Earlier versions put the session's first expiry into the token."""
+    user = create_user()
+    claims = jwt.decode(user.headers["Authorization"][7:], options={"verify_signature": False})
+    token = jwt.encode(claims | {"exp": 1}, settings.secret_key.get_secret_value())
+    assert user.get("/me", headers={"Authorization": f"Bearer {token}"}).status_code == 200
+
+
 def test_get_me_is_one_query(create_user, count_queries):
     assert count_queries(partial(create_user().read, "/me")) == 1
 

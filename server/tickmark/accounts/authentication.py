@@ -1,6 +1,7 @@
 """Session tokens, and the dependencies that identify the caller."""
 
 from datetime import datetime, timedelta
+from functools import lru_cache
 from typing import Annotated
 from uuid import UUID
 
@@ -20,6 +21,7 @@ from tickmark.settings import Settings, get_settings
 SESSION_LIFETIME = timedelta(days=90)
 RENEWAL_INTERVAL = timedelta(days=1)
 TOKEN_ALGORITHM = "HS256"
+VERIFIED_TOKEN_CACHE_SIZE = 4096
 
 # Joins users to the unexpired session `auth_session_id`. Also takes the instant `now`.
 IS_SIGNED_IN = and_(
@@ -43,6 +45,13 @@ def encode_token(auth_session: AuthSession, settings: Settings) -> str:
     return jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
+@lru_cache(VERIFIED_TOKEN_CACHE_SIZE)
+def _verify_token(token: str, secret_key: str) -> UUID:
+    """Check the signature only. Every request reads the session's row for expiry and revocation."""
+    claims = jwt.decode(token, secret_key, [TOKEN_ALGORITHM], options={"verify_exp": False})
+    return UUID(claims["sid"])
+
+
 async def decode_token(
     request: Request,
     credentials: Annotated[
@@ -54,10 +63,9 @@ async def decode_token(
         return None
     secret_key = (await get_settings(request)).secret_key.get_secret_value()
     try:
-        claims = jwt.decode(credentials.credentials, secret_key, [TOKEN_ALGORITHM])
+        return _verify_token(credentials.credentials, secret_key)
     except jwt.InvalidTokenError:
         return None
-    return UUID(claims["sid"])
 
 
 AuthSessionId = Annotated[UUID | None, Depends(decode_token)]

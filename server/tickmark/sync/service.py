@@ -17,6 +17,7 @@ from tickmark.sync.schemas import ChangePage
 PAGE_SIZE = 2000
 
 # Every device pulls after every write, and building a statement takes longer than running it.
+# They run on the session's connection, because plain rows need none of the ORM's processing.
 _in_organisation = ChangeLogEntry.org_id == bindparam("org_id")
 _REMAINING_COUNT_QUERY = select(func.count()).where(
     _in_organisation, ChangeLogEntry.revision > bindparam("revision")
@@ -60,18 +61,18 @@ def _parse_cursor(access: Access, cursor: str) -> int:
 
 def _read_entries(access: Access, revision: int) -> tuple[list[Row[Any]], int]:
     """Return the page of entries after `revision`, and the number of entries after that page."""
-    scope = {"org_id": access.org_id}
+    connection, scope = access.session.connection(), {"org_id": access.org_id}
     # A log without any entry at or after `revision` is behind the cursor. The two extra rows are
     # the entry at `revision` and the first one of the next page.
     parameters = scope | {"revision": revision, "row_count": PAGE_SIZE + 2}
-    rows = access.session.execute(_ENTRY_QUERY, parameters).all()
+    rows = connection.execute(_ENTRY_QUERY, parameters).all()
     if not rows:
         raise _build_resync_error()
     entries = [row for row in rows if row.revision > revision]
     if len(entries) <= PAGE_SIZE:
         return entries, 0
     page = entries[:PAGE_SIZE]
-    result = access.session.execute(_REMAINING_COUNT_QUERY, scope | {"revision": page[-1].revision})
+    result = connection.execute(_REMAINING_COUNT_QUERY, scope | {"revision": page[-1].revision})
     return page, result.scalar_one()
 
 
@@ -85,7 +86,7 @@ def _load_readable_records(
     # An unchanged statement keeps its memoised cache key.
     if read_filter is not true():
         query = query.where(read_filter)
-    rows = access.session.execute(query, {"org_id": access.org_id, "ids": ids})
+    rows = access.session.connection().execute(query, {"org_id": access.org_id, "ids": ids})
     names = list(collection.schema.model_fields)
     return [dict(zip(names, row, strict=True)) for row in rows]
 
