@@ -15,7 +15,7 @@ from tests.support.api import (
     get_outcome,
     read_json,
 )
-from tests.support.files import CONTENT_BY_MIME_TYPE, UNSUPPORTED_CONTENT
+from tests.support.files import CONTENT_BY_MIME_TYPE, UNSUPPORTED_CONTENT, build_compound_file
 from tests.support.waiting import run_concurrently, wait_until
 from tickmark.evidence import storage
 from tickmark.evidence.file_types import ALLOWED_MIME_TYPES, detect_mime_type
@@ -28,12 +28,16 @@ def task(org):
     return org.create_task()
 
 
-def test_an_upload_records_size_and_hash_and_downloads_unchanged(org, task):
+def test_an_upload_records_its_size_and_hash(org, task):
     evidence = read_json(org.member.upload(task))
     assert (evidence["sizeBytes"], evidence["sha256"]) == (
         len(PDF),
         hashlib.sha256(PDF).hexdigest(),
     )
+
+
+def test_a_file_downloads_unchanged(org, task):
+    evidence = read_json(org.member.upload(task))
     assert org.member.get(evidence["blobUrl"]).content == PDF
 
 
@@ -45,7 +49,7 @@ def test_a_download_whose_file_was_just_deleted_is_not_found(org, task, list_new
 
 
 @pytest.mark.parametrize("mime_type", CONTENT_BY_MIME_TYPE)
-def test_the_type_is_judged_by_content(org, task, mime_type):
+def test_the_type_is_detected_from_the_content(org, task, mime_type):
     evidence = read_json(org.member.upload(task, CONTENT_BY_MIME_TYPE[mime_type]))
     assert evidence["mimeType"] == mime_type
 
@@ -57,11 +61,16 @@ def test_other_content_named_pdf_is_refused(org, task, name):
 
 @settings(max_examples=300)
 @given(st.sampled_from(list(CONTENT_BY_MIME_TYPE.values())), st.data())
-def test_corrupt_content_never_breaks_detection(content, data):
+def test_corrupt_content_never_raises_in_detection(content, data):
     index = data.draw(st.integers(0, len(content) - 1))
     replacement = data.draw(st.binary(max_size=8))
     corrupt_content = content[:index] + replacement + content[index + 4 :]
     assert detect_mime_type(io.BytesIO(corrupt_content)) in {None, *ALLOWED_MIME_TYPES}
+
+
+def test_a_password_protected_office_file_is_refused(org, task):
+    response = org.member.upload(task, build_compound_file("EncryptedPackage"))
+    assert_error(response, 422, "protected_file")
 
 
 def test_an_empty_file_is_refused(org, task):
@@ -98,7 +107,7 @@ def test_a_form_without_a_file_is_refused(org, task):
 
 def test_malformed_multipart_is_refused(org, task):
     headers = {"Content-Type": "multipart/form-data; boundary=x"}
-    response = org.member.post(f"/tasks/{task['id']}/evidence", content=b"junk", headers=headers)
+    response = org.member.post(f"/tasks/{task['id']}/evidence", content=b"invalid", headers=headers)
     assert_invalid_field(response, "body")
 
 
@@ -145,14 +154,16 @@ def test_an_upload_holds_no_connection_while_its_body_arrives(org, task, app):
     assert org.member.post(path, content=generate_body(), headers=headers).status_code == 201
 
 
-def test_evidence_of_a_submitted_task_is_locked(org):
-    task = org.create_submitted_task()
-    [evidence] = org.read_task(task)["evidence"]
-    assert_error(org.member.upload(task), 409, "evidence_locked")
+def test_evidence_cannot_be_added_to_a_submitted_task(org):
+    assert_error(org.member.upload(org.create_submitted_task()), 409, "evidence_locked")
+
+
+def test_evidence_cannot_be_removed_from_a_submitted_task(org):
+    [evidence] = org.read_task(org.create_submitted_task())["evidence"]
     assert_error(org.owner.delete(f"/evidence/{evidence['id']}"), 409, "evidence_locked")
 
 
-def test_a_colleague_learns_nothing_from_the_refusal(org):
+def test_the_role_is_checked_before_the_lock(org):
     response = org.add_member("member").upload(org.create_submitted_task())
     assert_error(response, 403, "role_forbidden")
 

@@ -1,7 +1,6 @@
 """POST /imports/preview: formats, encodings, cell values and refusals."""
 
 import re
-from datetime import date
 
 import pytest
 from hypothesis import given
@@ -74,6 +73,44 @@ def test_hindi_text_is_unchanged(user, encoding):
 
 
 @pytest.mark.parametrize(
+    ("text", "encoding"),
+    [("The fee is ₹500", "utf-8"), ("Costs stay under €500", "utf-8"), ("Hände  …", "cp1252")],
+)
+def test_a_short_text_with_symbols_is_unchanged(user, text, encoding):
+    assert read_preview(user, build_csv([("1.0", text)], encoding))["rows"][0]["text"] == text
+
+
+@pytest.mark.parametrize("build_file", [build_csv, build_workbook])
+def test_columns_past_az_are_read(user, build_file):
+    content = build_file([(*[None] * 60, *row) for row in TABLE])
+    assert list_rows(read_preview(user, content)) == ROWS
+
+
+def test_hidden_rows_and_columns_are_read(user):
+    def hide_cells(sheet):
+        sheet.row_dimensions[3].hidden = sheet.column_dimensions["C"].hidden = True
+
+    assert list_rows(read_preview(user, build_workbook(TABLE, edit=hide_cells))) == ROWS
+
+
+def test_a_strict_open_xml_sheet_is_read(user):
+    namespaces = (
+        b"schemas.openxmlformats.org/spreadsheetml/2006",
+        b"purl.oclc.org/ooxml/spreadsheetml",
+    )
+    content = edit_sheet_xml(build_workbook(TABLE), lambda xml: xml.replace(*namespaces))
+    assert list_rows(read_preview(user, content)) == ROWS
+
+
+def test_a_formula_reads_as_its_stored_result(user):
+    content = edit_sheet_xml(
+        build_workbook([("=1+0.1", "Keep a log")]),
+        lambda xml: re.sub(rb"<v ?/>|<v></v>", b"<v>1.1</v>", xml),
+    )
+    assert list_rows(read_preview(user, content)) == [("1.1", "Keep a log", None)]
+
+
+@pytest.mark.parametrize(
     ("value", "number_format", "expected"),
     [
         ("1.10", "General", "1.10"),
@@ -82,7 +119,6 @@ def test_hindi_text_is_unchanged(user, encoding):
         (1.1 + 0.1, "General", "1.2"),
         (7, "000", "007"),
         (7.0, "General", "7"),
-        (date(2030, 1, 2), "d-mmm", "2030-01-02"),
     ],
 )
 def test_a_cell_reads_as_it_is_shown(user, value, number_format, expected):

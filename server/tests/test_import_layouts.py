@@ -95,9 +95,14 @@ def test_merged_chapter_cells_cover_their_rows(create_user):
     assert list_rows(read_preview(create_user(), content)) == ROWS
 
 
-def test_a_repeated_text_wins_over_serial_numbers(preview_rows):
+def test_serial_numbers_are_neither_the_code_nor_the_text(preview_rows):
     preview = preview_rows([(index, f"1.{index}", "Keep a log") for index in range(40)])
     assert (preview["codeColumn"], preview["textColumn"]) == ("B", "C")
+
+
+def test_codes_with_a_decimal_comma_are_proposed(preview_rows):
+    rows = [(chapter, code.replace(".", ","), text) for code, text, chapter in ROWS]
+    assert preview_rows(rows)["codeColumn"] == "B"
 
 
 def test_a_column_whose_values_alternate_is_not_the_chapter(preview_rows):
@@ -132,7 +137,7 @@ def test_a_sentence_with_sub_clauses_is_a_requirement(preview_rows):
     assert list_rows(preview) == [(*row, "7 Support") for row in rows[1:]]
 
 
-def test_a_lone_coded_heading_stays_a_requirement(preview_rows):
+def test_a_single_coded_heading_stays_a_requirement(preview_rows):
     assert len(preview_rows([("1.0", "Staff wear badges"), *PAIRS[:2]])["rows"]) == 3
 
 
@@ -167,7 +172,7 @@ def test_a_header_alone_is_not_a_requirement(preview_rows):
         (("2.3", "Text", "x" * 201), "chapter_too_long"),
     ],
 )
-def test_a_faulty_row_is_reported_with_its_number(preview_rows, row, expected):
+def test_an_invalid_row_is_reported_with_its_number(preview_rows, row, expected):
     preview = preview_rows([("Code", "Text", "Chapter"), *ROWS, (), row])
     assert (list_rows(preview), list_errors(preview)) == (
         ROWS,

@@ -5,7 +5,7 @@ import pytest
 from tests.support.api import assert_error
 from tests.support.previews import post_preview, read_preview
 from tests.support.spreadsheets import build_csv, build_workbook, edit_sheet_xml
-from tickmark.imports.table import MAX_CELL_COUNT
+from tickmark.imports.table import MAX_CELL_COUNT, MAX_COLUMN_COUNT
 
 ROWS = [("1.1", "Keep a log"), ("1.2", "Sign the log")]
 
@@ -55,6 +55,17 @@ def test_a_blank_cell_counts_towards_the_column_of_a_cell_without_one(user):
 
 def test_a_workbook_over_the_cell_limit_is_refused(user):
     content = append_sheet_xml(f"<row>{'<c/>' * MAX_CELL_COUNT}</row>")
+    assert_error(post_preview(user, content), 413, "too_many_cells")
+
+
+def test_the_cells_before_a_distant_value_count_towards_the_cell_limit(user):
+    cells = (build_text_cell("x", f'r="XFD{number}"') for number in range(3, 70))
+    content = append_sheet_xml("".join(f"<row>{cell}</row>" for cell in cells))
+    assert_error(post_preview(user, content), 413, "too_many_cells")
+
+
+def test_a_text_file_with_a_value_past_the_last_column_is_refused(user):
+    content = build_csv(ROWS) + b"," * MAX_COLUMN_COUNT + b"x"
     assert_error(post_preview(user, content), 413, "too_many_cells")
 
 

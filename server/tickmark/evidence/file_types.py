@@ -1,10 +1,12 @@
-"""Judges a file's type by its content; the name and the declared type are ignored."""
+"""Detects a file's MIME type from its content; the name and the declared type are ignored."""
 
 import zipfile
 from typing import BinaryIO
 
 import filetype
 import olefile
+
+from tickmark.errors import ApiError, ErrorCode
 
 HEADER_BYTES = 8192
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -35,11 +37,20 @@ MIME_TYPE_BY_OLE_STREAM = {
     "Book": "application/vnd.ms-excel",
     "PowerPoint Document": "application/vnd.ms-powerpoint",
 }
+# Office stores a password-protected DOCX, XLSX or PPTX file as this stream of an OLE container.
+ENCRYPTED_STREAM_NAME = "EncryptedPackage".encode("utf-16-le")
 ALLOWED_MIME_TYPES = {
     *SIGNATURE_MIME_TYPES,
     *MIME_TYPE_BY_ZIP_DIRECTORY.values(),
     *MIME_TYPE_BY_OLE_STREAM.values(),
 }
+
+
+def check_not_encrypted(file: BinaryIO) -> None:
+    """Call this for a file of no supported type, to refuse an encrypted one with its own code."""
+    file.seek(0)
+    if file.read(len(olefile.MAGIC)) == olefile.MAGIC and ENCRYPTED_STREAM_NAME in file.read():
+        raise ApiError(ErrorCode.PROTECTED_FILE, "file is encrypted with a password")
 
 
 def detect_mime_type(file: BinaryIO) -> str | None:

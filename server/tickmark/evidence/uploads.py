@@ -11,7 +11,7 @@ from sqlalchemy.exc import DBAPIError
 
 from tickmark.accounts.authentication import VerifiedAuthSessionId
 from tickmark.errors import ApiError, ErrorCode
-from tickmark.evidence.file_types import detect_mime_type
+from tickmark.evidence.file_types import check_not_encrypted, detect_mime_type
 from tickmark.evidence.schemas import EvidenceForm
 from tickmark.evidence.storage import delete_file, get_file_path, write_file
 from tickmark.routing import MEBIBYTE, receive_form
@@ -37,6 +37,7 @@ def _check_file(file: UploadFile) -> str:
         raise ApiError(ErrorCode.FILE_TOO_LARGE, message)
     mime_type = detect_mime_type(file.file)
     if mime_type is None:
+        check_not_encrypted(file.file)
         message = "the content of file is not a supported image, PDF or Office document"
         raise ApiError(ErrorCode.UNSUPPORTED_FILE_TYPE, message)
     return mime_type

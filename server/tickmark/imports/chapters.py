@@ -61,8 +61,8 @@ def read_heading_rows(rows: list[Row], code_column: str, text_column: str) -> Ou
     return outline
 
 
-def divides_most_rows(outline: Outline) -> bool:
-    """Tell whether the headings are worth proposing: a lone one may be a short requirement."""
+def has_chapters_for_most_rows(outline: Outline) -> bool:
+    """Whether to propose the headings as chapters. A single one may be a short requirement."""
     all_titles = outline.titles_by_row_number.values()
     chapters = [titles[0] for titles in all_titles if titles]
     return len(set(chapters)) > 1 and len(chapters) > 0.75 * len(all_titles)

@@ -2,10 +2,11 @@
 
 import csv
 import io
+import re
 from collections import Counter
 from collections.abc import Iterator
 
-import charset_normalizer
+import chardet
 
 from tickmark.errors import ApiError, ErrorCode
 from tickmark.imports.table import (
@@ -16,13 +17,15 @@ from tickmark.imports.table import (
     generate_rows,
 )
 
-# What spreadsheets write. Among all code pages, a short Windows-1252 file is often misjudged.
-ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "cp1252"]
+# What spreadsheets write. Among more code pages, a Windows-1252 file is often misjudged.
+ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "utf-16-le", "utf-16-be", "cp1252"]
+# chardet takes a text that starts with "BM" or "ID3", as a code can, for a bitmap or an MP3 file.
+LEADING_WORD_PATTERN = re.compile(rb"\A[A-Za-z]{2,}")
 # A tie goes to the earlier one, which is the less common in prose.
 DELIMITERS = "\t;|,"
 SAMPLE_LENGTH = 65_536
-# The first characters of HTML, XML, JSON and RTF.
-MARKUP_PREFIXES = ("<", "{", "[{", "[\n", "[\r")
+# The first characters of HTML, XML, JSON, RTF and PDF.
+OTHER_FORMAT_PREFIXES = ("<", "{", "[{", "[\n", "[\r", "%PDF")
 
 # An overlong cell becomes an error of its row, not of the file.
 csv.field_size_limit(MAX_FILE_BYTES)
@@ -58,8 +61,12 @@ def _generate_records(text: str) -> Iterator[list[str]]:
 
 
 def read_delimited_text(content: bytes) -> Table:
-    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS).best()
-    text = str(match)
-    if match is None or text.lstrip().startswith(MARKUP_PREFIXES):
+    sample = LEADING_WORD_PATTERN.sub(b"", content)
+    detection = chardet.detect(sample, include_encodings=ENCODINGS, max_bytes=MAX_FILE_BYTES)
+    if detection["encoding"] is None:
+        raise build_format_error()
+    # A row with an undecodable byte is reported as lost_characters.
+    text = content.decode(detection["encoding"], errors="replace")
+    if text.lstrip().startswith(OTHER_FORMAT_PREFIXES):
         raise build_format_error()
     return Table(collect_rows(generate_rows(_generate_records(text))), [], None)

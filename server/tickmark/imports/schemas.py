@@ -6,11 +6,11 @@ from pydantic import Field
 
 from tickmark.schemas import RequestModel, ResponseModel
 
-ColumnLetter = Annotated[str, Field(pattern=r"^A?[A-Z]$")]
+ColumnLetter = Annotated[str, Field(pattern=r"^[A-Z]{1,3}$")]
 ChapterSource = Annotated[
     str,
     Field(
-        pattern=r"^(A?[A-Z]|headings|subheadings|none)$",
+        pattern=r"^([A-Z]{1,3}|headings|subheadings|none)$",
         description="A column letter, the outermost or innermost heading rows, or no chapters.",
     ),
 ]
@@ -52,6 +52,10 @@ class RowErrorType(StrEnum):
     CODE_TOO_LONG = "code_too_long"
     TEXT_TOO_LONG = "text_too_long"
     CHAPTER_TOO_LONG = "chapter_too_long"
+    CODE_IS_DATE = "code_is_date"
+    FORMULA_ERROR = "formula_error"
+    LOST_CHARACTERS = "lost_characters"
+    EXTRA_FIELDS = "extra_fields"
 
 
 class RowError(ResponseModel):

@@ -2,13 +2,17 @@
 
 from typing import BinaryIO
 
-import filetype
-import olefile
-
 from tickmark.errors import ApiError, ErrorCode, build_validation_error
-from tickmark.evidence.file_types import HEADER_BYTES, ZIP_SIGNATURE
+from tickmark.evidence.file_types import ZIP_SIGNATURE, check_not_encrypted
 from tickmark.imports import chapters, layout
-from tickmark.imports.delimited import build_format_error, read_delimited_text
+from tickmark.imports.delimited import read_delimited_text
+from tickmark.imports.row_errors import (
+    EXCERPT_LENGTH,
+    build_row_error,
+    classify_front_matter,
+    find_field_error,
+    list_split_row_numbers,
+)
 from tickmark.imports.schemas import (
     HEADINGS,
     NO_CHAPTERS,
@@ -17,7 +21,6 @@ from tickmark.imports.schemas import (
     PreviewColumn,
     PreviewForm,
     PreviewRow,
-    RowError,
     RowErrorType,
 )
 from tickmark.imports.table import (
@@ -26,29 +29,17 @@ from tickmark.imports.table import (
     Table,
     build_row_limit_error,
     check_size,
-    list_columns,
+    group_by_column,
 )
 from tickmark.imports.workbook import read_workbook
-from tickmark.schemas import MAX_CODE_LENGTH, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH
 from tickmark.standards.schemas import MAX_IMPORT_ROW_COUNT
-
-EXCERPT_LENGTH = 200
-# Office stores a password-protected workbook as this stream of an OLE container.
-ENCRYPTED_STREAM_NAME = "EncryptedPackage".encode("utf-16-le")
 
 
 def _read_table(file: BinaryIO, sheet_name: str | None) -> Table:
     content = file.read()
     if content.startswith(ZIP_SIGNATURE):
         return read_workbook(file, sheet_name)
-    if content.startswith(olefile.MAGIC):
-        if ENCRYPTED_STREAM_NAME in content:
-            raise ApiError(ErrorCode.PROTECTED_FILE, "file is encrypted with a password")
-        raise build_format_error()
-    header = content[:HEADER_BYTES]
-    # Some signatures are two letters, such as "BM", with which a text file can start too.
-    if header.startswith(b"%PDF") or (b"\0" in header and filetype.guess(header)):
-        raise build_format_error()
+    check_not_encrypted(file)
     return read_delimited_text(content)
 
 
@@ -61,64 +52,36 @@ def _choose_chapters(
     if source not in ("", HEADINGS, SUBHEADINGS):
         return source, chapters.read_chapter_column(rows, source)
     outline = chapters.read_heading_rows(rows, code_column, text_column)
-    if source or chapters.divides_most_rows(outline):
+    if source or chapters.has_chapters_for_most_rows(outline):
         return source or HEADINGS, outline
     return NO_CHAPTERS, chapters.Outline()
-
-
-def _find_field_error(row: PreviewRow) -> RowErrorType | None:
-    failures = {
-        RowErrorType.MISSING_CODE: not row.code,
-        RowErrorType.CODE_TOO_LONG: len(row.code) > MAX_CODE_LENGTH,
-        RowErrorType.MISSING_TEXT: not row.text,
-        RowErrorType.TEXT_TOO_LONG: len(row.text) > MAX_TEXT_LENGTH,
-        RowErrorType.CHAPTER_TOO_LONG: len(row.chapter or "") > MAX_TITLE_LENGTH,
-    }
-    return next((error_type for error_type, has_failed in failures.items() if has_failed), None)
-
-
-def _classify_front_matter(rows: list[Row], header: Row | None) -> dict[int, RowErrorType]:
-    """Map the numbers of the header's rows, and of the titles above it, to their types."""
-    if header is None:
-        return {}
-    header_numbers = [row.number for row in rows if row.cells == header.cells]
-    title_numbers = [row.number for row in rows if row.number < header.number]
-    if len(header_numbers) > 1:
-        # Where each section repeats the header, the row above it is the first section's heading.
-        title_numbers = title_numbers[:-1]
-    return dict.fromkeys(title_numbers, RowErrorType.TITLE) | dict.fromkeys(
-        header_numbers, RowErrorType.TABLE_HEADER
-    )
 
 
 def _describe_columns(rows: list[Row], header: Row | None, code_column: str) -> list[PreviewColumn]:
     # Samples come from the fullest coded rows, which are requirements and not headings.
     sample_rows = sorted(rows, key=lambda row: (code_column not in row.cells, -len(row.cells)))
-    samples = {column: text for row in reversed(sample_rows) for column, text in row.cells.items()}
     return [
         PreviewColumn(
             letter=column,
             header=header.get_cell(column)[:EXCERPT_LENGTH] if header else "",
-            sample=samples[column][:EXCERPT_LENGTH],
+            sample=values[0][:EXCERPT_LENGTH],
         )
-        for column in list_columns(rows)
+        for column, values in group_by_column(sample_rows).items()
     ]
-
-
-def _build_row_error(row: Row, error_type: RowErrorType, code: str) -> RowError:
-    line = " | ".join(text[:EXCERPT_LENGTH] for text in row.cells.values())[:EXCERPT_LENGTH]
-    return RowError(row_number=row.number, type=error_type, code=code[:MAX_CODE_LENGTH], line=line)
 
 
 def _build_preview(table: Table, form: PreviewForm) -> ImportPreview:
     code_column = form.code_column or layout.detect_code_column(table.rows)
     header = layout.detect_header(table.rows, code_column)
-    error_types = _classify_front_matter(table.rows, header)
+    error_types = classify_front_matter(table.rows, header)
     body_rows = [row for row in table.rows if row.number not in error_types]
     text_column = form.text_column or layout.detect_text_column(body_rows, header, code_column)
     chapter_source, outline = _choose_chapters(
         body_rows, header, code_column, text_column, form.chapter_column
     )
+    if table.sheet_name is None:
+        split_row_numbers = list_split_row_numbers(body_rows, header, text_column)
+        error_types |= dict.fromkeys(split_row_numbers, RowErrorType.EXTRA_FIELDS)
     error_types |= dict.fromkeys(outline.heading_row_numbers, RowErrorType.HEADING)
 
     title_index = -1 if chapter_source == SUBHEADINGS else 0
@@ -132,8 +95,8 @@ def _build_preview(table: Table, form: PreviewForm) -> ImportPreview:
             text=row.get_cell(text_column),
             chapter=" ".join(titles[title_index].split()) if titles else None,
         )
-        if error_type := error_types.get(row.number) or _find_field_error(candidate):
-            row_errors.append(_build_row_error(row, error_type, candidate.code))
+        if error_type := error_types.get(row.number) or find_field_error(candidate):
+            row_errors.append(build_row_error(row, error_type, candidate.code))
         else:
             rows.append(candidate)
     return ImportPreview(

@@ -2,10 +2,12 @@
 
 import re
 import unicodedata
+from collections import defaultdict
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from itertools import islice
-from string import ascii_uppercase
+
+from openpyxl.utils import column_index_from_string, get_column_letter
 
 from tickmark.errors import ApiError, ErrorCode
 from tickmark.routing import MEBIBYTE
@@ -17,7 +19,8 @@ MAX_UNPACKED_BYTES = 100 * MEBIBYTE
 MAX_SHEET_ROW_COUNT = 2 * MAX_IMPORT_ROW_COUNT
 # Blank cells included. Bounds the parsers' time and memory, which the file size does not.
 MAX_CELL_COUNT = 1_000_000
-COLUMN_LETTERS = [prefix + letter for prefix in ("", "A") for letter in ascii_uppercase]
+# Column ZZZ.
+MAX_COLUMN_COUNT = 18_278
 
 # The zero-width joiners stay, because Indic scripts need them.
 INVISIBLE_PATTERN = re.compile("[\0\x1a\u200b\ufeff]")
@@ -30,6 +33,8 @@ class Row:
     number: int
     # By column letter, without the blank cells.
     cells: dict[str, str]
+    # Blank cells included.
+    field_count: int
 
     def get_cell(self, column: str) -> str:
         return self.cells.get(column, "")
@@ -59,6 +64,8 @@ def build_row_limit_error() -> ApiError:
 
 
 def _clean_text(text: str) -> str:
+    if text.isascii() and text.isprintable():
+        return text.strip()
     text = NON_BREAKING_SPACE_PATTERN.sub(" ", INVISIBLE_PATTERN.sub("", text))
     return unicodedata.normalize("NFC", LINE_BREAK_PATTERN.sub("\n", text)).strip()
 
@@ -69,13 +76,19 @@ def generate_rows(records: Iterable[Sequence[str]]) -> Iterator[Row]:
     for number, record in enumerate(records, start=1):
         if not any(record):
             continue
-        texts = zip(COLUMN_LETTERS, record, strict=False)
-        cells = {column: cell for column, text in texts if text and (cell := _clean_text(text))}
+        if any(record[MAX_COLUMN_COUNT:]):
+            message = f"row_number={number} has more than max_column_count={MAX_COLUMN_COUNT} cells"
+            raise ApiError(ErrorCode.TOO_MANY_CELLS, message)
+        cells = {
+            get_column_letter(column_number): cell
+            for column_number, text in enumerate(record, start=1)
+            if text and (cell := _clean_text(text))
+        }
         if cells:
             # A workbook can refer to one long shared string from any number of cells.
             character_count += sum(map(len, cells.values()))
             check_size("character_count", character_count, MAX_UNPACKED_BYTES)
-            yield Row(number, cells)
+            yield Row(number, cells, len(record))
 
 
 def collect_rows(rows: Iterator[Row]) -> list[Row]:
@@ -85,6 +98,11 @@ def collect_rows(rows: Iterator[Row]) -> list[Row]:
     return collected_rows
 
 
-def list_columns(rows: list[Row]) -> list[str]:
-    used_columns = {column for row in rows for column in row.cells}
-    return [column for column in COLUMN_LETTERS if column in used_columns]
+def group_by_column(rows: Iterable[Row]) -> dict[str, list[str]]:
+    """Map each column that has content, from left to right, to its values that are not blank."""
+    values_by_column = defaultdict(list)
+    for row in rows:
+        for column, text in row.cells.items():
+            values_by_column[column].append(text)
+    columns = sorted(values_by_column, key=column_index_from_string)
+    return {column: values_by_column[column] for column in columns}

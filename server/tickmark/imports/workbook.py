@@ -11,14 +11,13 @@ from typing import Any, BinaryIO
 import openpyxl
 
 from tickmark.errors import ApiError, ErrorCode, build_validation_error
-from tickmark.imports.compaction import compact_workbook
 from tickmark.imports.delimited import build_format_error
 from tickmark.imports.layout import count_requirement_rows, has_exported_header
+from tickmark.imports.normalisation import normalise_workbook
 from tickmark.imports.table import (
-    COLUMN_LETTERS,
     MAX_UNPACKED_BYTES,
-    Row,
     Table,
+    check_cell_count,
     check_size,
     collect_rows,
     generate_rows,
@@ -26,6 +25,7 @@ from tickmark.imports.table import (
 
 EXCEL_MAX_ROW_NUMBER = 1_048_576
 SHEET_SAMPLE_ROW_COUNT = 300
+SHEET_SAMPLE_COLUMN_COUNT = 100
 # "0.00" or "000", which show 1.1 as 1.10 and 7 as 007.
 FIXED_FORMAT_PATTERN = re.compile(r"[#,]*(0+)(?:\.(0+))?(?:[_; ].*)?")
 
@@ -44,6 +44,9 @@ def _format_cell(cell: Any) -> str:
     match cell.value:
         case None:
             return ""
+        case str() as value:
+            # Excel escapes the CR of a CRLF, and an underscore that would start an escape.
+            return value.replace("_x000D_", "").replace("_x005F_", "_")
         case bool() as value:
             return str(value).upper()
         case int() | float() as value:
@@ -51,20 +54,26 @@ def _format_cell(cell: Any) -> str:
         case datetime() as value if value.time() == time.min:
             return value.date().isoformat()
         case value:
-            # Excel escapes the CR of a CRLF, and an underscore that would start an escape.
-            return str(value).replace("_x000D_", "").replace("_x005F_", "_")
+            return str(value)
 
 
-def _generate_sheet_rows(sheet: Any, max_row_number: int) -> Iterator[Row]:
+def _generate_records(
+    sheet: Any, max_row_number: int, max_column_count: int | None = None
+) -> Iterator[list[str]]:
     # Some programs declare a range smaller than the data, and openpyxl would stop at its end.
     sheet.reset_dimensions()
-    records = sheet.iter_rows(max_row=max_row_number)
-    column_count = len(COLUMN_LETTERS)
-    return generate_rows([*map(_format_cell, record[:column_count])] for record in records)
+    cell_count = 0
+    for cells in sheet.iter_rows(max_row=max_row_number):
+        record = [*map(_format_cell, cells[:max_column_count])]
+        # openpyxl pads a row up to its last cell, so one XML element can stand for thousands.
+        cell_count += len(record)
+        check_cell_count(cell_count)
+        yield record
 
 
 def _score_sheet(sheet: Any) -> tuple[bool, bool, int]:
-    sample = list(_generate_sheet_rows(sheet, SHEET_SAMPLE_ROW_COUNT))
+    records = _generate_records(sheet, SHEET_SAMPLE_ROW_COUNT, SHEET_SAMPLE_COLUMN_COUNT)
+    sample = list(generate_rows(records))
     is_visible = bool(sample) and sheet.sheet_state == "visible"
     return is_visible, has_exported_header(sample), count_requirement_rows(sample)
 
@@ -87,17 +96,18 @@ def _read_sheet(file: BinaryIO, sheet_name: str | None) -> Table:
             sheet_name = max(sheets, key=lambda name: _score_sheet(sheets[name]))
         elif sheet_name not in sheets:
             raise build_validation_error({"sheetName": "names no sheet of the workbook"})
-        rows = collect_rows(_generate_sheet_rows(sheets[sheet_name], EXCEL_MAX_ROW_NUMBER))
+        records = _generate_records(sheets[sheet_name], EXCEL_MAX_ROW_NUMBER)
+        rows = collect_rows(generate_rows(records))
     return Table(rows, list(sheets), sheet_name)
 
 
 def read_workbook(file: BinaryIO, sheet_name: str | None) -> Table:
     """Read the sheet named `sheet_name`, or else the one with the most requirements."""
     try:
-        with zipfile.ZipFile(file) as archive, TemporaryFile() as compact_file:
+        with zipfile.ZipFile(file) as archive, TemporaryFile() as normalised_file:
             _check_archive(archive)
-            compact_workbook(archive, compact_file)
-            return _read_sheet(compact_file, sheet_name)
+            normalise_workbook(archive, normalised_file)
+            return _read_sheet(normalised_file, sheet_name)
     except ApiError:
         raise
     except Exception as error:

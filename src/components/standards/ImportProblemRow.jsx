@@ -11,6 +11,12 @@ import Icon from "../Icon";
 // A native text view lays out all of its text, even when it shows one line.
 const MAX_EXCERPT_LENGTH = 200;
 
+// A spreadsheet stores the code 1.10 as the number 1.1.
+const getTrailingZeroHint = (code) =>
+  /^\d+\.\d$/.test(code)
+    ? ` If it should be ${code}0, format the code column as Text and type it again.`
+    : "";
+
 const FORMATTER_BY_TYPE = {
   missing_separator: () => "has no | or tab after a code, so it is left out.",
   missing_code: () => "has no code, so it is left out.",
@@ -21,12 +27,19 @@ const FORMATTER_BY_TYPE = {
     `has a text of more than ${formatCount(MAX_TEXT_LENGTH, "character")}, so it is left out.`,
   chapter_too_long: () =>
     `has a chapter name of more than ${formatCount(MAX_TITLE_LENGTH, "character")}, so it is left out.`,
+  code_is_date: (code) =>
+    `has the date ${code} as its code, so it is left out. Format the code column as Text and type the code again.`,
+  formula_error: () => "has a formula with an error or no result, so it is left out.",
+  lost_characters: () =>
+    "has letters that were lost in saving, so it is left out. Save the original as .xlsx or CSV UTF-8.",
+  extra_fields: () =>
+    "has more columns than the others, so it is left out. Put quotation marks around its text.",
   title: () => "is above the column names.",
   heading: () => "is a heading.",
   table_header: () => "has the column names.",
   table_divider: () => "is a table's dividing line.",
   outside_table: () => "is outside the tables.",
-  repeated_code: (code) => `repeats the code ${code}. Both are kept.`,
+  repeated_code: (code) => `repeats the code ${code}. Both are kept.${getTrailingZeroHint(code)}`,
   code_in_other_chapter: (code) => `has the code ${code}, as another chapter does. Both are kept.`,
 };
 

@@ -54,6 +54,11 @@ describe("into an empty standard", () => {
     expect(screen.getByText("Row 4 repeats the code A. Both are kept.")).toBeOnTheScreen();
   });
 
+  test("explains a repeated code that may have lost a trailing zero", async () => {
+    await previewList("1.1 | One\n1.1 | Ten");
+    expect(screen.getByText(/If it should be 1\.10, format the code column/)).toBeOnTheScreen();
+  });
+
   test("shows the problems past the fifth on request", async () => {
     await previewList("Prose\n".repeat(7));
     await pressButton("Show all 7");
