@@ -43,22 +43,37 @@ async function saveScreenshot(page, fileName, options) {
 
 /**
  * Saves the page at 390 pt, at 320 pt and with doubled text, once `locator` is visible. The locator
- * identifies the state, so a capture of the wrong state fails.
+ * identifies the state, so a capture of the wrong state fails. `onResize` restores a state that a
+ * change of viewport ends.
  */
-export async function capture(locator, name) {
+export async function capture(locator, name, { onResize } = {}) {
   const page = locator.page();
   await locator.first().scrollIntoViewIfNeeded();
   await page.mouse.move(0, 0);
   await saveScreenshot(page, `${name}-390.png`);
 
   await page.setViewportSize(SMALL_VIEWPORT);
+  await onResize?.();
   await locator.first().scrollIntoViewIfNeeded();
   await saveScreenshot(page, `${name}-320.png`);
 
   await page.setViewportSize(REGULAR_VIEWPORT);
+  await onResize?.();
   const restoreText = await page.evaluateHandle(scaleText, LARGE_TEXT_SCALE);
   await saveScreenshot(page, `${name}-large-text.png`);
   await restoreText.evaluate((restore) => restore());
+}
+
+/** Opens the menu of `button`, captures it and leaves it open. A resize closes Paper's Menu. */
+export async function captureMenu(button, name) {
+  const firstItem = button.page().getByRole("menuitem").first();
+  async function openMenu() {
+    await firstItem.waitFor({ state: "detached" });
+    await button.click();
+    await firstItem.waitFor();
+  }
+  await openMenu();
+  await capture(firstItem, name, { onResize: openMenu });
 }
 
 /** Saves the whole of a report's HTML with its print styles. */
