@@ -19,17 +19,19 @@ function getAction(row, existingRequirement) {
  * With a `chosenChapterId` only that chapter's requirements match, because checklists that restart
  * their numbering in each chapter would otherwise overwrite one another.
  *
- * Returns `entries` (each row with its `action`, `chapter` and `requirementId`), `warnings` about
- * rows that are imported regardless, and a count per action.
+ * Returns `entries` (each row with its `action`, `chapter`, `requirementId` and `previousText`),
+ * `warnings` about rows that are imported regardless, a count per action, and the
+ * `unlistedRequirements` that could have matched but did not.
  */
 export function planImport({ rows, chapters, requirements, chosenChapterId }) {
   const chaptersById = new Map(chapters.map((chapter) => [chapter.id, chapter]));
   const resolveChapter = createRowChapterResolver(chapters, chosenChapterId);
   const isInScope = ({ chapterId }) =>
     !chaptersById.has(chosenChapterId) || chapterId === chosenChapterId;
-  const candidatesByCode = groupByCode(
-    requirements.filter(isInScope).sort((first, second) => first.order - second.order),
-  );
+  const candidates = requirements
+    .filter(isInScope)
+    .sort((first, second) => first.order - second.order);
+  const candidatesByCode = groupByCode(candidates);
   const outOfScopeByCode = groupByCode(requirements.filter((record) => !isInScope(record)));
 
   const occurrenceCountByCode = new Map();
@@ -45,14 +47,24 @@ export function planImport({ rows, chapters, requirements, chosenChapterId }) {
     const chapter = match ? chaptersById.get(match.chapterId) : resolveChapter(row);
 
     counts[action] += 1;
-    entries.push({ rowNumber, code, text, action, chapter, requirementId: match?.id ?? null });
+    entries.push({
+      rowNumber,
+      code,
+      text,
+      action,
+      chapter,
+      requirementId: match?.id ?? null,
+      previousText: match?.text,
+    });
     if (occurrenceIndex > 0) {
       warnings.push({ rowNumber, type: "repeated_code", code });
     } else if (!match && outOfScopeByCode.has(code)) {
       warnings.push({ rowNumber, type: "code_in_other_chapter", code });
     }
   }
-  return { entries, warnings, counts };
+  const matchedIds = new Set(entries.map(({ requirementId }) => requirementId));
+  const unlistedRequirements = candidates.filter(({ id }) => !matchedIds.has(id));
+  return { entries, warnings, counts, unlistedRequirements };
 }
 
 /** Returns the `{chapters, requirements}` to send for `plan`: the new and the changed records. */

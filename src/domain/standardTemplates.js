@@ -26,6 +26,16 @@ export function getStarterTitle(title) {
   return starterTitle.length <= MAX_TITLE_LENGTH ? starterTitle : title;
 }
 
+/** Returns `title` without the starter's prefix once none of `requirements` has a starter's text. */
+export function removeStaleStarterPrefix(title, requirements) {
+  if (!title.startsWith(STARTER_TITLE_PREFIX)) return title;
+  const starterTexts = new Set(
+    Object.values(STARTER_CHECKLISTS).flatMap((entries) => entries.map(({ text }) => text)),
+  );
+  const hasStarterText = requirements.some(({ text }) => starterTexts.has(text));
+  return hasStarterText ? title : title.slice(STARTER_TITLE_PREFIX.length);
+}
+
 /**
  * Returns the starter checklist that `standard` can still get, as `{outline, missingRequirements}`.
  * Returns null without one, or once `requirements` has as many entries as the checklist.

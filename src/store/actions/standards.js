@@ -1,6 +1,10 @@
 import { createChapterResolver } from "../../domain/chapters";
 import { createImportBody, planImport } from "../../domain/importPlan";
-import { findStarter, getStarterTitle } from "../../domain/standardTemplates";
+import {
+  findStarter,
+  getStarterTitle,
+  removeStaleStarterPrefix,
+} from "../../domain/standardTemplates";
 import { AppError } from "../../lib/AppError";
 import { selectStandardChapters, selectStandardRequirements } from "../selectors/requirements";
 import { selectIsWaiting } from "../selectors/sync";
@@ -10,8 +14,12 @@ export function createStandardActions({ services, engine, writer }) {
   const updateStandard = createUpdateAction("updateStandard", "standards");
 
   /** `chapters` are {id, code, title} and `requirements` are {id, chapterId, code, text}. */
-  const importRequirements = (standardId, { chapters, requirements }) =>
-    writer.enqueue("importRequirements", { id: standardId, chapters, requirements });
+  async function importRequirements(standardId, { chapters, requirements }) {
+    await writer.enqueue("importRequirements", { id: standardId, chapters, requirements });
+    const { title } = writer.getRecord("standards", standardId);
+    const allRequirements = selectStandardRequirements(engine.store.getState(), standardId);
+    await updateStandard(standardId, { title: removeStaleStarterPrefix(title, allRequirements) });
+  }
 
   /** Each of `requirements` ({code, text}) goes to the one of `chapters` that prefixes its code. */
   function createStandard({ template, code, title, version, chapters = [], requirements = [] }) {
