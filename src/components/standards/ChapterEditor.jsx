@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { chapterSchema } from "../../domain/validation";
 import { useActions } from "../../store/hooks";
+import { getNextFieldProps } from "../accounts/nextFieldProps";
 import FormScreen from "../forms/FormScreen";
 import TextField from "../forms/TextField";
 import { useSchemaForm } from "../hooks/useSchemaForm";
@@ -28,8 +29,9 @@ export default function ChapterEditor({ title, blockedReason, standardId, chapte
       <CodeTextField
         control={form.control}
         hint="Optional. New requirements whose codes start with it go into this chapter."
+        {...getNextFieldProps(form, "title")}
       />
-      <TextField control={form.control} name="title" label="Title" />
+      <TextField control={form.control} name="title" label="Title" returnKeyType="go" />
     </FormScreen>
   );
 }

@@ -15,6 +15,7 @@ export default function FirstRequirementsBar({ standardId }) {
           label="Add one"
           accessibilityLabel="Add one requirement"
           onPress={() => navigation.navigate("RequirementForm", { standardId })}
+          style={styles.button}
         />
         <Button
           label="Import requirements"

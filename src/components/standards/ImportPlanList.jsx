@@ -5,7 +5,6 @@ import { groupByKeys } from "../../domain/records";
 import { formatCount } from "../../lib/format";
 import { styles } from "../../styles/components/standards/ImportPlanList.styles";
 import AppText from "../AppText";
-import Button from "../Button";
 import CardRow from "../CardRow";
 import Icon from "../Icon";
 import List from "../List";
@@ -15,6 +14,8 @@ import StatTileRow from "../StatTileRow";
 import ChapterTitle from "./ChapterTitle";
 import ImportEntryRow from "./ImportEntryRow";
 import ImportProblemRow from "./ImportProblemRow";
+import ShowAllRow from "./ShowAllRow";
+import UnlistedRequirementsCallout from "./UnlistedRequirementsCallout";
 
 const COLLAPSED_PROBLEM_COUNT = 5;
 
@@ -109,25 +110,22 @@ export default function ImportPlanList({ plan, problems, summary }) {
           </View>
         );
       case "showAll":
-        return (
-          <CardRow isLast style={styles.showAll}>
-            <Button
-              variant="link"
-              label={`Show all ${problemCount.toLocaleString("en")}`}
-              onPress={() => setIsShowingAll(true)}
-            />
-          </CardRow>
-        );
+        return <ShowAllRow count={problemCount} onPress={() => setIsShowingAll(true)} />;
       default:
         return <SectionHeader title="Preview" style={index > 0 && styles.block} />;
     }
   }
 
+  // A list that matches most of the standard is probably a new edition, not a partial update.
+  const { counts, unlistedRequirements } = plan;
+  const unlistedCount = unlistedRequirements.length;
+  const isNewEdition = unlistedCount > 0 && counts.update + counts.keep >= unlistedCount;
+
   const tiles = (
     <StatTileRow>
-      <StatTile value={plan.counts.create} label="New" />
-      {plan.counts.update > 0 ? (
-        <StatTile value={plan.counts.update} label="Updated" tone="info" />
+      <StatTile value={counts.create} label="New" />
+      {counts.update > 0 ? (
+        <StatTile value={counts.update} label="Updated" tone="info" />
       ) : (
         <StatTile
           value={entriesByChapter.size}
@@ -149,6 +147,7 @@ export default function ImportPlanList({ plan, problems, summary }) {
         <View style={styles.header}>
           {summary}
           {tiles}
+          {isNewEdition && <UnlistedRequirementsCallout requirements={unlistedRequirements} />}
         </View>
       }
     />

@@ -3,6 +3,7 @@ import { createChapterResolver } from "../../domain/chapters";
 import { requirementSchema } from "../../domain/validation";
 import { useActions, useSessionState } from "../../store/hooks";
 import { selectStandardChapters } from "../../store/selectors/requirements";
+import { getNextFieldProps } from "../accounts/nextFieldProps";
 import FormScreen from "../forms/FormScreen";
 import TextField from "../forms/TextField";
 import { useSchemaForm } from "../hooks/useSchemaForm";
@@ -43,7 +44,11 @@ export default function RequirementEditor({
       submitLabel={original ? "Save changes" : "Add requirement"}
       onSubmit={original ? saveChanges : addRequirement}
     >
-      <CodeTextField control={form.control} hint="As in the standard, such as 4.1 or MOM.3.a." />
+      <CodeTextField
+        control={form.control}
+        hint="As in the standard, such as 4.1 or MOM.3.a."
+        {...getNextFieldProps(form, "text")}
+      />
       <TextField
         control={form.control}
         name="text"

@@ -23,7 +23,6 @@ export default function RequirementSummary({ requirement }) {
   );
   return (
     <View style={styles.summary}>
-      <RefusedChanges recordId={standardId} />
       <View>
         <AppText variant="label">{`${standard.code} · ${chapter.title}`}</AppText>
         <ChipRow>
@@ -41,6 +40,7 @@ export default function RequirementSummary({ requirement }) {
         title={REQUIREMENT_STATUS_LABELS[summary.status]}
         message={applicable ? formatFullReason(summary) : notApplicableReason}
       />
+      <RefusedChanges recordId={standardId} />
     </View>
   );
 }

@@ -67,7 +67,7 @@ export default function StandardCreateForm() {
           onChange={(isSelected) => changeSelection({ ...selection, hasStarter: isSelected })}
         />
       )}
-      <StandardFields control={form.control} />
+      <StandardFields form={form} />
       {outline && <OutlinePreview chapters={outline.chapters} hasStarter={hasStarter} />}
     </FormScreen>
   );

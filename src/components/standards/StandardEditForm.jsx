@@ -18,7 +18,7 @@ export default function StandardEditForm({ standard, blockedReason }) {
       submitLabel="Save changes"
       onSubmit={(values) => updateStandard(id, values, original)}
     >
-      <StandardFields control={form.control} />
+      <StandardFields form={form} />
     </FormScreen>
   );
 }

@@ -36,7 +36,9 @@ export default function StandardScreen({ standard, isAssigning }) {
     () => requirements.filter(({ id, applicable }) => applicable && selection.selectedIds?.has(id)),
     [requirements, selection],
   );
-  const hasAssignButton = selection.isAllowed && !selection.isActive && countWithoutTask > 0;
+  // Above an open keyboard, the button would cover the few visible search results.
+  const hasAssignButton =
+    selection.isAllowed && !selection.isActive && countWithoutTask > 0 && search.query === "";
 
   const starter = useMemo(() => findStarter(standard, requirements), [standard, requirements]);
   const [offeredStarter, setOfferedStarter] = useState(null);

@@ -26,7 +26,7 @@ export default function StarterDialog({ standardId, starter, onDismiss }) {
     >
       <Callout
         tone="neutral"
-        message="It isn't the official text, so the title will begin “Starter checklist”. Importing your own copy later replaces the wording and keeps the tasks."
+        message="It isn't the official text, so the title begins “Starter checklist” until you import your own copy over it. That keeps the tasks."
       />
     </ConfirmDialog>
   );

@@ -24,7 +24,7 @@ export function formatShortReason({ reason, findingCount, taskCount, dueDate }, 
 /** The full form, which also says what changes the status. */
 export function formatFullReason({ reason, findingCount, taskCount }) {
   const tasksAre = formatCount(taskCount, "task is", "tasks are");
-  const nextStep = "This becomes compliant once every task is accepted.";
+  const nextStep = "This is compliant once the work that is due has been accepted.";
   switch (reason) {
     case "major_finding":
       return `${formatCount(findingCount, "major finding is", "major findings are")} open. A finding is resolved once its corrective task is accepted.`;

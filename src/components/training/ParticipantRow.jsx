@@ -1,9 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { getPresenceLabel } from "../../lib/labels";
 import { useActions } from "../../store/hooks";
 import { styles } from "../../styles/components/training/ParticipantRow.styles";
 import { tones } from "../../styles/theme";
 import Avatar from "../Avatar";
+import Button from "../Button";
 import { useAsyncAction } from "../hooks/useAsyncAction";
 import RowContent from "../RowContent";
 import PresenceChip from "./PresenceChip";
@@ -17,12 +19,14 @@ const TOGGLES = [
 /** An item of selectParticipants. With `canMark`, pressing the current mark removes it. */
 export default function ParticipantRow({ sessionId, participant, canMark, isUpcoming }) {
   const { member, present, isInvited } = participant;
+  const isFormerMember = member.status === "removed";
+  const navigation = useNavigation();
   const { markAttendance } = useActions();
   const [setPresent] = useAsyncAction((value) => markAttendance(sessionId, member.userId, value));
   const notes = [
     canMark && getPresenceLabel(present),
     !isInvited && "Added on the day",
-    member.status === "removed" && "No longer a member",
+    isFormerMember && "No longer a member",
   ];
 
   const toggles = (
@@ -39,6 +43,16 @@ export default function ParticipantRow({ sessionId, participant, canMark, isUpco
       ))}
     </View>
   );
+  // The Members screen, which opens everyone else's history, omits former members.
+  const historyButton = isFormerMember && (
+    <Button
+      variant="link"
+      label="Training history"
+      accessibilityLabel={`Training history of ${member.displayName}`}
+      style={styles.historyButton}
+      onPress={() => navigation.navigate("TrainingHistory", { userId: member.userId })}
+    />
+  );
   return (
     <RowContent
       leading={<Avatar name={member.displayName} />}
@@ -46,6 +60,8 @@ export default function ParticipantRow({ sessionId, participant, canMark, isUpco
       subtitle={notes.filter(Boolean).join(" · ")}
       subtitleColor={canMark && present ? tones.success.text : undefined}
       trailing={canMark ? toggles : <PresenceChip present={present} isUpcoming={isUpcoming} />}
-    />
+    >
+      {historyButton}
+    </RowContent>
   );
 }

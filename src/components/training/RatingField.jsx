@@ -11,11 +11,15 @@ const RATING_LABELS = { 1: "Poor", 2: "Fair", 3: "Good", 4: "Very good", 5: "Exc
 
 /** Stars for the field `name` of a form's `control`, which holds a rating or null. */
 export default function RatingField({ control, name, label }) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   return (
     <Field
+      ref={ref}
       label={label}
-      hint={RATING_LABELS[field.value] ?? "Tap a star."}
+      hint={RATING_LABELS[value] ?? "Tap a star."}
       error={fieldState.error?.message}
     >
       <View role="radiogroup" aria-label={label} style={styles.stars}>
@@ -24,14 +28,14 @@ export default function RatingField({ control, name, label }) {
             key={rating}
             role="radio"
             aria-label={formatCount(rating, "star")}
-            aria-checked={rating === field.value}
-            onPress={() => field.onChange(rating)}
+            aria-checked={rating === value}
+            onPress={() => onChange(rating)}
             style={({ pressed }) => [styles.star, pressed && mixins.pressed]}
           >
             <Icon
-              name={rating <= field.value ? "star" : "star-outline"}
+              name={rating <= value ? "star" : "star-outline"}
               size={38}
-              color={rating <= field.value ? tones.warning.graphic : colors.secondaryText}
+              color={rating <= value ? tones.warning.graphic : colors.secondaryText}
             />
           </Pressable>
         ))}

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { getNextFieldProps } from "../../components/accounts/nextFieldProps";
 import DateTimeField from "../../components/forms/DateTimeField";
 import FormScreen from "../../components/forms/FormScreen";
 import TextField from "../../components/forms/TextField";
@@ -50,7 +51,13 @@ export default function TrainingForm({ navigation, route }) {
       onSubmit={saveSession}
       onSaved={leaveForm}
     >
-      <TextField control={control} name="topic" label="Topic" placeholder="What is it about?" />
+      <TextField
+        control={control}
+        name="topic"
+        label="Topic"
+        placeholder="What is it about?"
+        {...getNextFieldProps(form, "trainerName")}
+      />
       <TextField
         control={control}
         name="trainerName"

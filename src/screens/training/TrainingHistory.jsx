@@ -1,3 +1,4 @@
+import { minutesInHour } from "date-fns/constants";
 import EmptyState from "../../components/EmptyState";
 import Header from "../../components/Header";
 import HeaderSummary from "../../components/HeaderSummary";
@@ -22,13 +23,19 @@ export default function TrainingHistory({ route }) {
 
   const header = (
     <Header title="Training history">
-      {member && <HeaderSummary title={member.displayName} subtitle={ROLE_LABELS[member.role]} />}
+      {member && (
+        <HeaderSummary
+          title={member.displayName}
+          subtitle={member.status === "removed" ? "No longer a member" : ROLE_LABELS[member.role]}
+        />
+      )}
     </Header>
   );
+  const hourCount = Number((attendedMinutes / minutesInHour).toFixed(1));
   const totals = (
     <StatTileRow>
       <StatTile value={attendedCount} label="Attended" />
-      <StatTile value={Number((attendedMinutes / 60).toFixed(1))} label="Hours" />
+      <StatTile value={hourCount} label={hourCount === 1 ? "Hour" : "Hours"} />
       <StatTile value={missedCount} label="Missed" tone={missedCount > 0 ? "warning" : undefined} />
     </StatTileRow>
   );
@@ -45,7 +52,7 @@ export default function TrainingHistory({ route }) {
             <EmptyState
               icon="certificate-outline"
               title="No training on record"
-              message="Sessions appear here once this person is invited to them or attends."
+              message="Sessions appear here after an invitation, or after attending one."
             />
           }
         />

@@ -132,6 +132,16 @@ describe("into a standard with requirements", () => {
     expect(getServerRecords(team, "requirements")).toHaveLength(4);
   });
 
+  test("a changed row shows its previous text", async () => {
+    await previewList("1.1 | Pipettes are calibrated twice a year.");
+    expect(screen.getByText(`Was: ${standard.requirements[0].text}`)).toBeOnTheScreen();
+  });
+
+  test("a new edition names the requirements that it omits", async () => {
+    await previewList("1.1 | New\n1.3 | New");
+    expect(screen.getByText(/has dropped: 1\.2, 1\.4\.$/)).toBeOnTheScreen();
+  });
+
   test("an unchanged list has nothing to import", async () => {
     await previewList(`1.1 | ${standard.requirements[0].text}`);
     expect(screen.getByText("These requirements are already in the standard.")).toBeOnTheScreen();

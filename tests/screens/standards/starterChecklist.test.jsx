@@ -1,11 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
-import { chooseMenuItem, pressButton, pressControl } from "../../support/interactions";
+import { getStarterRequirements } from "../../../src/domain/standardTemplates";
+import { chooseMenuItem, enterText, pressButton, pressControl } from "../../support/interactions";
 import { applyChange, renderApp } from "../../support/renderApp";
 import { seedStandard, seedTeam } from "../../support/seed";
 import { getServerRecords, openStandard, queryButton } from "../../support/standardScreens";
 
-const ISO_9001_STARTER_COUNT = 28;
+const STARTER_REQUIREMENTS = getStarterRequirements({ code: "ISO 9001" });
 
 let team;
 
@@ -31,7 +32,7 @@ describe("in a new standard", () => {
     await applyChange(() => device.setOffline(true));
     await pressButton("Add standard");
     await applyChange(() => device.setOffline(false));
-    expect(getServerRecords(team, "requirements")).toHaveLength(ISO_9001_STARTER_COUNT);
+    expect(getServerRecords(team, "requirements")).toHaveLength(STARTER_REQUIREMENTS.length);
   });
 
   test("is deselected by choosing another template", async () => {
@@ -65,13 +66,29 @@ describe("in an existing standard", () => {
     expect(getServerRecords(team, "standards")[0].title).toBe("Starter checklist: Quality manual");
   });
 
+  test.each([
+    ["some", STARTER_REQUIREMENTS.slice(1), "Starter checklist: Quality manual"],
+    ["all", STARTER_REQUIREMENTS, "Quality manual"],
+  ])(
+    "an import that replaces %s of its texts sets the title accordingly",
+    async (_, rows, expectedTitle) => {
+      await addFromEmptyState();
+      await chooseMenuItem("More options", "Import requirements");
+      await pressButton("Paste");
+      await enterText("Requirements", rows.map(({ code }) => `${code} | Official text`).join("\n"));
+      await pressButton("Preview");
+      await pressButton(`Import ${rows.length} requirements`);
+      expect(getServerRecords(team, "standards")[0].title).toBe(expectedTitle);
+    },
+  );
+
   test("keeps the text of a requirement that has one of its codes", async () => {
     await seedIsoStandard([{ code: "4.1", text: "Our own wording." }]);
     await openStandard(team);
     await chooseMenuItem("More options", "Add starter checklist");
     await pressButton("Add");
     const requirements = getServerRecords(team, "requirements");
-    expect(requirements).toHaveLength(ISO_9001_STARTER_COUNT);
+    expect(requirements).toHaveLength(STARTER_REQUIREMENTS.length);
     expect(requirements.filter(({ code }) => code === "4.1")).toMatchObject([
       { text: "Our own wording." },
     ]);

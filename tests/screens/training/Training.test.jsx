@@ -96,6 +96,16 @@ describe("training history", () => {
     expect(getButton("Hand hygiene")).toHaveTextContent(/Absent/);
   });
 
+  test("a former member's opens from a session's attendance", async () => {
+    await team.owner.request("DELETE", `/orgs/${team.orgId}/members/${team.member.id}`);
+    await renderTrainingTab(team, "owner");
+    await pressButton(/Spill response/);
+
+    await pressButton("Training history of Priya Sharma");
+
+    expect(getButton("Hand hygiene")).toHaveTextContent(/Absent/);
+  });
+
   test("is empty for someone who was never on a list", async () => {
     await renderTrainingTab(team, "owner");
 

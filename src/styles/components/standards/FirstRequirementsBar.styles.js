@@ -3,5 +3,6 @@ import { mixins, spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
   row: { ...mixins.row, flexWrap: "wrap", gap: spacing.sm },
-  mainButton: { flexGrow: 1 },
+  button: { flexGrow: 1 },
+  mainButton: { flexGrow: 2 },
 });

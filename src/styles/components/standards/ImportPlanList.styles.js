@@ -6,5 +6,4 @@ export const styles = StyleSheet.create({
   toggle: { ...mixins.row, gap: spacing.md },
   toggleLabel: { flex: 1 },
   block: { paddingTop: spacing.md },
-  showAll: { paddingVertical: 0 },
 });

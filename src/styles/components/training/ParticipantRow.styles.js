@@ -3,4 +3,5 @@ import { mixins, spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
   toggles: { ...mixins.row, gap: spacing.sm },
+  historyButton: { alignSelf: "flex-start" },
 });
