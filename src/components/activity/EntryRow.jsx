@@ -7,6 +7,7 @@ import { selectMembersById } from "../../store/selectors/records";
 import { styles } from "../../styles/components/activity/EntryRow.styles";
 import AppText from "../AppText";
 import CardRow from "../CardRow";
+import { useBreakPoints } from "../hooks/useBreakPoints";
 import IconTile from "../IconTile";
 import { listEntryDetails } from "./detailText";
 import EntryDetails from "./EntryDetails";
@@ -15,10 +16,11 @@ import { getEntrySentence } from "./entrySentences";
 /** One `entry` of the activity log. The other props are CardRow's. */
 function EntryRow({ entry, ...rowProps }) {
   const membersById = useSessionState(selectMembersById);
+  const fitText = useBreakPoints();
   const { action, icon, tone, statedFields = [] } = getEntrySentence(entry);
   const getUserName = (userId) => membersById.get(userId)?.displayName || "Someone";
   const details = listEntryDetails(entry, statedFields, getUserName);
-  const facts = [
+  const captionParts = [
     splitInstant(entry.at).time,
     entry.parentLabel,
     wasDoneOffline(entry) && `Done offline on ${formatInstant(entry.clientTime)}`,
@@ -30,9 +32,9 @@ function EntryRow({ entry, ...rowProps }) {
         <View style={styles.body}>
           <AppText>
             <AppText variant="row">{entry.byUserName || "Someone"}</AppText>
-            {` ${action}`}
+            {` ${fitText(action, "body")}`}
           </AppText>
-          <AppText variant="secondary">{facts.filter(Boolean).join(" · ")}</AppText>
+          <AppText variant="secondary">{captionParts.filter(Boolean).join(" · ")}</AppText>
           {details.length > 0 && <EntryDetails entry={entry} details={details} />}
         </View>
       </View>

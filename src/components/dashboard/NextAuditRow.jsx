@@ -13,7 +13,7 @@ export default function NextAuditRow({ nextAudit, ...rowProps }) {
   const canPlan = useSessionState((state) => selectCan(state, "edit_audits"));
   const event = nextAudit && {
     title: nextAudit.title,
-    subtitle: `Next audit · ${formatDateRange(nextAudit.startDate, nextAudit.endDate, today)}`,
+    subtitle: `${nextAudit.startDate < today ? "Audit" : "Next audit"} · ${formatDateRange(nextAudit.startDate, nextAudit.endDate, today)}`,
     timeLabel: formatAuditCountdown(nextAudit, today),
     onPress: () => navigation.navigate("AuditDetail", { auditId: nextAudit.id }),
   };

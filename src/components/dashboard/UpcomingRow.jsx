@@ -1,21 +1,18 @@
-import { useWindowDimensions } from "react-native";
 import { colors } from "../../styles/theme";
 import AppText from "../AppText";
 import CardRow from "../CardRow";
 import Chip from "../Chip";
 import ChipRow from "../ChipRow";
+import { useIsNarrowWindow } from "../hooks/useIsNarrowWindow";
 import IconTile from "../IconTile";
 import RowContent from "../RowContent";
-
-// In a narrower window the chip goes under the text.
-const MIN_TRAILING_CHIP_WINDOW_WIDTH = 360;
 
 /**
  * A row of UpcomingCard. `event` is `{title, subtitle, timeLabel, onPress}`. Without one the row
  * shows `emptyTitle` and, given `onPlan`, offers to plan one. The other props are CardRow's.
  */
 export default function UpcomingRow({ icon, tone, event, emptyTitle, onPlan, ...rowProps }) {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   if (!event) {
     const planLink = (
       <AppText variant="row" color={colors.accentText}>
@@ -34,16 +31,15 @@ export default function UpcomingRow({ icon, tone, event, emptyTitle, onPlan, ...
     );
   }
   const chip = <Chip label={event.timeLabel} />;
-  const isChipTrailing = width / fontScale >= MIN_TRAILING_CHIP_WINDOW_WIDTH;
   return (
     <CardRow {...rowProps} onPress={event.onPress}>
       <RowContent
         leading={<IconTile icon={icon} tone={tone} />}
         title={event.title}
         subtitle={event.subtitle}
-        trailing={isChipTrailing && chip}
+        trailing={!isNarrow && chip}
       >
-        {!isChipTrailing && <ChipRow>{chip}</ChipRow>}
+        {isNarrow && <ChipRow>{chip}</ChipRow>}
       </RowContent>
     </CardRow>
   );

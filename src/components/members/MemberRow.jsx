@@ -5,6 +5,7 @@ import { selectToDoCount } from "../../store/selectors/members";
 import { selectCan } from "../../store/selectors/organisations";
 import AppText from "../AppText";
 import Avatar from "../Avatar";
+import { useBreakPoints } from "../hooks/useBreakPoints";
 import RowContent from "../RowContent";
 import LeaveDialog from "./LeaveDialog";
 import ReassignDialog from "./ReassignDialog";
@@ -15,6 +16,7 @@ import RowMenu from "./RowMenu";
 /** An active `member`, with a menu of the actions that the user's role allows on them. */
 export default function MemberRow({ member, onOpenDialog }) {
   const navigation = useNavigation();
+  const fitText = useBreakPoints();
   const isCurrentUser = useAuthState((state) => state.user.id === member.userId);
   const canManageMembers = useSessionState((state) => selectCan(state, "manage_members"));
   const canReassign = useSessionState(
@@ -50,9 +52,7 @@ export default function MemberRow({ member, onOpenDialog }) {
       trailing={<RowMenu label={`Options for ${member.displayName}`} items={menuItems} />}
     >
       <AppText variant="label">{ROLE_LABELS[member.role]}</AppText>
-      <AppText variant="secondary" numberOfLines={1}>
-        {member.email}
-      </AppText>
+      <AppText variant="secondary">{fitText(member.email, "secondary")}</AppText>
     </RowContent>
   );
 }

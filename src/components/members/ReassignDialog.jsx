@@ -6,6 +6,7 @@ import { selectAssignableMembers } from "../../store/selectors/organisations";
 import AppText from "../AppText";
 import FormDialog from "../forms/FormDialog";
 import PickerField from "../forms/PickerField";
+import { useBlockedReason } from "../hooks/useBlockedReason";
 import { useSchemaForm } from "../hooks/useSchemaForm";
 import { useToasts } from "../hooks/useToasts";
 import { createMemberOption } from "./memberOption";
@@ -18,6 +19,7 @@ export default function ReassignDialog({ member, onDismiss }) {
   const { showSuccess } = useToasts();
   const members = useSessionState(selectAssignableMembers);
   const toDoCount = useSessionState((state) => selectToDoCount(state, member.userId));
+  const blockedReason = useBlockedReason("edit_tasks");
   const form = useSchemaForm(reassignmentSchema, { assigneeId: "" });
   const options = members.filter(({ userId }) => userId !== member.userId).map(createMemberOption);
 
@@ -34,6 +36,7 @@ export default function ReassignDialog({ member, onDismiss }) {
       onSubmit={confirmReassignment}
       onDismiss={onDismiss}
       shouldConfirmDiscard={false}
+      blockedReason={blockedReason}
     >
       <AppText>
         {member.displayName} has {formatCount(toDoCount, "unfinished task")}. Submitted and accepted

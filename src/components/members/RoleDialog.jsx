@@ -5,7 +5,9 @@ import { formatCount } from "../../lib/format";
 import { useActions, useAuthState, useSessionState } from "../../store/hooks";
 import { selectToDoCount } from "../../store/selectors/members";
 import { selectActiveMembers } from "../../store/selectors/organisations";
+import { selectMembersById } from "../../store/selectors/records";
 import FormDialog from "../forms/FormDialog";
+import { useBlockedReason } from "../hooks/useBlockedReason";
 import { useSchemaForm } from "../hooks/useSchemaForm";
 import LastOwnerDialog from "./LastOwnerDialog";
 import RoleField from "./RoleField";
@@ -31,6 +33,10 @@ export default function RoleDialog({ member, onDismiss }) {
     isLastOwner(selectActiveMembers(state), member.userId),
   );
   const toDoCount = useSessionState((state) => selectToDoCount(state, member.userId));
+  const isRemoved = useSessionState(
+    (state) => selectMembersById(state).get(member.userId)?.status === "removed",
+  );
+  const roleReason = useBlockedReason("manage_members");
   const form = useSchemaForm(roleSchema, { role: member.role });
   const newRole = useWatch({ control: form.control, name: "role" });
   if (isOnlyOwner) return <LastOwnerDialog onDismiss={onDismiss} />;
@@ -45,6 +51,7 @@ export default function RoleDialog({ member, onDismiss }) {
       onDismiss={onDismiss}
       shouldConfirmDiscard={false}
       warning={warning}
+      blockedReason={isRemoved ? `${member.displayName} is no longer a member` : roleReason}
     >
       <RoleField control={form.control} />
     </FormDialog>

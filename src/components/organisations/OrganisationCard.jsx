@@ -8,6 +8,7 @@ import { formatAuditCountdown } from "../audits/auditText";
 import Card from "../Card";
 import Chip from "../Chip";
 import ChipRow from "../ChipRow";
+import { useIsNarrowWindow } from "../hooks/useIsNarrowWindow";
 import { useNowMs } from "../hooks/useNowMs";
 import Icon from "../Icon";
 import ProgressRing from "../ProgressRing";
@@ -25,6 +26,14 @@ export default function OrganisationCard({ organisation, isOpen, onPress }) {
   const { name, sector, role, overallPercent, overdueCount, awaitingReviewCount } = organisation;
   const reviewCount = hasPermission(role, "review_tasks") ? awaitingReviewCount : 0;
   const auditLabel = formatAuditChip(organisation, useNowMs());
+  const isNarrow = useIsNarrowWindow();
+  const chips = (overdueCount + reviewCount > 0 || auditLabel) && (
+    <ChipRow style={!isNarrow && styles.chips}>
+      {overdueCount > 0 && <Chip tone="danger" label={`${overdueCount} overdue`} />}
+      {reviewCount > 0 && <Chip tone="warning" label={`${reviewCount} to review`} />}
+      {auditLabel && <Chip label={auditLabel} />}
+    </ChipRow>
+  );
   return (
     <Card onPress={onPress} style={[styles.card, isOpen && styles.open]}>
       <RowContent
@@ -40,14 +49,9 @@ export default function OrganisationCard({ organisation, isOpen, onPress }) {
           )
         }
       >
-        {(overdueCount + reviewCount > 0 || auditLabel) && (
-          <ChipRow style={styles.chips}>
-            {overdueCount > 0 && <Chip tone="danger" label={`${overdueCount} overdue`} />}
-            {reviewCount > 0 && <Chip tone="warning" label={`${reviewCount} to review`} />}
-            {auditLabel && <Chip label={auditLabel} />}
-          </ChipRow>
-        )}
+        {!isNarrow && chips}
       </RowContent>
+      {isNarrow && chips}
     </Card>
   );
 }

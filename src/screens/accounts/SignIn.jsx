@@ -23,7 +23,7 @@ export default function SignIn({ navigation }) {
   const { signInWithPassword } = useAuthActions();
   const bottomInset = useBottomInset();
   const form = useSchemaForm(signInSchema, { email: expiredSessionEmail ?? "", password: "" });
-  const { submit, isSubmitting, formError } = useFormSubmit(form, signInWithPassword, {
+  const { submitForm, isSubmitting, formError } = useFormSubmit(form, signInWithPassword, {
     invalid_credentials: "password",
   });
 
@@ -58,11 +58,11 @@ export default function SignIn({ navigation }) {
           name="password"
           label="Password"
           returnKeyType="go"
-          onSubmitEditing={submit}
+          onSubmitEditing={submitForm}
         />
         <ErrorText message={formError} />
         <View style={styles.actions}>
-          <Button label="Sign in" isBusy={isSubmitting} onPress={submit} />
+          <Button label="Sign in" isBusy={isSubmitting} onPress={submitForm} />
           <CodeSignInButton form={form} onNavigate={navigateWithEmail} />
           <Button
             variant="link"

@@ -132,6 +132,14 @@ describe("changing a role", () => {
     expect(screen.getByText(/1 task will need a new assignee/)).toBeOnTheScreen();
   });
 
+  test("is blocked when the member leaves while the dialog is open", async () => {
+    await selectRole(/^Consultant/);
+    await applyChange(() =>
+      team.member.request("DELETE", `/orgs/${team.orgId}/members/${team.member.id}`),
+    );
+    expect(screen.getByText("Priya Sharma is no longer a member")).toBeOnTheScreen();
+  });
+
   test("shows the last Owner an explanation instead", async () => {
     await openMembers();
     await chooseMenuItem("Options for Meera Nair", "Change role");
