@@ -66,6 +66,13 @@ def test_a_meeting_has_its_attendees_and_minutes(org, audit):
     assert "Held Attendees (1) José Minutes Scope agreed" in read_report(audit).text
 
 
+def test_attendees_are_sorted_by_name(org, audit):
+    rename_user(org.member, "Zoë")
+    rename_user(org.auditor, "anil")
+    audit.patch_meeting("opening", attendeeIds=[org.member.id, org.auditor.id])
+    assert "anil , Zoë" in read_report(audit).text
+
+
 def test_times_are_in_the_time_zone_of_the_organisation(create_org):
     audit = AuditFixture(create_org(timeZone="Asia/Kolkata"))
     audit.patch_meeting("opening", scheduledAt="2030-01-07T19:00:00Z")
@@ -95,7 +102,7 @@ def test_gaps_keep_the_order_of_the_requirements(org, audit):
     assert "1.2 Keep records Unsigned 1.10 Keep records Unsigned" in read_report(audit).text
 
 
-def test_a_gap_that_left_the_scope_is_listed_apart(org, audit):
+def test_a_gap_that_left_the_scope_is_listed_separately(org, audit):
     audit.put_result(result="gap")
     mark_not_applicable(org, audit.requirement)
     assert "No longer in scope, and not counted 1.1" in read_report(audit).text
@@ -112,7 +119,7 @@ def test_a_finding_has_its_requirement_root_cause_and_corrective_task(org, audit
     ) in text
 
 
-def test_an_overdue_corrective_task_says_so(org, audit):
+def test_an_overdue_corrective_task_is_marked_overdue(org, audit):
     task = audit.create_corrective_task(audit.create_finding())
     org.set_task_columns(task, due_date="2020-01-01")
     assert "Due 1 Jan 2020 Open Overdue" in read_report(audit).text

@@ -61,10 +61,15 @@ def test_a_file_is_under_each_requirement_that_it_proves(org):
     assert list_evidence_paths(read_archive(org)) == expected
 
 
-def test_equal_file_names_are_kept_apart(org):
+def test_equal_file_names_are_numbered(org):
     prove_requirements(org, [org.create_requirement()], ["photo.jpg", "photo.jpg", "PHOTO.JPG"])
     names = [path.split("/")[-1] for path in list_evidence_paths(read_archive(org))]
     assert names == ["photo.jpg", "photo (2).jpg", "PHOTO (3).JPG"]
+
+
+def test_a_file_of_a_recurring_task_starts_with_its_due_date(org):
+    prove_requirements(org, [org.create_requirement()], recurrence="monthly", dueDate="2999-04-16")
+    assert list_evidence_paths(read_archive(org)) == ["01 - 1 General/1.1/2999-04-16 proof.pdf"]
 
 
 def test_requirements_with_equal_codes_have_their_own_directories(org):
@@ -107,7 +112,7 @@ def test_a_file_that_changed_in_storage_fails_its_checksum(org, list_new_files):
     assert list_failed_checksums(read_archive(org)) == ["01 - 1 General/1.1/proof.pdf"]
 
 
-def test_the_index_says_who_uploaded_and_accepted_a_file_and_when(org):
+def test_the_index_has_a_files_uploader_reviewer_and_timestamps(org):
     rename_user(org.member, "प्रिया")
     rename_user(org.auditor, "José")
     prove_requirements(org, [org.create_requirement()])

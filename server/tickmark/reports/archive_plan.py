@@ -1,4 +1,4 @@
-"""Reads all that an evidence archive needs from the database, before it streams."""
+"""Loads the records of an evidence archive before streaming starts."""
 
 from collections import defaultdict
 from dataclasses import dataclass
@@ -6,7 +6,7 @@ from pathlib import Path
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, and_, select
+from sqlalchemy import Row, and_, or_, select
 
 from tickmark.evidence.models import Evidence
 from tickmark.evidence.storage import get_file_path
@@ -66,6 +66,10 @@ def _load_accepted_evidence(access: Access) -> dict[UUID, list[Row[Any]]]:
             Evidence.__table__,
             Task.requirement_ids,
             Task.title.label("task_title"),
+            Task.due_date,
+            or_(Task.recurrence.is_not(None), Task.previous_task_id.is_not(None)).label(
+                "is_recurring"
+            ),
             TaskEvent.by_user_id.label("accepted_by"),
             TaskEvent.at.label("accepted_at"),
         )
@@ -88,6 +92,9 @@ def _list_entries(
     entries = []
     for row in rows:
         stem, extension = split_extension(row.file_name, row.mime_type)
+        if row.is_recurring:
+            # The occurrences of a series often use one file name.
+            stem = f"{row.due_date} {stem}"
         path = f"{directory_path}/{allocator.allocate_name(stem, MAX_FILE_NAME_LENGTH, extension)}"
         entries.append(ArchiveEntry(path, get_file_path(storage_directory, row.storage_key), row))
     return entries

@@ -1,4 +1,4 @@
-"""What every report knows about its organisation and its own creation."""
+"""The organisation, author and creation time that every report shows."""
 
 from dataclasses import dataclass
 from datetime import date, datetime
@@ -25,6 +25,9 @@ class ReportContext:
 
     def get_name(self, user_id: UUID) -> str:
         return self.members[user_id].display_name
+
+    def list_sorted_names(self, user_ids: list[UUID]) -> list[str]:
+        return sorted(map(self.get_name, user_ids), key=str.casefold)
 
 
 def load_context(access: Access) -> ReportContext:

@@ -43,7 +43,7 @@ def _fold_case(name: str) -> str:
 
 
 class NameAllocator:
-    """Gives out the names of one directory. No two are equal on a case-insensitive file system."""
+    """Allocates the names of one directory. No two are equal on a case-insensitive file system."""
 
     def __init__(self) -> None:
         self._used_keys: set[str] = set()

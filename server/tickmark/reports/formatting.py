@@ -1,4 +1,4 @@
-"""The words, colours and date formats of reports. They match the app's."""
+"""The labels, colours and date formats of reports. They match the app's."""
 
 from datetime import date, datetime
 from typing import NamedTuple
@@ -7,7 +7,7 @@ from zoneinfo import ZoneInfo
 from tickmark.audits.models import Severity
 from tickmark.organisations.permissions import Role
 from tickmark.progress.schemas import RequirementStatus
-from tickmark.tasks.models import Task, TaskStatus
+from tickmark.tasks.models import TaskStatus
 
 NOT_APPLICABLE = "not_applicable"
 
@@ -63,9 +63,9 @@ PRESENCE_CHIPS = {
 ROLE_LABELS = {role: role.capitalize() for role in Role}
 
 
-def list_task_chips(task: Task, today: date) -> list[Chip]:
-    is_overdue = task.status != TaskStatus.ACCEPTED and task.due_date < today
-    return [TASK_CHIPS[task.status], *([Chip("Overdue", "danger")] if is_overdue else [])]
+def list_task_chips(status: TaskStatus, due_date: date, today: date) -> list[Chip]:
+    is_overdue = status != TaskStatus.ACCEPTED and due_date < today
+    return [TASK_CHIPS[status], *([Chip("Overdue", "danger")] if is_overdue else [])]
 
 
 def format_date(value: date) -> str:

@@ -2,13 +2,13 @@
 
 from collections.abc import Iterator
 from io import BytesIO
-from typing import NamedTuple
+from typing import Any
 from uuid import UUID
 
-from openpyxl import Workbook
-from openpyxl.utils import get_column_letter
-from sqlalchemy import func, select
+from sqlalchemy import Row, case, func, select
+from xlsxwriter import Workbook
 
+from tickmark.database import match_any
 from tickmark.evidence.models import Evidence
 from tickmark.imports.layout import EXPORTED_LABELS
 from tickmark.organisations.access import Access
@@ -22,12 +22,7 @@ from tickmark.reports.outline import (
     list_requirement_ids,
     load_outline,
 )
-from tickmark.reports.sheets import (
-    CellContent,
-    Sheet,
-    create_workbook,
-    shorten_text,
-)
+from tickmark.reports.sheets import CellContent, Sheet, shorten_text
 from tickmark.schemas import MAX_TITLE_LENGTH
 from tickmark.standards.models import Chapter, Standard
 from tickmark.tasks.models import Task, TaskStatus
@@ -53,23 +48,37 @@ WIDTH_BY_LIST_LABEL = dict(zip(EXPORTED_LABELS.values(), (26, 13, 50), strict=Tr
 }
 
 
-class LinkedTask(NamedTuple):
-    task: Task
-    evidence_count: int
+# The columns of _load_linked_tasks.
+LinkedTask = Row[Any]
 
 
 def _load_linked_tasks(access: Access, requirement_ids: list[UUID]) -> dict[UUID, list[LinkedTask]]:
-    rows = access.session.execute(
-        select(Task, func.count(Evidence.id))
+    """List unfinished tasks by due date, then accepted ones from the latest."""
+    # Columns only: ORM objects take longer to build than the workbook takes to write.
+    links = (
+        select(
+            func.unnest(Task.requirement_ids).label("requirement_id"),
+            Task.title,
+            Task.status,
+            Task.assignee_id,
+            Task.due_date,
+            Task.created_at,
+            func.count(Evidence.id).label("evidence_count"),
+        )
         .outerjoin(Evidence, Evidence.task_id == Task.id)
         .where(Task.org_id == access.org_id)
         .group_by(Task.id)
-        .order_by(Task.due_date, Task.created_at)
+        .subquery()
+    )
+    unfinished_due_date = case((links.c.status != TaskStatus.ACCEPTED, links.c.due_date))
+    query = (
+        select(links)
+        .where(links.c.requirement_id == match_any(requirement_ids))
+        .order_by(unfinished_due_date.nulls_last(), links.c.due_date.desc(), links.c.created_at)
     )
     tasks_by_requirement_id: dict[UUID, list[LinkedTask]] = {key: [] for key in requirement_ids}
-    for task, evidence_count in rows:
-        for requirement_id in tasks_by_requirement_id.keys() & task.requirement_ids:
-            tasks_by_requirement_id[requirement_id].append(LinkedTask(task, evidence_count))
+    for task in access.session.execute(query):
+        tasks_by_requirement_id[task.requirement_id].append(task)
     return tasks_by_requirement_id
 
 
@@ -123,15 +132,16 @@ def _join_lines(lines: list[str]) -> str:
     return "\n".join(f"({number}) {line}" for number, line in enumerate(lines, start=1))
 
 
-def _format_task(context: ReportContext, task: Task) -> str:
-    states = ", ".join(chip.label for chip in formatting.list_task_chips(task, context.today))
+def _format_task(context: ReportContext, task: LinkedTask) -> str:
+    states = ", ".join(
+        chip.label for chip in formatting.list_task_chips(task.status, task.due_date, context.today)
+    )
     return f"{task.title} · {states.capitalize()}"
 
 
 def _build_list_row(
-    context: ReportContext, chapter: Chapter, item: OutlineItem, links: list[LinkedTask]
+    context: ReportContext, chapter: Chapter, item: OutlineItem, tasks: list[LinkedTask]
 ) -> list[CellContent]:
-    tasks = [link.task for link in links]
     chip = formatting.REQUIREMENT_CHIPS[item.status]
     pending_dates = [task.due_date for task in tasks if task.status != TaskStatus.ACCEPTED]
     return [
@@ -144,7 +154,7 @@ def _build_list_row(
         (_join_lines([context.get_name(task.assignee_id) for task in tasks]), "text"),
         (_join_lines([formatting.format_date(task.due_date) for task in tasks]), "text"),
         (min(pending_dates, default=None), "date"),
-        (sum(link.evidence_count for link in links), "count"),
+        (sum(task.evidence_count for task in tasks), "count"),
     ]
 
 
@@ -154,20 +164,20 @@ def _generate_workbook(
     outline: list[OutlineChapter],
     links: dict[UUID, list[LinkedTask]],
 ) -> Iterator[bytes]:
-    workbook = create_workbook()
+    output = BytesIO()
+    workbook = Workbook(output, {"in_memory": True})
+    workbook.set_properties({"author": "Tickmark"})
     _write_summary(workbook, context, standard, outline)
 
     sheet = Sheet(workbook, "Requirements", list(WIDTH_BY_LIST_LABEL.values()), 1)
-    last_column = get_column_letter(len(WIDTH_BY_LIST_LABEL))
-    sheet.worksheet.auto_filter.ref = f"A1:{last_column}{len(links) + 1}"
+    sheet.worksheet.autofilter(0, 0, len(links), len(WIDTH_BY_LIST_LABEL) - 1)
     sheet.append_row([(label, "header") for label in WIDTH_BY_LIST_LABEL])
     for section in outline:
         for item in section.items:
             row = _build_list_row(context, section.chapter, item, links[item.requirement.id])
             sheet.append_row(row)
 
-    output = BytesIO()
-    workbook.save(output)
+    workbook.close()
     yield output.getvalue()
 
 

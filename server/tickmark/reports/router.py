@@ -99,7 +99,7 @@ def get_gap_report(
 
 @router.get("/standards/{id}/evidence-archive")
 def get_archive_summary(plan: RequestedArchive) -> ArchiveSummary:
-    """What evidence-archive.zip would hold now."""
+    """The current name, size and counts of evidence-archive.zip."""
     return summarise_archive(plan)
 
 

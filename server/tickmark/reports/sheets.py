@@ -5,11 +5,7 @@ from collections.abc import Sequence
 from datetime import date
 from typing import Any
 
-from openpyxl import Workbook
-from openpyxl.cell import WriteOnlyCell
-from openpyxl.styles import Alignment, Border, Font, NamedStyle, PatternFill, Side
-from openpyxl.utils import get_column_letter
-from openpyxl.worksheet.page import PageMargins
+from xlsxwriter import Workbook
 
 from tickmark.reports.file_names import truncate_text
 from tickmark.reports.formatting import NAVY, TONES
@@ -23,84 +19,51 @@ MAX_ROW_HEIGHT = 409
 FORMULA_PREFIXES = ("=", "+", "-", "@")
 # XML 1.0 cannot hold these characters.
 ILLEGAL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
-# Excel would read "_x0041_" as "A".
-ESCAPE_START_PATTERN = re.compile(r"_(?=x[0-9A-Fa-f]{4}_)")
 
 # A value, and the name of its style.
 CellContent = tuple[str | float | date | None, str]
+# The properties of an XlsxWriter format.
+Style = dict[str, Any]
 
 
-def _create_style(
-    name: str,
-    *,
-    color: str = NAVY,
-    background: str | None = None,
-    is_bold: bool = False,
-    horizontal: str = "left",
-    number_format: str = "General",
-) -> NamedStyle:
-    return NamedStyle(
-        name,
-        font=Font(name="Calibri", size=11, color=color, bold=is_bold),
-        fill=PatternFill("solid", background) if background else PatternFill(),
-        border=Border(bottom=Side("thin", "CBD5E1")),
-        alignment=Alignment(horizontal=horizontal, vertical="top", wrap_text=True),
-        number_format=number_format,
-    )
+def _build_fill(text_color: str, background_color: str) -> Style:
+    return {"font_color": f"#{text_color}", "bg_color": f"#{background_color}", "bold": True}
 
 
-def _create_styles() -> list[NamedStyle]:
-    header: dict[str, Any] = {"color": "FFFFFF", "background": NAVY, "is_bold": True}
-    total: dict[str, Any] = {"background": TONES["neutral"].background, "is_bold": True}
-    return [
-        NamedStyle("page_title", font=Font(name="Calibri", size=18, color=NAVY, bold=True)),
-        NamedStyle("subtitle", font=Font(name="Calibri", size=12, color=NAVY, bold=True)),
-        NamedStyle("caption", font=Font(name="Calibri", size=10, color=TONES["neutral"].text)),
-        _create_style("header", **header),
-        _create_style("count_header", **header, horizontal="right"),
-        _create_style("text"),
-        _create_style("code", is_bold=True, number_format="@"),
-        _create_style("date", number_format="d mmm yyyy"),
-        _create_style("count", horizontal="right", number_format="#,##0"),
-        _create_style("percentage", horizontal="right", is_bold=True, number_format="0%"),
-        _create_style("total_text", **total),
-        _create_style("total_count", **total, horizontal="right", number_format="#,##0"),
-        _create_style("total_percentage", **total, horizontal="right", number_format="0%"),
-        *(
-            _create_style(f"{name}_tone", color=tone.text, background=tone.background, is_bold=True)
-            for name, tone in TONES.items()
-        ),
-    ]
-
-
-def create_workbook() -> Workbook:
-    workbook = Workbook(write_only=True)
-    workbook.properties.creator = "Tickmark"
-    for style in _create_styles():
-        workbook.add_named_style(style)
-    return workbook
+_TITLE: Style = {"font_color": f"#{NAVY}", "bold": True}
+_TEXT: Style = {
+    "font_color": f"#{NAVY}",
+    "align": "left",
+    "valign": "top",
+    "text_wrap": True,
+    "bottom": 1,
+    "bottom_color": "#CBD5E1",
+}
+_COUNT = _TEXT | {"align": "right", "num_format": "#,##0"}
+_PERCENTAGE = _TEXT | {"align": "right", "num_format": "0%", "bold": True}
+_HEADER_FILL = _build_fill("FFFFFF", NAVY)
+_TOTAL_FILL = _build_fill(NAVY, TONES["neutral"].background)
+STYLES: dict[str, Style] = {
+    "page_title": _TITLE | {"font_size": 18},
+    "subtitle": _TITLE | {"font_size": 12},
+    "caption": {"font_color": f"#{TONES['neutral'].text}", "font_size": 10},
+    "header": _TEXT | _HEADER_FILL,
+    "count_header": _COUNT | _HEADER_FILL,
+    "text": _TEXT,
+    "code": _TEXT | {"num_format": "@", "bold": True},
+    "date": _TEXT | {"num_format": "d mmm yyyy"},
+    "count": _COUNT,
+    "percentage": _PERCENTAGE,
+    "total_text": _TEXT | _TOTAL_FILL,
+    "total_count": _COUNT | _TOTAL_FILL,
+    "total_percentage": _PERCENTAGE | _TOTAL_FILL,
+    **{f"{name}_tone": _TEXT | _build_fill(*tone) for name, tone in TONES.items()},
+}
 
 
 def shorten_text(text: str, max_length: int) -> str:
     is_too_long = truncate_text(text, max_length) != text
     return f"{truncate_text(text, max_length - 1)}…" if is_too_long else text
-
-
-def _create_cell(sheet: Any, content: CellContent) -> WriteOnlyCell:
-    value, style_name = content
-    cell = WriteOnlyCell(sheet)
-    cell.style = style_name
-    if not isinstance(value, str):
-        cell.value = value
-    elif value:
-        text = ESCAPE_START_PATTERN.sub("_x005F_", ILLEGAL_CHARACTER_PATTERN.sub(" ", value))
-        cell.value = shorten_text(text, MAX_CELL_LENGTH)
-        # openpyxl infers a formula from "=1+1", and an error from "#N/A".
-        cell.data_type = "s"
-        if text.startswith(FORMULA_PREFIXES):
-            # Keeps it text when someone edits the cell.
-            cell.quotePrefix = True
-    return cell
 
 
 def _estimate_line_count(value: object, column_width: int) -> int:
@@ -115,22 +78,27 @@ class Sheet:
         self, workbook: Workbook, title: str, column_widths: Sequence[int], header_row_number: int
     ) -> None:
         self._column_widths = column_widths
-        self._row_count = 0
-        sheet = self.worksheet = workbook.create_sheet(title)
-        for number, width in enumerate(column_widths, start=1):
-            sheet.column_dimensions[get_column_letter(number)].width = width
-        sheet.freeze_panes = f"A{header_row_number + 1}"
-        sheet.sheet_view.showGridLines = False
-        sheet.print_title_rows = f"{header_row_number}:{header_row_number}"
-        sheet.page_setup.orientation = "landscape"
-        sheet.page_setup.paperSize = A4_PAPER_SIZE
-        sheet.page_setup.fitToHeight = 0
-        sheet.sheet_properties.pageSetUpPr.fitToPage = True
-        sheet.page_margins = PageMargins(left=0.4, right=0.4, top=0.5, bottom=0.7, footer=0.3)
-        sheet.oddFooter.right.text = "Page &P of &N"
+        self._row_index = 0
+        self._formats = {name: workbook.add_format(style) for name, style in STYLES.items()}
+        # With quote_prefix, a cell stays text when someone edits it.
+        self._quoted_formats = {
+            name: workbook.add_format(style | {"quote_prefix": True})
+            for name, style in STYLES.items()
+        }
+        sheet = self.worksheet = workbook.add_worksheet(title)
+        for index, width in enumerate(column_widths):
+            sheet.set_column(index, index, width)
+        sheet.freeze_panes(header_row_number, 0)
+        sheet.hide_gridlines(option=2)
+        sheet.repeat_rows(header_row_number - 1)
+        sheet.set_landscape()
+        sheet.set_paper(A4_PAPER_SIZE)
+        sheet.fit_to_pages(width=1, height=0)
+        sheet.set_margins(left=0.4, right=0.4, top=0.5, bottom=0.7)
+        sheet.set_footer("&RPage &P of &N")
 
     def append_line(self, content: CellContent, height: int = LINE_HEIGHT) -> None:
-        """Add one cell, whose text runs on across the columns."""
+        """Add one cell, whose text overflows into the next columns."""
         self._append_cells([content], height)
 
     def append_row(self, contents: Sequence[CellContent]) -> None:
@@ -142,6 +110,22 @@ class Sheet:
         self._append_cells(contents, min(line_count * LINE_HEIGHT + ROW_PADDING, MAX_ROW_HEIGHT))
 
     def _append_cells(self, contents: Sequence[CellContent], height: int) -> None:
-        self._row_count += 1
-        self.worksheet.row_dimensions[self._row_count].height = height
-        self.worksheet.append([_create_cell(self.worksheet, content) for content in contents])
+        self.worksheet.set_row(self._row_index, height)
+        for column_index, content in enumerate(contents):
+            self._write_cell(column_index, content)
+        self._row_index += 1
+
+    def _write_cell(self, column_index: int, content: CellContent) -> None:
+        value, style_name = content
+        position = (self._row_index, column_index)
+        if not value or not isinstance(value, str):
+            self.worksheet.write(*position, value, self._formats[style_name])
+            return
+        text = shorten_text(ILLEGAL_CHARACTER_PATTERN.sub(" ", value), MAX_CELL_LENGTH)
+        formats = self._quoted_formats if text.startswith(FORMULA_PREFIXES) else self._formats
+        if text.startswith("<r>") and text.endswith("</r>"):
+            # write_string() emits such a text as raw XML. A rich string's fragments are escaped.
+            self.worksheet.write_rich_string(*position, "<", text[1:-1], ">", formats[style_name])
+        else:
+            # write() would make a formula of "=1+1", and a link of a URL.
+            self.worksheet.write_string(*position, text, formats[style_name])

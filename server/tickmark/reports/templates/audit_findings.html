@@ -23,7 +23,7 @@
     {% call fact("Corrective task") %}
     <div class="heading">
       <p>{{ task.title }}<br><span class="secondary"><bdi>{{ context.get_name(task.assignee_id) }}</bdi> · Due {{ task.due_date|date }}</span></p>
-      <span class="end">{% for task_chip in formatting.list_task_chips(task, context.today) %} {{ chip(*task_chip) }}{% endfor %}</span>
+      <span class="end">{% for task_chip in formatting.list_task_chips(task.status, task.due_date, context.today) %} {{ chip(*task_chip) }}{% endfor %}</span>
     </div>
     {% endcall %}
     {% else %}

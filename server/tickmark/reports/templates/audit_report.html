@@ -15,7 +15,7 @@
 {% endif %}
 
 <div class="tiles">
-  {{ tile(compute_percent(checked_count, requirement_count)|percent, "{:,} of {:,} checked".format(checked_count, requirement_count)) }}
+  {{ tile("{:,} of {:,}".format(checked_count, requirement_count), "Requirements checked") }}
   {{ tile(gap_count, "Gap" if gap_count == 1 else "Gaps") }}
   {% for severity, severity_chip in formatting.SEVERITY_CHIPS.items() %}
   {% set count = audit.findings|selectattr("severity", "eq", severity)|list|length %}
@@ -60,7 +60,7 @@
   </div>
   {% if meeting.attendee_ids %}
   <h4>Attendees ({{ meeting.attendee_ids|length }})</h4>
-  <p>{% for user_id in meeting.attendee_ids %}<bdi>{{ context.get_name(user_id) }}</bdi>{{ ", " if not loop.last }}{% endfor %}</p>
+  <p>{% for name in context.list_sorted_names(meeting.attendee_ids) %}<bdi>{{ name }}</bdi>{{ ", " if not loop.last }}{% endfor %}</p>
   {% endif %}
   {% if meeting.agenda %}<h4>Agenda</h4>{{ text(meeting.agenda) }}{% endif %}
   {% if meeting.minutes or meeting.done %}<h4>Minutes</h4>{{ text(meeting.minutes, "None recorded.") }}{% endif %}
