@@ -18,7 +18,7 @@ def read_page(org, **parameters):
     return org.owner.read(f"{org.path}/activity", **parameters)
 
 
-def read_latest(org):
+def read_latest_entry(org):
     return read_page(org)["entries"][0]
 
 
@@ -37,13 +37,13 @@ def rename_requirements(org, requirement_count):
 def test_every_write_is_logged_with_its_author(org, case):
     author = org.add_member("owner")
     read_json(author.send(**case.build_request(org)))
-    entry = read_latest(org)
+    entry = read_latest_entry(org)
     assert (entry["byUserId"], entry["byUserName"]) == (author.id, "Asha Rao")
 
 
 def test_a_role_change_has_both_roles(org):
     org.change_role(org.member, "auditor")
-    entry = read_latest(org)
+    entry = read_latest_entry(org)
     assert (entry["recordId"], get_values(entry)) == (
         org.member.id,
         {"role": ("member", "auditor")},
@@ -53,7 +53,7 @@ def test_a_role_change_has_both_roles(org):
 def test_a_not_applicable_decision_has_its_reason_and_standard(org):
     body = {"applicable": False, "notApplicableReason": "Outsourced"}
     read_json(org.owner.patch(f"/requirements/{org.create_requirement()['id']}", body))
-    entry = read_latest(org)
+    entry = read_latest_entry(org)
     assert (entry["recordLabel"], entry["parentLabel"]) == ("1.1", "QMS Quality")
     assert get_values(entry) == {
         "applicable": (True, False),
@@ -63,12 +63,12 @@ def test_a_not_applicable_decision_has_its_reason_and_standard(org):
 
 def test_a_severity_change_has_both_severities(org, audit):
     read_json(org.auditor.patch(f"/findings/{audit.create_finding()['id']}", {"severity": "minor"}))
-    assert get_values(read_latest(org)) == {"severity": ("major", "minor")}
+    assert get_values(read_latest_entry(org)) == {"severity": ("major", "minor")}
 
 
 def test_a_deleted_finding_keeps_its_severity_and_description(org, audit):
     read_json(org.owner.delete(f"/findings/{audit.create_finding()['id']}"))
-    assert get_values(read_latest(org)) == {
+    assert get_values(read_latest_entry(org)) == {
         "severity": ("major", None),
         "description": ("No readings for 11 days", None),
     }
@@ -76,7 +76,7 @@ def test_a_deleted_finding_keeps_its_severity_and_description(org, audit):
 
 def test_a_rejection_has_its_comment(org):
     read_json(org.auditor.transition(org.create_submitted_task(), "rejected", comment="Unsigned"))
-    assert get_values(read_latest(org)) == {
+    assert get_values(read_latest_entry(org)) == {
         "status": ("submitted", "rejected"),
         "comment": (None, "Unsigned"),
     }
@@ -108,7 +108,7 @@ def test_a_linked_requirement_keeps_its_code_after_its_standard_is_deleted(org):
 def test_removed_evidence_keeps_its_name_and_task(org):
     evidence = read_json(org.member.upload(org.create_task()))
     read_json(org.member.delete(f"/evidence/{evidence['id']}"))
-    entry = read_latest(org)
+    entry = read_latest_entry(org)
     assert (entry["recordLabel"], entry["parentLabel"]) == ("proof.pdf", "Calibrate the balance")
 
 
@@ -150,7 +150,7 @@ def test_pages_neither_repeat_nor_skip_while_the_log_grows(org):
 
 def test_a_page_holds_only_its_own_organisation(org, create_org):
     other = create_org(org.owner, name="Other Lab")
-    entries = read_page(org, cursor=read_latest(other)["id"] + 1)["entries"]
+    entries = read_page(org, cursor=read_latest_entry(other)["id"] + 1)["entries"]
     assert {entry["recordId"] for entry in entries} == {org.id, org.owner.id}
 
 

@@ -55,7 +55,7 @@ def test_tasks_of_all_organisations_are_sorted_by_due_date(org, create_org):
     ("status", "expected_count"),
     [("open", 1), ("in_progress", 1), ("rejected", 1), ("submitted", 0), ("accepted", 0)],
 )
-def test_a_task_is_listed_while_the_next_step_is_the_assignees(org, status, expected_count):
+def test_a_task_is_listed_until_it_is_submitted(org, status, expected_count):
     org.set_task_columns(org.create_task(), status=status)
     assert len(list_ids(org.member, "tasks")) == expected_count
 
@@ -69,7 +69,7 @@ def test_an_assignee_who_became_an_auditor_has_no_tasks(org):
 @pytest.mark.parametrize(
     ("role", "expected_count"), [("owner", 1), ("consultant", 1), ("auditor", 1), ("member", 0)]
 )
-def test_the_role_decides_who_has_reviews(org, role, expected_count):
+def test_only_reviewer_roles_have_reviews(org, role, expected_count):
     org.create_submitted_task()
     assert len(list_ids(org.add_member(role), "reviews")) == expected_count
 
@@ -100,7 +100,7 @@ def test_a_lead_auditor_who_became_a_member_has_no_unattended_meetings(org):
 @pytest.mark.parametrize(
     "fields", [{"scheduledAt": None}, {"scheduledAt": PAST_INSTANT}, {"done": True}]
 )
-def test_a_meeting_that_is_not_ahead_is_omitted(org, fields):
+def test_a_meeting_that_is_unscheduled_past_or_done_is_omitted(org, fields):
     schedule_meeting(org, **fields)
     assert list_ids(org.member, "meetings") == []
 
@@ -119,14 +119,14 @@ def test_only_future_sessions_with_an_invitation_are_listed(org):
     assert list_ids(org.member, "trainingSessions") == [training["id"]]
 
 
-def test_a_removed_member_has_nothing(org):
+def test_a_removed_member_has_no_assignments(org):
     assign_one_of_each(org, org.consultant)
     assert count_items(org.consultant) == [1, 1, 1, 1]
     org.remove_member(org.consultant)
     assert count_items(org.consultant) == [0, 0, 0, 0]
 
 
-def test_the_owner_of_another_organisation_has_nothing(org, create_org):
+def test_the_owner_of_another_organisation_has_no_assignments(org, create_org):
     assign_one_of_each(org, org.consultant)
     assert count_items(create_org().owner) == [0, 0, 0, 0]
 

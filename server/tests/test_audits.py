@@ -25,7 +25,7 @@ def test_an_audit_needs_a_standard(org):
     assert_invalid_field(post_audit(org, standardIds=[]), "standardIds")
 
 
-def test_a_member_cannot_lead(org):
+def test_a_member_cannot_be_the_lead_auditor(org):
     assert_error(post_audit(org, leadAuditorId=org.member.id), 409, "invalid_lead_auditor")
 
 
@@ -45,7 +45,9 @@ def test_a_start_date_after_the_stored_end_date_is_refused(org, audit):
     ("meeting_type", "expected_status"),
     [("pre_audit", "in_progress"), ("opening", "in_progress"), ("internal", "planned")],
 )
-def test_the_first_done_meeting_decides_the_status(audit, meeting_type, expected_status):
+def test_only_the_pre_audit_or_opening_meeting_starts_the_audit(
+    audit, meeting_type, expected_status
+):
     read_json(audit.patch_meeting(meeting_type, done=True))
     assert audit.read()["status"] == expected_status
 
@@ -79,31 +81,37 @@ def test_overwritten_minutes_are_logged_as_a_conflict(org, audit):
     assert conflict.changes == [{"field": "minutes", "old_value": "First", "new_value": "Second"}]
 
 
-def test_a_meeting_reaches_and_leaves_a_members_device_with_the_attendees(org, audit):
+def test_a_member_pulls_only_the_meeting_that_they_are_added_to(org, audit):
     device = Device(org.member, org)
-    assert device.records["auditMeetings"] == {}
-
     meeting = read_json(audit.patch_meeting("opening", attendeeIds=[org.member.id]))
     assert list(device.pull()["auditMeetings"]) == [meeting["id"]]
 
+
+def test_a_meeting_is_deleted_from_the_device_of_a_removed_attendee(org, audit):
+    read_json(audit.patch_meeting("opening", attendeeIds=[org.member.id]))
+    device = Device(org.member, org)
     read_json(audit.patch_meeting("opening", attendeeIds=[]))
     assert device.pull()["auditMeetings"] == {}
 
 
-def test_a_member_reads_findings_and_own_meetings_but_no_checklist(org, audit):
+def test_a_member_reads_findings(org, audit):
     finding = audit.create_finding()
-    read_json(audit.put_result(result="gap"))
+    assert org.member.read(audit.path)["findings"] == [finding]
+
+
+def test_a_member_reads_only_the_meetings_that_they_attend(org, audit):
     meeting = read_json(audit.patch_meeting("opening", attendeeIds=[org.member.id]))
+    assert org.member.read(audit.path)["meetings"] == [meeting]
 
-    detail = org.member.read(audit.path)
 
-    assert (detail["findings"], detail["meetings"]) == ([finding], [meeting])
-    assert detail["checklistResults"] == []
+def test_a_member_reads_no_checklist_results(org, audit):
+    read_json(audit.put_result(result="gap"))
+    assert org.member.read(audit.path)["checklistResults"] == []
     assert Device(org.member, org).records["checklistResults"] == {}
 
 
-def test_deleting_an_audit_removes_its_parts_and_keeps_corrective_tasks(org, audit):
-    task = audit.create_corrective_task(audit.create_finding())
+def test_deleting_an_audit_deletes_its_parts(org, audit):
+    audit.create_finding()
     read_json(audit.put_result(result="gap"))
     device = Device(org.owner, org)
 
@@ -112,7 +120,15 @@ def test_deleting_an_audit_removes_its_parts_and_keeps_corrective_tasks(org, aud
     records = device.pull()
     for name in ("audits", "auditMeetings", "findings", "checklistResults"):
         assert records[name] == {}
-    assert records["tasks"][task["id"]]["findingId"] is None
+
+
+def test_deleting_an_audit_unlinks_its_corrective_tasks(org, audit):
+    task = audit.create_corrective_task(audit.create_finding())
+    device = Device(org.owner, org)
+
+    read_json(org.owner.delete(audit.path))
+
+    assert device.pull()["tasks"][task["id"]]["findingId"] is None
 
 
 def test_a_deleted_standard_leaves_the_scope(org, audit):
@@ -120,7 +136,7 @@ def test_a_deleted_standard_leaves_the_scope(org, audit):
     assert audit.read()["standardIds"] == []
 
 
-def test_the_next_audit_is_the_first_that_is_neither_closed_nor_over(org):
+def test_the_next_audit_is_the_first_that_is_neither_closed_nor_past(org):
     def plan_audit(start_in_days, end_in_days):
         dates = {
             "startDate": format_due_date(start_in_days),

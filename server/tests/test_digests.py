@@ -22,8 +22,8 @@ NEXT_MORNING = "2020-01-08T07:00"
 
 @pytest.fixture(autouse=True)
 def clock():
-    with time_machine.travel(datetime(2020, 1, 6, 15, tzinfo=UTC)) as traveller:
-        yield traveller
+    with time_machine.travel(datetime(2020, 1, 6, 15, tzinfo=UTC)) as mock_clock:
+        yield mock_clock
 
 
 @pytest.fixture
@@ -65,7 +65,7 @@ def create_overdue_task(org, **fields):
     return task
 
 
-def test_lists_each_task_once_under_its_heading(org, run_job):
+def test_each_task_is_listed_once_under_its_heading(org, run_job):
     org.create_task(title="Label the reagents")
     create_overdue_task(org, title="Service the autoclave")
     rejected_task = org.create_submitted_task(title="Sign the log", dueDate="2020-01-07")
@@ -86,23 +86,23 @@ def test_lists_each_task_once_under_its_heading(org, run_job):
     ]
 
 
-def test_says_how_to_turn_it_off(org, read_lines):
+def test_the_footer_explains_how_to_unsubscribe(org, read_lines):
     org.create_task()
     assert "turn off Daily email" in read_lines(MORNING, org.member)[-1]
 
 
-def test_a_reviewer_is_told_what_awaits_review(org, read_lines):
+def test_a_reviewers_digest_lists_submitted_tasks(org, read_lines):
     org.create_submitted_task()
     assert "- Calibrate the balance (from Asha Rao)" in read_lines(MORNING, org.auditor)
 
 
-def test_a_member_hears_nothing_of_a_colleagues_tasks(org, run_job):
+def test_a_members_digest_omits_a_colleagues_tasks(org, run_job):
     org.create_submitted_task()
     create_overdue_task(org)
     assert run_job(MORNING, org.add_member("member")) == []
 
 
-def test_nobody_is_asked_to_review_their_own_submission(org, run_job):
+def test_the_recipients_own_submission_is_not_a_review(org, run_job):
     org.create_submitted_task()
     org.change_role(org.member, "consultant")
     assert run_job(MORNING, org.member) == []
@@ -114,7 +114,7 @@ def test_an_assignment_is_new_only_once(org, run_job):
     assert run_job(NEXT_MORNING, org.member) == []
 
 
-def test_a_task_that_you_gave_yourself_is_not_news(org, run_job):
+def test_a_self_assigned_task_is_not_newly_assigned(org, run_job):
     org.create_task(assigneeId=org.owner.id)
     assert run_job(MORNING, org.owner) == []
 
@@ -149,7 +149,7 @@ def test_two_workers_send_one_message(org, engine, run_job):
         ("America/New_York", "2020-03-08T11:00", 1),
     ],
 )
-def test_is_sent_in_the_organisations_morning(
+def test_a_digest_is_sent_in_the_organisations_morning(
     create_org, run_job, time_zone, instant, expected_count
 ):
     org = create_org(timeZone=time_zone)
@@ -157,7 +157,7 @@ def test_is_sent_in_the_organisations_morning(
     assert len(run_job(instant, org.member)) == expected_count
 
 
-def test_the_morning_after_clocks_go_forward_is_not_skipped(create_org, run_job):
+def test_the_morning_after_daylight_saving_time_starts_is_not_skipped(create_org, run_job):
     org = create_org(timeZone="America/New_York")
     create_overdue_task(org)
     run_job("2020-03-07T12:00", org.member)
@@ -176,7 +176,7 @@ def test_organisations_in_two_time_zones_share_one_message(create_org, run_job):
     assert run_job(MORNING, first.owner) == []
 
 
-def test_a_removed_member_hears_nothing(org, run_job):
+def test_a_removed_member_gets_no_digest(org, run_job):
     create_overdue_task(org)
     org.remove_member(org.member)
     assert run_job(MORNING, org.member) == []
@@ -189,7 +189,7 @@ def test_an_organisation_that_the_user_left_is_not_mentioned(org, create_org, ru
     assert run_job(MORNING, org.member) == []
 
 
-def test_an_unconfirmed_address_gets_nothing(org, engine, run_job):
+def test_an_unconfirmed_address_gets_no_digest(org, engine, run_job):
     create_overdue_task(org)
     with engine.begin() as connection:
         connection.execute(
@@ -199,26 +199,26 @@ def test_an_unconfirmed_address_gets_nothing(org, engine, run_job):
 
 
 @pytest.mark.parametrize(("is_enabled", "expected_count"), [(False, 0), (True, 1)])
-def test_the_users_setting_decides(org, run_job, is_enabled, expected_count):
+def test_a_digest_is_sent_only_while_enabled(org, run_job, is_enabled, expected_count):
     create_overdue_task(org)
     read_json(org.member.patch("/me", {"digestEnabled": is_enabled}))
     assert len(run_job(MORNING, org.member)) == expected_count
 
 
-def test_the_setting_survives_a_rename(create_user):
+def test_a_rename_keeps_digest_enabled(create_user):
     user = create_user()
     read_json(user.patch("/me", {"digestEnabled": False}))
     read_json(user.patch("/me", {"displayName": "Asha Menon"}))
     assert user.read("/me")["digestEnabled"] is False
 
 
-def test_a_long_list_is_cut_short_with_its_count(org, read_lines):
+def test_a_long_list_is_truncated_with_its_count(org, read_lines):
     read_json(org.post_tasks([{}] * 200))
     task_lines = [line for line in read_lines(MORNING, org.member) if line.startswith("- ")]
     assert (len(task_lines), task_lines[-1]) == (6, "- and 195 more")
 
 
-def test_many_organisations_are_cut_short_with_their_count(create_org, create_user, read_lines):
+def test_many_organisations_are_truncated_with_their_count(create_org, create_user, read_lines):
     user = create_user()
     for _ in range(MAX_ORGANISATION_COUNT + 2):
         create_overdue_task(create_org(user), assigneeId=user.id)

@@ -1,9 +1,11 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
 
 from tests.support.api import Device, assert_error, assert_invalid_field, read_json
 from tests.support.audit import AuditFixture
+from tests.support.reports import accept_task
+from tests.support.waiting import run_concurrently
 
 
 @pytest.fixture
@@ -26,8 +28,7 @@ def test_the_number_of_a_deleted_finding_is_not_reused(org, audit):
 
 def test_concurrent_findings_get_consecutive_numbers(audit):
     audit.create_finding()
-    with ThreadPoolExecutor(5) as executor:
-        findings = list(executor.map(audit.create_finding, ["minor"] * 5))
+    findings = run_concurrently([partial(audit.create_finding, "minor")] * 5)
     assert sorted(finding["number"] for finding in findings) == [2, 3, 4, 5, 6]
 
 
@@ -82,7 +83,7 @@ def test_a_second_corrective_task_is_refused(audit, started_task):
     assert_error(response, 409, "corrective_task_exists")
 
 
-def test_deleting_the_corrective_task_frees_the_finding_on_every_device(org, started_task):
+def test_deleting_the_corrective_task_unlinks_the_finding_on_every_device(org, started_task):
     device = Device(org.auditor, org)
 
     read_json(org.owner.delete(f"/tasks/{started_task['id']}"))
@@ -101,7 +102,7 @@ def test_submitting_a_corrective_task_needs_the_root_cause(org, started_task, ro
     assert_error(response, 422, "root_cause_required")
 
 
-def test_the_root_cause_is_stored_and_serves_a_later_submission(org, started_task):
+def test_the_root_cause_is_not_required_again_on_resubmission(org, started_task):
     task = read_json(org.member.transition(started_task, "submitted", rootCause="No rota"))
     read_json(org.auditor.transition(task, "rejected", comment="Unsigned"))
 
@@ -110,12 +111,14 @@ def test_the_root_cause_is_stored_and_serves_a_later_submission(org, started_tas
 
 def test_the_next_occurrence_of_a_corrective_task_is_an_ordinary_task(org, audit):
     task = audit.create_corrective_task(audit.create_finding(), recurrence="monthly")
-    read_json(org.member.upload(task))
-    read_json(org.member.transition(task, "in_progress"))
-    submitted = read_json(org.member.transition(task, "submitted", rootCause="No rota"))
-    read_json(org.owner.transition(submitted, "accepted"))
+    accept_task(org, task, rootCause="No rota")
 
     occurrence = org.owner.read(f"{org.path}/tasks")[-1]
     assert occurrence["previousTaskId"] == task["id"]
     assert (occurrence["findingId"], occurrence["rootCause"]) == (None, None)
+
+
+def test_accepting_a_recurring_corrective_task_makes_the_requirement_compliant(org, audit):
+    task = audit.create_corrective_task(audit.create_finding(), recurrence="monthly")
+    accept_task(org, task, rootCause="No rota")
     assert org.read_standard()["requirements"][0]["status"] == "compliant"

@@ -67,7 +67,7 @@ def test_a_copy_has_no_tasks_and_no_exclusions(org, target):
 
 
 @pytest.mark.parametrize("role", sorted(ALL_ROLES))
-def test_the_role_in_the_target_decides(org, create_org, engine, role):
+def test_copying_requires_an_editor_role_in_the_target(org, create_org, engine, role):
     target = create_org()
     with Session(engine) as session, session.begin():
         session.add(Member(id=UUID(org.owner.id), org_id=UUID(target.id), role=role))
@@ -75,14 +75,14 @@ def test_the_role_in_the_target_decides(org, create_org, engine, role):
     assert outcome == (None if role in EDITORS else "role_forbidden")
 
 
-def test_an_outsider_of_the_target_stores_nothing(org, create_org):
+def test_a_non_member_of_the_target_stores_nothing(org, create_org):
     target = create_org()
     response = post_copy(org.owner, org, target)
     assert_error(response, 403, "not_a_member")
     assert (response.json()["orgId"], list_standards(target)) == (target.id, [])
 
 
-def test_an_outsider_of_the_source_gets_no_copy(org, create_org):
+def test_a_non_member_of_the_source_gets_no_copy(org, create_org):
     target = create_org()
     response = post_copy(target.owner, org, target)
     assert_error(response, 403, "not_a_member")

@@ -63,7 +63,7 @@ def test_a_batch_that_repeats_an_id_is_refused(org):
     assert_error(org.post_tasks([{"id": generate_id()}] * 2), 409, "id_conflict")
 
 
-def test_a_batch_written_offline_is_judged_by_the_day_of_writing(org):
+def test_a_batch_written_offline_is_validated_against_its_client_time(org):
     headers = {"Client-Time": (get_now() - timedelta(days=3)).isoformat()}
     assert org.post_tasks([{"dueDate": format_due_date(-2)}], headers).status_code == 201
 

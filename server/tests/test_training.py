@@ -1,9 +1,10 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from functools import partial
 
 import pytest
 
 from tests.support.api import Device, assert_error, assert_invalid_field, get_outcome, read_json
+from tests.support.waiting import run_concurrently
 from tickmark.clock import get_now
 
 
@@ -30,7 +31,7 @@ def post_feedback(user, training, rating=4):
     return user.post(f"{get_path(training)}/feedback", {"rating": rating, "comment": "Clear"})
 
 
-def attend_and_rate(org, training, user, rating=4):
+def add_attendee_feedback(org, training, user, rating=4):
     read_json(org.mark_attendance(training, user, True))
     return read_json(post_feedback(user, training, rating))
 
@@ -90,7 +91,7 @@ def test_an_overwritten_field_is_logged_as_a_conflict(org, training):
     ]
 
 
-def test_an_instant_with_an_offset_is_answered_in_utc(org):
+def test_an_instant_with_an_offset_is_returned_in_utc(org):
     assert org.create_training(date="2030-02-01T10:00:00+05:30")["date"] == "2030-02-01T04:30:00Z"
 
 
@@ -100,8 +101,8 @@ def test_a_current_base_instant_is_no_conflict(org, training):
     assert list_changes(org, "conflict") == []
 
 
-def test_a_deleted_session_takes_its_attendance_and_feedback_off_devices(org, training):
-    attend_and_rate(org, training, org.member)
+def test_deleting_a_session_deletes_its_attendance_and_feedback(org, training):
+    add_attendee_feedback(org, training, org.member)
     device = Device(org.owner, org)
     read_json(org.owner.delete(get_path(training)))
     records = device.pull()
@@ -155,12 +156,12 @@ def test_the_query_count_of_a_group_mark_is_constant(org, count_queries):
 @pytest.mark.parametrize(
     "send_request",
     [
-        lambda org, _, outsider: org.post_training(invitedIds=[outsider.id]),
-        lambda org, training, outsider: org.owner.patch(
-            get_path(training), {"invitedIds": [outsider.id]}
+        lambda org, _, non_member: org.post_training(invitedIds=[non_member.id]),
+        lambda org, training, non_member: org.owner.patch(
+            get_path(training), {"invitedIds": [non_member.id]}
         ),
-        lambda org, training, outsider: org.mark_attendance(training, outsider, True),
-        lambda org, training, outsider: post_group(org, training, [org.member, outsider]),
+        lambda org, training, non_member: org.mark_attendance(training, non_member, True),
+        lambda org, training, non_member: post_group(org, training, [org.member, non_member]),
     ],
 )
 def test_a_person_from_another_organisation_is_not_found(org, training, create_org, send_request):
@@ -190,36 +191,35 @@ def test_one_person_gives_feedback_on_each_session(org, training):
 
 
 @pytest.mark.parametrize("rating", [0, 6, 4.5])
-def test_a_rating_is_a_whole_number_from_one_to_five(org, training, rating):
+def test_a_rating_is_an_integer_from_one_to_five(org, training, rating):
     assert_invalid_field(post_feedback(org.member, training, rating), "rating")
 
 
 def test_of_concurrent_feedback_from_one_person_exactly_one_is_kept(org, training):
     read_json(org.mark_attendance(training, org.member, True))
-    with ThreadPoolExecutor() as executor:
-        responses = list(executor.map(lambda _: post_feedback(org.member, training), range(3)))
+    responses = run_concurrently([partial(post_feedback, org.member, training)] * 3)
     outcomes = [get_outcome(response) for response in responses]
     assert (outcomes.count(None), outcomes.count("feedback_already_given")) == (1, 2)
 
 
 def test_feedback_is_logged_under_the_topic(org, training):
-    attend_and_rate(org, training, org.member)
+    add_attendee_feedback(org, training, org.member)
     entry = org.list_activity("created")[-1]
     assert (entry.record_type, entry.record_label) == ("feedback", training["topic"])
 
 
 def test_feedback_of_someone_later_marked_absent_is_kept_but_not_counted(org, training):
-    attend_and_rate(org, training, org.member, 1)
-    attend_and_rate(org, training, org.auditor, 4)
-    attend_and_rate(org, training, org.owner, 5)
+    add_attendee_feedback(org, training, org.member, 1)
+    add_attendee_feedback(org, training, org.auditor, 4)
+    add_attendee_feedback(org, training, org.owner, 5)
     read_json(org.mark_attendance(training, org.member, False))
     detail = org.auditor.read(get_path(training))
     assert (len(detail["feedback"]), detail["averageRating"]) == (3, 4.5)
 
 
 def test_a_member_reads_only_their_own_feedback(org, training):
-    own_feedback = attend_and_rate(org, training, org.member)
-    attend_and_rate(org, training, org.auditor)
+    own_feedback = add_attendee_feedback(org, training, org.member)
+    add_attendee_feedback(org, training, org.auditor)
     detail = org.member.read(get_path(training))
     assert (detail["feedback"], detail["averageRating"]) == ([own_feedback], None)
     assert list(Device(org.member, org).records["feedback"]) == [own_feedback["id"]]
@@ -228,7 +228,7 @@ def test_a_member_reads_only_their_own_feedback(org, training):
 @pytest.mark.parametrize(
     ("start_offsets_minutes", "expected_topic"),
     [([], None), ([-50], None), ([120, 60, -50], "60"), ([60, -40], "-40")],
-    ids=["none", "ended", "earliest", "under way"],
+    ids=["none", "ended", "earliest", "in progress"],
 )
 def test_next_training_is_the_earliest_that_has_not_ended(
     org, start_offsets_minutes, expected_topic

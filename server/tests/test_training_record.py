@@ -8,7 +8,7 @@ def read_record(org, training):
     return Page(download(org.owner, f"/training-sessions/{training['id']}/report.html").text)
 
 
-def give_feedback(org, training, rating, comment=""):
+def add_attendee_feedback(org, training, rating, comment=""):
     user = org.add_member("member")
     read_json(org.mark_attendance(training, user, True))
     body = {"rating": rating, "comment": comment}
@@ -57,14 +57,14 @@ def test_effectiveness_is_the_change_in_score(org, post_test, expected):
 def test_the_average_rating_rounds_half_up(org):
     training = org.create_training()
     for rating in (4, 4, 4, 5):
-        give_feedback(org, training, rating)
+        add_attendee_feedback(org, training, rating)
     assert "4.3 of 5 Average rating, from 4" in read_record(org, training).text
 
 
 def test_feedback_from_someone_marked_absent_is_not_counted(org):
     training = org.create_training()
-    give_feedback(org, training, 5)
-    org.mark_attendance(training, give_feedback(org, training, 1, "Too long"), False)
+    add_attendee_feedback(org, training, 5)
+    org.mark_attendance(training, add_attendee_feedback(org, training, 1, "Too long"), False)
     text = read_record(org, training).text
     assert "5.0 of 5 Average rating, from 1" in text
     assert "Too long" not in text
@@ -72,5 +72,5 @@ def test_feedback_from_someone_marked_absent_is_not_counted(org):
 
 def test_markup_stays_text(org):
     training = org.create_training(topic=MARKUP, trainerName=MARKUP, effectivenessNote=MARKUP)
-    rename_user(give_feedback(org, training, 3, MARKUP), MARKUP)
+    rename_user(add_attendee_feedback(org, training, 3, MARKUP), MARKUP)
     assert_markup_is_text(read_record(org, training), 7)

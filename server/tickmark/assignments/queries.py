@@ -1,4 +1,4 @@
-"""What awaits one user, in all of their organisations: one query per list."""
+"""One user's pending work in all of their organisations, in one query per list."""
 
 from datetime import datetime
 from typing import Any

@@ -21,11 +21,19 @@ from tickmark.schemas import (
     remove_duplicates,
 )
 
-MeetingText = Annotated[str, limit_text(0, 50_000), NO_NUL]
+MAX_MEETING_TEXT_LENGTH = 50_000
+MAX_STANDARD_COUNT = 50
+MAX_ATTENDEE_COUNT = 2000
+
+MeetingText = Annotated[str, limit_text(0, MAX_MEETING_TEXT_LENGTH), NO_NUL]
 StandardIds = Annotated[
-    list[UUID], Field(min_length=1, max_length=50), AfterValidator(remove_duplicates)
+    list[UUID],
+    Field(min_length=1, max_length=MAX_STANDARD_COUNT),
+    AfterValidator(remove_duplicates),
 ]
-AttendeeIds = Annotated[list[UUID], Field(max_length=2000), AfterValidator(remove_duplicates)]
+AttendeeIds = Annotated[
+    list[UUID], Field(max_length=MAX_ATTENDEE_COUNT), AfterValidator(remove_duplicates)
+]
 
 
 class AuditCreate(CreateModel):

@@ -1,4 +1,4 @@
-"""What a finding forbids its corrective task."""
+"""Constraints on editing and deleting a corrective task."""
 
 from uuid import UUID
 

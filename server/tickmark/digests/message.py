@@ -26,7 +26,7 @@ class Section(StrEnum):
 
 @dataclass(frozen=True)
 class Digest:
-    """What one organisation has for one user. `tasks_by_section` holds no empty list."""
+    """One user's tasks in one organisation. `tasks_by_section` holds no empty list."""
 
     organisation_name: str
     today: date

@@ -1,4 +1,4 @@
-"""The daily email: who is due, and which tasks it lists."""
+"""Selects the recipients of the daily email, and the tasks that it lists."""
 
 from collections import defaultdict
 from datetime import date, datetime, timedelta
@@ -22,7 +22,7 @@ from tickmark.tasks.models import Task, TaskEvent, TaskEventType, TaskStatus
 # A server that was down at 07:00 catches up until noon.
 MORNING_HOURS = range(7, 12)
 DELIVERY_PERIOD = timedelta(hours=12)
-# How far back an assignment counts as new, in a first digest or after a gap.
+# Bounds the age of a new assignment, in a first digest or after missed ones.
 MAX_ASSIGNMENT_AGE = timedelta(days=7)
 # Covers an assignment that was written before the previous check and committed after it.
 COMMIT_MARGIN = timedelta(minutes=1)
@@ -52,7 +52,7 @@ def list_due_user_ids(session: Session) -> list[UUID]:
 
 
 def queue_digest(session: Session, user_id: UUID) -> None:
-    """Check the user's tasks once a day, and queue a message if any need attention.
+    """Check the user's tasks once a day, and queue a message if any belong in a Section.
 
     The check and the message commit together under the user's row lock, so concurrent runs queue
     one message. A locked user is left to the next run.
@@ -100,7 +100,7 @@ def _get_section(task: Row[Any], today: date) -> Section | None:
 
 
 def _collect_digests(session: Session, user: User, now: datetime) -> list[Digest]:
-    """Return one Digest per organisation that has something to report, sorted by name."""
+    """Return one Digest per organisation that has a task to report, sorted by name."""
     organisations = session.scalars(select_memberships(user.id))
     digest_by_org_id = {
         item.id: Digest(item.name, get_local_date(now, item.time_zone), defaultdict(list))

@@ -29,7 +29,7 @@ def create_standard(access: Access, body: StandardCreate) -> Standard:
 
 
 def copy_standard(source: Access, target: Access, standard: Standard, copy_id: UUID) -> Standard:
-    """Copy the codes and the wording. What applies, and what proves it, differs by organisation."""
+    """Copy codes, titles and texts. Applicability and tasks are specific to an organisation."""
     chapters = {
         chapter.id: ChapterCreate(code=chapter.code, title=chapter.title)
         for chapter in list_parts(source, Chapter, standard.id)

@@ -62,7 +62,7 @@ class Task(SynchronisedRecord):
     )
     root_cause: Mapped[str | None]
     recurrence: Mapped[Recurrence | None]
-    # The date from which the series is counted. Null stands for due_date.
+    # The date from which the series is counted. Null means due_date.
     anchor_date: Mapped[date | None]
     # No foreign key: a task stays an occurrence after the previous one is deleted.
     previous_task_id: Mapped[UUID | None] = mapped_column(unique=True)

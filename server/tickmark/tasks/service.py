@@ -146,7 +146,7 @@ def check_assignees(access: Access, user_ids: Collection[UUID]) -> None:
 
 
 def _check_due_date(access: Access, due_date: date) -> None:
-    # A task written offline is judged by the day on which it was written.
+    # A task written offline is validated against the date on which it was written.
     now = get_now()
     written_at = min(access.client_time or now, now)
     creation_date = get_local_date(written_at, access.organisation.time_zone)
