@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { chapterSchema } from "../../domain/validation";
 import { useActions } from "../../store/hooks";
-import { getNextFieldProps } from "../accounts/nextFieldProps";
 import FormScreen from "../forms/FormScreen";
+import { getNextFieldProps } from "../forms/nextFieldProps";
 import TextField from "../forms/TextField";
 import { useSchemaForm } from "../hooks/useSchemaForm";
 import CodeTextField from "./CodeTextField";

@@ -1,4 +1,4 @@
-import { getNextFieldProps } from "../accounts/nextFieldProps";
+import { getNextFieldProps } from "../forms/nextFieldProps";
 import TextField from "../forms/TextField";
 import CodeTextField from "./CodeTextField";
 

@@ -1,12 +1,12 @@
 import { Keyboard, View } from "react-native";
 import CodeSignInButton from "../../components/accounts/CodeSignInButton";
-import { getNextFieldProps } from "../../components/accounts/nextFieldProps";
 import WelcomePanel from "../../components/accounts/WelcomePanel";
 import AppText from "../../components/AppText";
 import Button from "../../components/Button";
 import Callout from "../../components/Callout";
 import ErrorText from "../../components/ErrorText";
 import EmailField from "../../components/forms/EmailField";
+import { getNextFieldProps } from "../../components/forms/nextFieldProps";
 import PasswordField from "../../components/forms/PasswordField";
 import { useBottomInset } from "../../components/hooks/useBottomInset";
 import { useFormSubmit } from "../../components/hooks/useFormSubmit";

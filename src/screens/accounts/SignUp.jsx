@@ -1,7 +1,7 @@
 import NameField from "../../components/accounts/NameField";
-import { getNextFieldProps } from "../../components/accounts/nextFieldProps";
 import EmailField from "../../components/forms/EmailField";
 import FormScreen from "../../components/forms/FormScreen";
+import { getNextFieldProps } from "../../components/forms/nextFieldProps";
 import PasswordField from "../../components/forms/PasswordField";
 import { useSchemaForm } from "../../components/hooks/useSchemaForm";
 import { MIN_PASSWORD_LENGTH } from "../../domain/limits";

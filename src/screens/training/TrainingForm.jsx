@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { getNextFieldProps } from "../../components/accounts/nextFieldProps";
 import DateTimeField from "../../components/forms/DateTimeField";
 import FormScreen from "../../components/forms/FormScreen";
+import { getNextFieldProps } from "../../components/forms/nextFieldProps";
 import TextField from "../../components/forms/TextField";
 import { useReplaceScreen } from "../../components/hooks/useReplaceScreen";
 import { useSchemaForm } from "../../components/hooks/useSchemaForm";
