@@ -1,5 +1,8 @@
+import { millisecondsInHour } from "date-fns/constants";
+
 import { createAudit, updateMeeting } from "../../dev/stack/auditSetup";
 import { createTrainingSession } from "../../dev/stack/trainingSetup";
+import { buildReminderPlan } from "../../src/store/selectors/assignments";
 import { seedSecondClient } from "../support/clients";
 import { seedStandard, seedTask } from "../support/seed";
 import { waitUntilIdle } from "../support/startApp";
@@ -181,4 +184,10 @@ test("compensates for a device clock that is behind the server's", async () => {
   await scenario.actions.syncNow();
   await waitUntilIdle();
   expect(findReminder(scenario.task.id).triggerAtMs).toBe(triggerAtMs - lagMs);
+});
+
+test("keeps a reminder that is in the past only by a device clock that is ahead", () => {
+  const session = { id: "session", kind: "trainingSessions", date: START_INSTANT };
+  const { preferences } = scenario.getState();
+  expect(buildReminderPlan([session], preferences, -2 * millisecondsInHour)).toHaveLength(1);
 });

@@ -20,6 +20,16 @@ test.each([
   expect(selectTaskBadgeCount(scenario.getState())).toBe(expectedCount);
 });
 
+test("the tasks of someone who was made Auditor leave their badge", async () => {
+  const { owner, orgId, member } = scenario.team;
+  await seedTask(scenario.team, { dueDate: "2027-01-10" });
+
+  await owner.request("PATCH", `/orgs/${orgId}/members/${member.id}`, { role: "auditor" });
+  await waitUntilIdle();
+
+  expect(selectTaskBadgeCount(scenario.getState())).toBe(0);
+});
+
 test("a Member cannot comment on a colleague's task", async () => {
   const { id } = await seedTask(scenario.team, { assignee: scenario.team.consultant });
   await waitUntilIdle();

@@ -2,7 +2,13 @@ import { createSelector } from "reselect";
 
 import { filterRecords } from "../../domain/records";
 import { sortTasksIncrementally } from "../../domain/taskLists";
-import { canReviewTask, compareByDueDate, isOverdue, isToDo } from "../../domain/tasks";
+import {
+  canReviewTask,
+  canWorkOnTask,
+  compareByDueDate,
+  isOverdue,
+  isToDo,
+} from "../../domain/tasks";
 import { selectActor } from "./organisations";
 import { selectMembersById, selectTasksById, selectToday, selectUserId } from "./records";
 
@@ -35,11 +41,13 @@ export const selectOverdueTasks = createSelector(
 
 /** What needs the user now: their reviews, and their tasks that are rejected or due by today. */
 export const selectTaskBadgeCount = createSelector(
-  [selectMyTasks, selectTasksToReview, selectToday],
-  (myTasks, tasksToReview, today) =>
-    tasksToReview.length +
-    myTasks.filter((task) => task.status === "rejected" || (isToDo(task) && task.dueDate <= today))
-      .length,
+  [selectMyTasks, selectTasksToReview, selectActor, selectToday],
+  (myTasks, tasksToReview, actor, today) => {
+    const isUrgent = (task) =>
+      task.status === "rejected" || (isToDo(task) && task.dueDate <= today);
+    const urgentTasks = myTasks.filter((task) => isUrgent(task) && canWorkOnTask(actor, task));
+    return tasksToReview.length + urgentTasks.length;
+  },
 );
 
 /** A removed person keeps their member record, so their name stays in history. */
