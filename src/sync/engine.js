@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { createApi } from "../lib/api";
 import { createSerialRunner, ignoreFailure } from "../lib/async";
 import { getErrorMessage } from "../lib/errorMessages";
+import { ROLE_LABELS } from "../lib/labels";
 import { createAssignmentList } from "./assignmentList";
 import { createCacheCleaner } from "./cacheCleaner";
 import { createClock } from "./clock";
@@ -81,7 +82,14 @@ export function createSyncEngine({ services, userId, getToken, onUnauthenticated
     }
   }
 
-  function handleRoleChange(orgId) {
+  /** The list reports each role change, so that the user gets one notice for it. */
+  function refreshListIfRoleDiffers(orgId, { members }) {
+    if (members.get(userId)?.role !== organisationList.find(orgId)?.role)
+      organisationList.refresh();
+  }
+
+  function handleRoleChange({ id: orgId, name, role }) {
+    addNotice(`Your role in ${name} is now ${ROLE_LABELS[role]}.`);
     if (isOpen(orgId)) replica?.requestPull();
     else cacheCleaner.clearOrganisation(orgId);
   }
@@ -107,7 +115,14 @@ export function createSyncEngine({ services, userId, getToken, onUnauthenticated
     replica = null;
     store.setState({ orgId, replica: EMPTY_REPLICA });
     if (orgId === null || signal.aborted) return;
-    replica = openReplica(orgId, { ...context, queue, sender, clock, evidenceFiles });
+    replica = openReplica(orgId, {
+      ...context,
+      queue,
+      sender,
+      clock,
+      evidenceFiles,
+      onPulled: (records) => refreshListIfRoleDiffers(orgId, records),
+    });
     replica.startListening();
     replica.requestPull();
   }

@@ -63,7 +63,7 @@ export function createOrganisationList(dependencies) {
       for (const previous of getOrganisations()) {
         const current = lists.organisations.find(({ id }) => id === previous.id);
         if (!current) onOmitted(previous.id);
-        else if (current.role !== previous.role) onRoleChanged(previous.id);
+        else if (current.role !== previous.role) onRoleChanged(current);
       }
       store.setState({ ...lists, organisationsError: null });
     } catch (error) {

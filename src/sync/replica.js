@@ -83,6 +83,7 @@ export function openReplica(orgId, dependencies) {
 
     clock.correctOffset(result.checkpoint.lastSyncedAt);
     showRecords(result, acknowledged);
+    dependencies.onPulled(result.records);
     await ignoreFailure(writeCache(result, acknowledged));
     if (!result.changedIds || result.changedIds.evidence.length > 0) {
       await ignoreFailure(evidenceFiles.pruneCache(orgId, isEvidenceInUse));

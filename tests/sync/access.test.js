@@ -123,6 +123,17 @@ test("a demotion replaces the copy, in memory and on disk, with what the new rol
   expect(await scenario.device.services.cachedFiles.listFiles(team.consultant.id)).toEqual([]);
 });
 
+test("a role change in the open organisation adds one notice", async () => {
+  await team.owner.request("PATCH", memberPath, { role: "auditor" });
+  await waitUntilIdle();
+  const expected = ["Your role in City Lab is now Auditor."];
+  expect(scenario.listNotices()).toEqual(expected);
+
+  await scenario.actions.syncNow();
+
+  expect(scenario.listNotices()).toEqual(expected);
+});
+
 test("a role change clears the cache of an organisation that is not open", async () => {
   await openOtherOrganisation();
   await team.owner.request("PATCH", memberPath, { role: "member" });
