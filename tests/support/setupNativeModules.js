@@ -22,6 +22,12 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 
+// This hook sets state in an animation frame, outside act(), for an `onLoad` that no list passes.
+jest.mock("@shopify/flash-list/dist/recyclerview/hooks/useOnLoad", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/hooks/useOnLoad"),
+  useOnListLoad: () => ({ isLoaded: true }),
+}));
+
 // An icon whose font is not loaded sets state after the test's act() scope has ended.
 jest.mock("expo-font", () => ({
   ...jest.requireActual("expo-font"),
@@ -37,15 +43,8 @@ beforeEach(() => {
   NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(() => {});
 });
 
-function ignoreConsoleMessage(methodName, pattern) {
-  const printMessage = console[methodName];
-  console[methodName] = (...values) => {
-    if (!pattern.test(format(...values))) {
-      printMessage(...values);
-    }
-  };
-}
-
-// Emitted by react-native-toast-notifications, and by FlashList's own animation frame.
-ignoreConsoleMessage("warn", /^SafeAreaView has been deprecated/);
-ignoreConsoleMessage("error", /^An update to ForwardRef\(FlashList\) inside a test/);
+// react-native-toast-notifications imports React Native's deprecated SafeAreaView.
+const printWarning = console.warn;
+console.warn = (...values) => {
+  if (!format(...values).startsWith("SafeAreaView has been deprecated")) printWarning(...values);
+};
