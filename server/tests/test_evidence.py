@@ -189,3 +189,9 @@ def test_a_deletion_removes_its_file_and_no_other(org, create_org, list_new_file
     read_json(org.owner.delete(path_template.format(**evidence, orgId=org.id)))
 
     assert [path.read_bytes() for path in list_new_files()] == [PDF]
+
+
+def test_evidence_of_an_accepted_task_is_locked(org):
+    task = read_json(org.owner.transition(org.create_submitted_task(), "accepted"))
+    [evidence] = org.read_task(task)["evidence"]
+    assert_error(org.owner.delete(f"/evidence/{evidence['id']}"), 409, "evidence_locked")
