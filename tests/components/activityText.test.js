@@ -18,6 +18,10 @@ test.each([
   ["revoked the invite for a@example.com", createEntry("deleted", "invites", "a@example.com")],
   ["declined the invite for a@example.com", createEntry("declined", "invites", "a@example.com")],
   ["changed “Sign”", createEntry("unknown_type", "tasks", "Sign")],
+  [
+    "changed the Owner of the organisation “Lab”",
+    createChange("organisations", "Lab", { ownerId: ["a", "b"] }),
+  ],
   ["deleted the task “Sign”", createEntry("deleted", "tasks", "Sign")],
   [
     "rejected the task “Sign”",

@@ -11,6 +11,7 @@ import { useBreakPoints } from "../hooks/useBreakPoints";
 import IconTile from "../IconTile";
 import { listEntryDetails } from "./detailText";
 import EntryDetails from "./EntryDetails";
+import EntryLink from "./EntryLink";
 import { getEntrySentence } from "./entrySentences";
 
 /** One `entry` of the activity log. The other props are CardRow's. */
@@ -30,11 +31,13 @@ function EntryRow({ entry, ...rowProps }) {
       <View style={styles.entry}>
         <IconTile icon={icon} tone={tone} size={32} isRound />
         <View style={styles.body}>
-          <AppText>
-            <AppText variant="row">{entry.byUserName || "Someone"}</AppText>
-            {` ${fitText(action, "body")}`}
-          </AppText>
-          <AppText variant="secondary">{captionParts.filter(Boolean).join(" · ")}</AppText>
+          <EntryLink entry={entry}>
+            <AppText>
+              <AppText variant="row">{entry.byUserName || "Someone"}</AppText>
+              {` ${fitText(action, "body")}`}
+            </AppText>
+            <AppText variant="secondary">{captionParts.filter(Boolean).join(" · ")}</AppText>
+          </EntryLink>
           {details.length > 0 && <EntryDetails entry={entry} details={details} />}
         </View>
       </View>

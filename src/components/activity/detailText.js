@@ -8,7 +8,7 @@ const LABEL_BY_FIELD = {
   ...FIELD_LABELS,
   template: "Template",
   role: "Role",
-  ownerId: "Main owner",
+  ownerId: "Owner",
   comment: "Comment",
   correctiveTaskId: "Corrective task",
   createdChapterCount: "New chapters",

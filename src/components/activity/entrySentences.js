@@ -84,11 +84,12 @@ function describeStatusChange({ recordType, subject, newValues: { status } }) {
 
 function describeChange(context) {
   const { recordType, subject, newValues } = context;
-  const { status, applicable, done, severity, correctiveTaskId } = newValues;
+  const { status, applicable, done, severity, correctiveTaskId, ownerId } = newValues;
   if (recordType === "members") return describeMemberChange(context);
   if (recordType === "invites") {
     return { ...MEMBERSHIP, icon: "email-outline", action: `resent ${subject}` };
   }
+  if (ownerId) return { ...MEMBERSHIP, action: `changed the Owner of ${subject}` };
   if (status) return describeStatusChange(context);
   if (applicable !== undefined) {
     const action = `marked ${subject} as ${applicable ? "applicable" : "not applicable"}`;

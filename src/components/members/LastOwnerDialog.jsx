@@ -1,4 +1,6 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
+import { useSessionState } from "../../store/hooks";
+import { selectActiveMembers } from "../../store/selectors/organisations";
 import AppText from "../AppText";
 import Button from "../Button";
 import ButtonRow from "../ButtonRow";
@@ -8,6 +10,7 @@ import Dialog from "../Dialog";
 export default function LastOwnerDialog({ onDismiss }) {
   const navigation = useNavigation();
   const isOnMembersScreen = useRoute().name === "Members";
+  const isOnlyMember = useSessionState((state) => selectActiveMembers(state).length === 1);
 
   function openMembers() {
     onDismiss();
@@ -25,8 +28,9 @@ export default function LastOwnerDialog({ onDismiss }) {
   return (
     <Dialog title="You're the only Owner" onDismiss={onDismiss} footer={footer}>
       <AppText>
-        An organisation always needs an Owner. Make someone else an Owner first. Then you can leave
-        or take another role.
+        {isOnlyMember
+          ? "Nobody else has joined. Invite someone as an Owner first, or delete the organisation in Settings."
+          : "An organisation always needs an Owner. Make someone else an Owner first. Then you can leave or take another role."}
       </AppText>
     </Dialog>
   );

@@ -12,8 +12,8 @@ export default function BlockedChanges({ mutationId }) {
     selectBlockedChanges(state, mutationId),
   );
   const groups = [
-    { heading: "Discarded with it", changes: dependents },
-    { heading: "Then sent without it", changes: followers },
+    { heading: "These will be discarded too", changes: dependents },
+    { heading: "These will still be sent", changes: followers },
   ];
   return groups
     .filter(({ changes }) => changes.length > 0)

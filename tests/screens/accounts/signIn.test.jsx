@@ -139,11 +139,20 @@ describe("a password reset", () => {
   });
 });
 
-test("a 401 returns to Sign in with an explanation", async () => {
-  const { device } = await renderApp({ api }, { account });
-  await applyChange(() => {
-    device.setSwitches({ refusalStatus: 401 });
-    device.setForeground(true);
+describe("after a 401", () => {
+  beforeEach(async () => {
+    const { device } = await renderApp({ api }, { account });
+    await applyChange(() => {
+      device.setSwitches({ refusalStatus: 401 });
+      device.setForeground(true);
+    });
   });
-  expect(screen.getByText(/Your session has ended/)).toBeOnTheScreen();
+
+  test("Sign in explains that the session ended", () => {
+    expect(screen.getByText(/Your session has ended/)).toBeOnTheScreen();
+  });
+
+  test("Sign in has the session's address", () => {
+    expect(screen.getByLabelText("Email")).toHaveDisplayValue(EMAIL);
+  });
 });

@@ -4,7 +4,7 @@ import { createEntry } from "../../support/activityEntries";
 import { createFakeServices } from "../../support/fakeServices";
 import { pressButton } from "../../support/interactions";
 import { applyChange, renderApp } from "../../support/renderApp";
-import { seedTeam } from "../../support/seed";
+import { seedTask, seedTeam } from "../../support/seed";
 
 const SERVER_ERROR = { status: 500, data: { code: "internal_error", message: "" }, headers: {} };
 
@@ -48,6 +48,20 @@ test("shows who changed what, with the old and new values", async () => {
   await openLog();
   expect(screen.getByText("Meera Nair edited the task “Sign the log”")).toBeOnTheScreen();
   expect(screen.getByText("Assignee: Priya Sharma → Arjun Rao")).toBeOnTheScreen();
+});
+
+test("an entry opens its record", async () => {
+  const { id: recordId, title } = await seedTask(team);
+  serveActivity(() => createPage([createEntry("created", "tasks", title, {}, { recordId })]));
+  await openLog();
+  await pressButton(/created the task/);
+  expect(screen.getByRole("heading", { name: title })).toBeOnTheScreen();
+});
+
+test("the entry of a deleted record is not a button", async () => {
+  serveActivity(() => createPage([createDeletion(1)]));
+  await openLog();
+  expect(screen.queryByRole("button", { name: /Task 1/ })).toBeNull();
 });
 
 test("groups entries by day", async () => {

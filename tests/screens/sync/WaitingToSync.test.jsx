@@ -103,7 +103,7 @@ describe("a refused change", () => {
 
   test("lists the change that it blocks in the Discard dialog", async () => {
     await pressButton(`Discard: ${COMMENT_TITLE}`);
-    expect(screen.getByText("Then sent without it")).toBeOnTheScreen();
+    expect(screen.getByText("These will still be sent")).toBeOnTheScreen();
     expect(screen.getByText("• Start “Calibrate the pipettes”")).toBeOnTheScreen();
   });
 });
@@ -115,7 +115,7 @@ test("names the changes that are discarded with a new task", async () => {
     await actions.addComment(await actions.createTask(values), "All three.");
   });
   await pressButton("Discard: Create task “Label the fridges”");
-  expect(screen.getByText("Discarded with it")).toBeOnTheScreen();
+  expect(screen.getByText("These will be discarded too")).toBeOnTheScreen();
   expect(screen.getByText("• Comment on “Label the fridges”")).toBeOnTheScreen();
 });
 
