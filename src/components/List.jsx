@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useEffect, useRef } from "react";
 import { useContentPadding } from "./hooks/useContentPadding";
+import ListCell from "./ListCell";
 import SyncRefreshControl from "./SyncRefreshControl";
 
 // FlashList anchors the first visible row by default, which hides rows inserted above it.
@@ -21,6 +22,7 @@ export default function List({ hasFloatingButton = false, scrollResetKey, ...lis
   return (
     <FlashList
       ref={listRef}
+      CellRendererComponent={ListCell}
       keyExtractor={(item) => item.id}
       getItemType={(item) => item.type}
       keyboardShouldPersistTaps="handled"

@@ -5,6 +5,7 @@ import { createSearchTextGetter, filterByQuery } from "../../domain/search";
 import { styles } from "../../styles/components/forms/PickerList.styles";
 import AppText from "../AppText";
 import EmptyState from "../EmptyState";
+import ListCell from "../ListCell";
 import SearchField from "../SearchField";
 import OptionRow from "./OptionRow";
 
@@ -53,6 +54,7 @@ export default function PickerList({
       </View>
       <View style={styles.list}>
         <FlashList
+          CellRendererComponent={ListCell}
           data={matchingOptions}
           renderItem={renderOption}
           keyExtractor={(option) => option.value}
