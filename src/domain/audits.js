@@ -65,7 +65,6 @@ export function countOpenMajorFindings(findingsById, tasksById) {
 export function getCorrectiveTaskValues({ requirementId, requirementCode, severity, description }) {
   return {
     title: createTaskTitle({ code: `Correct ${requirementCode}`, text: description }),
-    description,
     requirementIds: [requirementId],
     priority: PRIORITY_BY_SEVERITY[severity],
   };

@@ -49,7 +49,7 @@ export function searchTasks(tasks, { query, assigneeId, standardId }, requiremen
   return filterByQuery(matches, query, getTextGetter(requirementsById));
 }
 
-/** Returns an object with the array of each due group, in display order. */
+/** Returns an object with the array of each due group, in display order. Accepted is latest first. */
 export function groupByDueDate(tasks, today) {
   const nextWeekDate = addDaysToDate(today, DAYS_IN_WEEK);
   const groups = { overdue: [], today: [], week: [], later: [], accepted: [] };
@@ -59,6 +59,7 @@ export function groupByDueDate(tasks, today) {
     else if (task.dueDate === today) groups.today.push(task);
     else groups[task.dueDate < nextWeekDate ? "week" : "later"].push(task);
   }
+  groups.accepted.reverse();
   return groups;
 }
 

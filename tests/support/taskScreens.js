@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { TASK_STATUS_LABELS } from "../../src/lib/labels";
 import { enterText, openTab, pressButton, pressControl } from "./interactions";
 import { applyChange, renderApp } from "./renderApp";
 import { seedTask, seedTeam } from "./seed";
@@ -16,7 +17,7 @@ export async function openTask(task, role) {
   if (role !== "member") {
     await pressButton("All");
   } else if (task.status === "submitted" || task.status === "accepted") {
-    await pressControl("radio", new RegExp(`^${task.status}`, "i"));
+    await pressControl("radio", new RegExp(`^${TASK_STATUS_LABELS[task.status]}`));
   }
   await pressButton(new RegExp(task.title));
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { isFindingOpen, MEETING_TYPES } from "../../domain/audits";
+import { isClosed, isFindingOpen, MEETING_TYPES } from "../../domain/audits";
 import { formatCount } from "../../lib/format";
 import { useSessionState } from "../../store/hooks";
 import { selectAuditFindings, selectAuditMeetings } from "../../store/selectors/audits";
@@ -20,7 +20,7 @@ function getProgressChip(audit, meetings, today) {
     const doneCount = meetings.filter(({ done }) => done).length;
     return { tone: "info", label: `${doneCount} of ${MEETING_TYPES.length} meetings` };
   }
-  if (audit.status === "closed") return null;
+  if (isClosed(audit)) return null;
   return audit.startDate < today
     ? { tone: "warning", label: "Not started yet" }
     : { label: formatAuditCountdown(audit, today) };
@@ -33,9 +33,13 @@ function getFindingChip(audit, findings, tasksById) {
     return { ...SEVERITY_APPEARANCE.major, label: formatCount(majorCount, "open major finding") };
   }
   if (openFindings.length > 0) {
-    return { tone: "warning", label: formatCount(openFindings.length, "open finding") };
+    // A closed audit takes no new corrective task, so a finding without one needs no action.
+    const isActionable = !isClosed(audit) || openFindings.some((item) => item.correctiveTaskId);
+    return isActionable
+      ? { tone: "warning", label: formatCount(openFindings.length, "open finding") }
+      : { label: `${formatCount(openFindings.length, "finding")} without a task` };
   }
-  return audit.status === "closed" ? { tone: "success", label: "No open findings" } : null;
+  return isClosed(audit) ? { tone: "success", label: "No open findings" } : null;
 }
 
 /** One `audit` of the Audits tab. */

@@ -7,9 +7,11 @@ import { selectCan } from "../../store/selectors/organisations";
 import { styles } from "../../styles/components/audits/AuditContent.styles";
 import AppText from "../AppText";
 import Card from "../Card";
+import ChipRow from "../ChipRow";
 import List from "../List";
 import SectionHeader from "../SectionHeader";
 import RefusedChanges from "../sync/RefusedChanges";
+import WaitingMark from "../WaitingMark";
 import AuditStatusChip from "./AuditStatusChip";
 import ChecklistCard from "./ChecklistCard";
 import ClosedAuditNotice from "./ClosedAuditNotice";
@@ -34,14 +36,16 @@ export default function AuditContent({ audit }) {
     <>
       <View style={styles.cards}>
         <RefusedChanges recordId={auditId} />
-        {isClosed(audit) && <ClosedAuditNotice audit={audit} />}
+        {isClosed(audit) ? (
+          <ClosedAuditNotice audit={audit} />
+        ) : (
+          <ChipRow>
+            <AuditStatusChip status={audit.status} />
+            <WaitingMark recordId={auditId} />
+          </ChipRow>
+        )}
         {audit.conclusion ? <TextSection title="Conclusion" text={audit.conclusion} /> : null}
-        <View style={styles.meetingsHeading}>
-          <AppText role="heading" variant="section">
-            {canReadDetail ? "Meetings" : "Your meetings"}
-          </AppText>
-          <AuditStatusChip status={audit.status} />
-        </View>
+        <SectionHeader title={canReadDetail ? "Meetings" : "Your meetings"} />
         <MeetingList auditId={auditId} />
         {canReadDetail && <ChecklistCard audit={audit} />}
       </View>
@@ -52,7 +56,7 @@ export default function AuditContent({ audit }) {
     <Card>
       <AppText variant="secondary">
         {canRecord
-          ? "No findings yet. Add one here, or from a gap in the checklist."
+          ? "No findings yet. Add one here, or raise one from the checklist."
           : "No findings recorded."}
       </AppText>
     </Card>

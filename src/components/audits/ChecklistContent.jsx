@@ -56,7 +56,8 @@ export default function ChecklistContent({ audit, onEditNote }) {
 
   function renderItem({ item: { id, type, ...content } }) {
     if (type === "standard") {
-      return <SectionHeader title={content.title} style={styles.standard} />;
+      const { code, version } = content.standard;
+      return <SectionHeader title={code} detail={version} style={styles.standard} />;
     }
     if (type === "chapter") {
       const toggleChapter = () =>

@@ -1,11 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { View } from "react-native";
-import { formatCount } from "../../lib/format";
 import { CHECKLIST_RESULT_LABELS } from "../../lib/labels";
 import { useActions, useSessionState } from "../../store/hooks";
 import { selectChecklistResult } from "../../store/selectors/audits";
-import { selectRequirementEvidence } from "../../store/selectors/requirements";
 import { styles } from "../../styles/components/audits/ChecklistRow.styles";
 import { colors } from "../../styles/theme";
 import AppText from "../AppText";
@@ -16,18 +14,10 @@ import { useToasts } from "../hooks/useToasts";
 import IconButton from "../IconButton";
 import { CHECKLIST_RESULT_APPEARANCE } from "../statusAppearance";
 import WaitingMark from "../WaitingMark";
+import { selectEvidenceText } from "./checklistEvidence";
 import ChecklistFindings from "./ChecklistFindings";
 import ChecklistLink from "./ChecklistLink";
 import ResultToggle from "./ResultToggle";
-
-const NAMED_FILE_COUNT = 3;
-
-function selectEvidenceText(state, requirementId) {
-  const evidence = selectRequirementEvidence(state, requirementId);
-  if (evidence.length === 0) return null;
-  const names = evidence.slice(0, NAMED_FILE_COUNT).map(({ fileName }) => fileName);
-  return `${formatCount(evidence.length, "file")}: ${names.join(", ")}`;
-}
 
 /**
  * One checklist `item` of the audit `auditId`. With `canMark` it has the controls and the current

@@ -9,6 +9,7 @@ import FormDialog from "../forms/FormDialog";
 import TextField from "../forms/TextField";
 import { useSchemaForm } from "../hooks/useSchemaForm";
 import { formatFindingName } from "./auditText";
+import ChecklistWarning from "./ChecklistWarning";
 
 /** Asks for the conclusion of `audit`, and lists its minor findings that have no corrective task. */
 export default function CloseAuditDialog({ audit, onDismiss }) {
@@ -25,6 +26,7 @@ export default function CloseAuditDialog({ audit, onDismiss }) {
       onDismiss={onDismiss}
     >
       <AppText>{`“${audit.title}” becomes read-only for everyone, and can't be reopened or deleted. Its corrective tasks carry on.`}</AppText>
+      <ChecklistWarning audit={audit} />
       <TextField
         control={form.control}
         name="conclusion"

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { Pressable, View } from "react-native";
+import { isClosed } from "../../domain/audits";
 import { isOverdue } from "../../domain/tasks";
 import { formatDueDate } from "../../lib/format";
 import { useSessionState } from "../../store/hooks";
@@ -16,9 +17,9 @@ import WaitingMark from "../WaitingMark";
 import SeverityChip from "./SeverityChip";
 import { useCanRecord } from "./useCanRecord";
 
-/** Returns the TaskAttribute props for the state of a finding with this corrective `task`. */
-function getStateAttribute(task, today) {
-  if (!task) return { text: "Open" };
+/** Returns the TaskAttribute props for the state of a finding of `audit` with this corrective `task`. */
+function getStateAttribute(audit, task, today) {
+  if (!task) return { text: audit && isClosed(audit) ? "No corrective task" : "Open" };
   if (task.status === "accepted") return { text: "Resolved", tone: "success", icon: "check" };
   if (task.status === "submitted") return { text: "Open · task in review" };
   if (task.status === "rejected") return { text: "Open · task rejected", tone: "danger" };
@@ -35,9 +36,11 @@ export default function FindingRow({ finding, isFirst, isLast, showsAudit = fals
   const navigation = useNavigation();
   const today = useSessionState(selectToday);
   const task = useSessionState((state) => selectTasksById(state).get(finding.correctiveTaskId));
-  const auditTitle = useSessionState((state) => selectAuditsById(state).get(auditId)?.title);
+  const audit = useSessionState((state) => selectAuditsById(state).get(auditId));
   const canCreateTask = useCanRecord(auditId) && !task && severity !== "observation";
-  const name = [number && `#${number}`, showsAudit ? auditTitle : requirementCode].filter(Boolean);
+  const name = [number && `#${number}`, showsAudit ? audit?.title : requirementCode].filter(
+    Boolean,
+  );
 
   return (
     <CardRow isFirst={isFirst} isLast={isLast} style={styles.row}>
@@ -52,7 +55,7 @@ export default function FindingRow({ finding, isFirst, isLast, showsAudit = fals
             <AppText variant="label">{name.join(" · ")}</AppText>
           </View>
           <WaitingMark recordId={findingId} />
-          <TaskAttribute {...getStateAttribute(task, today)} />
+          <TaskAttribute {...getStateAttribute(audit, task, today)} />
         </ChipRow>
         <AppText numberOfLines={4}>{description}</AppText>
       </Pressable>

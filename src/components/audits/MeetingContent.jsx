@@ -16,7 +16,7 @@ import TextSection from "./TextSection";
 
 /** A `meeting`, read-only. */
 export default function MeetingContent({ meeting }) {
-  const { scheduledAt, attendeeIds, agenda, minutes, done } = meeting;
+  const { scheduledAt, attendeeIds, agenda, minutes } = meeting;
   const names = useSessionState(
     useShallow((state) => attendeeIds.map((id) => selectDisplayName(state, id))),
   );
@@ -27,7 +27,7 @@ export default function MeetingContent({ meeting }) {
           leading={<IconTile icon="calendar-outline" tone="accent" />}
           title={scheduledAt ? formatLongDate(scheduledAt) : "No date"}
           subtitle={scheduledAt && splitInstant(scheduledAt).time}
-          trailing={<MeetingStatusChip isDone={done} />}
+          trailing={<MeetingStatusChip meeting={meeting} />}
         />
       </Card>
       <TextSection title="Agenda" text={agenda} emptyMessage="No agenda recorded." />

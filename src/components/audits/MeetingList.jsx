@@ -29,7 +29,7 @@ export default function MeetingList({ auditId }) {
   const meetings = useSessionState((state) => selectAuditMeetings(state, auditId));
   const canRecord = useCanRecord(auditId);
   const routeName = canRecord ? "MeetingForm" : "MeetingDetail";
-  const nextMeeting = canRecord && meetings.find(({ done }) => !done);
+  const nextMeeting = canRecord && meetings[meetings.findLastIndex(({ done }) => done) + 1];
 
   if (meetings.length === 0) {
     return (
@@ -62,7 +62,7 @@ export default function MeetingList({ auditId }) {
             trailing={
               <>
                 <WaitingMark recordId={meeting.id} />
-                <MeetingStatusChip isDone={meeting.done} />
+                <MeetingStatusChip meeting={meeting} />
               </>
             }
           />

@@ -5,7 +5,7 @@ import TextField from "../forms/TextField";
 import { useSchemaForm } from "../hooks/useSchemaForm";
 
 /** Asks for the root cause, and submits the corrective `task` with it. */
-export default function RootCauseDialog({ task, onDismiss }) {
+export default function RootCauseDialog({ task, blockedReason, onDismiss }) {
   const { submitTask } = useActions();
   const form = useSchemaForm(rootCauseSchema, { rootCause: task.rootCause ?? "" });
   return (
@@ -15,6 +15,7 @@ export default function RootCauseDialog({ task, onDismiss }) {
       submitLabel="Submit"
       onSubmit={({ rootCause }) => submitTask(task.id, rootCause)}
       onDismiss={onDismiss}
+      blockedReason={blockedReason}
     >
       <TextField
         control={form.control}

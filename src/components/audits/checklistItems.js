@@ -45,7 +45,7 @@ export function getChecklistItems({ sections, formerItems }, { query, isMatch, i
       isLast: index === matches.length - 1,
     }));
     return [
-      ...(startsStandard ? [{ id: standard.id, type: "standard", title: standard.title }] : []),
+      ...(startsStandard ? [{ id: standard.id, type: "standard", standard }] : []),
       { id: chapter.id, type: "chapter", chapter, subtitle, isExpanded },
     ].concat(rows);
   });

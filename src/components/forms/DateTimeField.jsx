@@ -17,9 +17,17 @@ const MIN_TIME_WIDTH = 104;
 
 /**
  * An ISO instant, or null, for the field `name` of a form's `control`, shown in the device's zone
- * as a date box named `label` and a time box. `isOptional` offers to clear it.
+ * as a date box named `label` and a time box. `isOptional` offers to clear it. While it is empty,
+ * the calendar opens at `defaultDate`, or else today.
  */
-export default function DateTimeField({ control, name, label = "Date", hint, isOptional = false }) {
+export default function DateTimeField({
+  control,
+  name,
+  label = "Date",
+  hint,
+  defaultDate,
+  isOptional = false,
+}) {
   const {
     field: { ref, ...field },
     fieldState,
@@ -28,7 +36,9 @@ export default function DateTimeField({ control, name, label = "Date", hint, isO
   const today = useSessionState((state) => state.today);
   const [openPart, setOpenPart] = useState(null);
   const closeDialog = () => setOpenPart(null);
-  const parts = field.value ? splitInstant(field.value) : { date: today, time: DEFAULT_TIME };
+  const parts = field.value
+    ? splitInstant(field.value)
+    : { date: defaultDate ?? today, time: DEFAULT_TIME };
   const dateText = field.value ? formatLongDate(parts.date) : "";
   const timeText = field.value ? parts.time : "";
 
@@ -78,7 +88,7 @@ export default function DateTimeField({ control, name, label = "Date", hint, isO
       {openPart === "date" && (
         <CalendarDialog
           title={label}
-          selectedDate={field.value && parts.date}
+          selectedDate={field.value ? parts.date : defaultDate}
           onSelect={(date) => setPart("date", date)}
           onDismiss={closeDialog}
         />

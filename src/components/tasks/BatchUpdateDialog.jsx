@@ -10,7 +10,11 @@ import { useToasts } from "../hooks/useToasts";
 import AssigneeField from "./AssigneeField";
 
 const TEXT_BY_FIELD = {
-  assigneeId: { action: "Reassign", outcome: "reassigned", skipReason: "submitted or accepted" },
+  assigneeId: {
+    action: "Reassign",
+    outcome: "reassigned",
+    skipReason: "awaiting review or accepted",
+  },
   dueDate: { action: "Reschedule", outcome: "rescheduled", skipReason: "accepted" },
 };
 

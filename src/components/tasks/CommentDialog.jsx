@@ -4,7 +4,7 @@ import FormDialog from "../forms/FormDialog";
 import TextField from "../forms/TextField";
 import { useSchemaForm } from "../hooks/useSchemaForm";
 
-export default function CommentDialog({ task, onDismiss }) {
+export default function CommentDialog({ task, blockedReason, onDismiss }) {
   const { addComment } = useActions();
   const form = useSchemaForm(commentSchema, { comment: "" });
   return (
@@ -14,6 +14,7 @@ export default function CommentDialog({ task, onDismiss }) {
       submitLabel="Send"
       onSubmit={({ comment }) => addComment(task.id, comment)}
       onDismiss={onDismiss}
+      blockedReason={blockedReason}
     >
       <TextField control={form.control} name="comment" label="Comment" multiline autoFocus />
     </FormDialog>

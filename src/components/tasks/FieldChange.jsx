@@ -18,13 +18,17 @@ function selectValueText(state, field, value) {
 export default function FieldChange({ change: { field, oldValue, newValue }, isConflict }) {
   const oldText = useSessionState((state) => selectValueText(state, field, oldValue));
   const newText = useSessionState((state) => selectValueText(state, field, newValue));
+  // A null recurrence is the value "Never", not a missing value.
+  const hasOldValue = field === "recurrence" || (oldValue !== null && oldValue !== "");
   return (
     <View>
       <AppText variant="label">{FIELD_LABELS[field]}</AppText>
       <AppText selectable>{newText}</AppText>
-      <AppText selectable variant="secondary" color={isConflict ? colors.accentText : undefined}>
-        {`${isConflict ? "Overwritten" : "Was"}: ${oldText}`}
-      </AppText>
+      {(hasOldValue || isConflict) && (
+        <AppText selectable variant="secondary" color={isConflict ? colors.accentText : undefined}>
+          {`${isConflict ? "Overwritten" : "Was"}: ${oldText}`}
+        </AppText>
+      )}
     </View>
   );
 }

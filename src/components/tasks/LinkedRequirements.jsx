@@ -11,8 +11,8 @@ import Icon from "../Icon";
 
 const COLLAPSED_ROW_COUNT = 3;
 
-/** A task's linked requirements, each a link to its screen. */
-export default function LinkedRequirements({ requirementIds }) {
+/** Links to the requirements of `task`. A text that the task's title already contains is omitted. */
+export default function LinkedRequirements({ task: { requirementIds, title } }) {
   const navigation = useNavigation();
   const requirements = useSessionState((state) => selectLinkedRequirements(state, requirementIds));
   const [isExpanded, setIsExpanded] = useState(false);
@@ -31,7 +31,7 @@ export default function LinkedRequirements({ requirementIds }) {
         >
           <View style={styles.text}>
             <AppText variant="label">{`${code} · ${standardName}`}</AppText>
-            <AppText numberOfLines={3}>{text}</AppText>
+            {!title.includes(text) && <AppText numberOfLines={3}>{text}</AppText>}
           </View>
           <Icon name="chevron-right" />
         </CardRow>

@@ -7,7 +7,7 @@ import { useSchemaForm } from "../hooks/useSchemaForm";
 import { useToasts } from "../hooks/useToasts";
 
 /** `task` is the snapshot that the reviewer saw, so a rejection of a later submission is refused. */
-export default function RejectDialog({ task, onReviewed, onDismiss }) {
+export default function RejectDialog({ task, onReviewed, blockedReason, onDismiss }) {
   const { reviewTask } = useActions();
   const { showSuccess } = useToasts();
   const assigneeName = useSessionState((state) => selectDisplayName(state, task.assigneeId));
@@ -28,6 +28,7 @@ export default function RejectDialog({ task, onReviewed, onDismiss }) {
       isDestructive
       onSubmit={rejectTask}
       onDismiss={onDismiss}
+      blockedReason={blockedReason}
     >
       <TextField
         control={form.control}

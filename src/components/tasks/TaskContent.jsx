@@ -29,9 +29,9 @@ export default function TaskContent({ task }) {
     <View style={styles.overview}>
       <TaskSummary task={task} />
       <RefusedChanges recordId={task.id} />
-      {canReadDetail && task.status === "rejected" && <RejectionNotice taskId={task.id} />}
+      {canReadDetail && task.status !== "accepted" && <RejectionNotice task={task} />}
       <TaskNotices task={task} />
-      <LinkedRequirements requirementIds={task.requirementIds} />
+      <LinkedRequirements task={task} />
       <OccurrenceLinks task={task} />
       <CorrectedFinding task={task} />
       {canReadDetail ? (

@@ -1,5 +1,7 @@
 import { useCallback } from "react";
+import { canReviewTask } from "../../domain/tasks";
 import { useSessionState } from "../../store/hooks";
+import { selectActor } from "../../store/selectors/organisations";
 import { selectTaskListItems } from "../../store/selectors/taskLists";
 import List from "../List";
 import TaskGroupHeading from "./TaskGroupHeading";
@@ -13,6 +15,8 @@ const getItemType = (item) => (isTask(item) ? "task" : "heading");
 export default function TaskList({ search, selection, hasFloatingButton }) {
   const { view, filter, criteria, tasksByFilter } = search;
   const items = useSessionState((state) => selectTaskListItems(state, tasksByFilter[filter]));
+  const actor = useSessionState(selectActor);
+  const isReviewList = view === "review" || filter === "submitted";
 
   const renderItem = useCallback(
     ({ item, index }) =>
@@ -22,14 +26,14 @@ export default function TaskList({ search, selection, hasFloatingButton }) {
           isFirst={!isTask(items[index - 1])}
           isLast={!isTask(items[index + 1])}
           showsAssignee={view !== "mine"}
-          reviewScope={view === "review" ? "organisation" : undefined}
+          reviewScope={isReviewList && canReviewTask(actor, item) ? "organisation" : undefined}
           isSelected={selection.selectedIds?.has(item.id)}
           onSelect={selection.isAllowed ? selection.setSelected : undefined}
         />
       ) : (
         <TaskGroupHeading group={item.group} isFirst={index === 0} />
       ),
-    [items, view, selection],
+    [items, view, selection, isReviewList, actor],
   );
 
   return (

@@ -7,7 +7,7 @@ import NoMatchState from "../NoMatchState";
 
 const NO_MATCH_MESSAGES = {
   overdue: "Nothing is overdue.",
-  rejected: "No task has been sent back.",
+  rejected: "No task has been rejected.",
   submitted: "No task is awaiting review.",
   accepted: "No task has been accepted yet.",
   unassigned: "Every task has someone to do it.",

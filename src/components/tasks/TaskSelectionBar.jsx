@@ -8,7 +8,7 @@ import BatchUpdateDialog from "./BatchUpdateDialog";
 function getHint(tasks, canReassign, canReschedule) {
   if (tasks.length === 0) return "Choose the tasks to change.";
   if (!canReschedule) return "Accepted tasks can't be reassigned or rescheduled.";
-  return canReassign ? undefined : "Submitted tasks can't be reassigned.";
+  return canReassign ? undefined : "Tasks awaiting review can't be reassigned.";
 }
 
 /** The actions on the selected `tasks`. `onDone` follows a change. */

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { tones } from "../../styles/theme";
+import { colors } from "../../styles/theme";
 import Chip from "../Chip";
 import Icon from "../Icon";
 
@@ -9,12 +9,12 @@ const CHIP_BY_UPLOAD_STATE = {
   failed: { label: "Failed", tone: "danger" },
 };
 
-/** A tick for an `uploadState` of "done", and a chip for the others. */
+/** An icon for an `uploadState` of "done", neutral so as not to imply acceptance; else a chip. */
 export default function UploadStateMark({ uploadState }) {
   if (uploadState !== "done") return <Chip {...CHIP_BY_UPLOAD_STATE[uploadState]} />;
   return (
     <View accessible role="img" aria-label="Uploaded">
-      <Icon name="check-circle" color={tones.success.graphic} />
+      <Icon name="cloud-check-outline" color={colors.secondaryText} />
     </View>
   );
 }

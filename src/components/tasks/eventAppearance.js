@@ -20,9 +20,14 @@ const OCCURRENCE_APPEARANCE = {
   tone: "neutral",
 };
 
+const ROOT_CAUSE_APPEARANCE = { action: "gave the root cause", icon: "magnify", tone: "neutral" };
+
 /** Returns a history event's `icon`, its `tone`, and the `action` that follows its author's name. */
-export function getEventAppearance({ eventType, toStatus }, isOccurrence) {
+export function getEventAppearance({ eventType, toStatus, changes }, isOccurrence) {
   if (eventType === "created" && isOccurrence) return OCCURRENCE_APPEARANCE;
+  if (eventType === "fields_changed" && changes.length === 1 && changes[0].field === "rootCause") {
+    return ROOT_CAUSE_APPEARANCE;
+  }
   return eventType === "transition"
     ? APPEARANCE_BY_TO_STATUS[toStatus]
     : APPEARANCE_BY_EVENT_TYPE[eventType];

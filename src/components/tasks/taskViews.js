@@ -1,4 +1,5 @@
 import { hasPermission } from "../../domain/permissions";
+import { TASK_STATUS_LABELS } from "../../lib/labels";
 
 const STATUS_FILTERS = ["todo", "overdue", "rejected", "submitted", "accepted"];
 
@@ -13,9 +14,9 @@ export const FILTER_LABELS = {
   any: "Any status",
   todo: "To do",
   overdue: "Overdue",
-  rejected: "Rejected",
-  submitted: "Submitted",
-  accepted: "Accepted",
+  rejected: TASK_STATUS_LABELS.rejected,
+  submitted: TASK_STATUS_LABELS.submitted,
+  accepted: TASK_STATUS_LABELS.accepted,
   unassigned: "Needs a new assignee",
 };
 
@@ -27,9 +28,8 @@ export function getAllowedViews(role) {
 }
 
 /** Returns the route's `{view, filter}`, each replaced by its default if `role` cannot use it. */
-export function resolveListParams(role, params = {}) {
-  const views = getAllowedViews(role);
-  const view = views.includes(params.view) ? params.view : views[0];
+export function resolveListParams(role, defaultView, params = {}) {
+  const view = getAllowedViews(role).includes(params.view) ? params.view : defaultView;
   const { filters } = TASK_VIEWS[view];
   return { view, filter: filters.includes(params.filter) ? params.filter : filters[0] };
 }

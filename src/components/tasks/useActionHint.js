@@ -1,9 +1,11 @@
-import { canReviewTask, canWorkOnTask, isToDo } from "../../domain/tasks";
+import { canReviewTask, canWorkOnTask, isToDo, needsNewAssignee } from "../../domain/tasks";
 import { useSessionState } from "../../store/hooks";
 import { selectEvidenceCount, selectTaskEvidence } from "../../store/selectors/evidence";
-import { selectActor } from "../../store/selectors/organisations";
+import { selectActor, selectCan } from "../../store/selectors/organisations";
+import { selectMembersById } from "../../store/selectors/records";
 import { selectIsOnline, selectIsWaiting } from "../../store/selectors/sync";
 import { selectRefusedChanges } from "../../store/selectors/syncQueue";
+import { selectDisplayName } from "../../store/selectors/tasks";
 
 /** Returns what delays a submission of the task, in the user's words, or undefined. */
 function selectSubmissionDelay(state, taskId) {
@@ -19,6 +21,14 @@ function selectSubmissionDelay(state, taskId) {
   return hasUnsentFiles ? "after the upload finishes" : undefined;
 }
 
+/** An editor may add evidence to another user's task, but may not submit it. */
+function selectEditorHint(state, task) {
+  if (!selectCan(state, "edit_tasks") || needsNewAssignee(task, selectMembersById(state))) {
+    return undefined;
+  }
+  return `Only ${selectDisplayName(state, task.assigneeId)} can submit this, unless you reassign it.`;
+}
+
 function selectActionHint(state, task) {
   const actor = selectActor(state);
   const delay = selectSubmissionDelay(state, task.id);
@@ -28,7 +38,8 @@ function selectActionHint(state, task) {
     }
     return canReviewTask(actor, task) ? undefined : "Waiting for someone else to review this.";
   }
-  if (!isToDo(task) || !canWorkOnTask(actor, task)) return undefined;
+  if (!isToDo(task)) return undefined;
+  if (!canWorkOnTask(actor, task)) return selectEditorHint(state, task);
   if (selectEvidenceCount(state, task.id) === 0) return "Submitting needs at least one file.";
   return delay && `You can submit now. It will be sent ${delay}.`;
 }

@@ -1,13 +1,26 @@
 import { useDeferredValue, useMemo, useState } from "react";
+import { isToDo } from "../../domain/tasks";
 import { useSessionState } from "../../store/hooks";
 import { selectRole } from "../../store/selectors/organisations";
-import { selectStandardsById } from "../../store/selectors/records";
+import { selectStandardsById, selectTasksById } from "../../store/selectors/records";
 import { selectTasksByFilter } from "../../store/selectors/taskLists";
-import { resolveListParams } from "./taskViews";
+import { selectMyTasks, selectTasksToReview } from "../../store/selectors/tasks";
+import { getAllowedViews, resolveListParams } from "./taskViews";
+
+/** The first view that is not empty. A Member's default is always their own tasks. */
+function selectDefaultView(state) {
+  const role = selectRole(state);
+  const views = getAllowedViews(role);
+  if (role === "member" || selectTasksById(state).size === 0) return views[0];
+  if (views.includes("mine") && selectMyTasks(state).some(isToDo)) return "mine";
+  return selectTasksToReview(state).length > 0 ? "review" : "all";
+}
 
 /** The state of the Tasks tab, from its route's `params` and the typed query, and what matches it. */
 export function useTaskSearch(params) {
-  const { view, filter } = resolveListParams(useSessionState(selectRole), params);
+  const role = useSessionState(selectRole);
+  const defaultView = useSessionState(selectDefaultView);
+  const { view, filter } = resolveListParams(role, defaultView, params);
   const [query, setQuery] = useState("");
   // The list renders at a lower priority than the input, so that it does not block typing.
   const deferredQuery = useDeferredValue(query).trim();

@@ -3,22 +3,30 @@ import AuditContent from "../../components/audits/AuditContent";
 import AuditHeader from "../../components/audits/AuditHeader";
 import CloseAuditBar from "../../components/audits/CloseAuditBar";
 import CloseAuditDialog from "../../components/audits/CloseAuditDialog";
+import StartAuditBar from "../../components/audits/StartAuditBar";
+import { useCanRecord } from "../../components/audits/useCanRecord";
 import RecordGate from "../../components/RecordGate";
 import Screen from "../../components/Screen";
-import { canCloseAudit, isClosed } from "../../domain/audits";
+import { canCloseAudit } from "../../domain/audits";
 import { useSessionState } from "../../store/hooks";
 import { selectActor } from "../../store/selectors/organisations";
 
 export default function AuditDetail({ route }) {
+  const { auditId } = route.params;
+  const canRecord = useCanRecord(auditId);
   const actor = useSessionState(selectActor);
   const [auditToClose, setAuditToClose] = useState(null);
 
+  function renderFooter(audit) {
+    if (!canRecord) return null;
+    if (audit.status === "planned") return <StartAuditBar audit={audit} />;
+    if (!canCloseAudit(actor, audit)) return null;
+    return <CloseAuditBar audit={audit} onRequestClose={() => setAuditToClose(audit)} />;
+  }
+
   function renderAudit(audit) {
-    const footer = !isClosed(audit) && canCloseAudit(actor, audit) && (
-      <CloseAuditBar audit={audit} onRequestClose={() => setAuditToClose(audit)} />
-    );
     return (
-      <Screen header={<AuditHeader audit={audit} />} footer={footer}>
+      <Screen header={<AuditHeader audit={audit} />} footer={renderFooter(audit)}>
         <AuditContent audit={audit} />
       </Screen>
     );
@@ -28,7 +36,7 @@ export default function AuditDetail({ route }) {
   // audit.
   return (
     <>
-      <RecordGate title="Audit" collection="audits" recordId={route.params.auditId}>
+      <RecordGate title="Audit" collection="audits" recordId={auditId}>
         {renderAudit}
       </RecordGate>
       {auditToClose && (

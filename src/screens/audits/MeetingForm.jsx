@@ -1,21 +1,21 @@
-import { useState } from "react";
+import { startOfMinute } from "date-fns/startOfMinute";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useWatch } from "react-hook-form";
 import AppText from "../../components/AppText";
+import AttendeesField from "../../components/audits/AttendeesField";
 import { useAuditBlockedReason } from "../../components/audits/useAuditBlockedReason";
 import ChoiceField from "../../components/forms/ChoiceField";
 import DateTimeField from "../../components/forms/DateTimeField";
 import FormScreen from "../../components/forms/FormScreen";
-import PickerField from "../../components/forms/PickerField";
 import TextField from "../../components/forms/TextField";
+import { useNowMs } from "../../components/hooks/useNowMs";
 import { useSchemaForm } from "../../components/hooks/useSchemaForm";
-import { createMemberOption } from "../../components/members/memberOption";
 import { canMarkMeetingDone, startsAudit } from "../../domain/audits";
 import { meetingSchema } from "../../domain/auditValidation";
 import { MESSAGE_BY_ERROR_CODE } from "../../lib/errorMessages";
 import { MEETING_TYPE_LABELS } from "../../lib/labels";
 import { useActions, useSessionState } from "../../store/hooks";
 import { selectAuditsById, selectMeetingsById } from "../../store/selectors/audits";
-import { selectActiveMembers } from "../../store/selectors/organisations";
-import { selectMembersById } from "../../store/selectors/records";
 import { colors } from "../../styles/theme";
 
 const STATUS_OPTIONS = [
@@ -42,14 +42,20 @@ export default function MeetingForm({ route }) {
   // A snapshot from the first render, so that the form keeps its text if the audit is deleted.
   const [meeting] = useState(useSessionState((state) => selectMeetingsById(state).get(meetingId)));
   const audit = useSessionState((state) => selectAuditsById(state).get(meeting.auditId));
-  const activeMembers = useSessionState(selectActiveMembers);
-  const membersById = useSessionState(selectMembersById);
   const blockedReason = useAuditBlockedReason(meeting.auditId, "record_audits");
   const form = useSchemaForm(meetingSchema, meeting);
   const { control } = form;
-  const formerAttendees = meeting.attendeeIds
-    .map((id) => membersById.get(id))
-    .filter((member) => member?.status === "removed");
+  const isDone = useWatch({ control, name: "done" });
+  const nowMs = useNowMs();
+
+  // The audit report prints each meeting's date, so a meeting marked done defaults to now.
+  const setDefaultTime = useEffectEvent(() => {
+    if (meeting.done || form.getValues("scheduledAt")) return;
+    form.setValue("scheduledAt", startOfMinute(nowMs).toISOString(), { shouldDirty: true });
+  });
+  useEffect(() => {
+    if (isDone) setDefaultTime();
+  }, [isDone]);
 
   return (
     <FormScreen
@@ -74,16 +80,13 @@ export default function MeetingForm({ route }) {
         hint={audit && getStatusHint(audit, meeting)}
         options={STATUS_OPTIONS}
       />
-      <DateTimeField control={control} name="scheduledAt" isOptional />
-      <PickerField
+      <DateTimeField
         control={control}
-        name="attendeeIds"
-        label="Attendees"
-        hint="Attendees can read the agenda and the minutes."
-        options={[...activeMembers, ...formerAttendees].map(createMemberOption)}
-        isMultiple
-        searchPlaceholder="Find a person"
+        name="scheduledAt"
+        defaultDate={meeting.type === "closing" ? audit?.endDate : audit?.startDate}
+        isOptional
       />
+      <AttendeesField control={control} meeting={meeting} />
       <TextField
         control={control}
         name="agenda"

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import RootCauseDialog from "../../components/audits/RootCauseDialog";
 import Header from "../../components/Header";
+import { useBlockedReason } from "../../components/hooks/useBlockedReason";
 import MissingRecordScreen from "../../components/MissingRecordScreen";
 import Screen from "../../components/Screen";
 import CommentDialog from "../../components/tasks/CommentDialog";
@@ -23,6 +24,7 @@ export default function TaskDetail({ navigation, route }) {
   const reviewQueue = useReviewQueue(task, route.params);
   // A dialog gets a snapshot of the task, so that its text is kept if the task is deleted.
   const [dialog, setDialog] = useState(null);
+  const blockedReason = useBlockedReason(null, !task && "task");
   const openDialog = (Component, props) => setDialog({ Component, props: { task, ...props } });
 
   const editingItems = [
@@ -69,7 +71,13 @@ export default function TaskDetail({ navigation, route }) {
       ) : (
         <MissingRecordScreen title="Task" recordName="task" recordId={taskId} />
       )}
-      {dialog && <dialog.Component {...dialog.props} onDismiss={() => setDialog(null)} />}
+      {dialog && (
+        <dialog.Component
+          {...dialog.props}
+          blockedReason={blockedReason}
+          onDismiss={() => setDialog(null)}
+        />
+      )}
     </>
   );
 }

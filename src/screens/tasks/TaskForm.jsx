@@ -97,13 +97,14 @@ export default function TaskForm({ navigation, route }) {
         control={control}
         name="description"
         label="Description"
-        placeholder="What should the evidence show?"
+        placeholder={findingId ? "What should be done?" : "What should the evidence show?"}
         multiline
       />
       <PickerField
         control={control}
         name="requirementIds"
         label="Requirements"
+        hint="A task counts towards compliance only if it is linked."
         options={requirementOptions}
         isMultiple
         maxCount={MAX_LINKED_REQUIREMENT_COUNT}

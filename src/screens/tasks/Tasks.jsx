@@ -37,6 +37,14 @@ export default function Tasks({ navigation, route }) {
     [selection, tasksById],
   );
   const showView = (nextView) => navigation.setParams({ view: nextView, filter: undefined });
+  const hasTasks = tasksById.size > 0;
+  const hasFilters = view === "review" ? reviewCount > 0 : hasTasks;
+
+  // The default view depends on the tasks, so it is stored to stop a later change switching it.
+  const hasViewParam = route.params?.view !== undefined;
+  useEffect(() => {
+    if (hasTasks && !hasViewParam) navigation.setParams({ view });
+  }, [hasTasks, hasViewParam, navigation, view]);
 
   // A Member reaches everyone's tasks only from the dashboard; their tab always means their own.
   useEffect(() => {
@@ -78,7 +86,7 @@ export default function Tasks({ navigation, route }) {
             style={styles.heading}
           />
         )}
-        {tasksById.size > 0 && <TaskFilters search={search} selection={selection} />}
+        {hasFilters && <TaskFilters search={search} selection={selection} />}
         <TaskList search={search} selection={selection} hasFloatingButton={hasFloatingButton} />
         {hasFloatingButton && (
           <FloatingButton label="New task" onPress={() => navigation.navigate("TaskForm")} />

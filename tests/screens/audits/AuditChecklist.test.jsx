@@ -51,13 +51,13 @@ test("an empty checklist links an editor to the standard", async () => {
   expect(screen.getByRole("button", { name: "Import requirements" })).toBeOnTheScreen();
 });
 
-test("a requirement shows its evidence", async () => {
+test("a requirement shows its evidence with the review state", async () => {
   await renderChecklist({
     seedRecords: ({ team, requirementId }) =>
       seedTask(team, { status: "submitted", requirementIds: [requirementId] }),
   });
 
-  expect(screen.getByText("1 file: Certificate.pdf")).toBeOnTheScreen();
+  expect(screen.getByText("1 file awaiting review: Certificate.pdf")).toBeOnTheScreen();
   expect(screen.getAllByText("No evidence")).toHaveLength(3);
 });
 

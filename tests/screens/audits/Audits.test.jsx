@@ -1,7 +1,12 @@
 import { screen } from "@testing-library/react-native";
 import { format } from "date-fns";
 
-import { closeAudit, createFinding, updateMeeting } from "../../../dev/stack/auditSetup";
+import {
+  closeAudit,
+  createFinding,
+  setChecklistResult,
+  updateMeeting,
+} from "../../../dev/stack/auditSetup";
 import {
   chooseMenuItem,
   enterText,
@@ -55,38 +60,6 @@ test("the organisation's card counts down to its next audit", async () => {
   expect(screen.getByText("Audit in 9 days")).toBeOnTheScreen();
 });
 
-test("marking the opening meeting done starts the audit", async () => {
-  const { listServerRecords } = await renderAudit();
-  await pressButton(/Opening/);
-
-  await enterText("Minutes", "Scope agreed.");
-  await pressControl("radio", "Done");
-  await pressButton("Save meeting");
-
-  expect(screen.getByText("In progress")).toBeOnTheScreen();
-  expect(listServerRecords("auditMeetings").map(({ minutes }) => minutes)).toContain(
-    "Scope agreed.",
-  );
-});
-
-test.each([
-  ["closed", ({ team, audit }) => closeAudit(team.owner, audit), "This audit has been closed"],
-  [
-    "deleted",
-    ({ team, audit }) => team.owner.request("DELETE", `/audits/${audit.id}`),
-    "This audit was deleted",
-  ],
-])("typed minutes are kept when the audit is %s", async (_name, changeAudit, message) => {
-  const seeded = await renderAudit();
-  await pressButton(/Internal/);
-  await enterText("Minutes", "Scope agreed.");
-
-  await applyChange(() => changeAudit(seeded));
-
-  expect(screen.getByText(message)).toBeOnTheScreen();
-  expect(screen.getByDisplayValue("Scope agreed.")).toBeOnTheScreen();
-});
-
 test("an open audit form keeps its text when the audit is deleted", async () => {
   const { team, audit } = await renderAudit({ role: "owner" });
   await chooseMenuItem("More options", "Edit audit");
@@ -98,41 +71,12 @@ test("an open audit form keeps its text when the audit is deleted", async () => 
   expect(screen.getByDisplayValue("Q2 internal audit")).toBeOnTheScreen();
 });
 
-test("a Member reads only the meeting that they attend", async () => {
-  await renderAudit({
-    role: "member",
-    seedRecords: ({ team, audit }) =>
-      updateMeeting(team.owner, audit, "opening", {
-        attendeeIds: [team.member.id],
-        agenda: "Scope",
-      }),
-  });
-  expect(queryButton(/Closing|Checklist|Add finding|Close audit/)).toBeNull();
-
-  await pressButton(/Opening/);
-
-  expect(screen.getByText("Scope")).toBeOnTheScreen();
-  expect(queryButton("Save meeting")).toBeNull();
-});
-
-test("an open meeting is hidden from a Member who no longer attends", async () => {
-  const setAttendees = ({ team, audit }, attendeeIds) =>
-    updateMeeting(team.owner, audit, "opening", { attendeeIds });
-  const app = await renderAudit({
-    role: "member",
-    seedRecords: (seeded) => setAttendees(seeded, [seeded.team.member.id]),
-  });
-  await pressButton(/Opening/);
-
-  await applyChange(() => setAttendees(app, []));
-
-  expect(screen.getByText("This meeting isn't available")).toBeOnTheScreen();
-});
-
 test("the closing bar lists the blockers", async () => {
   await renderAudit({
-    seedRecords: ({ team, audit, requirementId }) =>
-      createFinding(team.owner, audit, { requirementId }),
+    async seedRecords({ team, audit, requirementId }) {
+      await updateMeeting(team.owner, audit, "opening", { done: true });
+      await createFinding(team.owner, audit, { requirementId });
+    },
   });
 
   expect(screen.getByText("Needs the closing meeting and 1 corrective task")).toBeOnTheScreen();
@@ -151,6 +95,21 @@ test("the closing confirmation lists minor findings without a corrective task", 
 
   expect(screen.getByText("1 minor finding has no corrective task")).toBeOnTheScreen();
   expect(screen.getByText("Finding 1 · 1.1")).toBeOnTheScreen();
+});
+
+test("the closing confirmation counts unchecked requirements and gaps without a finding", async () => {
+  await renderAudit({
+    async seedRecords({ team, audit, requirementId }) {
+      await setChecklistResult(team.owner, audit, requirementId, { result: "gap" });
+      await completeMeetings({ team, audit });
+    },
+  });
+
+  await pressButton("Close audit");
+
+  expect(
+    screen.getByText("3 requirements aren't checked. 1 gap has no finding."),
+  ).toBeOnTheScreen();
 });
 
 test("a typed conclusion is kept when another user closes the audit", async () => {

@@ -19,7 +19,7 @@ describe("the assignee", () => {
   });
 
   test("does not submit with a double tap on Start", async () => {
-    jest.useFakeTimers();
+    jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
     const { getServerTask } = await renderTaskDetail({ files: [createEvidenceFile()] });
     await pressButton("Start");
     await pressButton("Submit for review");
@@ -138,6 +138,11 @@ test("hides the task and evidence controls from an Auditor", async () => {
   await renderTaskDetail({ role: "auditor", files: [createEvidenceFile()] });
   expect(screen.getByText("Certificate.pdf")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: /More options|Camera|Remove|Submit/ })).toBeNull();
+});
+
+test("tells an editor that only the assignee can submit", async () => {
+  await renderTaskDetail({ role: "owner" });
+  expect(screen.getByText(/^Only Priya Sharma can submit this/)).toBeOnTheScreen();
 });
 
 test("offers an invite when nobody else can review", async () => {

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { transitionTask } from "../../../dev/stack/apiSetup";
 import { pressButton, pressControl } from "../../support/interactions";
 import { applyChange, renderApp } from "../../support/renderApp";
 import { createEvidenceFile, seedStandard, seedTask, seedTeam } from "../../support/seed";
@@ -79,10 +80,33 @@ test("excludes the reviewer's own submission from To review", async () => {
   expect(getTexts(TITLE_PATTERN)).toEqual(["Task of the member"]);
 });
 
-test("starts an Auditor on To review", async () => {
+test("opens the first view that has a task", async () => {
   await seedTask(team);
+  await renderTasks("owner");
+  expect(screen.getByText(TASK_TITLE)).toBeOnTheScreen();
+});
+
+test("stays on To review after its last task is accepted", async () => {
+  const task = await seedTask(team, { status: "submitted" });
   await renderTasks("auditor");
+  await applyChange(() => transitionTask(team.owner, task, "accepted"));
   expect(screen.getByText("Nothing to review")).toBeOnTheScreen();
+});
+
+test("starts the review queue from the Awaiting review filter", async () => {
+  await seedTask(team, { status: "submitted" });
+  await renderTasks("owner");
+  await pressButton("All");
+  await pressControl("radio", "Awaiting review 1");
+  await pressButton(new RegExp(TASK_TITLE));
+  expect(screen.getByRole("heading", { name: "Review · 1 left" })).toBeOnTheScreen();
+});
+
+test("lists accepted tasks with the latest due date first", async () => {
+  await seedTask(team, { title: "Task A", status: "accepted", dueInDays: 1 });
+  await seedTask(team, { title: "Task B", status: "accepted", dueInDays: 2 });
+  await renderTasks("owner");
+  expect(getTexts(TITLE_PATTERN)).toEqual(["Task B", "Task A"]);
 });
 
 test.each(["member", "auditor"])("offers no New task to the role %s", async (role) => {

@@ -78,7 +78,9 @@ test("clears the query and filters from the no-match state", async () => {
 test("warns that a reassignment skips submitted tasks", async () => {
   await selectAllTasks();
   await pressButton("Reassign");
-  expect(screen.getByText("1 task is skipped: already submitted or accepted.")).toBeOnTheScreen();
+  expect(
+    screen.getByText("1 task is skipped: already awaiting review or accepted."),
+  ).toBeOnTheScreen();
 });
 
 test("reassigns the selected tasks that are not submitted", async () => {
@@ -110,7 +112,7 @@ test("disables Reassign, with the reason, for a selection of submitted tasks", a
   await pressButton("Select");
   await pressControl("checkbox", /Task B/);
   expect(screen.getByRole("button", { name: "Reassign" })).toBeDisabled();
-  expect(screen.getByText("Submitted tasks can't be reassigned.")).toBeOnTheScreen();
+  expect(screen.getByText("Tasks awaiting review can't be reassigned.")).toBeOnTheScreen();
 });
 
 test("removes a deleted task from the selection", async () => {

@@ -15,5 +15,5 @@ export const styles = StyleSheet.create({
   },
   // The chips scroll to the screen's right edge, but not under the button.
   statusChips: { flex: 1, overflow: "hidden", marginRight: -spacing.lg, paddingRight: spacing.lg },
-  activeFilters: { ...mixins.row, gap: spacing.sm },
+  activeFilters: { ...mixins.row, flexWrap: "wrap", columnGap: spacing.sm },
 });
