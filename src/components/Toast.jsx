@@ -1,9 +1,10 @@
 import { useEffect, useState } from "react";
 import { Pressable, View } from "react-native";
 import { styles } from "../styles/components/Toast.styles";
-import { colors, tones } from "../styles/theme";
+import { FIXED_AREA_MAX_FONT_SCALE, colors, tones } from "../styles/theme";
 import AppText from "./AppText";
 import { useAnnouncement } from "./hooks/useAnnouncement";
+import { useBreakPoints } from "./hooks/useBreakPoints";
 import Icon from "./Icon";
 
 const ICONS = { success: "check-circle", danger: "alert-circle", normal: "information" };
@@ -15,6 +16,7 @@ const ICONS = { success: "check-circle", danger: "alert-circle", normal: "inform
 export default function Toast({ toast, setTotalHeight }) {
   const { message, type, placement, onHide } = toast;
   const [height, setHeight] = useState(0);
+  const fitText = useBreakPoints();
   useAnnouncement(message);
 
   useEffect(() => {
@@ -30,8 +32,12 @@ export default function Toast({ toast, setTotalHeight }) {
     >
       <Pressable role="alert" onPress={onHide} style={styles.toast}>
         <Icon name={ICONS[type]} size={20} color={tones[type]?.border ?? colors.accent} />
-        <AppText color={colors.onNavy} style={styles.message}>
-          {message}
+        <AppText
+          color={colors.onNavy}
+          maxFontSizeMultiplier={FIXED_AREA_MAX_FONT_SCALE}
+          style={styles.message}
+        >
+          {fitText(message, "body")}
         </AppText>
       </Pressable>
     </View>

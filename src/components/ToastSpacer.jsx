@@ -20,5 +20,5 @@ export default function ToastSpacer({ footerHeight }) {
   useFocusEffect(useCallback(() => setBottomOffset(bottomOffset), [setBottomOffset, bottomOffset]));
 
   if (toastsHeight === 0) return null;
-  return <View style={{ height: toastsHeight + spacing.sm + uncoveredInset }} />;
+  return <View style={{ flexShrink: 1, height: toastsHeight + spacing.sm + uncoveredInset }} />;
 }
