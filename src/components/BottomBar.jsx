@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { styles } from "../styles/components/BottomBar.styles";
-import { spacing } from "../styles/theme";
+import { FIXED_AREA_MAX_FONT_SCALE, spacing } from "../styles/theme";
 import AppText from "./AppText";
 import { useBottomInset } from "./hooks/useBottomInset";
 
@@ -10,7 +10,11 @@ export default function BottomBar({ hint, children }) {
   return (
     <View style={[styles.bar, { paddingBottom: bottomInset + spacing.md }]}>
       {hint ? (
-        <AppText variant="secondary" style={styles.hint}>
+        <AppText
+          variant="secondary"
+          maxFontSizeMultiplier={FIXED_AREA_MAX_FONT_SCALE}
+          style={styles.hint}
+        >
           {hint}
         </AppText>
       ) : null}

@@ -13,7 +13,8 @@ const LABEL_COLORS = {
 
 /**
  * `variant` is "primary", "secondary", "danger" or "link". `isBusy` shows a spinner and ignores
- * presses. `accessibilityLabel` replaces `label` for screen readers.
+ * presses. `accessibilityLabel` replaces `label` for screen readers. `maxFontScale` limits the
+ * label in an area that does not scroll.
  */
 export default function Button({
   label,
@@ -23,6 +24,7 @@ export default function Button({
   isBusy = false,
   isDisabled = false,
   accessibilityLabel = label,
+  maxFontScale,
   style,
 }) {
   const labelColor = LABEL_COLORS[variant];
@@ -43,7 +45,12 @@ export default function Button({
     >
       {isBusy && <ActivityIndicator size="small" color={labelColor} />}
       {icon && !isBusy && <Icon name={icon} size={20} color={labelColor} />}
-      <AppText variant="row" color={labelColor} style={styles.label}>
+      <AppText
+        variant="row"
+        color={labelColor}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Pressable>

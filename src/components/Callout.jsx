@@ -4,6 +4,7 @@ import { tones } from "../styles/theme";
 import AppText from "./AppText";
 import Button from "./Button";
 import Card from "./Card";
+import { useBreakPoints } from "./hooks/useBreakPoints";
 import Icon from "./Icon";
 
 /** A tinted note with an `icon`, an optional `title`, a `message` and an `action` of Button props. */
@@ -14,6 +15,7 @@ export default function Callout({
   message,
   action,
 }) {
+  const fitText = useBreakPoints();
   const color = tones[tone].text;
   return (
     <Card tone={tone} style={styles.card}>
@@ -22,7 +24,7 @@ export default function Callout({
         <View style={styles.text}>
           {title ? (
             <AppText variant="row" color={color}>
-              {title}
+              {fitText(title, "row")}
             </AppText>
           ) : null}
           <AppText variant="secondary" color={color}>

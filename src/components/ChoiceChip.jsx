@@ -3,8 +3,8 @@ import { styles } from "../styles/components/ChoiceChip.styles";
 import { colors, mixins } from "../styles/theme";
 import AppText from "./AppText";
 
-/** One selectable pill of a radio group. */
-export default function ChoiceChip({ label, isSelected, onPress }) {
+/** One selectable pill of a radio group. `maxFontScale`: see Button. */
+export default function ChoiceChip({ label, isSelected, maxFontScale, onPress }) {
   return (
     <Pressable
       role="radio"
@@ -13,7 +13,11 @@ export default function ChoiceChip({ label, isSelected, onPress }) {
       style={({ pressed }) => [styles.target, pressed && mixins.pressed]}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
-        <AppText variant="label" color={isSelected ? colors.onNavy : colors.labelText}>
+        <AppText
+          maxFontSizeMultiplier={maxFontScale}
+          variant="label"
+          color={isSelected ? colors.onNavy : colors.labelText}
+        >
           {label}
         </AppText>
       </View>

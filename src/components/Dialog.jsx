@@ -10,7 +10,7 @@ import InputScrollView from "./InputScrollView";
 import KeyboardAvoider from "./KeyboardAvoider";
 
 /**
- * A modal with a navy `title` band, scrolling `children` and a fixed `footer`. Render it only while
+ * A modal with a navy `title` bar, scrolling `children` and a fixed `footer`. Render it only while
  * it is open. `onDismiss` handles the backdrop and Android's back button. With `isFullHeight` the
  * children fill the dialog and do their own scrolling.
  */
@@ -45,7 +45,7 @@ export default function Dialog({ title, onDismiss, footer, isFullHeight = false,
             aria-label={title}
             style={[styles.dialog, isFullHeight && styles.fill]}
           >
-            <View style={styles.band}>
+            <View style={styles.titleBar}>
               <AppText
                 role="heading"
                 variant="section"
@@ -56,12 +56,14 @@ export default function Dialog({ title, onDismiss, footer, isFullHeight = false,
                 {title}
               </AppText>
             </View>
-            {isFullHeight ? (
-              <View style={styles.fill}>{children}</View>
-            ) : (
-              <InputScrollView contentContainerStyle={styles.content}>{children}</InputScrollView>
-            )}
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            <View style={[styles.body, isFullHeight && styles.fill]}>
+              {isFullHeight ? (
+                <View style={styles.fill}>{children}</View>
+              ) : (
+                <InputScrollView contentContainerStyle={styles.content}>{children}</InputScrollView>
+              )}
+              {footer ? <View style={styles.footer}>{footer}</View> : null}
+            </View>
           </View>
         </Modal>
       </KeyboardAvoider>

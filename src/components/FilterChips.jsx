@@ -1,9 +1,10 @@
 import { useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { styles } from "../styles/components/FilterChips.styles";
+import { FIXED_AREA_MAX_FONT_SCALE } from "../styles/theme";
 import ChoiceChip from "./ChoiceChip";
 
-// The selected chip stops this far from the left edge, so that the chip before it stays in reach.
+// The selected chip stops this far from the left edge, so that the chip before it stays visible.
 const SELECTED_CHIP_INSET = 96;
 
 /**
@@ -45,6 +46,7 @@ export default function FilterChips({ options, value, onChange, label = "Filter"
                 : `${option.label} ${option.count.toLocaleString("en")}`
             }
             isSelected={option.value === value}
+            maxFontScale={FIXED_AREA_MAX_FONT_SCALE}
             onPress={() => onChange(option.value)}
           />
         </View>

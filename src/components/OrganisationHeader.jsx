@@ -26,7 +26,7 @@ export default function OrganisationHeader({ children }) {
         <AppText
           variant="title"
           color={colors.onNavy}
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={FIXED_AREA_MAX_FONT_SCALE}
           style={styles.name}
         >

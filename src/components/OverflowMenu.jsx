@@ -38,6 +38,7 @@ export default function OverflowMenu({ items, label = "More options", color = co
           <Menu.Item
             key={item.label}
             title={item.label}
+            containerStyle={styles.itemRow}
             titleStyle={[typography.body, { color: itemColor }]}
             titleMaxFontSizeMultiplier={FIXED_AREA_MAX_FONT_SCALE}
             leadingIcon={item.icon && (() => <Icon name={item.icon} color={itemColor} />)}

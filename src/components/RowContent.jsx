@@ -2,12 +2,11 @@ import { View, useWindowDimensions } from "react-native";
 import { styles } from "../styles/components/RowContent.styles";
 import { typography } from "../styles/theme";
 import AppText from "./AppText";
+import { useBreakPoints } from "./hooks/useBreakPoints";
 import Icon from "./Icon";
-import { addBreakPoints, estimateMinWidth } from "./wordWrap";
+import { estimateMinWidth } from "./wordWrap";
 
 const MIN_TEXT_WIDTH = 72;
-// The padding of the screen and the card, an avatar and an icon button.
-const NON_TEXT_WIDTH = 174;
 
 /**
  * The usual content of a Card or CardRow: `leading`, `title` over `subtitle` and `children`, then
@@ -24,11 +23,9 @@ export default function RowContent({
   hasChevron = false,
   children,
 }) {
-  const { width, fontScale } = useWindowDimensions();
-  const maxWidth = (width - NON_TEXT_WIDTH) / fontScale;
-  const prepareText = (text, { fontSize }) =>
-    typeof text === "string" ? addBreakPoints(text, { fontSize, maxWidth }) : text;
-  const titleText = prepareText(title, typography.row);
+  const { fontScale } = useWindowDimensions();
+  const fitText = useBreakPoints();
+  const titleText = fitText(title, "row");
   const titleWidth =
     typeof titleText === "string" ? estimateMinWidth(titleText, typography.row.fontSize) : 0;
   const flexBasis = Math.max(MIN_TEXT_WIDTH, titleWidth) * fontScale;
@@ -44,7 +41,7 @@ export default function RowContent({
             </AppText>
             {subtitle ? (
               <AppText variant="secondary" color={subtitleColor}>
-                {prepareText(subtitle, typography.secondary)}
+                {fitText(subtitle, "secondary")}
               </AppText>
             ) : null}
             {children}

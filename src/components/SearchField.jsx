@@ -1,10 +1,7 @@
 import { useRef } from "react";
 import { Searchbar } from "react-native-paper";
 import { styles } from "../styles/components/SearchField.styles";
-import { colors } from "../styles/theme";
-
-// The largest text that fits the field's fixed height.
-const MAX_FONT_SCALE = 2;
+import { FIXED_AREA_MAX_FONT_SCALE, colors } from "../styles/theme";
 
 // Unless `right` is set, Paper exposes an empty field's transparent Clear button to screen readers.
 const renderNothing = () => null;
@@ -26,7 +23,7 @@ export default function SearchField({ value, onChange, placeholder }) {
       right={value ? undefined : renderNothing}
       autoCapitalize="none"
       autoCorrect={false}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={FIXED_AREA_MAX_FONT_SCALE}
       style={styles.field}
       inputStyle={styles.input}
     />

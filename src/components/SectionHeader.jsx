@@ -1,20 +1,23 @@
-import { View } from "react-native";
+import { View, useWindowDimensions } from "react-native";
 import { styles } from "../styles/components/SectionHeader.styles";
 import AppText from "./AppText";
 import Button from "./Button";
+
+const MIN_TITLE_WIDTH = 110;
 
 /**
  * A section's heading, with optional `detail` text and an `action` link: `{label, onPress}`.
  * `isCompact` is the small heading of a group within a list, in an optional `color`.
  */
 export default function SectionHeader({ title, detail, action, isCompact = false, color, style }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.header, style]}>
       <AppText
         role="heading"
         variant={isCompact ? "label" : "section"}
         color={color}
-        style={styles.title}
+        style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
       >
         {title}
       </AppText>

@@ -93,7 +93,7 @@ export const typography = {
   chip: { fontSize: 12, lineHeight: 16, fontWeight: "800", color: colors.labelText },
 };
 
-/** Font scale limit for headers and tabs, which do not scroll and would crowd out the content. */
+/** Font scale limit for headers and toolbars, which do not scroll and would crowd out the content. */
 export const FIXED_AREA_MAX_FONT_SCALE = 1.3;
 
 export const PROGRESS_ANIMATION_MS = 500;

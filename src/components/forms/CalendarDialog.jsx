@@ -42,7 +42,6 @@ export default function CalendarDialog({ title, selectedDate, minDate, onSelect,
         accessibilityLabel="Previous year"
         onPress={() => addVisibleYears(-1)}
       />
-      <Button variant="secondary" label="Cancel" style={styles.cancel} onPress={onDismiss} />
       <Button
         variant="link"
         icon="plus"
@@ -50,6 +49,7 @@ export default function CalendarDialog({ title, selectedDate, minDate, onSelect,
         accessibilityLabel="Next year"
         onPress={() => addVisibleYears(1)}
       />
+      <Button variant="secondary" label="Cancel" style={styles.cancel} onPress={onDismiss} />
     </View>
   );
   return (

@@ -12,8 +12,8 @@ import SelectBox from "./SelectBox";
 import TimeDialog from "./TimeDialog";
 
 const DEFAULT_TIME = "10:00";
-const MIN_DATE_WIDTH = 172;
-const MIN_TIME_WIDTH = 104;
+const MIN_DATE_WIDTH = 180;
+const MIN_TIME_WIDTH = 98;
 
 /**
  * An ISO instant, or null, for the field `name` of a form's `control`, shown in the device's zone

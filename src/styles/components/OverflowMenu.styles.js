@@ -3,4 +3,5 @@ import { radii } from "../theme";
 
 export const styles = StyleSheet.create({
   menu: { borderRadius: radii.control },
+  itemRow: { alignItems: "center" },
 });

@@ -2,6 +2,6 @@ import { StyleSheet } from "react-native";
 import { mixins, spacing } from "../theme";
 
 export const styles = StyleSheet.create({
-  header: { ...mixins.row, gap: spacing.md, paddingTop: spacing.xs },
-  title: { flex: 1 },
+  header: { ...mixins.row, flexWrap: "wrap", columnGap: spacing.md, paddingTop: spacing.xs },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -8,7 +8,7 @@ export const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "space-between",
-    columnGap: spacing.lg,
+    columnGap: spacing.xl,
   },
   cancel: { flexGrow: 1 },
 });

@@ -2,8 +2,8 @@ import { StyleSheet } from "react-native";
 import { spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
-  date: { flexGrow: 2, flexShrink: 1 },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  date: { flexGrow: 3, flexShrink: 1 },
   time: { flexGrow: 1, flexShrink: 1 },
   clear: { alignSelf: "flex-start" },
 });

@@ -3,5 +3,5 @@ import { spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
   search: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.sm },
-  list: { flex: 1, marginBottom: spacing.md },
+  list: { flex: 1 },
 });
