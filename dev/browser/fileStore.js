@@ -12,7 +12,7 @@ export function saveBlob(blob, { fileName, mimeType }) {
   link.click();
 }
 
-export function isWithin(path, parentPath) {
+export function isWithinPath(path, parentPath) {
   return parentPath === "" || path === parentPath || path.startsWith(`${parentPath}/`);
 }
 
@@ -47,7 +47,7 @@ export function createFileStore(databaseName) {
     },
 
     async deletePath(deletedPath) {
-      const paths = (await keys(store)).filter((path) => isWithin(path, deletedPath));
+      const paths = (await keys(store)).filter((path) => isWithinPath(path, deletedPath));
       await delMany(paths, store);
       for (const path of paths) {
         URL.revokeObjectURL(objectUrlByPath.get(path));
@@ -57,7 +57,7 @@ export function createFileStore(databaseName) {
 
     async listFiles(directoryPath) {
       return (await entries(store))
-        .filter(([path]) => isWithin(path, directoryPath))
+        .filter(([path]) => isWithinPath(path, directoryPath))
         .map(([path, file]) => ({ path, sizeBytes: file.size, modifiedAt: file.lastModified }));
     },
 

@@ -1,4 +1,4 @@
-function toPickedFile(file) {
+function createPickedFile(file) {
   return {
     uri: URL.createObjectURL(file),
     fileName: file.name,
@@ -17,7 +17,7 @@ function openFileInput(mimeTypes, selectionLimit) {
 
   return new Promise((resolve) => {
     function resolveSelection() {
-      const files = Array.from(input.files).slice(0, selectionLimit).map(toPickedFile);
+      const files = Array.from(input.files).slice(0, selectionLimit).map(createPickedFile);
       input.remove();
       resolve({ status: files.length > 0 ? "picked" : "cancelled", files });
     }

@@ -1,4 +1,4 @@
-import { isWithin, saveBlob } from "./fileStore";
+import { isWithinPath, saveBlob } from "./fileStore";
 
 /** A page cannot write a PDF, so it opens the print dialog, which can save one. */
 function openPrintDialog(html, fileName) {
@@ -21,7 +21,7 @@ export function createReportFiles() {
 
     async deletePath(deletedPath) {
       for (const path of contentByPath.keys()) {
-        if (isWithin(path, deletedPath)) contentByPath.delete(path);
+        if (isWithinPath(path, deletedPath)) contentByPath.delete(path);
       }
     },
 

@@ -22,7 +22,7 @@ export default function ConfirmDialog({
   children,
 }) {
   const [error, setError] = useState(null);
-  const [confirm, isBusy] = useAsyncAction(
+  const [confirmAction, isBusy] = useAsyncAction(
     async () => {
       setError(null);
       await onConfirm();
@@ -38,7 +38,7 @@ export default function ConfirmDialog({
         variant={isDestructive ? "danger" : "primary"}
         label={confirmLabel}
         isBusy={isBusy}
-        onPress={() => confirm()}
+        onPress={() => confirmAction()}
       />
     </ButtonRow>
   );

@@ -9,12 +9,12 @@ import { useAsyncAction } from "./hooks/useAsyncAction";
  */
 export default function SyncRefreshControl({ onRefresh, ...scrollViewProps }) {
   const { syncNow } = useActions();
-  const [refresh, isRefreshing] = useAsyncAction(onRefresh ?? syncNow);
+  const [refreshContent, isRefreshing] = useAsyncAction(onRefresh ?? syncNow);
   return (
     <RefreshControl
       {...scrollViewProps}
       refreshing={isRefreshing}
-      onRefresh={() => refresh()}
+      onRefresh={() => refreshContent()}
       colors={[colors.accent]}
       tintColor={colors.accent}
     />

@@ -28,51 +28,35 @@ export default function TabNavigator() {
       <Tab.Screen
         name="Dashboard"
         component={DashboardStack}
-        options={{
-          ...getTabOptions({
-            label: "Dashboard",
-            icon: "view-dashboard-outline",
-            activeIcon: "view-dashboard",
-          }),
-          popToTopOnBlur: true,
-        }}
+        options={{ ...getTabOptions("Dashboard", "view-dashboard"), popToTopOnBlur: true }}
       />
       {!isMember && (
         <Tab.Screen
           name="Standards"
           component={StandardsStack}
-          options={getTabOptions({
-            label: "Standards",
-            icon: "book-open-variant-outline",
-            activeIcon: "book-open-variant",
-          })}
+          options={getTabOptions("Standards", "book-open-variant")}
         />
       )}
       <Tab.Screen
         name="Tasks"
         component={Tasks}
-        options={getTabOptions({
-          label: isMember ? "My tasks" : "Tasks",
-          icon: "checkbox-marked-circle-outline",
-          activeIcon: "checkbox-marked-circle",
-          badgeCount: taskBadgeCount,
-        })}
+        options={getTabOptions(
+          isMember ? "My tasks" : "Tasks",
+          "checkbox-marked-circle",
+          taskBadgeCount,
+        )}
       />
       {!isMember && (
         <Tab.Screen
           name="Audits"
           component={Audits}
-          options={getTabOptions({
-            label: "Audits",
-            icon: "clipboard-search-outline",
-            activeIcon: "clipboard-search",
-          })}
+          options={getTabOptions("Audits", "clipboard-search")}
         />
       )}
       <Tab.Screen
         name="Training"
         component={TrainingStack}
-        options={getTabOptions({ label: "Training", icon: "school-outline", activeIcon: "school" })}
+        options={getTabOptions("Training", "school")}
       />
     </Tab.Navigator>
   );

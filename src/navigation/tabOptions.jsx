@@ -19,15 +19,18 @@ export const TAB_BAR_OPTIONS = {
   tabBarBadgeStyle: { end: -8, fontSize: 11, fontWeight: "800" },
 };
 
-/** Returns a tab's options. `badgeCount` is the number of items that need the user's attention. */
-export function getTabOptions({ label, icon, activeIcon, badgeCount = 0 }) {
+/**
+ * Returns a tab's options. `icon` is filled, and has an "-outline" variant for an inactive tab.
+ * `badgeCount` is the number of items that need the user's attention.
+ */
+export function getTabOptions(label, icon, badgeCount = 0) {
   const hasBadge = badgeCount > 0;
   return {
     title: label,
     tabBarAccessibilityLabel: hasBadge ? `${label}, ${badgeCount} waiting for you` : label,
     tabBarBadge: hasBadge ? formatBadge(badgeCount) : undefined,
     tabBarIcon: ({ focused, color }) => (
-      <Icon name={focused ? activeIcon : icon} size={24} color={color} />
+      <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
     ),
   };
 }

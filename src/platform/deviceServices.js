@@ -16,7 +16,7 @@ import { timePicker } from "./timePicker";
 import { getTimeZone } from "./timeZone";
 import { tokenStorage } from "./tokenStorage";
 
-/** Builds the `services` prop of App. The splash screen stays up until `hideSplashScreen`. */
+/** Builds the `services` prop of App. The splash screen stays visible until `hideSplashScreen`. */
 export function createDeviceServices({ apiBaseUrl }) {
   if (!apiBaseUrl) {
     throw new Error(`apiBaseUrl=${apiBaseUrl}; set API_BASE_URL when building the app`);

@@ -1,6 +1,6 @@
 import { Directory, File } from "expo-file-system";
 
-function deleteIfPresent(entry) {
+function deleteEntryIfPresent(entry) {
   if (entry.exists) {
     entry.delete();
   }
@@ -23,23 +23,23 @@ export function createFileStore(rootDirectory) {
   const getFile = (path) => new File(rootDirectory, path);
 
   /** Writes beside the destination and renames, so that `path` never names a truncated file. */
-  async function writeAtomically(path, writeContent) {
+  async function writeFileAtomically(path, writeContent) {
     const partialFile = getFile(`${path}.partial`);
     partialFile.parentDirectory.create({ intermediates: true, idempotent: true });
     try {
       await writeContent(partialFile);
       await partialFile.move(getFile(path), { overwrite: true });
     } catch (error) {
-      deleteIfPresent(partialFile);
+      deleteEntryIfPresent(partialFile);
       throw error;
     }
   }
 
   return {
     copyFile: (sourceUri, path) =>
-      writeAtomically(path, (file) => new File(sourceUri).copy(file, { overwrite: true })),
+      writeFileAtomically(path, (file) => new File(sourceUri).copy(file, { overwrite: true })),
 
-    writeFile: (path, bytes) => writeAtomically(path, (file) => file.write(bytes)),
+    writeFile: (path, bytes) => writeFileAtomically(path, (file) => file.write(bytes)),
 
     async getUri(path) {
       const file = getFile(path);
@@ -48,7 +48,7 @@ export function createFileStore(rootDirectory) {
 
     async deletePath(path) {
       const directory = new Directory(rootDirectory, path);
-      deleteIfPresent(directory.exists ? directory : getFile(path));
+      deleteEntryIfPresent(directory.exists ? directory : getFile(path));
     },
 
     async listFiles(directoryPath) {

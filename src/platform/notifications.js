@@ -6,7 +6,7 @@ const CHANNEL_ID = "reminders";
 const EXACT_ALARM_CONSENT_API_LEVEL = 34;
 
 /** Android 13 reports status=denied before the first request, so `canAskAgain` decides. */
-function toPermission({ status, granted, canAskAgain }) {
+function parsePermission({ status, granted, canAskAgain }) {
   if (status === "granted") return "granted";
   // granted=true with another status means that notifications are off in the system's settings.
   return canAskAgain && !granted ? "undetermined" : "denied";
@@ -38,13 +38,13 @@ export function createNotifications() {
     openSystemSettings: () => Linking.openSettings(),
 
     /** Resolves with "granted", "denied" or "undetermined". */
-    getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+    getPermission: async () => parsePermission(await Notifications.getPermissionsAsync()),
 
     async requestPermission() {
       // Android 13 shows its prompt only once a channel exists.
       await createChannel();
       const request = { ios: { allowAlert: true, allowSound: true } };
-      return toPermission(await Notifications.requestPermissionsAsync(request));
+      return parsePermission(await Notifications.requestPermissionsAsync(request));
     },
 
     async listScheduledIds() {
@@ -57,7 +57,7 @@ export function createNotifications() {
       await createChannel();
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        // As a string, the data is the same on both systems whatever values it has.
+        // As a string, the data is the same on both systems for any values.
         content: { title, body, sound: true, data: { json: JSON.stringify(data) } },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,

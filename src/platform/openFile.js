@@ -9,7 +9,7 @@ const FLAG_GRANT_READ_URI_PERMISSION = 1;
 const MAX_NAME_CODE_POINTS = 63;
 
 /** Truncates from the start, which preserves the extension. */
-function toSafeFileName(fileName) {
+function sanitiseFileName(fileName) {
   const name = fileName.replace(/[/\\:]|^\.+/g, "_");
   return Array.from(name).slice(-MAX_NAME_CODE_POINTS).join("");
 }
@@ -19,7 +19,7 @@ async function openShareSheet({ uri, fileName }) {
   const directory = new Directory(Paths.cache, "shared-file");
   directory.create({ idempotent: true });
   try {
-    const namedCopy = new File(directory, toSafeFileName(fileName));
+    const namedCopy = new File(directory, sanitiseFileName(fileName));
     await new File(uri).copy(namedCopy, { overwrite: true });
     await shareAsync(namedCopy.uri);
   } finally {

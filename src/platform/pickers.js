@@ -7,7 +7,7 @@ const CAMERA_JPEG_QUALITY = 0.8;
 const CANCELLED_RESULT = { status: "cancelled", files: [] };
 const DENIED_RESULT = { status: "denied", files: [] };
 
-function toPickedFile(asset) {
+function createPickedFile(asset) {
   const file = new File(asset.uri);
   return {
     uri: asset.uri,
@@ -22,7 +22,7 @@ function toPickedFile(asset) {
 async function runPicker(launchPicker) {
   try {
     const { canceled, assets } = await launchPicker();
-    return canceled ? CANCELLED_RESULT : { status: "picked", files: assets.map(toPickedFile) };
+    return canceled ? CANCELLED_RESULT : { status: "picked", files: assets.map(createPickedFile) };
   } catch (error) {
     // Android 9 and earlier request storage access inside the launch call.
     if (error.code === "ERR_USER_REJECTED_PERMISSIONS") {
@@ -62,7 +62,7 @@ export const pickers = {
   /** The result of a picker that was open when Android destroyed the activity. */
   async getPendingFiles() {
     const result = await ImagePicker.getPendingResultAsync();
-    return result?.assets?.map(toPickedFile) ?? [];
+    return result?.assets?.map(createPickedFile) ?? [];
   },
 
   /** Deletes the copy that a picker made in the cache directory, and never the user's original. */

@@ -72,6 +72,15 @@ test("losing the Standards tab while on a standard leads to the Dashboard", asyn
   expect(querySwitcher()).toBeOnTheScreen();
 });
 
+test("a form says so when the user's role loses the permission to save it", async () => {
+  await renderApp(team, { role: "consultant" });
+  await openStandardsTab();
+  await pressButton("Add standard");
+  const memberPath = `/orgs/${team.orgId}/members/${team.consultant.id}`;
+  await applyChange(() => team.owner.request("PATCH", memberPath, { role: "auditor" }));
+  expect(screen.getByText("Your role no longer allows this")).toBeOnTheScreen();
+});
+
 test.each([
   ["the open organisation", async () => team],
   ["another organisation", () => seedSecondClient(team)],

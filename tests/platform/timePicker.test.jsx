@@ -16,7 +16,7 @@ const SERVICES = { timePicker };
 const onSelect = jest.fn();
 const onDismiss = jest.fn();
 
-const withTime = (timestamp, hours, minutes) => new Date(timestamp).setHours(hours, minutes);
+const replaceTime = (timestamp, hours, minutes) => new Date(timestamp).setHours(hours, minutes);
 const getTime = (timestamp) => new Date(timestamp).toTimeString().slice(0, 5);
 
 beforeEach(() => jest.clearAllMocks());
@@ -30,7 +30,7 @@ function defineIosTests() {
   });
 
   test("turning the wheel reports the time as HH:mm", () => {
-    const timestamp = withTime(screen.root.props.date, 7, 30);
+    const timestamp = replaceTime(screen.root.props.date, 7, 30);
     fireEvent(screen.root, "change", { nativeEvent: { timestamp } });
     expect(onSelect).toHaveBeenCalledWith("07:30");
   });
@@ -43,8 +43,8 @@ function defineAndroidTests() {
     </ServicesContext>
   );
 
-  async function renderDialog(answer) {
-    nativeDialog.open.mockImplementation(answer);
+  async function renderDialog(getResult) {
+    nativeDialog.open.mockImplementation(getResult);
     render(createElement());
     await act(async () => {});
   }
@@ -58,7 +58,7 @@ function defineAndroidTests() {
   test("OK reports the time as HH:mm", async () => {
     await renderDialog(async ({ value }) => ({
       action: "timeSetAction",
-      timestamp: withTime(value, 7, 30),
+      timestamp: replaceTime(value, 7, 30),
     }));
     expect(onSelect).toHaveBeenCalledWith("07:30");
   });
@@ -66,8 +66,8 @@ function defineAndroidTests() {
   test.each([
     ["Cancel", async () => ({ action: "dismissedAction" })],
     ["a native error", () => Promise.reject(new Error("E_NO_ACTIVITY"))],
-  ])("%s dismisses without a time", async (name, answer) => {
-    await renderDialog(answer);
+  ])("%s dismisses without a time", async (name, getResult) => {
+    await renderDialog(getResult);
     expect(onDismiss).toHaveBeenCalled();
     expect(onSelect).not.toHaveBeenCalled();
   });

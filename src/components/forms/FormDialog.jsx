@@ -32,7 +32,7 @@ export default function FormDialog({
 }) {
   const { isDirty } = useFormState({ control: form.control });
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { submit, isSubmitting, formError } = useFormSubmit(
+  const { submitForm, isSubmitting, formError } = useFormSubmit(
     form,
     async (values) => {
       await onSubmit(values);
@@ -55,7 +55,7 @@ export default function FormDialog({
           variant={isDestructive ? "danger" : "primary"}
           label={submitLabel}
           isBusy={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
         />
       </ButtonRow>
     </>
@@ -63,7 +63,7 @@ export default function FormDialog({
   return (
     <>
       <Dialog title={title} onDismiss={requestDismiss} footer={footer}>
-        <FormSubmitContext value={blockedReason ? null : submit}>{children}</FormSubmitContext>
+        <FormSubmitContext value={blockedReason ? null : submitForm}>{children}</FormSubmitContext>
       </Dialog>
       {isConfirmingDiscard && (
         <DiscardDialog onDiscard={onDismiss} onDismiss={() => setIsConfirmingDiscard(false)} />

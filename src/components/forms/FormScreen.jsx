@@ -39,7 +39,7 @@ export default function FormScreen({
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
   const [saved, setSaved] = useState(null);
-  const { submit, isSubmitting, formError } = useFormSubmit(
+  const { submitForm, isSubmitting, formError } = useFormSubmit(
     form,
     async (values) => setSaved({ result: await onSubmit(values) }),
     fieldByErrorCode,
@@ -55,7 +55,7 @@ export default function FormScreen({
   ) : (
     <BottomBar hint={hint}>
       <ErrorText message={formError} />
-      <Button label={submitLabel} isBusy={isSubmitting || saved !== null} onPress={submit} />
+      <Button label={submitLabel} isBusy={isSubmitting || saved !== null} onPress={submitForm} />
     </BottomBar>
   );
   return (
@@ -68,7 +68,7 @@ export default function FormScreen({
       footer={footer}
     >
       <ScrollContent gap={spacing.lg}>
-        <FormSubmitContext value={blockedReason || saved ? null : submit}>
+        <FormSubmitContext value={blockedReason || saved ? null : submitForm}>
           {children}
         </FormSubmitContext>
       </ScrollContent>

@@ -2,7 +2,7 @@ import { useRef, useState } from "react";
 import { useToasts } from "./useToasts";
 
 /**
- * Returns `[run, isRunning]`. `run(...args)` awaits `action`, ignores calls while one is running and
+ * Returns `[runAction, isRunning]`. `runAction(...args)` awaits `action`, ignores calls while one is running and
  * never rejects: an error goes to `onError`, by default a toast. `successMessage` is also a toast.
  */
 export function useAsyncAction(action, { successMessage, onError } = {}) {
@@ -11,7 +11,7 @@ export function useAsyncAction(action, { successMessage, onError } = {}) {
   // A ref, because a second press can arrive before the state update renders.
   const isRunningRef = useRef(false);
 
-  async function run(...args) {
+  async function runAction(...args) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
@@ -26,5 +26,5 @@ export function useAsyncAction(action, { successMessage, onError } = {}) {
     }
   }
 
-  return [run, isRunning];
+  return [runAction, isRunning];
 }

@@ -4,7 +4,7 @@ import { getErrorMessage } from "../../lib/errorMessages";
 import { useAsyncAction } from "./useAsyncAction";
 
 /**
- * Returns `{submit, isSubmitting, formError}` for a react-hook-form `form`. `submit` validates, then
+ * Returns `{submitForm, isSubmitting, formError}` for a react-hook-form `form`. `submitForm` validates, then
  * awaits `onSubmit(values)`, once at a time. A rejection whose code is a key of `fieldByErrorCode`
  * shows under that field; any other becomes the `formError` message.
  */
@@ -25,7 +25,7 @@ export function useFormSubmit(form, onSubmit, fieldByErrorCode = {}) {
     return onSubmit(values);
   }
 
-  const [run, isSubmitting] = useAsyncAction(
+  const [runSubmission, isSubmitting] = useAsyncAction(
     () => {
       setFormError(null);
       return form.handleSubmit(submitValues)();
@@ -33,5 +33,5 @@ export function useFormSubmit(form, onSubmit, fieldByErrorCode = {}) {
     { onError: showError },
   );
 
-  return { submit: () => run(), isSubmitting, formError };
+  return { submitForm: () => runSubmission(), isSubmitting, formError };
 }

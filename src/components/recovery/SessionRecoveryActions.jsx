@@ -14,7 +14,7 @@ export default function SessionRecoveryActions({ onRecovered }) {
   const { refreshOrganisations, resetOrganisation } = useActions();
   const { signOut } = useAuthActions();
 
-  const [retry, isRetrying] = useAsyncAction(async () => {
+  const [retryRender, isRetrying] = useAsyncAction(async () => {
     // Without an open organisation there is no event stream, so nothing else refetches the lists.
     if (!hasOpenOrganisation) await refreshOrganisations();
     onRecovered();
@@ -25,10 +25,8 @@ export default function SessionRecoveryActions({ onRecovered }) {
   // Offline, a user who signed out could not sign in again.
   const canSignOut = !hasOpenOrganisation && isOnline;
   return (
-    <BottomBar
-      hint={hasOpenOrganisation && "If it happens again, close the organisation and open it again."}
-    >
-      <Button label="Try again" isBusy={isRetrying} onPress={retry} />
+    <BottomBar hint={hasOpenOrganisation && "If it happens again, reopen it from Organisations."}>
+      <Button label="Try again" isBusy={isRetrying} onPress={retryRender} />
       {hasOpenOrganisation && (
         <Button variant="secondary" label="Go to Organisations" onPress={leaveOrganisation} />
       )}
