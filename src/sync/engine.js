@@ -4,6 +4,7 @@ import { createApi } from "../lib/api";
 import { createSerialRunner, ignoreFailure } from "../lib/async";
 import { getErrorMessage } from "../lib/errorMessages";
 import { ROLE_LABELS } from "../lib/labels";
+import { truncateText } from "../lib/truncateText";
 import { createAssignmentList } from "./assignmentList";
 import { createCacheCleaner } from "./cacheCleaner";
 import { createClock } from "./clock";
@@ -16,6 +17,8 @@ import { createOrganisationList } from "./organisationList";
 import { createPreferences } from "./preferences";
 import { openReplica } from "./replica";
 import { createInitialState, EMPTY_REPLICA } from "./state";
+
+const MAX_NOTICE_SUBJECT_LENGTH = 40;
 
 /**
  * Composes the synchronisation modules for one signed-in user. Each sign-in gets a new engine with its
@@ -78,7 +81,8 @@ export function createSyncEngine({ services, userId, getToken, onUnauthenticated
     else assignmentList.refresh();
     if (isFailed(mutation)) {
       const reason = getErrorMessage({ code: mutation.status.errorCode });
-      addNotice(`Not saved: ${describeMutation(mutation).title}. ${reason}`);
+      const subjectName = truncateText(mutation.subjectName, MAX_NOTICE_SUBJECT_LENGTH);
+      addNotice(`Not saved: ${describeMutation({ ...mutation, subjectName }).title}. ${reason}`);
     }
   }
 

@@ -12,7 +12,8 @@ function createBlockerSet() {
     add(mutation) {
       mutation.scopeIds.forEach((id) => scopeIds.add(id));
       mutation.createdIds.forEach((id) => createdIds.add(id));
-      mutation.usedIds.forEach((id) => usedIds.add(id));
+      // A refused mutation may never be retried, so it does not block the deletion of what it uses.
+      if (!isFailed(mutation)) mutation.usedIds.forEach((id) => usedIds.add(id));
     },
     isBlocking: (mutation) =>
       mutation.scopeIds.some((id) => scopeIds.has(id)) ||

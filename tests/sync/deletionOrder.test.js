@@ -60,6 +60,20 @@ describe("after an edit that links a requirement and waits behind an upload", ()
   });
 });
 
+test("a deletion does not wait for a refused change that uses the requirement", async () => {
+  const { actions, task } = scenario;
+  scenario.interceptMatching(
+    ({ method }) => method === "PATCH",
+    () => createErrorResponse(403, "role_forbidden"),
+  );
+  await actions.updateTask(task.id, { requirementIds: [requirement.id] });
+
+  await actions.deleteRequirement(requirement.id);
+  await waitUntilIdle();
+
+  expect(scenario.getServerRecords().requirements.has(requirement.id)).toBe(false);
+});
+
 test("a standard is deleted only after the earlier closing of an audit that covers it", async () => {
   const { actions, device } = scenario;
   await scenario.setOffline(true);

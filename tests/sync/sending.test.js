@@ -178,6 +178,15 @@ describe("a refusal", () => {
     expect(scenario.getRecords().tasks.get(task.id).title).toBe("First task");
   });
 
+  test("is announced with a shortened name", async () => {
+    const title = "a".repeat(120);
+
+    await scenario.actions.createStandard({ ...STANDARD, title });
+    await waitUntilIdle();
+
+    expect(scenario.listNotices()).toEqual([expect.stringContaining(`“${"a".repeat(40)}…”`)]);
+  });
+
   test("keeps its reason and the input across a restart", async () => {
     await refuseEdit();
 
