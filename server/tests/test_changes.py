@@ -7,6 +7,7 @@ from hypothesis import strategies as st
 from sqlalchemy import update
 
 from tests.support.api import Device, assert_error, read_json
+from tests.support.retries import send_with_retries
 from tests.support.waiting import run_concurrently
 from tickmark.organisations.models import Organisation
 from tickmark.sync import service
@@ -96,7 +97,8 @@ def test_a_write_that_commits_during_a_pull_arrives_in_the_next(org, monkeypatch
 
 def test_concurrent_writers_and_a_reader_lose_nothing(org):
     device = Device(org.member, org)
-    run_concurrently([*[org.create_task] * 60, lambda: [device.pull() for _ in range(10)]])
+    create_task = partial(send_with_retries, org.post_task)
+    run_concurrently([*[create_task] * 60, lambda: [device.pull() for _ in range(10)]])
     assert len(device.pull()["tasks"]) == 60
 
 

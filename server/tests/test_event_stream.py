@@ -1,3 +1,7 @@
+import asyncio
+from unittest.mock import AsyncMock
+from uuid import uuid4
+
 import pytest
 from sqlalchemy import text
 
@@ -5,6 +9,7 @@ from tests.support.api import assert_error, read_json
 from tests.support.streams import open_stream
 from tests.support.waiting import wait_until
 from tickmark.sync import router
+from tickmark.sync.streams import StreamRegistry
 
 
 @pytest.mark.parametrize("role", ["owner", "consultant", "auditor", "member"])
@@ -14,14 +19,25 @@ def test_a_commit_reaches_every_role(org, role):
         assert next(events) == "changed"
 
 
-def test_an_idle_stream_pings_and_ignores_other_organisations(org, create_org, monkeypatch):
+def test_an_idle_stream_pings(org, http, monkeypatch):
     monkeypatch.setattr(router, "PING_INTERVAL_SECONDS", 0.05)
-    other = create_org(org.owner)
-    with open_stream(org.owner, org) as events:
-        # Skips any late notification of the organisation's creation.
-        assert "ping" in events
-        other.create_standard()
-        assert [next(events) for _ in range(3)] == ["ping"] * 3
+    # Not open_stream, because a ping can precede the initial `changed`.
+    with http.stream("GET", f"{org.path}/events", headers=org.owner.headers) as response:
+        assert "event: ping" in response.iter_lines()
+
+
+def test_a_change_signals_only_its_organisations_streams():
+    async def list_signalled_streams():
+        registry, org_ids = StreamRegistry(), [uuid4(), uuid4()]
+        streams = [registry.generate_events(org_id, uuid4(), AsyncMock()) for org_id in org_ids]
+        for stream in streams:
+            await anext(stream)
+        registry.signal_change(str(org_ids[0]))
+        next_events = [asyncio.ensure_future(anext(stream)) for stream in streams]
+        await next_events[0]
+        return [event.done() for event in next_events]
+
+    assert asyncio.run(list_signalled_streams()) == [True, False]
 
 
 def test_a_non_member_cannot_connect(org, create_user):

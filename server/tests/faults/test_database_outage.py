@@ -3,8 +3,9 @@ from itertools import islice
 import pytest
 
 from tests.faults.deployment import count_lock_waiters, suspend_inserts
-from tests.faults.traffic import assert_stored_exactly, run_traffic, send_with_retries
+from tests.faults.traffic import assert_stored_exactly, run_traffic
 from tests.support.api import PDF, assert_error
+from tests.support.retries import send_with_retries
 from tests.support.streams import open_stream
 from tests.support.waiting import wait_until
 

@@ -7,14 +7,9 @@ from threading import Event
 import pytest
 
 from tests.faults.deployment import count_lock_waiters, suspend_inserts
-from tests.faults.traffic import (
-    RETRY_TIMEOUT_SECONDS,
-    assert_stored_exactly,
-    list_stored_files,
-    run_traffic,
-    send_with_retries,
-)
+from tests.faults.traffic import assert_stored_exactly, list_stored_files, run_traffic
 from tests.support.api import PDF, read_json
+from tests.support.retries import RETRY_TIMEOUT_SECONDS, send_with_retries
 from tests.support.waiting import wait_until
 from tickmark.database import POOL_SIZE
 

@@ -5,9 +5,9 @@ from itertools import cycle
 import pytest
 
 from tests.faults.deployment import create_deployment
-from tests.faults.traffic import send_until_answered
 from tests.support.api import Client, generate_email, get_outcome, read_json
 from tests.support.database import count_rows
+from tests.support.retries import send_until_answered
 from tests.support.streams import open_stream
 from tests.support.waiting import run_concurrently, wait_until
 from tickmark.accounts.codes import SENT_CODE_LIMIT

@@ -4,12 +4,8 @@ from functools import partial
 import time_machine
 
 from tests.faults.deployment import count_lock_waiters, suspend_inserts
-from tests.faults.traffic import (
-    assert_stored_exactly,
-    list_stored_files,
-    run_traffic,
-    send_with_retries,
-)
+from tests.faults.traffic import assert_stored_exactly, list_stored_files, run_traffic
+from tests.support.retries import send_with_retries
 from tests.support.waiting import wait_until
 from tickmark.evidence.sweep import MIN_ORPHAN_AGE, QUARANTINE_PERIOD, sweep_orphaned_files
 

@@ -1,39 +1,13 @@
-"""Writes that are retried as the app retries them, and the checks that none was lost."""
+"""Continuous writes, and the checks that none was lost."""
 
 import hashlib
-import time
 from contextlib import contextmanager
 from functools import partial
 from threading import Event
 
-import httpx2
-
-from tests.support.api import PDF, Device, generate_id, read_json
+from tests.support.api import PDF, Device
+from tests.support.retries import send_with_retries
 from tests.support.waiting import wait_until
-
-RETRY_DELAY_SECONDS = 0.1
-RETRY_TIMEOUT_SECONDS = 180
-
-
-def send_until_answered(send_request):
-    """Repeat after a 503 or a lost connection, under one Idempotency-Key. Return the response."""
-    headers = {"Idempotency-Key": generate_id()}
-    deadline = time.monotonic() + RETRY_TIMEOUT_SECONDS
-    while time.monotonic() < deadline:
-        try:
-            response = send_request(headers=headers)
-        except (httpx2.NetworkError, httpx2.RemoteProtocolError):
-            pass
-        else:
-            if response.status_code != 503:
-                return response
-        time.sleep(RETRY_DELAY_SECONDS)
-    raise TimeoutError(f"no acknowledgement within timeout={RETRY_TIMEOUT_SECONDS}s")
-
-
-def send_with_retries(send_request):
-    """Return the acknowledged record. A refusal or a 500 fails the test."""
-    return read_json(send_until_answered(send_request))
 
 
 def list_stored_files(settings):
