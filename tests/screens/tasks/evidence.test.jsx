@@ -39,8 +39,10 @@ describe("adding evidence", () => {
   test("keeps a file queued, with the reason, while storage is unavailable", async () => {
     const { device } = await renderTaskDetail();
     const data = { code: "storage_unavailable", message: "the storage directory is full" };
+    // Without Retry-After, the backoff timer would fire outside act().
+    const headers = { "retry-after": "3600" };
     device.intercept(({ path }, send) =>
-      path.endsWith("/evidence") ? { status: 503, data, headers: {} } : send(),
+      path.endsWith("/evidence") ? { status: 503, data, headers } : send(),
     );
     await pickFiles(device, "Camera", {});
     expect(screen.getByText("Queued")).toBeOnTheScreen();
