@@ -1,12 +1,8 @@
-import { View } from "react-native";
 import { isOverdue } from "../../domain/tasks";
 import { formatDueDate } from "../../lib/format";
-import { styles } from "../../styles/components/tasks/TaskRow.styles";
-import AppText from "../AppText";
 import CardRow from "../CardRow";
-import ChipRow from "../ChipRow";
 import TaskAttribute from "../tasks/TaskAttribute";
-import TaskStatusChip from "../TaskStatusChip";
+import TaskRowContent from "../tasks/TaskRowContent";
 import WaitingMark from "../WaitingMark";
 
 /** A task or a review of any organisation. The other props are CardRow's. */
@@ -14,13 +10,7 @@ export default function AssignmentRow({ assignment, ...rowProps }) {
   const { id, kind, title, status, dueDate, today, priority } = assignment;
   return (
     <CardRow {...rowProps}>
-      <View style={styles.heading}>
-        <AppText variant="row" numberOfLines={3} style={styles.title}>
-          {title}
-        </AppText>
-        {kind === "tasks" && <TaskStatusChip status={status} />}
-      </View>
-      <ChipRow style={styles.facts}>
+      <TaskRowContent title={title} status={kind === "tasks" ? status : undefined}>
         {kind === "reviews" ? (
           <TaskAttribute icon="account-outline" text={assignment.assigneeName} />
         ) : (
@@ -38,7 +28,7 @@ export default function AssignmentRow({ assignment, ...rowProps }) {
           <TaskAttribute tone="accent" icon="flag" text="High" accessibilityLabel="High priority" />
         )}
         <WaitingMark recordId={id} />
-      </ChipRow>
+      </TaskRowContent>
     </CardRow>
   );
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { View, useWindowDimensions } from "react-native";
 import { isOverdue, needsNewAssignee } from "../../domain/tasks";
 import { formatCount, formatDate, formatDueDate } from "../../lib/format";
 import { getRecurrenceLabel } from "../../lib/labels";
@@ -12,16 +11,10 @@ import {
   selectToday,
 } from "../../store/selectors/records";
 import { selectDisplayName } from "../../store/selectors/tasks";
-import { styles } from "../../styles/components/tasks/TaskRow.styles";
-import AppText from "../AppText";
-import ChipRow from "../ChipRow";
 import SelectableRow from "../SelectableRow";
-import TaskStatusChip from "../TaskStatusChip";
 import WaitingMark from "../WaitingMark";
 import TaskAttribute from "./TaskAttribute";
-
-// Scaled by the system font size, so that the status chip wraps under a large title.
-const MIN_TITLE_WIDTH = 112;
+import TaskRowContent from "./TaskRowContent";
 
 /**
  * A task as a CardRow that opens it; `isFirst` and `isLast` are its position in the card. Turn
@@ -39,7 +32,6 @@ function TaskRow({
   reviewScope,
 }) {
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
   const today = useSessionState(selectToday);
   const assigneeName = useSessionState((state) => selectDisplayName(state, task.assigneeId));
   const isUnassigned = useSessionState((state) => needsNewAssignee(task, selectMembersById(state)));
@@ -60,17 +52,7 @@ function TaskRow({
       isLast={isLast}
       onPress={() => navigation.navigate("TaskDetail", { taskId: task.id, reviewScope })}
     >
-      <View style={styles.heading}>
-        <AppText
-          variant="row"
-          numberOfLines={3}
-          style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
-        >
-          {task.title}
-        </AppText>
-        <TaskStatusChip status={task.status} />
-      </View>
-      <ChipRow style={styles.attributes}>
+      <TaskRowContent title={task.title} status={task.status}>
         {showsRequirement && code && !isCodeInTitle ? (
           <TaskAttribute
             tone="neutral"
@@ -109,7 +91,7 @@ function TaskRow({
           <TaskAttribute icon="account-outline" text={assigneeName} />
         )}
         <WaitingMark recordId={task.id} />
-      </ChipRow>
+      </TaskRowContent>
     </SelectableRow>
   );
 }
