@@ -7,7 +7,7 @@ from tests.support.reports import (
     Page,
     accept_task,
     assert_markup_is_text,
-    download,
+    download_file,
     get_file_name,
     mark_not_applicable,
     rename_user,
@@ -16,7 +16,7 @@ from tickmark.clock import get_now
 
 
 def download_report(audit):
-    return download(audit.owner, f"{audit.path}/report.html")
+    return download_file(audit.owner, f"{audit.path}/report.html")
 
 
 def read_report(audit):

@@ -10,7 +10,7 @@ from tests.support.reports import (
     MARKUP,
     Page,
     assert_markup_is_text,
-    download,
+    download_file,
     prove_requirements,
     read_archive,
     rename_user,
@@ -158,7 +158,7 @@ def test_the_summary_counts_files_and_requirements(org, list_new_files):
 
 def test_the_summary_gives_the_size(org):
     prove_requirements(org, [org.create_requirement()], content=PDF + bytes(2 * CHUNK_BYTES))
-    size_bytes = len(download(org.owner, f"{get_summary_path(org)}.zip").content)
+    size_bytes = len(download_file(org.owner, f"{get_summary_path(org)}.zip").content)
     assert org.owner.read(get_summary_path(org))["sizeBytes"] == pytest.approx(size_bytes, 0.01)
 
 

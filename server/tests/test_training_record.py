@@ -1,11 +1,11 @@
 import pytest
 
 from tests.support.api import read_json
-from tests.support.reports import MARKUP, Page, assert_markup_is_text, download, rename_user
+from tests.support.reports import MARKUP, Page, assert_markup_is_text, download_file, rename_user
 
 
 def read_record(org, training):
-    return Page(download(org.owner, f"/training-sessions/{training['id']}/report.html").text)
+    return Page(download_file(org.owner, f"/training-sessions/{training['id']}/report.html").text)
 
 
 def add_attendee_feedback(org, training, rating, comment=""):

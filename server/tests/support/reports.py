@@ -38,7 +38,7 @@ def assert_markup_is_text(page, occurrence_count):
     assert not {"script", "img", "link"} & {tag for tag, _ in page.tags}
 
 
-def download(client, path, **parameters):
+def download_file(client, path, **parameters):
     response = client.get(path, params=parameters)
     assert response.is_success, response.text
     return response
@@ -49,7 +49,7 @@ def get_file_name(response):
 
 
 def download_gap_report(org):
-    return download(org.owner, f"/standards/{org.standard['id']}/gap-report.xlsx").content
+    return download_file(org.owner, f"/standards/{org.standard['id']}/gap-report.xlsx").content
 
 
 def read_gap_report(org):
@@ -58,7 +58,7 @@ def read_gap_report(org):
 
 def read_archive(org, **parameters):
     path = f"/standards/{org.standard['id']}/evidence-archive.zip"
-    return ZipFile(BytesIO(download(org.owner, path, **parameters).content))
+    return ZipFile(BytesIO(download_file(org.owner, path, **parameters).content))
 
 
 def rename_user(user, display_name):
