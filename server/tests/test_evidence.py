@@ -16,6 +16,7 @@ from tests.support.api import (
     read_json,
 )
 from tests.support.files import CONTENT_BY_MIME_TYPE, UNSUPPORTED_CONTENT, build_compound_file
+from tests.support.retries import send_until_answered
 from tests.support.waiting import run_concurrently, wait_until
 from tickmark.evidence import storage
 from tickmark.evidence.file_types import ALLOWED_MIME_TYPES, detect_mime_type
@@ -112,7 +113,8 @@ def test_malformed_multipart_is_refused(org, task):
 
 
 def test_25_concurrent_uploads_keep_exactly_20_files(org, task, list_new_files):
-    outcomes = list(map(get_outcome, run_concurrently([partial(org.member.upload, task)] * 25)))
+    upload = partial(send_until_answered, partial(org.member.upload, task))
+    outcomes = list(map(get_outcome, run_concurrently([upload] * 25)))
     assert (outcomes.count(None), outcomes.count("evidence_limit_reached")) == (20, 5)
     assert len(list_new_files()) == 20
 
