@@ -33,3 +33,9 @@ export function searchSections(sections, { query, filter }, context) {
 export function getAssignableIds(requirements) {
   return requirements.filter(({ applicable }) => applicable).map(({ id }) => id);
 }
+
+/** Reorders `tasks`, which are sorted by due date: unfinished ones, then accepted ones reversed. */
+export function orderUnfinishedFirst(tasks) {
+  const isAccepted = ({ status }) => status === "accepted";
+  return [...tasks.filter((task) => !isAccepted(task)), ...tasks.filter(isAccepted).reverse()];
+}

@@ -93,3 +93,6 @@ export function getInitials(displayName) {
   const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
   return outerWords.map((word) => Array.from(word)[0].toUpperCase()).join("");
 }
+
+/** "ISO 9001 (2015)". The version tells two editions of one standard apart. */
+export const formatStandardName = ({ code, version }) => (version ? `${code} (${version})` : code);

@@ -2,6 +2,7 @@ import { createSelector } from "reselect";
 
 import { filterRecords } from "../../domain/records";
 import { canReviewTask, isToDo } from "../../domain/tasks";
+import { formatStandardName } from "../../lib/format";
 import { selectActiveMembers } from "./organisations";
 import {
   selectRecords,
@@ -31,9 +32,6 @@ export const selectTaskHistory = createSelector(
     ];
   },
 );
-
-// Two versions of a standard share their code and title.
-const formatStandardName = ({ code, version }) => (version ? `${code} (${version})` : code);
 
 /** The existing requirements among `requirementIds`, each with its `standardName`. */
 export const selectLinkedRequirements = createSelector(

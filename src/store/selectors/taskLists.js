@@ -1,6 +1,7 @@
 import { createSelector, weakMapMemoize } from "reselect";
 
 import { filterRecords } from "../../domain/records";
+import { orderUnfinishedFirst } from "../../domain/requirementLists";
 import { groupByDueDate, groupByFilter, searchTasks } from "../../domain/taskLists";
 import { formatDate } from "../../lib/format";
 import { TASK_STATUS_LABELS } from "../../lib/labels";
@@ -59,7 +60,7 @@ export const selectTaskOptions = createSelector(
       const { standardId, code } = requirementsById.get(id);
       return `${standardsById.get(standardId).code} ${code}`;
     }
-    return tasks.map(({ id, title, status, dueDate, requirementIds }) => ({
+    return orderUnfinishedFirst(tasks).map(({ id, title, status, dueDate, requirementIds }) => ({
       value: id,
       label: title,
       description: [
