@@ -5,7 +5,8 @@ import { goBack } from "../support/flows";
 import { capture } from "./support/capture";
 import { test as baseTest } from "./support/fixtures";
 import { failRequests, holdRequests } from "./support/network";
-import { chooseMenuItem, openStandard } from "./support/standards";
+import { openStandard } from "./support/standardSteps";
+import { chooseMenuItem } from "./support/taskSteps";
 
 const CSV_LINES = [
   "Self-assessment",
@@ -61,6 +62,20 @@ test("a file that cannot be read", async ({ importPage: page }) => {
   await failRequests(page, /\/imports\/preview/);
   await pickFiles(getButton(page, "Choose another file"), [CSV_FILE]);
   await capture(getButton(page, "Retry"), "file-error");
+});
+
+test("a new edition", async ({ openHospital }) => {
+  const page = await openHospital("owner");
+  await openStandard(page, "Green hospital pledge");
+  await chooseMenuItem(page, "Import requirements");
+  await getButton(page, "Paste").click();
+  await fillField(
+    page,
+    "Requirements",
+    "1.1 | Electricity use is read weekly.\n2.1 | No mercury is kept.",
+  );
+  await getButton(page, "Preview").click();
+  await capture(getText(page, "2 requirements aren't in this list"), "new-edition");
 });
 
 test("a pasted list", async ({ importPage: page }) => {

@@ -5,7 +5,7 @@ import { openTab } from "../support/flows";
 import { capture, capturePrintedPage } from "./support/capture";
 import { test } from "./support/fixtures";
 import { failRequests, holdRequests } from "./support/network";
-import { HINDI_STANDARD, openStandard } from "./support/standards";
+import { HINDI_STANDARD, openStandard } from "./support/standardSteps";
 
 const ARCHIVE_PATTERN = /\/evidence-archive\.zip/;
 const SUMMARY_PATTERN = /\/evidence-archive(?!\.zip)/;

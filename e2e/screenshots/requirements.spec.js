@@ -2,10 +2,11 @@ import { createStandard } from "../../dev/stack/apiSetup";
 import { fillField, getButton, getRow, getText } from "../support/controls";
 import { setOffline } from "../support/device";
 import { goBack } from "../support/flows";
-import { capture } from "./support/capture";
+import { capture, captureMenu } from "./support/capture";
 import { test } from "./support/fixtures";
 import { failRequests } from "./support/network";
-import { HINDI_STANDARD, chooseMenuItem, openStandard } from "./support/standards";
+import { HINDI_STANDARD, openStandard } from "./support/standardSteps";
+import { chooseMenuItem } from "./support/taskSteps";
 
 async function openRequirement(page, code) {
   await page.getByPlaceholder("Find a code or word").fill(code);
@@ -17,14 +18,13 @@ test("a requirement, as the Owner", async ({ openHospital }) => {
   await openStandard(page, "NABH Hospitals");
   await openRequirement(page, "MOM.1.a");
   await capture(getButton(page, "Add task"), "non-compliant");
-  await capture(page.getByRole("heading", { name: "Evidence" }), "evidence");
+  await capture(page.getByRole("heading", { name: /^Evidence/ }), "evidence");
 
   await getButton(page, "Link tasks").click();
   await capture(getButton(page, "Save"), "link-tasks");
   await getButton(page, "Cancel").click();
 
-  await getButton(page, "More options").click();
-  await capture(page.getByRole("menuitem", { name: "Delete requirement" }), "menu");
+  await captureMenu(getButton(page, "More options"), "menu");
   await page.getByRole("menuitem", { name: "Delete requirement" }).click();
   await capture(getButton(page, "Delete"), "delete");
   await getButton(page, "Cancel").click();

@@ -3,10 +3,11 @@ import { SAMPLE_CHAPTER } from "../../dev/stack/sampleChapter";
 import { chooseOption, fillField, getButton, getRow, getText } from "../support/controls";
 import { setOffline } from "../support/device";
 import { goBack, openTab } from "../support/flows";
-import { capture } from "./support/capture";
+import { capture, captureMenu } from "./support/capture";
 import { test } from "./support/fixtures";
 import { failRequests, holdRequests } from "./support/network";
-import { HINDI_STANDARD, chooseMenuItem, openStandard } from "./support/standards";
+import { HINDI_STANDARD, openStandard } from "./support/standardSteps";
+import { chooseMenuItem } from "./support/taskSteps";
 
 test("standards, during the first load and when it fails", async ({ demo, openDevice }) => {
   const page = await openDevice(demo.owner);
@@ -26,8 +27,7 @@ test("a standard, as the Owner", async ({ openHospital }) => {
   await getRow(page, "NABH Hospitals").click();
   await capture(getButton(page, "Reports"), "standard");
 
-  await getButton(page, "More options").click();
-  await capture(page.getByRole("menuitem", { name: "Delete standard" }), "menu");
+  await captureMenu(getButton(page, "More options"), "menu");
   await page.getByRole("menuitem", { name: "Delete standard" }).click();
   await capture(getButton(page, "Delete"), "delete");
   await getButton(page, "Cancel").click();
@@ -101,8 +101,7 @@ test("chapters", async ({ team: { owner, organisation }, openDashboard }) => {
   await fillField(page, "Title", "Equipment");
   await getButton(page, "Add chapter").click();
   await getRow(page, /^Equipment/).click();
-  await getButton(page, "Options for Equipment").click();
-  await capture(page.getByRole("menuitem", { name: "Delete chapter" }), "chapter-menu");
+  await captureMenu(getButton(page, "Options for Equipment"), "chapter-menu");
   await page.getByRole("menuitem", { name: "Delete chapter" }).click();
   await capture(getButton(page, "Delete"), "chapter-delete");
 });

@@ -2,18 +2,16 @@ import { createTrainingSession } from "../../dev/stack/trainingSetup";
 import { chooseOption, fillField, getButton, getRow, getText } from "../support/controls";
 import { setOffline } from "../support/device";
 import { goBack, openTab } from "../support/flows";
-import { capture } from "./support/capture";
+import { capture, captureMenu } from "./support/capture";
 import { test } from "./support/fixtures";
 import { failRequests, holdRequests } from "./support/network";
-import { chooseMenuItem } from "./support/standards";
+import { chooseMenuItem, getHeading } from "./support/taskSteps";
 
 const HINDI_SESSION = {
   topic: "जैव-चिकित्सीय अपशिष्ट के पृथक्करण एवं सुरक्षित निस्तारण पर पुनश्चर्या प्रशिक्षण",
   trainerName: "डॉ. वेंकटेश्वर सुब्रह्मण्यम अय्यर",
   inDays: -1,
 };
-
-const getHeading = (page, name) => page.getByRole("heading", { name, exact: true });
 
 async function openSession(page, topic) {
   await openTab(page, "Training");
@@ -49,8 +47,7 @@ test("sessions, as the Owner", async ({ openHospital }) => {
   await capture(getHeading(page, "Who else came?"), "add-participant");
   await getButton(page, "Cancel").click();
 
-  await getButton(page, "More options").click();
-  await capture(page.getByRole("menuitem", { name: "Delete session" }), "menu");
+  await captureMenu(getButton(page, "More options"), "menu");
   await page.getByRole("menuitem", { name: "Delete session" }).click();
   await capture(getButton(page, "Delete"), "delete");
   await getButton(page, "Cancel").click();

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { formatCount } from "../../lib/format";
 import { useActions } from "../../store/hooks";
 import { useToasts } from "../hooks/useToasts";
@@ -7,7 +8,8 @@ import NotApplicableDialog from "./NotApplicableDialog";
 export default function BulkNotApplicableDialog({ requirements, onSaved, onDismiss }) {
   const { updateRequirement } = useActions();
   const { showSuccess } = useToasts();
-  const countText = formatCount(requirements.length, "requirement");
+  // `requirements` shrinks as each one is saved, so a retry after a failure skips those.
+  const [countText] = useState(formatCount(requirements.length, "requirement"));
 
   async function markNotApplicable(values) {
     for (const { id } of requirements) await updateRequirement(id, values);
@@ -15,5 +17,11 @@ export default function BulkNotApplicableDialog({ requirements, onSaved, onDismi
     onSaved();
   }
 
-  return <NotApplicableDialog onSubmit={markNotApplicable} onDismiss={onDismiss} />;
+  return (
+    <NotApplicableDialog
+      title={`Mark ${countText} as not applicable`}
+      onSubmit={markNotApplicable}
+      onDismiss={onDismiss}
+    />
+  );
 }

@@ -1,6 +1,5 @@
 import { useMemo, useState } from "react";
 import { View } from "react-native";
-import { formatCount } from "../../lib/format";
 import { useActions, useSessionState } from "../../store/hooks";
 import { selectRefusedChanges } from "../../store/selectors/syncQueue";
 import { styles } from "../../styles/components/standards/ChapterList.styles";
@@ -13,6 +12,7 @@ import ChapterActionsRow from "./ChapterActionsRow";
 import { createChapterItems, hasCriteria } from "./chapterItems";
 import ChapterRow from "./ChapterRow";
 import ChapterSelectionRow from "./ChapterSelectionRow";
+import { describeChapterContents } from "./chapterText";
 import DeleteDialog from "./DeleteDialog";
 import RequirementRow from "./RequirementRow";
 
@@ -121,7 +121,7 @@ export default function ChapterList({
       {deletingSection && (
         <DeleteDialog
           name={deletingSection.chapter.title}
-          subject={`the chapter and its ${formatCount(deletingSection.requirements.length, "requirement")}`}
+          subject={describeChapterContents(deletingSection.requirements.length)}
           requirements={deletingSection.requirements}
           onDelete={() => deleteChapter(deletingChapterId)}
           onDismiss={() => setDeletingChapterId(null)}

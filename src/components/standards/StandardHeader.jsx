@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
-import { formatCount, formatPercent } from "../../lib/format";
+import { formatCount, formatPercent, formatStandardName } from "../../lib/format";
 import { useActions, useSessionState } from "../../store/hooks";
 import { selectStandardProgress } from "../../store/selectors/progress";
 import {
@@ -97,8 +97,8 @@ export default function StandardHeader({ standard, canEdit, onAddStarter }) {
       <ComplianceBar progress={progress} isOnHeader />
       {isDeleting && (
         <DeleteDialog
-          name={code}
-          subject={`“${title}” with its ${contents}`}
+          name={formatStandardName(standard)}
+          subject={requirements.length > 0 ? `“${title}” with its ${contents}` : `“${title}”`}
           requirements={requirements}
           onDelete={async () => {
             await deleteStandard(standardId);

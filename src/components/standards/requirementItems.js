@@ -1,3 +1,4 @@
+import { orderUnfinishedFirst } from "../../domain/requirementLists";
 import { createCardItems, createSectionItems } from "../listItems";
 
 // A weekly task adds 52 accepted occurrences a year, which would push the evidence off screen.
@@ -12,7 +13,7 @@ function createEmptySection(title, message) {
   ];
 }
 
-/** `tasks` are sorted by due date. Unfinished ones come first, then accepted ones, latest first. */
+/** `tasks` are sorted by due date. Unless `isExpanded`, only the latest accepted ones are listed. */
 export function createTaskItems(tasks, { isExpanded, canAddTask }) {
   if (tasks.length === 0) {
     const message = canAddTask
@@ -20,11 +21,12 @@ export function createTaskItems(tasks, { isExpanded, canAddTask }) {
       : "An Owner or a Consultant adds the tasks.";
     return createEmptySection("Tasks", message);
   }
-  const acceptedTasks = tasks.filter(isAccepted).reverse();
-  const visibleTasks = [
-    ...tasks.filter((task) => !isAccepted(task)),
-    ...(isExpanded ? acceptedTasks : acceptedTasks.slice(0, COLLAPSED_ACCEPTED_TASK_COUNT)),
-  ];
+  const collapsedCount =
+    tasks.filter((task) => !isAccepted(task)).length + COLLAPSED_ACCEPTED_TASK_COUNT;
+  const visibleTasks = orderUnfinishedFirst(tasks).slice(
+    0,
+    isExpanded ? undefined : collapsedCount,
+  );
   const heading = { id: "task", type: "heading", title: "Tasks", count: tasks.length };
   const rows = createCardItems("task", visibleTasks);
   if (visibleTasks.length === tasks.length) return [heading, ...rows];

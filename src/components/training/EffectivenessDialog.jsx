@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { View, useWindowDimensions } from "react-native";
 import { effectivenessSchema } from "../../domain/trainingValidation";
 import { useActions } from "../../store/hooks";
 import { styles } from "../../styles/components/training/EffectivenessDialog.styles";
@@ -7,6 +7,8 @@ import TextField from "../forms/TextField";
 import { useSchemaForm } from "../hooks/useSchemaForm";
 import { useSessionBlockedReason } from "./useSessionBlockedReason";
 
+const MIN_SCORE_WIDTH = 90;
+
 const SCORE_FIELDS = [
   { name: "preTestPct", label: "Pre-test %" },
   { name: "postTestPct", label: "Post-test %" },
@@ -14,6 +16,7 @@ const SCORE_FIELDS = [
 
 /** Edits the test results of `session`, which is the record as it was when the dialog opened. */
 export default function EffectivenessDialog({ session, onDismiss }) {
+  const { fontScale } = useWindowDimensions();
   const { updateTrainingSession } = useActions();
   const blockedReason = useSessionBlockedReason(session.id, "edit_training");
   const form = useSchemaForm(effectivenessSchema, {
@@ -32,7 +35,7 @@ export default function EffectivenessDialog({ session, onDismiss }) {
     >
       <View style={styles.scores}>
         {SCORE_FIELDS.map((field) => (
-          <View key={field.name} style={styles.score}>
+          <View key={field.name} style={[styles.score, { flexBasis: MIN_SCORE_WIDTH * fontScale }]}>
             <TextField
               {...field}
               control={form.control}

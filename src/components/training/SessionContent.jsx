@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { hasEnded } from "../../domain/training";
 import { useSessionState } from "../../store/hooks";
@@ -20,6 +21,7 @@ import EffectivenessDialog from "./EffectivenessDialog";
 import FeedbackHeading from "./FeedbackHeading";
 import FeedbackRow from "./FeedbackRow";
 import ParticipantRow from "./ParticipantRow";
+import { countDaysUntil } from "./sessionText";
 
 const createEmptyItem = (message) => ({
   id: message,
@@ -51,7 +53,13 @@ export default function SessionContent({ session, canEdit, onOpenDialog }) {
   const participants = useSessionState((state) => selectParticipants(state, sessionId));
   const feedback = useSessionState((state) => selectSessionFeedback(state, sessionId));
   const canReadAll = useSessionState((state) => selectCan(state, "read_any_feedback"));
-  const isUpcoming = !hasEnded(session, useNowMs());
+  const navigation = useNavigation();
+  const nowMs = useNowMs();
+  const isUpcoming = !hasEnded(session, nowMs);
+  const isOnLaterDay = countDaysUntil(session, nowMs) > 0;
+  const addAction = isOnLaterDay
+    ? { title: "Invite people", onPress: () => navigation.navigate("TrainingForm", { sessionId }) }
+    : { title: "Add someone who came", onPress: () => onOpenDialog(AddParticipantDialog) };
   const items = [
     ...createAttendanceItems(participants, canEdit),
     ...createFeedbackItems(feedback.entries, canReadAll),
@@ -73,10 +81,10 @@ export default function SessionContent({ session, canEdit, onOpenDialog }) {
         );
       case "add":
         return (
-          <CardRow {...position} onPress={() => onOpenDialog(AddParticipantDialog)}>
+          <CardRow {...position} onPress={addAction.onPress}>
             <RowContent
               leading={<IconTile icon="plus" tone="accent" size={36} isRound />}
-              title="Add someone who came"
+              title={addAction.title}
               titleColor={colors.accentText}
             />
           </CardRow>
@@ -107,7 +115,11 @@ export default function SessionContent({ session, canEdit, onOpenDialog }) {
           onEdit={canEdit ? () => onOpenDialog(EffectivenessDialog) : undefined}
         />
       </View>
-      <AttendanceHeading sessionId={sessionId} canMark={canEdit} onOpenDialog={onOpenDialog} />
+      <AttendanceHeading
+        sessionId={sessionId}
+        canMark={canEdit && !isOnLaterDay}
+        onOpenDialog={onOpenDialog}
+      />
     </>
   );
   return <List data={items} renderItem={renderItem} ListHeaderComponent={overview} />;

@@ -8,10 +8,14 @@ export function formatSessionFacts({ date, durationMin, trainerName }, today) {
   return `${formatInstant(date, today)} · ${formatDuration(durationMin)} · Trainer: ${trainerName}`;
 }
 
+/** The calendar days from `nowMs` to `session`, in the device's time zone. */
+export const countDaysUntil = (session, nowMs) =>
+  differenceInCalendarDays(parseISO(session.date), nowMs);
+
 /** "On now", "Today", "Tomorrow" or "In 3 days", for a session that has not ended. */
 export function formatSessionCountdown(session, nowMs) {
   if (hasStarted(session, nowMs)) return "On now";
-  const dayCount = differenceInCalendarDays(parseISO(session.date), nowMs);
+  const dayCount = countDaysUntil(session, nowMs);
   if (dayCount === 0) return "Today";
   return dayCount === 1 ? "Tomorrow" : `In ${dayCount} days`;
 }

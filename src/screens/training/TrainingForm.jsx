@@ -62,7 +62,7 @@ export default function TrainingForm({ navigation, route }) {
         control={control}
         name="trainerName"
         label="Trainer"
-        placeholder="A colleague or an outside trainer"
+        placeholder="Who gives it?"
         autoCapitalize="words"
       />
       <DateTimeField control={control} name="date" />

@@ -52,7 +52,7 @@ export default function TrainingHistory({ route }) {
             <EmptyState
               icon="certificate-outline"
               title="No training on record"
-              message="Sessions appear here after an invitation, or after attending one."
+              message="Invitations and attended sessions appear here."
             />
           }
         />

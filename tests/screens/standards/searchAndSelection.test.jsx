@@ -121,7 +121,9 @@ describe("selection", () => {
     await pressButton("Select");
     await pressButton("Select all 201");
     await pressButton("Not applicable");
-    expect(screen.getByText("Mark up to 200 as not applicable at a time.")).toBeOnTheScreen();
+    expect(
+      await screen.findByText("Mark up to 200 as not applicable at a time."),
+    ).toBeOnTheScreen();
   });
 
   test("selects all that match", async () => {

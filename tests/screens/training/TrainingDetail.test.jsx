@@ -44,6 +44,20 @@ describe("attendance", () => {
   });
 });
 
+describe("before the day of the session", () => {
+  beforeEach(() => renderTrainingDetail({ inDays: 3 }));
+
+  test("Mark all present is absent", () => {
+    expect(queryButton("Mark all present")).toBeNull();
+  });
+
+  test("Invite people opens the form", async () => {
+    await pressButton(/Invite people/);
+
+    expect(queryButton("Invite everyone")).toBeOnTheScreen();
+  });
+});
+
 describe("effectiveness", () => {
   test("a lower post-test shows as negative, with the note", async () => {
     await renderTrainingDetail();

@@ -2,7 +2,8 @@ import { StyleSheet } from "react-native";
 import { mixins, spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
-  row: { ...mixins.row, gap: spacing.sm },
-  name: { ...mixins.row, flex: 1, flexWrap: "wrap", columnGap: spacing.sm },
+  row: { ...mixins.row, flexWrap: "wrap", columnGap: spacing.sm },
+  name: { ...mixins.row, flexGrow: 1, flexShrink: 1, flexWrap: "wrap", columnGap: spacing.sm },
+  trailing: { ...mixins.row, gap: spacing.sm, marginLeft: "auto" },
   title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -2,7 +2,12 @@ import { StyleSheet } from "react-native";
 import { spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-start",
+    columnGap: spacing.md,
+  },
   code: { minWidth: "22%", flexShrink: 1, paddingTop: 2 },
   text: { flexGrow: 1, flexShrink: 1, alignItems: "flex-start", gap: spacing.xs },
 });

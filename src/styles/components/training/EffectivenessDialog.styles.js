@@ -2,6 +2,6 @@ import { StyleSheet } from "react-native";
 import { spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
-  scores: { flexDirection: "row", gap: spacing.md },
-  score: { flex: 1 },
+  scores: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
+  score: { flexGrow: 1 },
 });

@@ -4,13 +4,16 @@ import { mixins, sizes, spacing } from "../../theme";
 export const styles = StyleSheet.create({
   heading: {
     ...mixins.row,
+    flexWrap: "wrap",
+    alignContent: "center",
     justifyContent: "space-between",
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     minHeight: sizes.touchTarget,
     marginTop: spacing.sm,
   },
   titles: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "baseline",

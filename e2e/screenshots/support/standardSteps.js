@@ -1,4 +1,4 @@
-import { getButton, getRow } from "../../support/controls";
+import { getRow } from "../../support/controls";
 import { openTab } from "../../support/flows";
 
 /** Values for createStandard, with long names in Devanagari. */
@@ -23,9 +23,4 @@ export const HINDI_STANDARD = {
 export async function openStandard(page, title) {
   await openTab(page, "Standards");
   await getRow(page, title).click();
-}
-
-export async function chooseMenuItem(page, name) {
-  await getButton(page, "More options").click();
-  await page.getByRole("menuitem", { name }).click();
 }
