@@ -19,8 +19,8 @@ export default function OrganisationCreateForm() {
     >
       <OrganisationFields control={form.control} autoFocus />
       <AppText variant="secondary">
-        You&apos;ll be its Owner. Due dates follow the time zone of this phone, which you can change
-        in Settings.
+        You&apos;ll be its Owner. It starts in this phone&apos;s time zone, and you can choose
+        another later.
       </AppText>
     </FormScreen>
   );
