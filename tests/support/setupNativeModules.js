@@ -1,6 +1,6 @@
 import { format } from "node:util";
 
-import { configure } from "@testing-library/react-native";
+import { act, configure } from "@testing-library/react-native";
 import { AccessibilityInfo, NativeModules } from "react-native";
 
 // The first render of a screen loads its modules lazily, which can exceed the 1 s default.
@@ -22,11 +22,14 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 
-// This hook sets state in an animation frame, outside act(), for an `onLoad` that no list passes.
-jest.mock("@shopify/flash-list/dist/recyclerview/hooks/useOnLoad", () => ({
-  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/hooks/useOnLoad"),
-  useOnListLoad: () => ({ isLoaded: true }),
-}));
+// FlashList and the toasts set state in an animation frame, after the act() scope that caused it.
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) =>
+  requestFrame((timestamp) =>
+    act(() => {
+      callback(timestamp);
+    }),
+  );
 
 // An icon whose font is not loaded sets state after the test's act() scope has ended.
 jest.mock("expo-font", () => ({
