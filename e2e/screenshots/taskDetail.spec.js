@@ -3,7 +3,7 @@ import { createImageFile, createPdfFile } from "../../dev/stack/sampleFiles";
 import { getButton, getRow, getText } from "../support/controls";
 import { denyCameraPermission, pickFiles, setOffline } from "../support/device";
 import { addComment, goBack, openOwnTask, openTab, openTaskToReview } from "../support/flows";
-import { capture } from "./support/capture";
+import { capture, captureMenu } from "./support/capture";
 import { test } from "./support/fixtures";
 import { failRequests, holdRequests } from "./support/network";
 import { cancelDialog, getDialog, getHeading, openAllTasks } from "./support/taskSteps";
@@ -73,8 +73,7 @@ test("an accepted recurring task, its menu and its dialogs", async ({ openHospit
   await getButton(page, "Add a comment").click();
   await capture(getDialog(page, "Add a comment"), "comment");
   await cancelDialog(page);
-  await getButton(page, "More options").click();
-  await capture(page.getByRole("menuitem", { name: "Delete task" }), "menu");
+  await captureMenu(getButton(page, "More options"), "menu");
   await page.getByRole("menuitem", { name: "Delete task" }).click();
   await capture(getDialog(page, "Delete this task?"), "delete");
   await cancelDialog(page);

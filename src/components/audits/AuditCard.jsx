@@ -65,14 +65,13 @@ export default function AuditCard({ audit }) {
         title={audit.title}
         subtitle={subtitle}
         hasChevron
-      >
-        <ChipRow style={styles.chips}>
-          {chips.map((chip) => (
-            <Chip key={chip.label} {...chip} />
-          ))}
-          <WaitingMark recordId={audit.id} />
-        </ChipRow>
-      </RowContent>
+      />
+      <ChipRow>
+        {chips.map((chip) => (
+          <Chip key={chip.label} {...chip} />
+        ))}
+        <WaitingMark recordId={audit.id} />
+      </ChipRow>
     </Card>
   );
 }

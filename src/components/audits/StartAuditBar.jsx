@@ -13,7 +13,7 @@ export default function StartAuditBar({ audit }) {
   // After a promotion, the meetings arrive later than the new role.
   if (!meeting) return null;
   return (
-    <BottomBar hint="The audit starts when the pre-audit or opening meeting is done.">
+    <BottomBar hint="A pre-audit or opening meeting starts the audit.">
       <Button
         label={meeting.scheduledAt ? "Record first meeting" : "Schedule first meeting"}
         onPress={() => navigation.navigate("MeetingForm", { meetingId: meeting.id })}

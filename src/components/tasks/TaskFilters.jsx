@@ -43,6 +43,8 @@ export default function TaskFilters({ search, selection }) {
         <View style={styles.statusChips}>
           {hasStatusChips && (
             <FilterChips
+              // Each view has other chips, so their measured offsets must not carry over.
+              key={view}
               label="Status"
               options={options}
               value={filter}

@@ -16,7 +16,7 @@ import { MESSAGE_BY_ERROR_CODE } from "../../lib/errorMessages";
 import { MEETING_TYPE_LABELS } from "../../lib/labels";
 import { useActions, useSessionState } from "../../store/hooks";
 import { selectAuditsById, selectMeetingsById } from "../../store/selectors/audits";
-import { colors } from "../../styles/theme";
+import { FIXED_AREA_MAX_FONT_SCALE, colors } from "../../styles/theme";
 
 const STATUS_OPTIONS = [
   { value: false, label: "Pending" },
@@ -62,7 +62,12 @@ export default function MeetingForm({ route }) {
       title={`${MEETING_TYPE_LABELS[meeting.type]} meeting`}
       headerContent={
         audit && (
-          <AppText variant="secondary" color={colors.onNavySecondary} numberOfLines={1}>
+          <AppText
+            variant="secondary"
+            color={colors.onNavySecondary}
+            numberOfLines={1}
+            maxFontSizeMultiplier={FIXED_AREA_MAX_FONT_SCALE}
+          >
             {audit.title}
           </AppText>
         )

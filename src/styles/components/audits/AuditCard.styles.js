@@ -2,6 +2,5 @@ import { StyleSheet } from "react-native";
 import { spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
-  card: { marginBottom: spacing.md },
-  chips: { marginTop: spacing.xs },
+  card: { gap: spacing.md, marginBottom: spacing.md },
 });

@@ -3,6 +3,6 @@ import { spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
   error: { alignItems: "center" },
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  buttons: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
   button: { flexGrow: 1, flexShrink: 1 },
 });
