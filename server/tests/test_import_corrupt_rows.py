@@ -78,3 +78,22 @@ def test_an_unquoted_delimiter_in_the_text_is_reported(user, header):
 def test_a_row_that_omits_its_last_field_leaves_the_others_valid(user):
     content = build_csv([*((*row, "Observe") for row in ROWS), ("1.15", "File the log")])
     assert len(list_rows(read_preview(user, content))) == 3
+
+
+@pytest.mark.parametrize("delimiter", ["\t", "|"])
+def test_a_note_after_a_delimiter_that_prose_lacks_is_valid(user, delimiter):
+    content = build_csv([*ROWS, ("1.15", "File the log", "Observe")], delimiter=delimiter)
+    assert list_errors(read_preview(user, content)) == []
+
+
+def test_a_column_that_every_row_has_needs_no_label(user):
+    content = build_csv([("Code", "Text"), *((*row, "Observe") for row in ROWS)])
+    assert list_errors(read_preview(user, content)) == [(1, "table_header")]
+
+
+def test_an_unquoted_delimiter_in_most_rows_is_reported(user):
+    content = b"Code,Text\n1.1,Wash, then dry\n1.2,Sign, then file\n1.3,Keep a log\n"
+    assert list_errors(read_preview(user, content))[1:] == [
+        (2, "extra_fields"),
+        (3, "extra_fields"),
+    ]

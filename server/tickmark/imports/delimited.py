@@ -41,8 +41,7 @@ def _count_aligned_records(sample: str, delimiter: str) -> int:
     return max(Counter(len(record) for record in records if len(record) > 1).values(), default=0)
 
 
-def _generate_records(text: str) -> Iterator[list[str]]:
-    delimiter = max(DELIMITERS, key=lambda item: _count_aligned_records(text[:SAMPLE_LENGTH], item))
+def _generate_records(text: str, delimiter: str) -> Iterator[list[str]]:
     # Spreadsheets also export the formatted empty rows below a list.
     text = text.rstrip(f"{delimiter}\r\n ")
     check_cell_count(text.count(delimiter) + max(text.count("\n"), text.count("\r")))
@@ -69,4 +68,6 @@ def read_delimited_text(content: bytes) -> Table:
     text = content.decode(detection["encoding"], errors="replace")
     if text.lstrip().startswith(OTHER_FORMAT_PREFIXES):
         raise build_format_error()
-    return Table(collect_rows(generate_rows(_generate_records(text))), [], None)
+    delimiter = max(DELIMITERS, key=lambda item: _count_aligned_records(text[:SAMPLE_LENGTH], item))
+    rows = collect_rows(generate_rows(_generate_records(text, delimiter)))
+    return Table(rows, [], None, delimiter)

@@ -11,6 +11,8 @@ from tickmark.imports.table import Row
 from tickmark.schemas import MAX_CODE_LENGTH, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH
 
 EXCERPT_LENGTH = 200
+# The delimiters that also occur in sentences, and so can split a text that lacks its quotes.
+PROSE_DELIMITERS = (",", ";")
 FORMULA_ERROR_PATTERN = re.compile(
     r"#(N/A|NAME\?|(CALC|DIV/0|ERROR|NULL|NUM|REF|SPILL|VALUE)!)|Err:5\d\d"
 )
@@ -59,8 +61,11 @@ def list_split_row_numbers(rows: list[Row], header: Row | None, text_column: str
     A spreadsheet writes the same number of fields in every row, so only other files have any.
     """
     text_rows = [row for row in rows if text_column in row.cells]
-    common_counts = multimode(row.field_count for row in text_rows)
-    expected_count = header.field_count if header else min(common_counts, default=0)
+    field_counts = [row.field_count for row in text_rows]
+    if len(field_counts) > 1 and len(set(field_counts)) == 1:
+        # A field that every row has is a column, even if the header has no label for it.
+        return []
+    expected_count = header.field_count if header else min(multimode(field_counts), default=0)
     return [
         row.number
         for row in text_rows

@@ -8,6 +8,7 @@ from tickmark.imports import chapters, layout
 from tickmark.imports.delimited import read_delimited_text
 from tickmark.imports.row_errors import (
     EXCERPT_LENGTH,
+    PROSE_DELIMITERS,
     build_row_error,
     classify_front_matter,
     find_field_error,
@@ -79,7 +80,7 @@ def _build_preview(table: Table, form: PreviewForm) -> ImportPreview:
     chapter_source, outline = _choose_chapters(
         body_rows, header, code_column, text_column, form.chapter_column
     )
-    if table.sheet_name is None:
+    if table.delimiter in PROSE_DELIMITERS:
         split_row_numbers = list_split_row_numbers(body_rows, header, text_column)
         error_types |= dict.fromkeys(split_row_numbers, RowErrorType.EXTRA_FIELDS)
     error_types |= dict.fromkeys(outline.heading_row_numbers, RowErrorType.HEADING)

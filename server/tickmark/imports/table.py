@@ -45,6 +45,8 @@ class Table:
     rows: list[Row]
     sheet_names: list[str]
     sheet_name: str | None
+    # None for a workbook.
+    delimiter: str | None = None
 
 
 def check_size(name: str, size: int, max_size: int) -> None:
