@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { createApi } from "../lib/api";
 import { createSerialRunner, ignoreFailure } from "../lib/async";
 import { getErrorMessage } from "../lib/errorMessages";
+import { formatCount } from "../lib/format";
 import { ROLE_LABELS } from "../lib/labels";
 import { truncateText } from "../lib/truncateText";
 import { createAssignmentList } from "./assignmentList";
@@ -33,7 +34,11 @@ export function createSyncEngine({ services, userId, getToken, onUnauthenticated
 
   const clock = createClock(context);
   const evidenceFiles = createEvidenceFiles(context);
-  const queue = createMutationQueue({ ...context, evidenceFiles });
+  const queue = createMutationQueue({
+    ...context,
+    evidenceFiles,
+    onMutationsLost: reportLostMutations,
+  });
   const sender = createMutationSender({
     ...context,
     queue,
@@ -64,6 +69,13 @@ export function createSyncEngine({ services, userId, getToken, onUnauthenticated
     store.setState(({ notices }) => ({
       notices: [...notices, { id: services.createId(), message }],
     }));
+  }
+
+  function reportLostMutations(count) {
+    const changes = formatCount(count, "unsent change");
+    addNotice(
+      `This phone lost ${changes}. Check your latest work, and enter what's missing again.`,
+    );
   }
 
   function handleRequestOutcome(error) {

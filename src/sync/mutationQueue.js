@@ -10,8 +10,8 @@ export const QUEUED_STATUS = { state: "queued", serverErrorCount: 0, errorCode: 
  * Keeps `state.mutations` and its copy on disk consistent. A mutation's `status.state` is queued,
  * sending, acknowledged or failed.
  */
-export function createMutationQueue({ store, services, userId, evidenceFiles }) {
-  const queueStorage = createQueueStorage({ storage: services.storage, userId });
+export function createMutationQueue({ store, services, userId, evidenceFiles, onMutationsLost }) {
+  const queueStorage = createQueueStorage({ storage: services.storage, userId, onMutationsLost });
   let loadPromise = null;
   let nextSequence = 0;
 

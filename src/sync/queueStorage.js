@@ -1,4 +1,5 @@
 import { createSerialRunner, ignoreFailure } from "../lib/async";
+import { isUnsent } from "./mutationOrder";
 import { listKeys, readValues, removeKeys } from "./storage";
 import { getQueuePrefix } from "./storageKeys";
 
@@ -23,7 +24,8 @@ function splitIntoChunks(text) {
   return chunks;
 }
 
-export function createQueueStorage({ storage, userId }) {
+/** `onMutationsLost(count)` reports the unsent mutations that `readAll` deleted as incomplete. */
+export function createQueueStorage({ storage, userId, onMutationsLost }) {
   const prefix = getQueuePrefix(userId);
   const runSerially = createSerialRunner();
   const chunkCountById = new Map();
@@ -42,6 +44,7 @@ export function createQueueStorage({ storage, userId }) {
     const valuesByKey = await readValues(storage, keys);
     const getId = (key) => key.slice(prefix.length).split("/")[0];
     const mutations = [];
+    let lostCount = 0;
 
     for (const id of new Set(keys.map(getId))) {
       const header = JSON.parse(valuesByKey.get(getHeaderKey(id)) ?? null);
@@ -53,12 +56,17 @@ export function createQueueStorage({ storage, userId }) {
       const chunks = getChunkKeys(id).map((key) => valuesByKey.get(key));
       // iOS keeps a key whose write failed in its manifest, so a refused `add` can leave a header.
       // It also lists a key whose file is missing, and reads its value as null.
-      if (chunks.some((chunk) => !chunk)) chunkCountById.delete(id);
-      else mutations.push({ ...JSON.parse(chunks.join("")), status: header.status });
+      if (chunks.every(Boolean)) {
+        mutations.push({ ...JSON.parse(chunks.join("")), status: header.status });
+      } else {
+        chunkCountById.delete(id);
+        if (isUnsent(header)) lostCount += 1;
+      }
     }
 
     const orphanKeys = keys.filter((key) => !chunkCountById.has(getId(key)));
     await ignoreFailure(removeKeys(storage, orphanKeys));
+    if (lostCount > 0) onMutationsLost?.(lostCount);
     return mutations.sort((first, second) => first.sequence - second.sequence);
   }
 

@@ -1,11 +1,13 @@
+import { listKeys } from "../../src/sync/storage";
 import {
   getAccountCacheKey,
   getCachePrefix,
+  getQueuePrefix,
   getRecordCachePrefix,
 } from "../../src/sync/storageKeys";
 import { waitUntilIdle } from "../support/startApp";
 import { createLimitedStorage } from "./support/limitedStorage";
-import { startScenario } from "./support/scenario";
+import { isPullRequest, startScenario } from "./support/scenario";
 
 let scenario;
 let storage;
@@ -59,6 +61,34 @@ test("a sent edit that the cache could not store does not hide a newer value", a
   await waitUntilIdle();
 
   expect(scenario.getRecords().organisations.get(team.orgId).name).toBe("Newer");
+});
+
+describe("a queued edit whose body is missing from storage", () => {
+  async function removeQueuedBodies() {
+    const keys = await listKeys(storage, getQueuePrefix(team.owner.id));
+    await storage.multiRemove(keys.filter((key) => key.endsWith("/0")));
+  }
+
+  test("is reported to the user if it was unsent", async () => {
+    await scenario.setOffline(true);
+    await scenario.actions.updateTask(task.id, { title: "Edited" });
+    await removeQueuedBodies();
+
+    await scenario.restart();
+
+    expect(scenario.listNotices()).toEqual([expect.stringContaining("1 unsent change")]);
+  });
+
+  test("is not reported if the server had acknowledged it", async () => {
+    scenario.holdMatching(isPullRequest);
+    await scenario.actions.updateTask(task.id, { title: "Edited" });
+    await waitUntilIdle();
+    await removeQueuedBodies();
+
+    await scenario.restart();
+
+    expect(scenario.listNotices()).toEqual([]);
+  });
 });
 
 test("an unreadable cache is pulled again", async () => {
