@@ -1,7 +1,5 @@
-import { format } from "date-fns";
-
 import { addMember, createAccount } from "../dev/stack/apiSetup";
-import { chooseOption, getButton, getRow, getText } from "./support/controls";
+import { getButton, getText, pickOption, pickToday } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { addCustomStandard, importFile } from "./support/flows";
 
@@ -67,11 +65,9 @@ test(`640 requirements are imported and assigned in at most ${MAX_TAP_COUNT} tap
   for (const [index, { title, assigneeName }] of CHAPTERS.entries()) {
     await page.getByRole("checkbox", { name: title }).click();
     await getButton(page, "Create tasks").click();
-    await getRow(page, "Assignee").click();
-    await chooseOption(page, assigneeName);
+    await pickOption(page, "Assignee", assigneeName);
     if (index === 0) {
-      await getRow(page, "Due date").click();
-      await getRow(page, format(new Date(), "EEE d MMM yyyy")).click();
+      await pickToday(page, "Due date");
     }
     await getButton(page, "Create").click();
   }

@@ -1,9 +1,13 @@
-import { format } from "date-fns";
-
 import { createAccount, createUniqueEmail } from "../dev/stack/apiSetup";
 import { createPdfFile } from "../dev/stack/sampleFiles";
-import { formatLongDate } from "../src/lib/format";
-import { chooseOption, fillField, getButton, getProgressRing, getRow } from "./support/controls";
+import {
+  fillField,
+  getButton,
+  getProgressRing,
+  getRow,
+  pickOption,
+  pickToday,
+} from "./support/controls";
 import { pickFiles } from "./support/device";
 import { expect, test } from "./support/fixtures";
 import * as flows from "./support/flows";
@@ -31,12 +35,8 @@ async function assignTask(page, assignee) {
   }
   await getButton(page, "Done").click();
 
-  await getButton(page, "Assignee: Choose").click();
-  await chooseOption(page, assignee.displayName);
-
-  await getButton(page, "Due date: Choose a date").click();
-  await getRow(page, formatLongDate(format(new Date(), "yyyy-MM-dd"))).click();
-
+  await pickOption(page, "Assignee", assignee.displayName);
+  await pickToday(page, "Due date");
   await getButton(page, "Create task").click();
   await flows.goBack(page);
   await flows.openTab(page, "Dashboard");

@@ -1,6 +1,6 @@
 import { createOrganisation } from "../dev/stack/apiSetup";
 import { createPdfFile } from "../dev/stack/sampleFiles";
-import { chooseOption, getButton, getRow, getText } from "./support/controls";
+import { chooseMenuItem, chooseOption, getButton, getRow, getText } from "./support/controls";
 import { pickFiles } from "./support/device";
 import { expect, test } from "./support/fixtures";
 import { addCustomStandard } from "./support/flows";
@@ -68,8 +68,7 @@ test("a consultant imports 640 rows, corrects a column and copies them to a clie
   });
 
   await test.step("the client gets the same list", async () => {
-    await getButton(page, "More options").click();
-    await page.getByRole("menuitem", { name: "Copy standard" }).click();
+    await chooseMenuItem(page, "Copy standard");
     await getButton(page, "Copy standard").click();
     await expect.poll(() => readStandard(team.consultant, client.id)).toEqual(expectedRows);
   });

@@ -1,11 +1,16 @@
-import { format } from "date-fns";
-
 import { createStandard } from "../../dev/stack/apiSetup";
 import { createAudit, createFinding, updateMeeting } from "../../dev/stack/auditSetup";
 import { SAMPLE_CHAPTER } from "../../dev/stack/sampleChapter";
-import { chooseOption, getButton, getRow, getText } from "../support/controls";
+import {
+  chooseOption,
+  getButton,
+  getRow,
+  getText,
+  pickOption,
+  pickToday,
+} from "../support/controls";
 import { expect, test } from "../support/fixtures";
-import { openTab } from "../support/flows";
+import { openAudit } from "../support/flows";
 
 test("an audit closes only once its major finding has a corrective task, and is then read-only", async ({
   team: { organisation, owner, consultant },
@@ -15,13 +20,12 @@ test("an audit closes only once its major finding has a corrective task, and is 
   const audit = await createAudit(owner, organisation.id, { standardIds: [standard.id] });
   await updateMeeting(owner, audit, "opening", { done: true });
   await createFinding(owner, audit, { requirementId: standard.requirements[0].id });
-  const openAudit = async (account) => {
+  const openAuditAs = async (account) => {
     const devicePage = await openDashboard(account);
-    await openTab(devicePage, "Audits");
-    await getRow(devicePage, audit.title).filter({ hasText: "Led by" }).click();
+    await openAudit(devicePage, audit.title);
     return devicePage;
   };
-  const page = await openAudit(owner);
+  const page = await openAuditAs(owner);
 
   await getRow(page, "Closing").click();
   await chooseOption(page, "Done");
@@ -32,15 +36,13 @@ test("an audit closes only once its major finding has a corrective task, and is 
   ).toBeVisible();
 
   await getButton(page, "Create corrective task").click();
-  await getButton(page, "Assignee: Choose").click();
-  await chooseOption(page, "Priya Sharma");
-  await getButton(page, "Due date: Choose a date").click();
-  await getButton(page, format(new Date(), "EEE d MMM yyyy")).click();
+  await pickOption(page, "Assignee", "Priya Sharma");
+  await pickToday(page, "Due date");
   await getButton(page, "Create task").click();
   await getButton(page, "Close audit").click();
   await getButton(page.getByRole("dialog"), "Close audit").click();
 
-  for (const devicePage of [page, await openAudit(consultant)]) {
+  for (const devicePage of [page, await openAuditAs(consultant)]) {
     await expect(devicePage.getByText("This audit is read-only. Its corrective")).toBeVisible();
     for (const name of ["More options", "Add finding", "Close audit"]) {
       await expect(getButton(devicePage, name)).toBeHidden();

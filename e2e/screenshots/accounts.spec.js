@@ -2,9 +2,10 @@ import { createAccount } from "../../dev/stack/apiSetup";
 import { fillField, getButton, getText } from "../support/controls";
 import { setOffline } from "../support/device";
 import { goBack } from "../support/flows";
+import { createUnconfirmedAccount } from "./support/accounts";
 import { capture } from "./support/capture";
 import { test } from "./support/fixtures";
-import { createLongEmail, createUnconfirmedAccount } from "./support/homeSteps";
+import { createLongEmail } from "./support/longNames";
 import { failRequests } from "./support/network";
 
 test("sign in", async ({ stack, openDevice }) => {

@@ -3,7 +3,7 @@ import { setOffline } from "../support/device";
 import { goBack } from "../support/flows";
 import { capture } from "./support/capture";
 import { test } from "./support/fixtures";
-import { HINDI_ORGANISATION_NAME } from "./support/homeSteps";
+import { HINDI_ORGANISATION_NAME } from "./support/longNames";
 import { failRequests, holdRequests } from "./support/network";
 
 const ACTIVITY_URL = /\/activity/;

@@ -1,20 +1,22 @@
 import { createStandard } from "../../dev/stack/apiSetup";
 import { createAudit, setChecklistResult } from "../../dev/stack/auditSetup";
 import { SAMPLE_CHAPTER } from "../../dev/stack/sampleChapter";
-import { chooseOption, getButton, getRow, getText } from "../support/controls";
-import { setOffline } from "../support/device";
-import { goBack } from "../support/flows";
-import { capture } from "./support/capture";
-import { test } from "./support/fixtures";
-import { failRequests } from "./support/network";
 import {
-  HINDI_TITLE,
   cancelDialog,
   chooseMenuItem,
+  chooseOption,
+  getButton,
   getDialog,
   getHeading,
-  openAudit,
-} from "./support/taskSteps";
+  getRow,
+  getText,
+} from "../support/controls";
+import { setOffline } from "../support/device";
+import { goBack, openAudit } from "../support/flows";
+import { capture } from "./support/capture";
+import { test } from "./support/fixtures";
+import { HINDI_TITLE } from "./support/longNames";
+import { failRequests } from "./support/network";
 
 const getCheckbox = (page, name) => page.getByRole("checkbox", { name, exact: true });
 

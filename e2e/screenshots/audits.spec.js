@@ -6,22 +6,25 @@ import {
   updateMeeting,
 } from "../../dev/stack/auditSetup";
 import { SAMPLE_CHAPTER } from "../../dev/stack/sampleChapter";
-import { chooseOption, fillField, getButton, getRow, getText } from "../support/controls";
-import { setOffline } from "../support/device";
-import { goBack, openTab } from "../support/flows";
-import { capture } from "./support/capture";
-import { test } from "./support/fixtures";
-import { failRequests, holdRequests } from "./support/network";
 import {
-  HINDI_TITLE,
   cancelDialog,
   chooseMenuItem,
+  chooseOption,
+  fillField,
+  getButton,
   getDialog,
   getHeading,
-  openAudit,
+  getRow,
+  getText,
   pickOption,
   pickToday,
-} from "./support/taskSteps";
+} from "../support/controls";
+import { setOffline } from "../support/device";
+import { goBack, openAudit, openTab } from "../support/flows";
+import { capture } from "./support/capture";
+import { test } from "./support/fixtures";
+import { HINDI_TITLE } from "./support/longNames";
+import { failRequests, holdRequests } from "./support/network";
 
 test("the audits of an Owner", async ({ openHospital }) => {
   const page = await openHospital("owner");

@@ -1,10 +1,10 @@
 import { createAccount, createOrganisation, createStandard } from "../../dev/stack/apiSetup";
 import { getButton, getRow, getText } from "../support/controls";
-import { setOffline } from "../support/device";
+import { setNotificationPermission, setOffline } from "../support/device";
 import { openCityLab } from "../support/flows";
 import { capture } from "./support/capture";
 import { test } from "./support/fixtures";
-import { HINDI_ORGANISATION_NAME, setNotificationPermission } from "./support/homeSteps";
+import { HINDI_ORGANISATION_NAME } from "./support/longNames";
 import { failRequests, holdRequests } from "./support/network";
 
 test("the three views", async ({ openHospital }) => {

@@ -1,12 +1,10 @@
 import { createPdfFile } from "../../dev/stack/sampleFiles";
-import { fillField, getButton, getRow, getText } from "../support/controls";
+import { chooseMenuItem, fillField, getButton, getRow, getText } from "../support/controls";
 import { pickFiles, setOffline } from "../support/device";
-import { goBack } from "../support/flows";
+import { goBack, openStandard } from "../support/flows";
 import { capture } from "./support/capture";
 import { test as baseTest } from "./support/fixtures";
 import { failRequests, holdRequests } from "./support/network";
-import { openStandard } from "./support/standardSteps";
-import { chooseMenuItem } from "./support/taskSteps";
 
 const CSV_LINES = [
   "Self-assessment",

@@ -4,17 +4,20 @@ import {
   createOrganisation,
   inviteMember,
 } from "../../dev/stack/apiSetup";
-import { chooseOption, fillField, getButton, getRow, getText } from "../support/controls";
+import {
+  chooseOption,
+  fillField,
+  getButton,
+  getRow,
+  getText,
+  pressDialogButton,
+} from "../support/controls";
 import { setOffline } from "../support/device";
 import { openCityLab } from "../support/flows";
+import { createUnconfirmedAccount } from "./support/accounts";
 import { capture, captureMenu } from "./support/capture";
 import { test } from "./support/fixtures";
-import {
-  createLongEmail,
-  createUnconfirmedAccount,
-  HINDI_NAME,
-  pressDialogButton,
-} from "./support/homeSteps";
+import { HINDI_NAME, createLongEmail } from "./support/longNames";
 import { failRequests, holdRequests } from "./support/network";
 
 const chooseMenuItem = (page, name) => page.getByRole("menuitem", { name }).click();

@@ -1,10 +1,10 @@
 import { createAccount, createOrganisation, inviteMember } from "../../dev/stack/apiSetup";
-import { fillField, getButton, getRow, getText } from "../support/controls";
+import { fillField, getButton, getRow, getText, pressDialogButton } from "../support/controls";
 import { setOffline } from "../support/device";
 import { openCityLab, signIn } from "../support/flows";
 import { capture } from "./support/capture";
 import { test } from "./support/fixtures";
-import { HINDI_NAME, HINDI_ORGANISATION_NAME, pressDialogButton } from "./support/homeSteps";
+import { HINDI_NAME, HINDI_ORGANISATION_NAME } from "./support/longNames";
 import { failRequests, holdRequests } from "./support/network";
 
 const LIST_URL = /\/orgs$/;

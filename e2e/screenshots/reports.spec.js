@@ -1,11 +1,11 @@
 import { createStandard } from "../../dev/stack/apiSetup";
 import { getButton, getRow, getText } from "../support/controls";
 import { setOffline } from "../support/device";
-import { openTab } from "../support/flows";
+import { openStandard, openTab } from "../support/flows";
 import { capture, capturePrintedPage } from "./support/capture";
 import { test } from "./support/fixtures";
+import { HINDI_STANDARD } from "./support/longNames";
 import { failRequests, holdRequests } from "./support/network";
-import { HINDI_STANDARD, openStandard } from "./support/standardSteps";
 
 const ARCHIVE_PATTERN = /\/evidence-archive\.zip/;
 const SUMMARY_PATTERN = /\/evidence-archive(?!\.zip)/;

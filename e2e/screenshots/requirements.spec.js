@@ -1,12 +1,11 @@
 import { createStandard } from "../../dev/stack/apiSetup";
-import { fillField, getButton, getRow, getText } from "../support/controls";
+import { chooseMenuItem, fillField, getButton, getRow, getText } from "../support/controls";
 import { setOffline } from "../support/device";
-import { goBack } from "../support/flows";
+import { goBack, openStandard } from "../support/flows";
 import { capture, captureMenu } from "./support/capture";
 import { test } from "./support/fixtures";
+import { HINDI_STANDARD } from "./support/longNames";
 import { failRequests } from "./support/network";
-import { HINDI_STANDARD, openStandard } from "./support/standardSteps";
-import { chooseMenuItem } from "./support/taskSteps";
 
 async function openRequirement(page, code) {
   await page.getByPlaceholder("Find a code or word").fill(code);

@@ -1,13 +1,9 @@
-import { fillField, getButton, getRow, getText } from "../support/controls";
-import { setOffline } from "../support/device";
+import { fillField, getButton, getRow, getText, pressDialogButton } from "../support/controls";
+import { setNotificationPermission, setOffline } from "../support/device";
+import { createUnconfirmedAccount } from "./support/accounts";
 import { capture } from "./support/capture";
 import { test } from "./support/fixtures";
-import {
-  createUnconfirmedAccount,
-  HINDI_ORGANISATION_NAME,
-  pressDialogButton,
-  setNotificationPermission,
-} from "./support/homeSteps";
+import { HINDI_ORGANISATION_NAME } from "./support/longNames";
 
 async function captureDialog(page, rowName, name, dismissLabel = "Cancel") {
   await getRow(page, rowName).click();

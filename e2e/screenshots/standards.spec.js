@@ -1,13 +1,19 @@
 import { createOrganisation, createStandard } from "../../dev/stack/apiSetup";
 import { SAMPLE_CHAPTER } from "../../dev/stack/sampleChapter";
-import { chooseOption, fillField, getButton, getRow, getText } from "../support/controls";
+import {
+  chooseMenuItem,
+  chooseOption,
+  fillField,
+  getButton,
+  getRow,
+  getText,
+} from "../support/controls";
 import { setOffline } from "../support/device";
-import { goBack, openTab } from "../support/flows";
+import { goBack, openStandard, openTab } from "../support/flows";
 import { capture, captureMenu } from "./support/capture";
 import { test } from "./support/fixtures";
+import { HINDI_STANDARD } from "./support/longNames";
 import { failRequests, holdRequests } from "./support/network";
-import { HINDI_STANDARD, openStandard } from "./support/standardSteps";
-import { chooseMenuItem } from "./support/taskSteps";
 
 test("standards, during the first load and when it fails", async ({ demo, openDevice }) => {
   const page = await openDevice(demo.owner);

@@ -1,12 +1,25 @@
 import { submitTask, transitionTask, uploadEvidence } from "../../dev/stack/apiSetup";
 import { createImageFile, createPdfFile } from "../../dev/stack/sampleFiles";
-import { getButton, getRow, getText } from "../support/controls";
+import {
+  cancelDialog,
+  getButton,
+  getDialog,
+  getHeading,
+  getRow,
+  getText,
+} from "../support/controls";
 import { denyCameraPermission, pickFiles, setOffline } from "../support/device";
-import { addComment, goBack, openOwnTask, openTab, openTaskToReview } from "../support/flows";
+import {
+  addComment,
+  goBack,
+  openAllTasks,
+  openOwnTask,
+  openTab,
+  openTaskToReview,
+} from "../support/flows";
 import { capture, captureMenu } from "./support/capture";
 import { test } from "./support/fixtures";
 import { failRequests, holdRequests } from "./support/network";
-import { cancelDialog, getDialog, getHeading, openAllTasks } from "./support/taskSteps";
 
 const HINDI_FILE_NAME = "तापमान अभिलेख वार्ड तीन दिसंबर का हस्ताक्षरित प्रमाण पत्र.png";
 

@@ -1,18 +1,21 @@
 import { submitTask } from "../../dev/stack/apiSetup";
-import { chooseOption, fillField, getButton, getRow, getText } from "../support/controls";
-import { openTab } from "../support/flows";
-import { capture } from "./support/capture";
-import { test } from "./support/fixtures";
-import { failRequests } from "./support/network";
 import {
-  HINDI_TITLE,
   chooseMenuItem,
+  chooseOption,
+  fillField,
+  getButton,
   getDialog,
   getHeading,
-  openAllTasks,
+  getRow,
+  getText,
   pickOption,
   pickToday,
-} from "./support/taskSteps";
+} from "../support/controls";
+import { openAllTasks, openTab } from "../support/flows";
+import { capture } from "./support/capture";
+import { test } from "./support/fixtures";
+import { HINDI_TITLE } from "./support/longNames";
+import { failRequests } from "./support/network";
 
 test("a new task, which the server refuses", async ({ openHospital }) => {
   const page = await openHospital("owner");

@@ -1,18 +1,20 @@
 import { createTask } from "../../dev/stack/apiSetup";
-import { chooseOption, getButton, getRow, getText } from "../support/controls";
-import { setOffline } from "../support/device";
-import { openTab } from "../support/flows";
-import { capture } from "./support/capture";
-import { test } from "./support/fixtures";
-import { failRequests, holdRequests } from "./support/network";
 import {
-  HINDI_TITLE,
   cancelDialog,
+  chooseOption,
+  getButton,
   getDialog,
   getHeading,
-  openAllTasks,
+  getRow,
+  getText,
   pickOption,
-} from "./support/taskSteps";
+} from "../support/controls";
+import { setOffline } from "../support/device";
+import { openAllTasks, openTab } from "../support/flows";
+import { capture } from "./support/capture";
+import { test } from "./support/fixtures";
+import { HINDI_TITLE } from "./support/longNames";
+import { failRequests, holdRequests } from "./support/network";
 
 test("a Member's tasks", async ({ openHospital }) => {
   const page = await openHospital("member");

@@ -1,11 +1,18 @@
 import { createTrainingSession } from "../../dev/stack/trainingSetup";
-import { chooseOption, fillField, getButton, getRow, getText } from "../support/controls";
+import {
+  chooseMenuItem,
+  chooseOption,
+  fillField,
+  getButton,
+  getHeading,
+  getRow,
+  getText,
+} from "../support/controls";
 import { setOffline } from "../support/device";
 import { goBack, openTab } from "../support/flows";
 import { capture, captureMenu } from "./support/capture";
 import { test } from "./support/fixtures";
 import { failRequests, holdRequests } from "./support/network";
-import { chooseMenuItem, getHeading } from "./support/taskSteps";
 
 const HINDI_SESSION = {
   topic: "जैव-चिकित्सीय अपशिष्ट के पृथक्करण एवं सुरक्षित निस्तारण पर पुनश्चर्या प्रशिक्षण",

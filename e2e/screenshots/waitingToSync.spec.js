@@ -1,10 +1,9 @@
 import { createImageFile } from "../../dev/stack/sampleFiles";
-import { getButton, getRow, getText } from "../support/controls";
+import { getButton, getRow, getText, pressDialogButton } from "../support/controls";
 import { pickFiles, setOffline } from "../support/device";
 import { addComment, openOwnTask } from "../support/flows";
 import { capture } from "./support/capture";
 import { test } from "./support/fixtures";
-import { pressDialogButton } from "./support/homeSteps";
 import { failRequests, holdRequests } from "./support/network";
 
 const HINDI_COMMENT = "सभी पिपेटों का अंशांकन हो चुका है, प्रमाण पत्र शुक्रवार तक मिल जाएँगे।";

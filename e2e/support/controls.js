@@ -1,4 +1,5 @@
-// Locators by role and accessible name. The screens below the top one stay in the page, hidden.
+// Finds and operates controls by role and accessible name. Covered screens stay in the page, hidden.
+import { format } from "date-fns";
 
 export const getButton = (scope, name) => scope.getByRole("button", { name, exact: true });
 
@@ -15,3 +16,26 @@ export const fillField = (scope, name, value) =>
   scope.getByRole("textbox", { name, exact: true }).fill(value);
 
 export const chooseOption = (scope, name) => scope.getByRole("radio", { name }).click();
+
+export const getHeading = (page, name) => page.getByRole("heading", { name, exact: true });
+
+export const getDialog = (page, name) => page.getByRole("dialog", { name });
+
+export const pressDialogButton = (page, name) => getButton(page.getByRole("dialog"), name).click();
+
+export const cancelDialog = (page) => pressDialogButton(page, "Cancel");
+
+export async function chooseMenuItem(page, name) {
+  await getButton(page, "More options").click();
+  await page.getByRole("menuitem", { name }).click();
+}
+
+export async function pickOption(page, fieldLabel, optionName) {
+  await getRow(page, `${fieldLabel}:`).click();
+  await chooseOption(page, optionName);
+}
+
+export async function pickToday(page, fieldLabel) {
+  await getRow(page, `${fieldLabel}:`).click();
+  await getButton(page, format(new Date(), "EEE d MMM yyyy")).click();
+}

@@ -34,3 +34,11 @@ export async function denyCameraPermission(page) {
   await page.context().clearPermissions();
   await page.context().grantPermissions([LOOPBACK_PERMISSION]);
 }
+
+/** `permission` is "default", "granted" or "denied". The app reads it on returning to the foreground. */
+export function setNotificationPermission(page, permission) {
+  return page.evaluate((value) => {
+    Object.defineProperty(Notification, "permission", { value, configurable: true });
+    document.dispatchEvent(new Event("visibilitychange"));
+  }, permission);
+}

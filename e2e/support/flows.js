@@ -91,3 +91,18 @@ export async function addComment(page, comment) {
   await fillField(page, "Comment", comment);
   await getButton(page, "Send").click();
 }
+
+export async function openStandard(page, title) {
+  await openTab(page, "Standards");
+  await getRow(page, title).click();
+}
+
+export async function openAllTasks(page) {
+  await openTab(page, "Tasks");
+  await getButton(page, "All").click();
+}
+
+export async function openAudit(page, title) {
+  await openTab(page, "Audits");
+  await getRow(page, title).filter({ hasText: "Led by" }).click();
+}

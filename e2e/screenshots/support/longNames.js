@@ -1,5 +1,12 @@
-import { getRow } from "../../support/controls";
-import { openTab } from "../../support/flows";
+// Names that are long enough to wrap or clip on a small phone.
+import { createUniqueEmail } from "../../../dev/stack/apiSetup";
+
+export const HINDI_NAME = "डॉ. लक्ष्मीनारायण वेंकटसुब्रमण्यम त्रिपाठी";
+
+export const HINDI_ORGANISATION_NAME = "श्री रामकृष्ण परमहंस बहुविशेषज्ञता चिकित्सालय एवं अनुसंधान केंद्र";
+
+export const HINDI_TITLE =
+  "आपातकालीन विभाग के सभी जीवनरक्षक उपकरणों का त्रैमासिक अंशांकन और अनुरक्षण अभिलेख अद्यतन करें";
 
 /** Values for createStandard, with long names in Devanagari. */
 export const HINDI_STANDARD = {
@@ -20,7 +27,4 @@ export const HINDI_STANDARD = {
   ],
 };
 
-export async function openStandard(page, title) {
-  await openTab(page, "Standards");
-  await getRow(page, title).click();
-}
+export const createLongEmail = () => `lakshminarayan.venkatasubramaniam.${createUniqueEmail()}`;
