@@ -36,10 +36,10 @@ def test_a_file_that_does_not_fit_gets_a_retryable_error_and_leaves_nothing(api)
 
 def test_the_retry_succeeds_once_there_is_space(api):
     org = api.create_org()
-    task, headers = org.create_task(), {"Idempotency-Key": generate_id()}
-    assert org.member.upload(task, SMALL_FILE, headers=headers).status_code == 503
+    task, headers = org.create_task(), {"Idempotency-Key": generate_id(), **KEEP_ALIVE}
+    assert org.member.upload(task, SPOOLED_FILE, headers=headers).status_code == 503
 
     api.restart()
 
-    evidence = read_json(org.member.upload(task, SMALL_FILE, headers=headers))
+    evidence = read_json(org.member.upload(task, SPOOLED_FILE, headers=headers))
     assert_stored_exactly(org, [task], [evidence])
