@@ -13,7 +13,8 @@ import { FormSubmitContext } from "./TextField";
 /**
  * A Dialog for a react-hook-form `form`, whose fields are `children`. Render it only while it is
  * open. It awaits `onSubmit(values)` and then calls `onDismiss`, and asks before discarding input
- * unless `shouldConfirmDiscard` is false. `fieldByErrorCode`: see useFormSubmit.
+ * unless `shouldConfirmDiscard` is false, as for a form without text.
+ * `fieldByErrorCode`: see useFormSubmit.
  * `warning` is a message that stays visible above the buttons. `blockedReason` replaces the
  * buttons and keeps the input; see useBlockedReason.
  */
@@ -44,7 +45,11 @@ export default function FormDialog({
     shouldConfirmDiscard && isDirty ? setIsConfirmingDiscard(true) : onDismiss();
 
   const footer = blockedReason ? (
-    <BlockedFormNotice reason={blockedReason} onClose={onDismiss} />
+    <BlockedFormNotice
+      reason={blockedReason}
+      hasTextToCopy={shouldConfirmDiscard}
+      onClose={onDismiss}
+    />
   ) : (
     <>
       {warning ? <Callout icon="alert-outline" message={warning} /> : null}

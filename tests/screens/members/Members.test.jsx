@@ -138,6 +138,7 @@ describe("changing a role", () => {
       team.member.request("DELETE", `/orgs/${team.orgId}/members/${team.member.id}`),
     );
     expect(screen.getByText("Priya Sharma is no longer a member")).toBeOnTheScreen();
+    expect(screen.getByText("This can't be saved.")).toBeOnTheScreen();
   });
 
   test("shows the last Owner an explanation instead", async () => {
