@@ -30,6 +30,8 @@ export function createAuth(services) {
   const runSerially = createSerialRunner();
   // The session whose request to delete the account got no answer.
   let deletingSession = null;
+  // The session whose start rejected, while `status` is "startFailed".
+  let failedSession = null;
 
   const getSession = () => store.getState().session;
   const writeUser = (user) => storage.setItem(SIGNED_IN_USER_KEY, JSON.stringify(user));
@@ -45,6 +47,7 @@ export function createAuth(services) {
     await Promise.allSettled([tokenStorage.deleteToken(), storage.removeItem(SIGNED_IN_USER_KEY)]);
   }
 
+  /** Never rejects: a malformed cache or a failed device service sets the status "startFailed". */
   async function startSession({ token, user }) {
     const session = createSession({
       services,
@@ -52,9 +55,16 @@ export function createAuth(services) {
       userId: user.id,
       onUnauthenticated: () => runSerially(() => expireSession(session)),
     });
-    await session.start();
+    try {
+      await session.start();
+    } catch {
+      session.stop();
+      failedSession = session;
+      store.setState({ ...SIGNED_OUT_STATE, status: "startFailed" });
+      return;
+    }
+    failedSession = null;
     store.setState({ status: "signedIn", user, session, expiredSessionEmail: null });
-    return session;
   }
 
   async function eraseSession(session) {
@@ -88,8 +98,16 @@ export function createAuth(services) {
       store.setState(SIGNED_OUT_STATE);
       return;
     }
-    const session = await startSession({ token, user });
+    await startSession({ token, user });
+    const session = getSession();
+    if (!session) return;
     ignoreFailure(session.api.accounts.getUser().then((current) => setUser(session, current)));
+  }
+
+  async function retryStart({ shouldClearCache }) {
+    if (store.getState().status !== "startFailed") return;
+    if (shouldClearCache) await failedSession.clearCache();
+    await restoreSession();
   }
 
   function signIn(credentials) {
@@ -164,6 +182,7 @@ export function createAuth(services) {
       updateProfile,
       changePassword,
       requestNotificationPermission: reminders.requestPermission,
+      retryStart: (options) => runSerially(() => retryStart(options)),
       signOut: () => runSerially(signOut),
       deleteAccount: () => runSerially(deleteAccount),
     },

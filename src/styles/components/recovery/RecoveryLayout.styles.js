@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { colors, spacing } from "../theme";
+import { colors, spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
