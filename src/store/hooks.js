@@ -22,7 +22,7 @@ export function useSessionState(selector) {
   return useStore(use(SessionContext).store, selector);
 }
 
-/** Only while signed in. Every action rejects with an AppError. */
+/** Only while signed in. Every asynchronous action rejects with an AppError. */
 export function useActions() {
   return use(SessionContext).actions;
 }

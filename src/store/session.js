@@ -1,4 +1,5 @@
 import { createSyncEngine } from "../sync/engine";
+import { createFormDrafts } from "../sync/formDrafts";
 import { createActivityActions } from "./actions/activity";
 import { createAuditActions } from "./actions/audits";
 import { createEvidenceActions } from "./actions/evidence";
@@ -18,6 +19,7 @@ import { createTrainingActions } from "./actions/training";
 export function createSession({ services, token, userId, onUnauthenticated }) {
   const getToken = () => token;
   const engine = createSyncEngine({ services, userId, getToken, onUnauthenticated });
+  const drafts = createFormDrafts({ store: engine.store, services, userId });
   const context = { services, engine, writer: createMutationWriter(engine, services) };
   const { recoverCapturedPhotos, ...evidenceActions } = createEvidenceActions(context);
   const { deleteReportFiles, ...reportActions } = createReportActions(context);
@@ -28,13 +30,17 @@ export function createSession({ services, token, userId, onUnauthenticated }) {
     store: engine.store,
     api: engine.api,
     async start() {
+      await drafts.start();
       await engine.start();
       recoverCapturedPhotos();
       deleteReportFiles();
     },
-    stop: engine.stop,
+    stop() {
+      drafts.stop();
+      engine.stop();
+    },
     clearCache: () => Promise.all([engine.clearCache(), deleteReportFiles()]),
-    eraseUser: () => Promise.all([engine.eraseUser(), deleteReportFiles()]),
+    eraseUser: () => Promise.all([engine.eraseUser(), drafts.eraseAll(), deleteReportFiles()]),
     actions: {
       ...createSyncActions(context),
       ...createOrganisationActions(context),
@@ -49,6 +55,7 @@ export function createSession({ services, token, userId, onUnauthenticated }) {
       ...createSettingsActions(context),
       ...evidenceActions,
       ...reportActions,
+      openDraft: drafts.openDraft,
     },
   };
 }

@@ -11,12 +11,14 @@ import Screen from "../Screen";
 import ScrollContent from "../ScrollContent";
 import BlockedFormBar from "./BlockedFormBar";
 import DiscardGuard from "./DiscardGuard";
+import RestoredDraftNotice from "./RestoredDraftNotice";
 import { FormSubmitContext } from "./TextField";
 
 /**
  * A screen for a react-hook-form `form`, whose fields are `children`.
  * - `onSubmit(values)` saves and must not navigate, since the discard guard is still active.
  * - `onSaved(result)` then runs with what `onSubmit` resolved to; by default it goes back.
+ * - `draft`: see useDraftForm. It is deleted on a save and on a confirmed discard.
  * - `fieldByErrorCode`: see useFormSubmit.
  * - `blockedReason` replaces the submit button and keeps the input; see useBlockedReason.
  * - `shouldConfirmDiscard`: false lets the user leave without a question.
@@ -25,6 +27,7 @@ import { FormSubmitContext } from "./TextField";
 export default function FormScreen({
   title,
   form,
+  draft,
   submitLabel,
   onSubmit,
   onSaved,
@@ -38,10 +41,15 @@ export default function FormScreen({
 }) {
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
+  const hasUnsavedInput = isDirty || Boolean(draft?.isRestored);
   const [saved, setSaved] = useState(null);
   const { submitForm, isSubmitting, formError } = useFormSubmit(
     form,
-    async (values) => setSaved({ result: await onSubmit(values) }),
+    async (values) => {
+      const result = await onSubmit(values);
+      draft?.close();
+      setSaved({ result });
+    },
     fieldByErrorCode,
   );
 
@@ -68,11 +76,15 @@ export default function FormScreen({
       footer={footer}
     >
       <ScrollContent gap={spacing.lg}>
+        {draft?.isRestored && <RestoredDraftNotice onDiscard={draft.discard} />}
         <FormSubmitContext value={blockedReason || saved ? null : submitForm}>
           {children}
         </FormSubmitContext>
       </ScrollContent>
-      <DiscardGuard isActive={shouldConfirmDiscard && isDirty && !saved} />
+      <DiscardGuard
+        isActive={shouldConfirmDiscard && hasUnsavedInput && !saved}
+        onDiscard={draft?.close}
+      />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { selectStandardChapters } from "../../store/selectors/requirements";
 import FormScreen from "../forms/FormScreen";
 import { getNextFieldProps } from "../forms/nextFieldProps";
 import TextField from "../forms/TextField";
-import { useSchemaForm } from "../hooks/useSchemaForm";
+import { useDraftForm } from "../hooks/useDraftForm";
 import { useToasts } from "../hooks/useToasts";
 import ChapterField, { MATCH_BY_CODE, MATCH_BY_CODE_OPTION } from "./ChapterField";
 import CodeTextField from "./CodeTextField";
@@ -23,10 +23,16 @@ export default function RequirementEditor({
   const { showSuccess } = useToasts();
   const chapters = useSessionState((state) => selectStandardChapters(state, standardId));
   const [original] = useState(requirement);
-  const form = useSchemaForm(requirementSchema, {
+  const initialValues = {
     chapterId: original?.chapterId ?? chapterId ?? MATCH_BY_CODE,
     code: original?.code ?? "",
     text: original?.text ?? "",
+  };
+  const { form, draft, originalValues } = useDraftForm(requirementSchema, initialValues, {
+    draftName: `requirement/${original?.id ?? `new/${chapterId ?? standardId}`}`,
+    isValidIdByField: {
+      chapterId: (id) => id === MATCH_BY_CODE || chapters.some((chapter) => chapter.id === id),
+    },
   });
 
   async function addRequirement(values) {
@@ -35,11 +41,12 @@ export default function RequirementEditor({
     showSuccess(`Added to ${chapter.title}.`);
   }
 
-  const saveChanges = (values) => updateRequirement(original.id, values, original);
+  const saveChanges = (values) => updateRequirement(original.id, values, originalValues);
   return (
     <FormScreen
       title={title}
       form={form}
+      draft={draft}
       blockedReason={blockedReason}
       submitLabel={original ? "Save changes" : "Add requirement"}
       onSubmit={original ? saveChanges : addRequirement}

@@ -8,14 +8,15 @@ import ChoiceField from "../../components/forms/ChoiceField";
 import DateTimeField from "../../components/forms/DateTimeField";
 import FormScreen from "../../components/forms/FormScreen";
 import TextField from "../../components/forms/TextField";
+import { useDraftForm } from "../../components/hooks/useDraftForm";
 import { useNowMs } from "../../components/hooks/useNowMs";
-import { useSchemaForm } from "../../components/hooks/useSchemaForm";
 import { canMarkMeetingDone, startsAudit } from "../../domain/audits";
 import { meetingSchema } from "../../domain/auditValidation";
 import { MESSAGE_BY_ERROR_CODE } from "../../lib/errorMessages";
 import { MEETING_TYPE_LABELS } from "../../lib/labels";
 import { useActions, useSessionState } from "../../store/hooks";
 import { selectAuditsById, selectMeetingsById } from "../../store/selectors/audits";
+import { selectMembersById } from "../../store/selectors/records";
 import { FIXED_AREA_MAX_FONT_SCALE, colors } from "../../styles/theme";
 
 const STATUS_OPTIONS = [
@@ -43,7 +44,14 @@ export default function MeetingForm({ route }) {
   const [meeting] = useState(useSessionState((state) => selectMeetingsById(state).get(meetingId)));
   const audit = useSessionState((state) => selectAuditsById(state).get(meeting.auditId));
   const blockedReason = useAuditBlockedReason(meeting.auditId, "record_audits");
-  const form = useSchemaForm(meetingSchema, meeting);
+  const membersById = useSessionState(selectMembersById);
+  const { form, draft, originalValues } = useDraftForm(meetingSchema, meeting, {
+    draftName: `meeting/${meetingId}`,
+    isValidIdByField: {
+      attendeeIds: (id) =>
+        membersById.get(id)?.status === "active" || meeting.attendeeIds.includes(id),
+    },
+  });
   const { control } = form;
   const isDone = useWatch({ control, name: "done" });
   const nowMs = useNowMs();
@@ -73,9 +81,10 @@ export default function MeetingForm({ route }) {
         )
       }
       form={form}
+      draft={draft}
       blockedReason={blockedReason}
       submitLabel="Save meeting"
-      onSubmit={(values) => updateMeeting(meetingId, values, meeting)}
+      onSubmit={(values) => updateMeeting(meetingId, values, originalValues)}
       fieldByErrorCode={{ audit_not_started: "done" }}
     >
       <ChoiceField

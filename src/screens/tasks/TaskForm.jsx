@@ -1,10 +1,9 @@
-import { useState } from "react";
 import { useAuditBlockedReason } from "../../components/audits/useAuditBlockedReason";
 import DateField from "../../components/forms/DateField";
 import FormScreen from "../../components/forms/FormScreen";
 import PickerField from "../../components/forms/PickerField";
 import TextField from "../../components/forms/TextField";
-import { useSchemaForm } from "../../components/hooks/useSchemaForm";
+import { useDraftForm } from "../../components/hooks/useDraftForm";
 import AssigneeField from "../../components/tasks/AssigneeField";
 import PriorityField from "../../components/tasks/PriorityField";
 import RecurrenceField from "../../components/tasks/RecurrenceField";
@@ -51,20 +50,24 @@ export default function TaskForm({ navigation, route }) {
   const today = useSessionState(selectToday);
   const requirementsById = useSessionState(selectRequirementsById);
   const requirementOptions = useSessionState(selectRequirementOptions);
-  const [initialValues] = useState(() => ({
+  const initialValues = {
     ...getInitialValues(task, requirementId),
     ...(finding && getCorrectiveTaskValues(finding)),
-  }));
+  };
   const deletedRecordName = (taskId && !task && "task") || (findingId && !finding && "finding");
   const blockedReason = useAuditBlockedReason(
     finding?.auditId,
     findingId ? "record_audits" : "edit_tasks",
     deletedRecordName,
   );
-  const form = useSchemaForm(taskId ? taskSchema : createTaskSchema(today), initialValues);
+  const { form, draft, originalValues } = useDraftForm(
+    taskId ? taskSchema : createTaskSchema(today),
+    initialValues,
+    { draftName: `task/${taskId ?? `new/${findingId ?? requirementId ?? ""}`}` },
+  );
   const { control } = form;
 
-  // A requirement that is deleted while the form is open leaves the picker, so it cannot be deselected.
+  // A requirement that is deleted after it was picked leaves the picker, so it cannot be deselected.
   const dropDeletedLinks = (values) => ({
     ...values,
     requirementIds: values.requirementIds.filter((id) => requirementsById.has(id)),
@@ -72,7 +75,7 @@ export default function TaskForm({ navigation, route }) {
 
   const saveTask = (values) =>
     taskId
-      ? updateTask(taskId, dropDeletedLinks(values), dropDeletedLinks(initialValues))
+      ? updateTask(taskId, dropDeletedLinks(values), dropDeletedLinks(originalValues))
       : createTask({ ...dropDeletedLinks(values), findingId });
 
   // The list behind the form may not include a task for someone else, so that task opens instead.
@@ -86,6 +89,7 @@ export default function TaskForm({ navigation, route }) {
     <FormScreen
       title={taskId ? "Edit task" : newTaskTitle}
       form={form}
+      draft={draft}
       blockedReason={blockedReason}
       submitLabel={taskId ? "Save changes" : "Create task"}
       onSubmit={saveTask}

@@ -3,7 +3,14 @@ import { format } from "date-fns";
 
 import { uploadEvidence } from "../../../dev/stack/apiSetup";
 import { closeAudit, createCorrectiveTask, createFinding } from "../../../dev/stack/auditSetup";
-import { chooseMenuItem, enterText, pressButton, pressControl } from "../../support/interactions";
+import {
+  chooseMenuItem,
+  enterText,
+  openTab,
+  pressButton,
+  pressControl,
+} from "../../support/interactions";
+import { applyChange } from "../../support/renderApp";
 import { createEvidenceFile } from "../../support/seed";
 import { renderAudit } from "./renderAudit";
 
@@ -104,4 +111,22 @@ test("the root cause that the assignee submits shows on the finding", async () =
 
   expect(screen.getByText("Finding 1")).toBeOnTheScreen();
   expect(screen.getByText("Nobody owned the log.")).toBeOnTheScreen();
+});
+
+test("a new finding's draft is restored without a requirement that was deleted", async () => {
+  const { team, requirementId, restart } = await renderAudit();
+  await pressButton("Add finding");
+  await enterText("Description", "No calibration log.");
+  await pressButton(/^Requirement:/);
+  await pressControl("radio", /1\.1/);
+  await applyChange(() => team.owner.request("DELETE", `/requirements/${requirementId}`));
+
+  await restart();
+  await openTab("Audits");
+  await pressButton(/Q1 internal audit/);
+  await pressButton("Add finding");
+  await pressButton("Add finding");
+
+  expect(screen.getByDisplayValue("No calibration log.")).toBeOnTheScreen();
+  expect(screen.getByText("Choose the requirement.")).toBeOnTheScreen();
 });

@@ -153,6 +153,19 @@ test("editing shows the new text", async () => {
   expect(screen.getByText("पिपेट का अंशांकन हर वर्ष होता है।")).toBeOnTheScreen();
 });
 
+test("restores an unsaved edit after a restart", async () => {
+  const { restart } = await openRequirement();
+  await chooseMenuItem("More options", "Edit requirement");
+  await enterText("Text", "Pipettes are calibrated monthly.");
+
+  await restart();
+  await pressButton(/Quality manual/);
+  await pressButton(/Pipettes/);
+  await chooseMenuItem("More options", "Edit requirement");
+
+  expect(screen.getByLabelText("Text")).toHaveDisplayValue("Pipettes are calibrated monthly.");
+});
+
 test("shows a refused edit with Retry", async () => {
   const { device } = await openRequirement();
   device.setSwitches({ refusalStatus: 403 });
