@@ -25,24 +25,21 @@ export default function PasteFlow({ title, headerContent, blockedReason, standar
   const chapters = useSessionState((state) => selectStandardChapters(state, standardId));
   const [source, setSource] = useState(null);
 
-  if (source) {
+  // A blocked import returns to the form, where the text can be copied.
+  if (source && !blockedReason) {
     const editList = () => setSource(null);
     return (
       <ImportPreview
         header={<Header title="Check and import" />}
         standardId={standardId}
         source={source}
-        blockedReason={blockedReason}
         summary={
-          <>
-            {blockedReason}
-            {source.hasExtraColumns && (
-              <Callout
-                tone="info"
-                message="The first two columns are read as the code and the text, and the others are left out. To choose columns, import the file instead."
-              />
-            )}
-          </>
+          source.hasExtraColumns && (
+            <Callout
+              tone="info"
+              message="The first two columns are read as the code and the text, and the others are left out. To choose columns, import the file instead."
+            />
+          )
         }
         editLabel="Edit the list"
         onEdit={editList}

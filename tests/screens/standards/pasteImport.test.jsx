@@ -167,3 +167,10 @@ test("the pasted list stays on screen when its standard is deleted", async () =>
   await applyChange(() => team.consultant.request("DELETE", `/standards/${standard.id}`));
   expect(screen.getByLabelText("Requirements")).toHaveDisplayValue(createList(1));
 });
+
+test("a previewed list returns to its text when its standard is deleted", async () => {
+  const standard = await seedStandard(team, { chapters: [] });
+  await previewList(createList(1));
+  await applyChange(() => team.consultant.request("DELETE", `/standards/${standard.id}`));
+  expect(screen.getByLabelText("Requirements")).toHaveDisplayValue(createList(1));
+});
