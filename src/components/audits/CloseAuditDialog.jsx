@@ -12,7 +12,7 @@ import { formatFindingName } from "./auditText";
 import ChecklistWarning from "./ChecklistWarning";
 
 /** Asks for the conclusion of `audit`, and lists its minor findings that have no corrective task. */
-export default function CloseAuditDialog({ audit, onDismiss }) {
+export default function CloseAuditDialog({ audit, blockedReason, onDismiss }) {
   const { closeAudit } = useActions();
   const findings = useSessionState((state) => selectAuditFindings(state, audit.id));
   const minorFindings = listFindingsWithoutTask(findings, "minor");
@@ -24,6 +24,7 @@ export default function CloseAuditDialog({ audit, onDismiss }) {
       submitLabel="Close audit"
       onSubmit={({ conclusion }) => closeAudit(audit.id, conclusion)}
       onDismiss={onDismiss}
+      blockedReason={blockedReason}
     >
       <AppText>{`“${audit.title}” becomes read-only for everyone, and can't be reopened or deleted. Its corrective tasks carry on.`}</AppText>
       <ChecklistWarning audit={audit} />

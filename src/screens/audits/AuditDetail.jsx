@@ -5,16 +5,21 @@ import CloseAuditBar from "../../components/audits/CloseAuditBar";
 import CloseAuditDialog from "../../components/audits/CloseAuditDialog";
 import StartAuditBar from "../../components/audits/StartAuditBar";
 import { useCanRecord } from "../../components/audits/useCanRecord";
+import { useBlockedReason } from "../../components/hooks/useBlockedReason";
 import RecordGate from "../../components/RecordGate";
 import Screen from "../../components/Screen";
 import { canCloseAudit } from "../../domain/audits";
 import { useSessionState } from "../../store/hooks";
+import { selectAuditsById } from "../../store/selectors/audits";
 import { selectActor } from "../../store/selectors/organisations";
 
 export default function AuditDetail({ route }) {
   const { auditId } = route.params;
   const canRecord = useCanRecord(auditId);
   const actor = useSessionState(selectActor);
+  const isDeleted = useSessionState((state) => !selectAuditsById(state).has(auditId));
+  // Not useAuditBlockedReason, which would also block the dialog while it closes the audit.
+  const blockedReason = useBlockedReason("record_audits", isDeleted && "audit");
   const [auditToClose, setAuditToClose] = useState(null);
 
   function renderFooter(audit) {
@@ -40,7 +45,11 @@ export default function AuditDetail({ route }) {
         {renderAudit}
       </RecordGate>
       {auditToClose && (
-        <CloseAuditDialog audit={auditToClose} onDismiss={() => setAuditToClose(null)} />
+        <CloseAuditDialog
+          audit={auditToClose}
+          blockedReason={blockedReason}
+          onDismiss={() => setAuditToClose(null)}
+        />
       )}
     </>
   );

@@ -124,6 +124,28 @@ test("a typed conclusion is kept when another user closes the audit", async () =
   expect(screen.getByDisplayValue("Ready for assessment.")).toBeOnTheScreen();
 });
 
+test.each([
+  [
+    "This audit was deleted",
+    ({ team, audit }) => team.owner.request("DELETE", `/audits/${audit.id}`),
+  ],
+  [
+    "Your role no longer allows this",
+    ({ team }) =>
+      team.owner.request("PATCH", `/orgs/${team.orgId}/members/${team.auditor.id}`, {
+        role: "member",
+      }),
+  ],
+])("the closing confirmation is blocked with the reason “%s”", async (reason, makeChange) => {
+  const seeded = await renderAudit({ seedRecords: completeMeetings });
+  await pressButton("Close audit");
+
+  await applyChange(() => makeChange(seeded));
+
+  expect(screen.getByText(reason)).toBeOnTheScreen();
+  expect(queryButton("Close audit")).toBeNull();
+});
+
 test("a closed audit has no editing controls", async () => {
   await renderAudit({
     role: "owner",
