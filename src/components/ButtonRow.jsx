@@ -1,19 +1,18 @@
 import { Children } from "react";
-import { View, useWindowDimensions } from "react-native";
+import { View } from "react-native";
 import { styles } from "../styles/components/ButtonRow.styles";
+import WrappingColumn from "./WrappingColumn";
 
 const MIN_COLUMN_WIDTH = 88;
 
 /** Lays its child Buttons out in equal columns, and wraps them when the system font is large. */
 export default function ButtonRow({ children }) {
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = MIN_COLUMN_WIDTH * fontScale;
   return (
     <View style={styles.row}>
       {Children.toArray(children).map((button) => (
-        <View key={button.key} style={[styles.column, { flexBasis }]}>
+        <WrappingColumn key={button.key} minWidth={MIN_COLUMN_WIDTH}>
           {button}
-        </View>
+        </WrappingColumn>
       ))}
     </View>
   );

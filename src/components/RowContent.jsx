@@ -1,10 +1,11 @@
-import { View, useWindowDimensions } from "react-native";
+import { View } from "react-native";
 import { styles } from "../styles/components/RowContent.styles";
 import { typography } from "../styles/theme";
 import AppText from "./AppText";
 import { useBreakPoints } from "./hooks/useBreakPoints";
 import Icon from "./Icon";
 import { estimateMinWidth } from "./wordWrap";
+import WrappingColumn from "./WrappingColumn";
 
 const MIN_TEXT_WIDTH = 72;
 
@@ -23,19 +24,18 @@ export default function RowContent({
   hasChevron = false,
   children,
 }) {
-  const { fontScale } = useWindowDimensions();
   const fitText = useBreakPoints();
   const titleText = fitText(title, "row");
   const titleWidth =
     typeof titleText === "string" ? estimateMinWidth(titleText, typography.row.fontSize) : 0;
-  const flexBasis = Math.max(MIN_TEXT_WIDTH, titleWidth) * fontScale;
+  const minWidth = Math.max(MIN_TEXT_WIDTH, titleWidth);
 
   return (
     <View style={styles.row}>
       <View style={styles.wrappingParts}>
         {leading}
-        <View style={[styles.wrappingParts, { flexBasis }]}>
-          <View style={[styles.text, { flexBasis }]}>
+        <WrappingColumn minWidth={minWidth} style={styles.wrappingParts}>
+          <WrappingColumn minWidth={minWidth} style={styles.text}>
             <AppText variant="row" color={titleColor}>
               {titleText}
             </AppText>
@@ -45,9 +45,9 @@ export default function RowContent({
               </AppText>
             ) : null}
             {children}
-          </View>
+          </WrappingColumn>
           {trailing}
-        </View>
+        </WrappingColumn>
       </View>
       {hasChevron && <Icon name="chevron-right" />}
     </View>

@@ -1,7 +1,8 @@
-import { View, useWindowDimensions } from "react-native";
+import { View } from "react-native";
 import { styles } from "../styles/components/SectionHeader.styles";
 import AppText from "./AppText";
 import Button from "./Button";
+import WrappingColumn from "./WrappingColumn";
 
 const MIN_TITLE_WIDTH = 110;
 
@@ -10,17 +11,13 @@ const MIN_TITLE_WIDTH = 110;
  * `isCompact` is the small heading of a group within a list, in an optional `color`.
  */
 export default function SectionHeader({ title, detail, action, isCompact = false, color, style }) {
-  const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.header, style]}>
-      <AppText
-        role="heading"
-        variant={isCompact ? "label" : "section"}
-        color={color}
-        style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
-      >
-        {title}
-      </AppText>
+      <WrappingColumn minWidth={MIN_TITLE_WIDTH}>
+        <AppText role="heading" variant={isCompact ? "label" : "section"} color={color}>
+          {title}
+        </AppText>
+      </WrappingColumn>
       {detail ? <AppText variant="secondary">{detail}</AppText> : null}
       {action ? <Button variant="link" {...action} /> : null}
     </View>

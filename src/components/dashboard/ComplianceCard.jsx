@@ -1,4 +1,3 @@
-import { View, useWindowDimensions } from "react-native";
 import { formatCount } from "../../lib/format";
 import { useSessionState } from "../../store/hooks";
 import { selectTrend } from "../../store/selectors/trend";
@@ -7,10 +6,10 @@ import AppText from "../AppText";
 import Card from "../Card";
 import ProgressRing from "../ProgressRing";
 import { formatCompliance } from "../standards/progressText";
+import WrappingColumn from "../WrappingColumn";
 import Trend from "./Trend";
 
 const RING_SIZE = 104;
-// Scaled by the system font size, so that large text wraps under the ring.
 const MIN_TEXT_WIDTH = 120;
 
 function getCaption({ applicableCount, compliantCount, standards }) {
@@ -24,19 +23,18 @@ function getCaption({ applicableCount, compliantCount, standards }) {
 
 /** The organisation's overall percentage, with its counts and its trend. */
 export default function ComplianceCard({ dashboard }) {
-  const { fontScale } = useWindowDimensions();
   const trend = useSessionState(selectTrend);
   return (
     <Card style={styles.card}>
       <ProgressRing percent={dashboard.overallPercent} size={RING_SIZE} />
-      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+      <WrappingColumn minWidth={MIN_TEXT_WIDTH} style={styles.text}>
         <AppText variant="section">{formatCompliance(dashboard)}</AppText>
         {trend ? (
           <Trend trend={trend} />
         ) : (
           <AppText variant="secondary">{getCaption(dashboard)}</AppText>
         )}
-      </View>
+      </WrappingColumn>
     </Card>
   );
 }

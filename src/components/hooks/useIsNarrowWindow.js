@@ -2,8 +2,11 @@ import { useWindowDimensions } from "react-native";
 
 const MIN_REGULAR_WIDTH = 360;
 
-/** True on a small phone or with large text, where a row has no width for chips beside its text. */
-export function useIsNarrowWindow() {
+/**
+ * True if the window is narrower than `minWidth`, scaled by the system font size. Below the default,
+ * a row has no width for chips beside its text.
+ */
+export function useIsNarrowWindow(minWidth = MIN_REGULAR_WIDTH) {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return width / fontScale < minWidth;
 }

@@ -1,10 +1,9 @@
-import { View, useWindowDimensions } from "react-native";
 import { styles } from "../../styles/components/standards/ImportEntryRow.styles";
 import AppText from "../AppText";
 import CardRow from "../CardRow";
 import Chip from "../Chip";
+import WrappingColumn from "../WrappingColumn";
 
-// Scaled by the system font size, so that large text wraps under its code.
 const MIN_TEXT_WIDTH = 150;
 
 const CHIP_BY_ACTION = {
@@ -14,20 +13,19 @@ const CHIP_BY_ACTION = {
 
 /** One entry of planImport. */
 export default function ImportEntryRow({ entry, isLast }) {
-  const { fontScale } = useWindowDimensions();
   const chip = CHIP_BY_ACTION[entry.action];
   return (
     <CardRow isLast={isLast} style={styles.row}>
       <AppText variant="label" style={styles.code}>
         {entry.code}
       </AppText>
-      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+      <WrappingColumn minWidth={MIN_TEXT_WIDTH} style={styles.text}>
         <AppText numberOfLines={4}>{entry.text}</AppText>
         {entry.action === "update" && (
           <AppText variant="secondary" numberOfLines={4}>{`Was: ${entry.previousText}`}</AppText>
         )}
         {chip && <Chip {...chip} />}
-      </View>
+      </WrappingColumn>
     </CardRow>
   );
 }

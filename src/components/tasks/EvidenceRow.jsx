@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { ActivityIndicator, Pressable, View, useWindowDimensions } from "react-native";
+import { ActivityIndicator, Pressable, View } from "react-native";
 import { getDelayMessage, getErrorMessage } from "../../lib/errorMessages";
 import { formatDate, formatFileSize } from "../../lib/format";
 import { useActions, useSessionState } from "../../store/hooks";
@@ -12,6 +12,7 @@ import ButtonRow from "../ButtonRow";
 import CardRow from "../CardRow";
 import ChipRow from "../ChipRow";
 import { useAsyncAction } from "../hooks/useAsyncAction";
+import { useIsNarrowWindow } from "../hooks/useIsNarrowWindow";
 import IconButton from "../IconButton";
 import IconTile from "../IconTile";
 import RowContent from "../RowContent";
@@ -44,7 +45,7 @@ export default function EvidenceRow({ evidence, isFirst, isLast, onRemove }) {
   const isOnline = useSessionState(selectIsOnline);
   const today = useSessionState(selectToday);
   const [openInSystemViewer, isOpening] = useAsyncAction(openEvidence);
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow(MIN_WIDTH_FOR_TRAILING_CHIP);
   const { id, taskId, fileName, mimeType, uploadState } = evidence;
   const isImage = isDisplayableImage(mimeType);
   const isFailed = uploadState === "failed";
@@ -61,7 +62,7 @@ export default function EvidenceRow({ evidence, isFirst, isLast, onRemove }) {
   ) : (
     <UploadStateMark uploadState={uploadState} />
   );
-  const isMarkTrailing = uploadState === "done" || width / fontScale >= MIN_WIDTH_FOR_TRAILING_CHIP;
+  const isMarkTrailing = uploadState === "done" || !isNarrow;
   return (
     <CardRow isFirst={isFirst} isLast={isLast} style={styles.content}>
       <View style={mixins.row}>

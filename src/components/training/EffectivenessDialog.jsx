@@ -1,10 +1,11 @@
-import { View, useWindowDimensions } from "react-native";
+import { View } from "react-native";
 import { effectivenessSchema } from "../../domain/trainingValidation";
 import { useActions } from "../../store/hooks";
 import { styles } from "../../styles/components/training/EffectivenessDialog.styles";
 import FormDialog from "../forms/FormDialog";
 import TextField from "../forms/TextField";
 import { useSchemaForm } from "../hooks/useSchemaForm";
+import WrappingColumn from "../WrappingColumn";
 import { useSessionBlockedReason } from "./useSessionBlockedReason";
 
 const MIN_SCORE_WIDTH = 90;
@@ -16,7 +17,6 @@ const SCORE_FIELDS = [
 
 /** Edits the test results of `session`, which is the record as it was when the dialog opened. */
 export default function EffectivenessDialog({ session, onDismiss }) {
-  const { fontScale } = useWindowDimensions();
   const { updateTrainingSession } = useActions();
   const blockedReason = useSessionBlockedReason(session.id, "edit_training");
   const form = useSchemaForm(effectivenessSchema, {
@@ -35,14 +35,14 @@ export default function EffectivenessDialog({ session, onDismiss }) {
     >
       <View style={styles.scores}>
         {SCORE_FIELDS.map((field) => (
-          <View key={field.name} style={[styles.score, { flexBasis: MIN_SCORE_WIDTH * fontScale }]}>
+          <WrappingColumn key={field.name} minWidth={MIN_SCORE_WIDTH}>
             <TextField
               {...field}
               control={form.control}
               placeholder="0–100"
               keyboardType="number-pad"
             />
-          </View>
+          </WrappingColumn>
         ))}
       </View>
       <TextField

@@ -2,6 +2,7 @@ import { View, useWindowDimensions } from "react-native";
 import { formatPercent } from "../../lib/format";
 import { styles } from "../../styles/components/training/ScoreBar.styles";
 import AppText from "../AppText";
+import { useIsNarrowWindow } from "../hooks/useIsNarrowWindow";
 import StackedBar from "../StackedBar";
 
 const LABEL_WIDTH = 62;
@@ -11,8 +12,8 @@ const MIN_WIDTH_FOR_INLINE_BAR = 240;
 
 /** A test's `label`, and its `percent`, which may be null, as a bar in `tone` and a figure. */
 export default function ScoreBar({ label, percent, tone }) {
-  const { width, fontScale } = useWindowDimensions();
-  const isInline = width / fontScale >= MIN_WIDTH_FOR_INLINE_BAR;
+  const { fontScale } = useWindowDimensions();
+  const isInline = !useIsNarrowWindow(MIN_WIDTH_FOR_INLINE_BAR);
   const bar = <StackedBar segments={[{ tone, count: percent ?? 0 }]} total={100} />;
   return (
     <View

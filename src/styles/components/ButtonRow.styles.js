@@ -3,5 +3,4 @@ import { spacing } from "../theme";
 
 export const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  column: { flexGrow: 1 },
 });

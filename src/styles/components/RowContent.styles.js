@@ -12,5 +12,5 @@ export const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.sm,
   },
-  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  text: { gap: 2 },
 });

@@ -3,5 +3,4 @@ import { mixins, spacing } from "../theme";
 
 export const styles = StyleSheet.create({
   header: { ...mixins.row, flexWrap: "wrap", columnGap: spacing.md, paddingTop: spacing.xs },
-  title: { flexGrow: 1, flexShrink: 1 },
 });

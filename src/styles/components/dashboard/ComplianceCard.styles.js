@@ -3,5 +3,5 @@ import { mixins, spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
   card: { ...mixins.row, flexWrap: "wrap", gap: spacing.lg },
-  text: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
+  text: { gap: spacing.xs },
 });

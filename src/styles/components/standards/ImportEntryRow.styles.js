@@ -9,5 +9,5 @@ export const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   code: { minWidth: "22%", flexShrink: 1, paddingTop: 2 },
-  text: { flexGrow: 1, flexShrink: 1, alignItems: "flex-start", gap: spacing.xs },
+  text: { alignItems: "flex-start", gap: spacing.xs },
 });

@@ -9,6 +9,5 @@ export const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
   attributes: { columnGap: spacing.md },
 });

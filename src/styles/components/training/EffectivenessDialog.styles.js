@@ -3,5 +3,4 @@ import { spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
   scores: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
-  score: { flexGrow: 1 },
 });
