@@ -62,7 +62,7 @@ test("a new standard replaces its form inside the tab", async () => {
   expect(queryTabBar()).toBeOnTheScreen();
 });
 
-test("losing the Standards tab while on a standard leads to the Dashboard", async () => {
+test("losing the Standards tab while on a standard opens the Dashboard", async () => {
   await seedStandard(team);
   await renderApp(team, { role: "consultant" });
   await openStandardsTab();
@@ -72,7 +72,7 @@ test("losing the Standards tab while on a standard leads to the Dashboard", asyn
   expect(querySwitcher()).toBeOnTheScreen();
 });
 
-test("a form says so when the user's role loses the permission to save it", async () => {
+test("a form is blocked when the user's role loses the permission to save it", async () => {
   await renderApp(team, { role: "consultant" });
   await openStandardsTab();
   await pressButton("Add standard");

@@ -6,7 +6,7 @@ import HeaderSummary from "../HeaderSummary";
 import TrainingRecordDialog from "../reports/TrainingRecordDialog";
 import { useReportActions } from "../reports/useReportActions";
 import DeleteSessionDialog from "./DeleteSessionDialog";
-import { formatSessionFacts } from "./sessionText";
+import { formatSessionSubtitle } from "./sessionText";
 
 /** The header of a session's screen and, with `canEdit`, its menu. */
 export default function SessionHeader({ session, canEdit, onOpenDialog }) {
@@ -30,7 +30,7 @@ export default function SessionHeader({ session, canEdit, onOpenDialog }) {
   ];
   return (
     <Header title="Training" actions={actions} menuItems={canEdit ? menuItems : []}>
-      <HeaderSummary title={session.topic} subtitle={formatSessionFacts(session, today)} />
+      <HeaderSummary title={session.topic} subtitle={formatSessionSubtitle(session, today)} />
     </Header>
   );
 }

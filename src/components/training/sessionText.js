@@ -4,7 +4,7 @@ import { hasStarted } from "../../domain/training";
 import { formatDuration, formatInstant } from "../../lib/format";
 
 /** "8 Jan, 14:00 · 45 min · Trainer: Meera Shah". */
-export function formatSessionFacts({ date, durationMin, trainerName }, today) {
+export function formatSessionSubtitle({ date, durationMin, trainerName }, today) {
   return `${formatInstant(date, today)} · ${formatDuration(durationMin)} · Trainer: ${trainerName}`;
 }
 

@@ -31,7 +31,7 @@ test("hides the splash screen once the first screen is ready", async () => {
 });
 
 describe("with a password", () => {
-  test("leads to Organisations", async () => {
+  test("opens Organisations", async () => {
     await renderApp({ api });
     await signInWithPassword(account.password);
     expect(getOrganisationsHeading()).toBeOnTheScreen();
@@ -46,7 +46,7 @@ describe("with a password", () => {
     expect(screen.getByLabelText("Email")).toHaveDisplayValue(EMAIL);
   });
 
-  test("says that it needs a connection when offline", async () => {
+  test("shows a network error when offline", async () => {
     const { device } = await renderApp({ api });
     await applyChange(() => device.setOffline(true));
     await signInWithPassword(account.password);
@@ -69,7 +69,7 @@ describe("with a code", () => {
 
   const submitCode = (code) => enterText("Code", code);
 
-  test("leads to Organisations on the sixth digit", async () => {
+  test("opens Organisations on the sixth digit", async () => {
     await requestCode();
     await submitCode(api.getCode(EMAIL));
     expect(getOrganisationsHeading()).toBeOnTheScreen();
@@ -129,7 +129,7 @@ describe("a password reset", () => {
     await pressButton("Set password and sign in");
   });
 
-  test("leads to Organisations", () => {
+  test("opens Organisations", () => {
     expect(getOrganisationsHeading()).toBeOnTheScreen();
   });
 

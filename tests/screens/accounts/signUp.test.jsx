@@ -21,7 +21,7 @@ describe("signing up", () => {
     await pressButton("Create account");
   }
 
-  test("leads to Organisations with a prompt to confirm the address", async () => {
+  test("opens Organisations with a prompt to confirm the address", async () => {
     await submitSignUp(createFakeApi());
     expect(screen.getByRole("button", { name: "Enter code" })).toBeOnTheScreen();
   });
@@ -31,7 +31,7 @@ describe("signing up", () => {
     expect(screen.getByText("Use at least 8 characters.")).toBeOnTheScreen();
   });
 
-  test("says when the address has an account", async () => {
+  test("shows an error when the address has an account", async () => {
     const { api, owner } = await seedTeam();
     await submitSignUp(api, { email: owner.email });
     expect(screen.getByText(/already an account with this email/)).toBeOnTheScreen();

@@ -118,7 +118,7 @@ describe("offline", () => {
     await pressButton("Activity log");
   });
 
-  test("says that it needs a connection", () => {
+  test("shows that it needs a connection", () => {
     expect(screen.getByText("The activity log needs a connection")).toBeOnTheScreen();
   });
 

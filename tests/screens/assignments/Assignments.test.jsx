@@ -85,7 +85,7 @@ describe("from an organisation's To review", () => {
     await pressButton(/First review/);
   }
 
-  test("a rejection leads to the next review", async () => {
+  test("a rejection opens the next review", async () => {
     await openFirstReview();
     await pressButton("Reject");
     await enterText("What needs to change?", "Unsigned");

@@ -25,6 +25,11 @@ describe("the first-run guide", () => {
     expect(screen.getByText("0 of 3 done")).toBeOnTheScreen();
   });
 
+  test("a new organisation shows a dash instead of a percentage", async () => {
+    await openNewOrganisation();
+    expect(screen.getByText("—")).toBeOnTheScreen();
+  });
+
   test("the current step opens its form", async () => {
     await openNewOrganisation();
     await pressButton("Add standard");
@@ -43,7 +48,7 @@ describe("the first-run guide", () => {
     expect(screen.getByLabelText("Done: Invite your team")).toBeOnTheScreen();
   });
 
-  test("a standard without requirements leads to pasting them", async () => {
+  test("a standard without requirements links to their import", async () => {
     await seedStandard(team, { chapters: [{ code: "1", title: "Equipment", requirements: [] }] });
     await renderApp(team, { role: "owner" });
     await pressButton("Import requirements");
@@ -158,7 +163,7 @@ describe("task counts", () => {
     expect(getListedTitles()).toEqual(["Upcoming task"]);
   });
 
-  test("the Overdue view leads an editor to the list with bulk actions", async () => {
+  test("the Overdue view links an editor to the list with bulk actions", async () => {
     await renderApp(team, { role: "owner" });
     await pressButton("1 Overdue");
     await pressButton(/^Reschedule/);

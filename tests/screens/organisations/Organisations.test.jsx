@@ -41,7 +41,7 @@ describe("the list", () => {
     expect(screen.getByRole("button", { name: /^Accept invite/ })).toBeOnTheScreen();
   });
 
-  test("says when a check finds no invite", async () => {
+  test("shows a message when a check finds no invite", async () => {
     await renderNewAccount();
     await pressButton("Check for invites");
     expect(screen.getByText(/^No invites yet/)).toBeOnTheScreen();
@@ -151,7 +151,7 @@ describe("creating", () => {
     expect(screen.getByText("Choose a sector.")).toBeOnTheScreen();
   });
 
-  test("says that it needs a connection when offline", async () => {
+  test("shows a network error when offline", async () => {
     const { device } = await renderNewAccount();
     await applyChange(() => device.setOffline(true));
     await submitOrganisation({ sector: "Lab" });

@@ -91,7 +91,7 @@ describe("leaving the organisation", () => {
     expect(screen.getByText(/Create your first organisation/)).toBeOnTheScreen();
   });
 
-  test("leads the last Owner to Members instead", async () => {
+  test("links the last Owner to Members instead", async () => {
     await openSettings();
     await pressButton("Leave organisation");
     await pressButton("Members");

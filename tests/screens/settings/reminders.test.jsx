@@ -127,7 +127,7 @@ describe("tapping a reminder", () => {
     expect(getHeading(TASK_TITLE)).toBeOnTheScreen();
   });
 
-  test("says so when the task has been deleted", async () => {
+  test("shows the deleted state when the task has been deleted", async () => {
     const task = await seedTask(await seedSecondClient(team));
     await launchApp();
     await team.owner.request("DELETE", `/tasks/${task.id}`);
