@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { createFakeServices } from "../support/fakeServices";
-import { pressButton } from "../support/interactions";
+import { enterText, openTab, pressButton } from "../support/interactions";
 import { applyChange, renderApp } from "../support/renderApp";
 import { seedStandard, seedTask, seedTeam } from "../support/seed";
 import { startApp, waitUntilIdle } from "../support/startApp";
@@ -93,6 +93,25 @@ test("Go to Organisations keeps the cache while offline", async () => {
   const keys = await device.services.storage.getAllKeys();
   await pressButton("Go to Organisations");
   expect(await device.services.storage.getAllKeys()).toEqual(expect.arrayContaining(keys));
+});
+
+test("text typed before the error is restored when its form opens again", async () => {
+  async function openTaskForm() {
+    await openTab("Tasks");
+    await pressButton("New task");
+  }
+  await renderApp(team, { role: "owner", device });
+  await openTaskForm();
+  await enterText("Title", "Calibrate the balances");
+  corruptResponses("Safety manual");
+  await applyChange(() => seedStandard(team, { title: "Safety manual" }));
+  device.intercept(null);
+
+  await pressButton("Go to Organisations");
+  await pressButton(/City Lab/);
+  await openTaskForm();
+
+  expect(screen.getByDisplayValue("Calibrate the balances")).toBeOnTheScreen();
 });
 
 describe("when Organisations cannot be rendered", () => {
