@@ -1,18 +1,27 @@
-import { useState } from "react";
 import { formatCount } from "../../lib/format";
-import { useActions } from "../../store/hooks";
+import { useActions, useSessionState } from "../../store/hooks";
+import { selectRequirementsById } from "../../store/selectors/records";
 import { useToasts } from "../hooks/useToasts";
 import NotApplicableDialog from "./NotApplicableDialog";
 
 /** Marks `requirements` as not applicable with one reason, and then calls `onSaved`. */
-export default function BulkNotApplicableDialog({ requirements, onSaved, onDismiss }) {
+export default function BulkNotApplicableDialog({
+  requirements,
+  onSaved,
+  blockedReason,
+  onDismiss,
+}) {
   const { updateRequirement } = useActions();
   const { showSuccess } = useToasts();
-  // `requirements` shrinks as each one is saved, so a retry after a failure skips those.
-  const [countText] = useState(formatCount(requirements.length, "requirement"));
+  const requirementsById = useSessionState(selectRequirementsById);
+  const countText = formatCount(requirements.length, "requirement");
 
   async function markNotApplicable(values) {
-    for (const { id } of requirements) await updateRequirement(id, values);
+    // This skips deleted requirements, and on a retry those that are already saved.
+    const remainingRequirements = requirements.filter(
+      ({ id }) => requirementsById.get(id)?.applicable,
+    );
+    for (const { id } of remainingRequirements) await updateRequirement(id, values);
     showSuccess(`Marked ${countText} as not applicable.`);
     onSaved();
   }
@@ -21,6 +30,7 @@ export default function BulkNotApplicableDialog({ requirements, onSaved, onDismi
     <NotApplicableDialog
       title={`Mark ${countText} as not applicable`}
       onSubmit={markNotApplicable}
+      blockedReason={blockedReason}
       onDismiss={onDismiss}
     />
   );

@@ -6,7 +6,6 @@ import Button from "../Button";
 import ButtonRow from "../ButtonRow";
 import { useToasts } from "../hooks/useToasts";
 import BatchCreateDialog from "../tasks/BatchCreateDialog";
-import BulkNotApplicableDialog from "./BulkNotApplicableDialog";
 
 const INITIAL_VALUES = { dueDate: "", priority: "med", recurrence: null };
 // Each requirement is one queued mutation and one request.
@@ -21,11 +20,11 @@ export default function RequirementSelectionBar({
   selection,
   selectedRequirements,
   countWithoutTask,
+  onMarkNotApplicable,
 }) {
   const tasksByRequirementId = useSessionState(selectTasksByRequirementId);
   const { showNotice } = useToasts();
-  const [dialogName, setDialogName] = useState(null);
-  const closeDialog = () => setDialogName(null);
+  const [isCreatingTasks, setIsCreatingTasks] = useState(false);
   const [lastValues, setLastValues] = useState(INITIAL_VALUES);
   const unlinkedRequirements = selectedRequirements.filter(
     ({ id }) => !tasksByRequirementId.has(id),
@@ -39,7 +38,7 @@ export default function RequirementSelectionBar({
   }
 
   function openReasonDialog() {
-    if (selectedRequirements.length <= MAX_NOT_APPLICABLE_COUNT) setDialogName("notApplicable");
+    if (selectedRequirements.length <= MAX_NOT_APPLICABLE_COUNT) onMarkNotApplicable();
     else showNotice(`Mark up to ${MAX_NOT_APPLICABLE_COUNT} as not applicable at a time.`);
   }
 
@@ -52,22 +51,19 @@ export default function RequirementSelectionBar({
           isDisabled={isEmpty}
           onPress={openReasonDialog}
         />
-        <Button label="Create tasks" isDisabled={isEmpty} onPress={() => setDialogName("tasks")} />
-      </ButtonRow>
-      {dialogName === "notApplicable" && (
-        <BulkNotApplicableDialog
-          requirements={selectedRequirements}
-          onSaved={selection.stop}
-          onDismiss={closeDialog}
+        <Button
+          label="Create tasks"
+          isDisabled={isEmpty}
+          onPress={() => setIsCreatingTasks(true)}
         />
-      )}
-      {dialogName === "tasks" && (
+      </ButtonRow>
+      {isCreatingTasks && (
         <BatchCreateDialog
           requirements={selectedRequirements}
           unlinkedRequirements={unlinkedRequirements}
           initialValues={lastValues}
           onSaved={continueSelection}
-          onDismiss={closeDialog}
+          onDismiss={() => setIsCreatingTasks(false)}
         />
       )}
     </BottomBar>

@@ -19,9 +19,9 @@ import { useRequirementSearch } from "./useRequirementSearch";
 
 /**
  * The chapters and requirements of `standard`. The main action is to import, then to assign.
- * `isAssigning` opens it in selection mode.
+ * `isAssigning` opens it in selection mode. `onMarkNotApplicable` gets `{requirements, onSaved}`.
  */
-export default function StandardScreen({ standard, isAssigning }) {
+export default function StandardScreen({ standard, isAssigning, onMarkNotApplicable }) {
   const standardId = standard.id;
   const canEdit = useSessionState((state) => selectCan(state, "edit_standards"));
   const canAddTasks = useSessionState((state) => selectCan(state, "edit_tasks"));
@@ -58,6 +58,9 @@ export default function StandardScreen({ standard, isAssigning }) {
       selection={selection}
       selectedRequirements={selectedRequirements}
       countWithoutTask={countWithoutTask}
+      onMarkNotApplicable={() =>
+        onMarkNotApplicable({ requirements: selectedRequirements, onSaved: selection.stop })
+      }
     />
   ) : (
     canEdit && isEmpty && <FirstRequirementsBar standardId={standardId} />

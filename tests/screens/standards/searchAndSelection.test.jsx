@@ -4,7 +4,7 @@ import { SAMPLE_CHAPTER } from "../../../dev/stack/sampleChapter";
 import { formatLongDate } from "../../../src/lib/format";
 import { mockBackButton } from "../../support/backButton";
 import { enterText, longPressButton, pressButton, pressControl } from "../../support/interactions";
-import { renderApp } from "../../support/renderApp";
+import { applyChange, renderApp } from "../../support/renderApp";
 import { seedStandard, seedTask, seedTeam } from "../../support/seed";
 import { getTexts } from "../../support/taskScreens";
 import {
@@ -98,16 +98,38 @@ describe("selection", () => {
     );
   });
 
-  test("marks a chapter as not applicable with one reason", async () => {
-    await openStandard(team);
+  async function enterChapterReason(role) {
+    await openStandard(team, role);
     await pressButton("Select");
     await pressControl("checkbox", /^1 Equipment/);
     await pressButton("Not applicable");
     await enterText("Why doesn't it apply?", "Outsourced.");
+  }
+
+  test("marks a chapter as not applicable with one reason", async () => {
+    await enterChapterReason();
     await pressButton("Save");
 
     const reasons = getServerRecords(team, "requirements").map((item) => item.notApplicableReason);
     expect(reasons).toEqual([...Array(4).fill("Outsourced."), null]);
+  });
+
+  test("skips a requirement that is deleted while the reason is typed", async () => {
+    await enterChapterReason();
+    await applyChange(() =>
+      team.consultant.request("DELETE", `/requirements/${requirements[0].id}`),
+    );
+    await pressButton("Save");
+
+    const reasons = getServerRecords(team, "requirements").map((item) => item.notApplicableReason);
+    expect(reasons).toEqual([...Array(3).fill("Outsourced."), null]);
+  });
+
+  test("keeps the typed reason when the user's role loses the permission", async () => {
+    await enterChapterReason("consultant");
+    const memberPath = `/orgs/${team.orgId}/members/${team.consultant.id}`;
+    await applyChange(() => team.owner.request("PATCH", memberPath, { role: "auditor" }));
+    expect(screen.getByDisplayValue("Outsourced.")).toBeOnTheScreen();
   });
 
   test("refuses to mark more than 200 requirements as not applicable", async () => {
