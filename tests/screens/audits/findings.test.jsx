@@ -30,6 +30,16 @@ test("an incomplete finding shows an error for each missing field", async () => 
   expect(screen.getByText("Choose how serious it is.")).toBeOnTheScreen();
 });
 
+test("an incomplete finding keeps its text", async () => {
+  await renderAudit();
+  await pressButton("Add finding");
+  await enterText("Description", "Unsigned log");
+
+  await pressButton("Add finding");
+
+  expect(screen.getByDisplayValue("Unsigned log")).toBeOnTheScreen();
+});
+
 test("an Auditor creates a corrective task from a prefilled form", async () => {
   const { listServerRecords, requirementId } = await renderAudit({ seedRecords: seedFinding });
   await pressButton("Create corrective task");

@@ -160,7 +160,7 @@ describe("removing a member", () => {
     expect(screen.queryByText("Priya Sharma")).toBeNull();
   });
 
-  test("says that it needs a connection when offline", async () => {
+  test("shows a network error when offline", async () => {
     const { device } = await openMembers();
     await applyChange(() => device.setOffline(true));
     await removeMember();

@@ -201,8 +201,8 @@ describe("the task link dialog", () => {
     ).requirements;
   });
 
-  async function toggleLink(requirementIds) {
-    await seedTask(team, { title: "Shared policy", requirementIds });
+  async function toggleLink(requirementIds, status) {
+    await seedTask(team, { title: "Shared policy", requirementIds, status });
     await openRequirement();
     await pressButton("Link tasks");
     await pressControl("checkbox", /Shared policy/);
@@ -213,6 +213,11 @@ describe("the task link dialog", () => {
   test("links a task of another standard", async () => {
     const task = await toggleLink([otherId]);
     expect(task.requirementIds).toEqual([otherId, requirement.id]);
+  });
+
+  test("updates the requirement's status with a linked task that is accepted", async () => {
+    await toggleLink([otherId], "accepted");
+    expect(screen.getByText("Its task is accepted.")).toBeOnTheScreen();
   });
 
   test("unlinks a task and keeps its other links", async () => {
