@@ -1,12 +1,13 @@
 import { useState } from "react";
 import { useController } from "react-hook-form";
-import { View, useWindowDimensions } from "react-native";
+import { View } from "react-native";
 import { joinInstant, splitInstant } from "../../domain/instants";
 import { formatLongDate } from "../../lib/format";
 import { useSessionState } from "../../store/hooks";
 import { styles } from "../../styles/components/forms/DateTimeField.styles";
 import AppText from "../AppText";
 import Button from "../Button";
+import WrappingColumn from "../WrappingColumn";
 import CalendarDialog from "./CalendarDialog";
 import SelectBox from "./SelectBox";
 import TimeDialog from "./TimeDialog";
@@ -32,7 +33,6 @@ export default function DateTimeField({
     field: { ref, ...field },
     fieldState,
   } = useController({ control, name });
-  const { fontScale } = useWindowDimensions();
   const today = useSessionState((state) => state.today);
   const [openPart, setOpenPart] = useState(null);
   const closeDialog = () => setOpenPart(null);
@@ -51,7 +51,7 @@ export default function DateTimeField({
   return (
     <View>
       <View style={styles.row}>
-        <View style={[styles.date, { flexBasis: MIN_DATE_WIDTH * fontScale }]}>
+        <WrappingColumn minWidth={MIN_DATE_WIDTH} style={styles.date}>
           <SelectBox
             ref={ref}
             label={label}
@@ -64,8 +64,8 @@ export default function DateTimeField({
           >
             <AppText>{dateText}</AppText>
           </SelectBox>
-        </View>
-        <View style={[styles.time, { flexBasis: MIN_TIME_WIDTH * fontScale }]}>
+        </WrappingColumn>
+        <WrappingColumn minWidth={MIN_TIME_WIDTH}>
           <SelectBox
             label="Time"
             valueText={timeText}
@@ -75,7 +75,7 @@ export default function DateTimeField({
           >
             <AppText>{timeText}</AppText>
           </SelectBox>
-        </View>
+        </WrappingColumn>
       </View>
       {isOptional && field.value ? (
         <Button

@@ -3,7 +3,6 @@ import { spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  date: { flexGrow: 3, flexShrink: 1 },
-  time: { flexGrow: 1, flexShrink: 1 },
+  date: { flexGrow: 3 },
   clear: { alignSelf: "flex-start" },
 });
