@@ -6,6 +6,11 @@ import { AccessibilityInfo, NativeModules } from "react-native";
 // The first render of a screen loads its modules lazily, which can exceed the 1 s default.
 configure({ asyncUtilTimeout: 10_000 });
 
+// React reads the clock and captures a stack for each element. The preset's clock is a mock that
+// records every call, and Jest's stacks have 100 frames; both slow every render.
+performance.now = Date.now;
+Error.stackTraceLimit = 10;
+
 jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
