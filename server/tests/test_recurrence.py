@@ -200,6 +200,18 @@ def test_a_new_link_extends_to_every_later_occurrence(org):
     assert links == [requirement_ids] * 2
 
 
+def test_a_new_link_extends_past_a_deleted_occurrence(org):
+    first_task = org.create_task(recurrence="weekly")
+    second_task = complete_task(org, first_task)
+    third_task = complete_task(org, second_task)
+    read_json(org.owner.delete(f"/tasks/{second_task['id']}"))
+    requirement_ids = org.import_requirements(1)
+
+    edit_task(org, first_task, requirementIds=requirement_ids)
+
+    assert org.read_task(third_task)["requirementIds"] == requirement_ids
+
+
 def test_a_new_link_does_not_restore_one_that_the_next_occurrence_dropped(org):
     dropped_id, own_id, new_id = org.import_requirements(3)
     task = org.create_task(recurrence="weekly", requirementIds=[dropped_id])

@@ -128,7 +128,11 @@ def add_comment(access: Access, task: Task, body: CommentCreate) -> TaskEvent:
 def delete_task(access: Access, task: Task, storage_directory: Path) -> None:
     check_corrective_deletion(access, task)
     delete_files_after_commit(access.session, storage_directory, Evidence.task_id == task.id)
+    next_occurrence, previous_task_id = find_next_occurrence(access, task), task.previous_task_id
     delete_record(access, task)
+    # The series stays linked. previous_task_id is unique, so the deletion comes first.
+    if next_occurrence and previous_task_id:
+        next_occurrence.previous_task_id = previous_task_id
 
 
 def unlink_deleted_requirements(access: Access) -> None:
