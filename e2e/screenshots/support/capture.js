@@ -12,6 +12,12 @@ const PRINT_VIEWPORT = { width: 688, height: 1009 };
 // A list measures its rows, and lays them out again, over several frames.
 const LAYOUT_DELAY_MS = 300;
 
+/** Waits for the new layout, which may replace elements. */
+async function resizePage(page, viewport) {
+  await page.setViewportSize(viewport);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+}
+
 async function saveScreenshot(page, fileName, options) {
   const areaName = path.basename(test.info().file, ".spec.js");
   await page.waitForTimeout(LAYOUT_DELAY_MS);
@@ -28,14 +34,13 @@ export async function capture(locator, name, { onResize } = {}) {
   await page.mouse.move(0, 0);
   await saveScreenshot(page, `${name}-390.png`);
 
-  await page.setViewportSize(SMALL_VIEWPORT);
+  await resizePage(page, SMALL_VIEWPORT);
   await onResize?.();
   await locator.first().scrollIntoViewIfNeeded();
   await saveScreenshot(page, `${name}-320.png`);
 
-  await page.setViewportSize(REGULAR_VIEWPORT);
+  await resizePage(page, REGULAR_VIEWPORT);
   await onResize?.();
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
 
 /** Opens the menu of `button`, captures it and leaves it open. A resize closes Paper's Menu. */
