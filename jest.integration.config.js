@@ -6,4 +6,6 @@ module.exports = {
   testTimeout: 180_000,
   // Each test file starts a server with about 20 connections; PostgreSQL allows 100 by default.
   maxWorkers: 2,
+  // A simulated device that is killed while it starts has no session to stop, so its timers remain.
+  forceExit: true,
 };
